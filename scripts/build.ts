@@ -1,0 +1,58 @@
+import { buildSync } from 'esbuild'
+import { execSync } from 'node:child_process'
+import { createHash } from 'node:crypto'
+import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+const WEB_SOURCES = [
+  'package-lock.json',
+  'core/src',
+  'frontend/app.config.ts',
+  'frontend/index.tsx',
+  'frontend/assets',
+  'frontend/src',
+]
+const WEB_STAMP = 'dist/web.sha256'
+
+function filesUnder(path: string): string[] {
+  if (!statSync(path).isDirectory()) return /\.test\.tsx?$/.test(path) ? [] : [path]
+  return readdirSync(path).flatMap((name) => filesUnder(join(path, name)))
+}
+
+function buildServer() {
+  buildSync({
+    entryPoints: ['backend/src/main.ts'],
+    outfile: 'dist/server.mjs',
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: ['better-sqlite3'],
+    banner: {
+      js: [
+        '#!/usr/bin/env node',
+        "import { createRequire as requireFrom } from 'node:module'",
+        'const require = requireFrom(import.meta.url)',
+      ].join('\n'),
+    },
+  })
+}
+
+function buildWebIfChanged() {
+  const hash = createHash('sha256')
+  for (const file of WEB_SOURCES.flatMap(filesUnder)) hash.update(file).update(readFileSync(file))
+  const stamp = hash.digest('hex')
+  const built = existsSync(WEB_STAMP) && existsSync('dist/web/index.html')
+  if (built && readFileSync(WEB_STAMP, 'utf8') === stamp) return
+
+  console.error('Building the web app. This takes about a minute.')
+  execSync('npx expo export --platform web --output-dir ../dist/web', {
+    cwd: 'frontend',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: ['ignore', 2, 2],
+  })
+  writeFileSync(WEB_STAMP, stamp)
+}
+
+buildServer()
+if (process.argv[2] !== 'server') buildWebIfChanged()
