@@ -1,0 +1,54 @@
+import { weekNumber, type Day } from './calendar'
+
+export const BADGES = [
+  { code: 'firstRun', rule: 'firstRun', threshold: 1 },
+  { code: 'threeInAWeek', rule: 'weeklyRuns', threshold: 3 },
+  { code: 'fourWeeks', rule: 'weekStreak', threshold: 4 },
+  { code: 'fiftyKm', rule: 'totalKm', threshold: 50 },
+] as const
+
+export type Badge = (typeof BADGES)[number]
+export type BadgeCode = Badge['code']
+
+export interface DatedRun {
+  day: Day
+  distanceM: number
+}
+
+/** Weeks in a row with a run, ending this week or, while it is still open, the one before. */
+function weekStreak(runsByWeek: Map<number, number>, thisWeek: number): number {
+  const latest = runsByWeek.has(thisWeek) ? thisWeek : thisWeek - 1
+  let weeks = 0
+  while (runsByWeek.has(latest - weeks)) weeks++
+  return weeks
+}
+
+function countByWeek(runs: readonly DatedRun[]): Map<number, number> {
+  const counts = new Map<number, number>()
+  for (const { day } of runs) {
+    const week = weekNumber(day)
+    counts.set(week, (counts.get(week) ?? 0) + 1)
+  }
+  return counts
+}
+
+/** Where the runner stands today on each rule. */
+export function badgeProgress(
+  runs: readonly DatedRun[],
+  today: Day,
+): Record<Badge['rule'], number> {
+  const runsByWeek = countByWeek(runs)
+  return {
+    firstRun: runs.length,
+    weeklyRuns: runsByWeek.get(weekNumber(today)) ?? 0,
+    weekStreak: weekStreak(runsByWeek, weekNumber(today)),
+    totalKm: runs.reduce((sum, { distanceM }) => sum + distanceM, 0) / 1000,
+  }
+}
+
+/** The badges that these runs deserve. Any week counts, as a run may be saved after its week. */
+export function deservedBadges(runs: readonly DatedRun[], today: Day): BadgeCode[] {
+  const weeklyRuns = Math.max(0, ...countByWeek(runs).values())
+  const reached = { ...badgeProgress(runs, today), weeklyRuns }
+  return BADGES.filter(({ rule, threshold }) => reached[rule] >= threshold).map(({ code }) => code)
+}

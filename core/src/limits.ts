@@ -1,0 +1,18 @@
+const MEGABYTE = 1024 * 1024
+
+/** Text limits count code points. */
+export const LIMITS = {
+  displayName: 30,
+  note: 280,
+  groupName: 40,
+  challengeTitle: 60,
+  pointsPerRun: 100_000,
+  requestBytes: 16 * MEGABYTE,
+  gpxBytes: 25 * MEGABYTE,
+  futureStartMs: 24 * 3600_000,
+  membersPerGroup: 50,
+  groupsPerUser: 100,
+  openChallengesPerGroup: 20,
+  minWeightKg: 20,
+  maxWeightKg: 400,
+} as const

@@ -1,0 +1,110 @@
+import { simulateFixes } from '../testing/fixes'
+import { loopPoints, recordingOf } from '../testing/routes'
+import { metresBetween } from '../track'
+import { drawRoute, placesOf } from './drawing'
+import { paceSeries } from './paceSeries'
+import { extentOf, planeAround } from './plane'
+import { scaleCalories, trimEnd } from './trim'
+
+const pointsAlong = (legs) =>
+  simulateFixes(legs)
+    .filter((_, i) => i % 3 === 0)
+    .map((fix) => ({ ...fix, segment: 0 }))
+
+test.each([
+  ['a long loop', loopPoints({ metres: 54_000, everySeconds: 1 })],
+  ['endless laps', pointsAlong([{ seconds: 21_600, speedMps: 2.5, curve: 2.25 }])],
+  [
+    'thousands of pieces',
+    loopPoints({ metres: 54_000 }).map((point, i) => ({ ...point, segment: i >> 2 })),
+  ],
+])('six hours of %s draw at most 1,500 vertices', (_, points) => {
+  const drawing = drawRoute(points, 'km')
+  expect(placesOf(drawing).length).toBeLessThanOrEqual(1502)
+  expect(drawing.lines.flat().length).toBeGreaterThan(100)
+  expect(drawing.marks.length).toBeLessThanOrEqual(12)
+})
+
+test('a tunnel is dashed, a pause is blank, and a rest is neither', () => {
+  const points = loopPoints()
+  const tunnel = drawRoute([...points.slice(0, 100), ...points.slice(160)], 'km')
+  expect([tunnel.lines.length, tunnel.gaps]).toEqual([2, [[points[99], points[160]]]])
+  const paused = drawRoute(
+    [...points.slice(0, 100), ...points.slice(160).map((point) => ({ ...point, segment: 1 }))],
+    'km',
+  )
+  expect([paused.lines.length, paused.gaps]).toEqual([2, []])
+  const rested = drawRoute(
+    points.map((point, i) => (i < 100 ? point : { ...point, t: point.t + 90_000 })),
+    'km',
+  )
+  expect([rested.lines.length, rested.gaps]).toEqual([1, []])
+})
+
+test('marks fall on whole kilometres or miles', () => {
+  const points = pointsAlong([{ seconds: 1400, speedMps: 2.5 }])
+  const marksM = (units) =>
+    drawRoute(points, units).marks.map(({ place, count }) => [
+      count,
+      metresBetween(points[0], place),
+    ])
+  expect(marksM('km')).toEqual(
+    [1, 2, 3].map((count) => [count, expect.closeTo(count * 1000, -1.5)]),
+  )
+  expect(marksM('mi')).toEqual([1, 2].map((count) => [count, expect.closeTo(count * 1609, -1.5)]))
+})
+
+test('no points, one point and longitude 180 all draw sensibly', () => {
+  const across = loopPoints({ origin: { lat: -16.8, lon: 179.9999 } })
+  expect(placesOf(drawRoute([], 'km'))).toEqual([])
+  expect(drawRoute(across.slice(0, 1), 'km')).toMatchObject({
+    lines: [],
+    ends: { start: across[0] },
+  })
+  expect(new Set(across.map(({ lon }) => Math.sign(lon))).size).toBe(2)
+  expect(
+    extentOf(placesOf(drawRoute(across, 'km')).map(planeAround(across[0]).toOffset)).width,
+  ).toBeLessThan(1200)
+})
+
+test('the pace graph shows walk and jog stretches, and breaks at a pause', () => {
+  const points = pointsAlong([
+    { seconds: 120, speedMps: 1.25 },
+    { seconds: 120, speedMps: 2.5 },
+    { seconds: 240, speedMps: 1.25 },
+  ])
+  const [from, to] = [points[100].t, points[120].t]
+  const kept = points
+    .filter(({ t }) => t <= from || t >= to)
+    .map((point) => ({ ...point, segment: Number(point.t >= to) }))
+  const lines = paceSeries({ ...recordingOf(kept), pauses: [{ from, to }] })
+  const paceAt = (seconds) =>
+    lines[0].find(({ activeSeconds }) => activeSeconds >= seconds).secPerKm
+  expect([paceAt(60), paceAt(180)]).toEqual([expect.closeTo(800, -2.2), expect.closeTo(400, -2)])
+  expect(lines.map((line) => [line[0].activeSeconds, line.at(-1).activeSeconds])).toEqual([
+    [0, 300],
+    [300, 420],
+  ])
+})
+
+test('trimming a drive home restores the run, and stops at the minimum', () => {
+  const whole = {
+    ...recordingOf(
+      pointsAlong([
+        { seconds: 600, speedMps: 2.5 },
+        { seconds: 600, speedMps: 6 },
+      ]),
+    ),
+    steps: 1700,
+  }
+  const start = Date.parse(whole.startedAt)
+  const run = trimEnd(whole, start + 600_000)
+  expect(run).toMatchObject({
+    activeSeconds: 600,
+    distanceM: expect.closeTo(1500, -1.5),
+    steps: null,
+  })
+  expect(scaleCalories({ calories: 300, distanceM: 5000 }, 1500)).toBe(90)
+  expect(trimEnd(whole, start).activeSeconds).toBe(60)
+  expect(trimEnd(whole, Date.parse(whole.endedAt))).toBe(whole)
+})

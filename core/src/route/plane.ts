@@ -1,0 +1,52 @@
+import type { Place } from '../track'
+
+/** Metres east and north of a plane's origin. */
+export interface Offset {
+  x: number
+  y: number
+}
+
+export interface Plane {
+  toOffset(place: Place): Offset
+  toPlace(offset: Offset): Place
+}
+
+const EQUATOR_RADIUS_M = 6_378_137
+const ECCENTRICITY_SQUARED = 0.00669438
+const RADIANS = Math.PI / 180
+
+const wrapLongitude = (degrees: number) => degrees - 360 * Math.round(degrees / 360)
+
+/** A flat map in metres that is true near `origin`, at any latitude and across longitude 180. */
+export function planeAround(origin: Place): Plane {
+  const squash = 1 - ECCENTRICITY_SQUARED * Math.sin(origin.lat * RADIANS) ** 2
+  const perDegree = (EQUATOR_RADIUS_M * RADIANS) / Math.sqrt(squash)
+  const east = perDegree * Math.cos(origin.lat * RADIANS)
+  const north = (perDegree * (1 - ECCENTRICITY_SQUARED)) / squash
+  return {
+    toOffset: ({ lat, lon }) => ({
+      x: wrapLongitude(lon - origin.lon) * east,
+      y: (lat - origin.lat) * north,
+    }),
+    toPlace: ({ x, y }) => ({
+      lat: origin.lat + y / north,
+      lon: wrapLongitude(origin.lon + x / east),
+    }),
+  }
+}
+
+export interface Extent {
+  centre: Offset
+  width: number
+  height: number
+}
+
+/** The box round some offsets. There must be at least one, and at most a few thousand. */
+export function extentOf(offsets: readonly Offset[]): Extent {
+  const xs = offsets.map(({ x }) => x)
+  const ys = offsets.map(({ y }) => y)
+  const [west, east] = [Math.min(...xs), Math.max(...xs)]
+  const [south, north] = [Math.min(...ys), Math.max(...ys)]
+  const centre = { x: (west + east) / 2, y: (south + north) / 2 }
+  return { centre, width: east - west, height: north - south }
+}
