@@ -1,0 +1,25 @@
+export interface LocationUpdates {
+  start(): Promise<void>
+  stop(): Promise<void>
+}
+
+/**
+ * Turns location on and off one call at a time. Each call asks `isNeeded` when its turn comes,
+ * so a slow start can never land after the stop that followed it.
+ */
+export function locationSwitch(updates: LocationUpdates, isNeeded: () => boolean) {
+  let previous: Promise<unknown> = Promise.resolve()
+  function inTurn(step: () => Promise<void>): Promise<boolean> {
+    const succeeded = previous.then(step).then(
+      () => true,
+      () => false,
+    )
+    previous = succeeded
+    return succeeded
+  }
+  return {
+    /** Starts, or starts again, if a run needs it. Only the foreground may do this. */
+    match: () => inTurn(() => (isNeeded() ? updates.start() : updates.stop())),
+    stopIfUnneeded: () => inTurn(async () => (isNeeded() ? undefined : updates.stop())),
+  }
+}
