@@ -1,0 +1,66 @@
+import { isLoopback } from '@relaxed/core/loopback'
+import { homedir } from 'node:os'
+import { join } from 'node:path'
+import { z } from 'zod'
+
+const settingsSchema = z.object({
+  MODE: z.enum(['local', 'production']).optional(),
+  NODE_ENV: z.string().optional(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+  DATA_DIR: z.string().default(join(homedir(), '.relaxed-running-tracker')),
+  DATABASE_URL: z
+    .url({ protocol: /^(mariadb|mysql)$/, error: 'Must be a mariadb:// URL' })
+    .optional(),
+  TOKEN_SECRET: z.string().min(32, 'Must be at least 32 characters').optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Must be an smtp:// or smtps:// URL' }).optional(),
+  MAIL_FROM: z.string().optional(),
+  TLS_CERT_FILE: z.string().optional(),
+  TLS_KEY_FILE: z.string().optional(),
+  TLS_PROXY: z.string().optional(),
+})
+
+export type Config = z.infer<typeof settingsSchema> & { MODE: 'local' | 'production' }
+
+export class ConfigError extends Error {
+  constructor(problems: string[]) {
+    super(['The server cannot start:', ...problems].join('\n- '))
+  }
+}
+
+function safetyProblems(config: Config): string[] {
+  const production = config.MODE === 'production'
+  const hasCertificate = config.TLS_CERT_FILE && config.TLS_KEY_FILE
+  return [
+    !config.TLS_CERT_FILE !== !config.TLS_KEY_FILE && 'TLS_CERT_FILE and TLS_KEY_FILE go together',
+    production && !config.TOKEN_SECRET && 'TOKEN_SECRET is missing',
+    production && !config.SMTP_URL && 'SMTP_URL is missing',
+    production && !config.MAIL_FROM && 'MAIL_FROM is missing',
+    production &&
+      !hasCertificate &&
+      !config.TLS_PROXY &&
+      'TLS is missing: set TLS_CERT_FILE and TLS_KEY_FILE, or TLS_PROXY',
+    !production &&
+      !hasCertificate &&
+      !isLoopback(config.HOST) &&
+      'Local mode needs TLS_CERT_FILE and TLS_KEY_FILE to listen beyond loopback',
+    !production && config.TLS_PROXY && 'TLS_PROXY needs MODE=production',
+  ].filter((problem): problem is string => Boolean(problem))
+}
+
+export function readConfig(env: Record<string, string | undefined>): Config {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value))
+  const { data, error } = settingsSchema.safeParse(given)
+  if (error)
+    throw new ConfigError(error.issues.map(({ path, message }) => `${path.join()}: ${message}`))
+  const config: Config = {
+    ...data,
+    MODE: data.MODE ?? (data.NODE_ENV === 'production' ? 'production' : 'local'),
+  }
+  const problems = safetyProblems(config)
+  if (problems.length) throw new ConfigError(problems)
+  return config
+}
+
+/** The stand-in: only this machine can connect, so the sign-in code can be a known one. */
+export const isStandIn = (config: Config) => config.MODE === 'local' && isLoopback(config.HOST)

@@ -1,0 +1,65 @@
+import { dayIn } from '@relaxed/core/calendar'
+import { distinctZones } from '@relaxed/core/route/hiddenZones'
+import { sharedRoute } from '@relaxed/core/route/sharedRoute'
+import type { GroupDetail } from '@relaxed/core/schemas/group'
+import { decodeTrack } from '@relaxed/core/trackCodec'
+import { notFound, type Api } from '../api'
+import { closedChallenges, openChallenges } from '../db/challenges'
+import { membersOf } from '../db/groups'
+import { feedPage, findFeedEntry } from '../db/sharing'
+import type { Db } from '../db/tables'
+import { nameOf } from '../db/users'
+import { zonesOfUsers } from '../db/zones'
+import { presentChallenge } from './challenges'
+import { alphabetically, presentGroup, requireMember } from './groups'
+
+const RUNS_PER_PAGE = 20
+
+// The cursor is a run's id, not its start, because the feed gives away no time of day.
+async function readFeed(db: Db, groupId: string, members: GroupDetail['members'], cursor?: string) {
+  const olderThan = cursor ? await findFeedEntry(db, groupId, cursor) : undefined
+  if (cursor && !olderThan) throw notFound('run in the feed')
+  const rows = await feedPage(db, groupId, RUNS_PER_PAGE + 1, olderThan)
+  const page = rows.slice(0, RUNS_PER_PAGE)
+  // Cut on reading, so that a zone made later hides earlier routes too.
+  const zones = await zonesOfUsers(
+    db,
+    page.map(({ userId }) => userId),
+  )
+  const runs = page.flatMap(({ id, userId, startedAt, timeZone, note, outline, ownZones }) => {
+    const member = members.find((candidate) => candidate.userId === userId)
+    if (!member || !outline) return []
+    // Its own zones are read with the run, so they hold even if it is deleted meanwhile.
+    const route = sharedRoute(
+      decodeTrack(outline),
+      distinctZones([...JSON.parse(ownZones), ...(zones.get(userId) ?? [])]),
+    )
+    return [{ id, displayName: member.displayName, day: dayIn(startedAt, timeZone), note, route }]
+  })
+  return { runs, nextCursor: rows.length > RUNS_PER_PAGE ? (page.at(-1)?.id ?? null) : null }
+}
+
+export async function showGroup(
+  { db, now }: Api,
+  userId: string,
+  groupId: string,
+  cursor?: string,
+): Promise<GroupDetail> {
+  const group = await requireMember(db, userId, groupId)
+  const members = (await membersOf(db, groupId))
+    .map((member) => ({ userId: member.userId, displayName: nameOf(member) }))
+    .sort(
+      (a, b) => alphabetically(a.displayName, b.displayName) || alphabetically(a.userId, b.userId),
+    )
+  const at = now()
+  const challenges = [
+    ...(await openChallenges(db, groupId, at)),
+    ...(await closedChallenges(db, groupId, at)),
+  ]
+  return {
+    ...presentGroup(group, userId),
+    members,
+    challenges: challenges.map((challenge) => presentChallenge(challenge, at)),
+    ...(await readFeed(db, groupId, members, cursor)),
+  }
+}

@@ -1,0 +1,68 @@
+import { keepHouse } from '../jobs/housekeeping'
+import { startApi } from '../testing/harness'
+
+test('the profile takes any of its fields, counting code points', async () => {
+  const runner = await (await startApi()).signIn()
+  const changes = { displayName: '🏃'.repeat(30), weightKg: 61.23497, messageTime: null }
+  expect(await runner.ok('PATCH /me', { ...changes, email: 'other@example.org' })).toMatchObject({
+    ...changes,
+    email: runner.email,
+    units: 'km',
+  })
+  for (const bad of [
+    { displayName: ' ' },
+    { displayName: 'x'.repeat(31) },
+    { weightKg: -1 },
+    { messageTime: '24:00' },
+    { units: 'yd' },
+  ])
+    expect((await runner.call('PATCH /me', bad)).status).toBe(400)
+  expect(await runner.ok('PATCH /me', {})).toMatchObject(changes)
+})
+
+test('badges from two phones are joined and never lost', async () => {
+  const runner = await (await startApi()).signIn()
+  const first = { badgeCode: 'firstRun', earnedAt: '2025-06-01T00:00:00.000Z' }
+  const second = { badgeCode: 'fiftyKm', earnedAt: '2025-06-02T00:00:00.000Z' }
+  await runner.ok('PUT /me/badges', { badges: [first] })
+  await runner.ok('PUT /me/badges', { badges: [second] })
+  expect(await runner.ok('PUT /me/badges', { badges: [] })).toEqual({ badges: [first, second] })
+})
+
+test('a deletion request hides the user at once, and the job leaves no trace of them', async () => {
+  const { api, call, signIn, startGroup, dump } = await startApi()
+  const { creator, member, challenge, detail } = await startGroup()
+  await challenge()
+  await member.run({}, { note: 'By the old mill' })
+  await member.ok('PUT /me/badges', {
+    badges: [{ badgeCode: 'firstRun', earnedAt: '2025-06-01T00:00:00Z' }],
+  })
+  const theirs = await member.ok('POST /groups', { name: 'Their own' })
+  await creator.ok('POST /groups/join', { code: theirs.inviteCode })
+
+  expect(await member.ok('POST /me/deletion')).toEqual({ state: 'pending' })
+  expect((await dump()).deletion_requests).toMatchObject([{ userId: member.id, state: 'pending' }])
+  expect(await member.call('GET /me')).toMatchObject({
+    status: 401,
+    body: { code: 'account_deleted' },
+  })
+  expect(await detail()).toMatchObject({
+    members: [{ userId: creator.id }],
+    runs: [],
+    challenges: [{ total: 0 }],
+  })
+  expect((await challenge()).total).toBe(0)
+  expect(await creator.ok('GET /groups')).toHaveLength(1)
+
+  await Promise.all([keepHouse(api), keepHouse(api)])
+  const { deletion_requests: requests, ...rest } = await dump()
+  expect(requests).toMatchObject([{ state: 'done' }])
+  expect(rest.tracks).toEqual([])
+  for (const trace of [member.id, member.email, 'Member', 'old mill', 'Their own'])
+    expect(JSON.stringify(rest)).not.toContain(`${trace}`)
+  expect((await call('POST /auth/refresh', member.tokens)).body.code).toBe('account_deleted')
+
+  const afresh = await signIn('Back again', member.email)
+  await afresh.ok('POST /me/deletion')
+  expect((await signIn('And again', member.email)).id).not.toBe(afresh.id)
+})

@@ -1,0 +1,110 @@
+import { LIMITS } from '@relaxed/core/limits'
+import { randomUUID } from 'node:crypto'
+import type { Db, GroupRow } from './tables'
+
+/** The groups that a user is in now. */
+export function groupsOf(db: Db, userId: string) {
+  return db
+    .selectFrom('memberships')
+    .innerJoin('groups', 'groups.id', 'memberships.groupId')
+    .selectAll('groups')
+    .where('userId', '=', userId)
+    .where('leftAt', 'is', null)
+}
+
+export function findGroupOfMember(db: Db, userId: string, groupId: string) {
+  return groupsOf(db, userId).where('groupId', '=', groupId).executeTakeFirst()
+}
+
+export function findGroupByInvite(db: Db, inviteCode: string) {
+  return db.selectFrom('groups').selectAll().where('inviteCode', '=', inviteCode).executeTakeFirst()
+}
+
+/** Makes changes to a group's members, challenges and totals take turns. Lock the user first. */
+export async function lockGroups(db: Db, ids: string[]) {
+  if (!ids.length) return
+  await db
+    .updateTable('groups')
+    .set((eb) => ({ version: eb('version', '+', 1) }))
+    .where('id', 'in', ids)
+    .execute()
+}
+
+/** Locks every group that the user is or was in, and gives their stays as they then stand. */
+export async function lockStaysOf(db: Db, userId: string) {
+  const stays = db.selectFrom('memberships').selectAll().where('userId', '=', userId)
+  const groupIds = (await stays.execute()).map(({ groupId }) => groupId)
+  await lockGroups(db, groupIds)
+  return groupIds.length ? stays.execute() : []
+}
+
+export function staysIn(db: Db, groupId: string) {
+  return db.selectFrom('memberships').selectAll().where('groupId', '=', groupId).execute()
+}
+
+export function membersOf(db: Db, groupId: string) {
+  return db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['userId', 'displayName'])
+    .where('groupId', '=', groupId)
+    .where('leftAt', 'is', null)
+    .execute()
+}
+
+export async function addGroup(db: Db, group: GroupRow) {
+  await db.insertInto('groups').values(group).execute()
+}
+
+export async function setInviteCode(db: Db, id: string, inviteCode: string) {
+  await db.updateTable('groups').set({ inviteCode }).where('id', '=', id).execute()
+}
+
+const changeMemberCount = (db: Db, groupId: string, change: number) =>
+  db
+    .updateTable('groups')
+    .set((eb) => ({ memberCount: eb('memberCount', '+', change) }))
+    .where('id', '=', groupId)
+
+/** False if the group is full. Only a conditional update holds that line on every database. */
+export async function addMember(db: Db, groupId: string, userId: string, now: number) {
+  const { numUpdatedRows } = await changeMemberCount(db, groupId, 1)
+    .where('memberCount', '<', LIMITS.membersPerGroup)
+    .executeTakeFirstOrThrow()
+  if (!numUpdatedRows) return false
+  await db
+    .insertInto('memberships')
+    .values({ id: randomUUID(), groupId, userId, joinedAt: now, leftAt: null })
+    .execute()
+  return true
+}
+
+/** False if they were not a member. Their runs leave the feed, but not the totals. */
+export async function endStay(db: Db, groupId: string, userId: string, now: number) {
+  const { numUpdatedRows } = await db
+    .updateTable('memberships')
+    .set({ leftAt: now })
+    .where((eb) => eb.and({ groupId, userId }))
+    .where('leftAt', 'is', null)
+    .executeTakeFirstOrThrow()
+  if (!numUpdatedRows) return false
+  await changeMemberCount(db, groupId, -1).execute()
+  await db
+    .deleteFrom('feed_entries')
+    .where((eb) => eb.and({ groupId, userId }))
+    .execute()
+  return true
+}
+
+export async function removeGroup(db: Db, groupId: string) {
+  const challenges = await db
+    .selectFrom('challenges')
+    .select('id')
+    .where('groupId', '=', groupId)
+    .execute()
+  for (const { id } of challenges)
+    await db.deleteFrom('contributions').where('challengeId', '=', id).execute()
+  for (const table of ['challenges', 'feed_entries', 'memberships'] as const)
+    await db.deleteFrom(table).where('groupId', '=', groupId).execute()
+  await db.deleteFrom('groups').where('id', '=', groupId).execute()
+}

@@ -1,0 +1,76 @@
+import { isLoopback } from '@relaxed/core/loopback'
+import Sqlite from 'better-sqlite3'
+import {
+  CompiledQuery,
+  Kysely,
+  Migrator,
+  MysqlDialect,
+  sql,
+  SqliteAdapter,
+  SqliteDialect,
+  type Dialect,
+} from 'kysely'
+import { createPool } from 'mysql2'
+import * as firstRelease from './migrations/001-first-release'
+import type { Db, Tables } from './tables'
+
+const MIGRATIONS = { '001-first-release': firstRelease }
+
+function sqliteDialect(path: string): Dialect {
+  const database = new Sqlite(path)
+  database.pragma('journal_mode = WAL')
+  // An acknowledged run must outlast a power cut, and a deleted one must not linger in the file.
+  database.pragma('synchronous = FULL')
+  database.pragma('secure_delete = ON')
+  return new SqliteDialect({ database })
+}
+
+export function mariaDbOptions(address: string) {
+  const url = new URL(address)
+  return {
+    host: url.hostname.replace(/^\[|\]$/g, ''),
+    port: Number(url.port) || 3306,
+    user: decodeURIComponent(url.username),
+    password: decodeURIComponent(url.password),
+    database: decodeURIComponent(url.pathname.slice(1)),
+    charset: 'utf8mb4',
+    decimalNumbers: true,
+    ssl: isLoopback(url.hostname) ? undefined : { rejectUnauthorized: true, verifyIdentity: true },
+  }
+}
+
+function mariaDbDialect(address: string): Dialect {
+  return new MysqlDialect({
+    pool: createPool(mariaDbOptions(address)),
+    async onCreateConnection(connection) {
+      // Reads after taking a lock must see the latest rows, on whichever Galera node wrote them.
+      const setting = "set session tx_isolation = 'READ-COMMITTED', wsrep_sync_wait = 7"
+      await connection.executeQuery(CompiledQuery.raw(setting))
+    },
+  })
+}
+
+/** Opens a MariaDB URL or a SQLite file, and brings it up to date. */
+export async function openDatabase(location: string): Promise<Db> {
+  const isMariaDb = /^(mariadb|mysql):/.test(location)
+  const db = new Kysely<Tables>({ dialect: (isMariaDb ? mariaDbDialect : sqliteDialect)(location) })
+  // MariaDB's default collation would take "á" for "a".
+  const tableOptions = sql.raw(isMariaDb ? 'collate utf8mb4_nopad_bin' : '')
+  const migrations = Object.entries(MIGRATIONS).map(([name, { up }]) => [
+    name,
+    { up: (schema: Kysely<unknown>) => up(schema, tableOptions) },
+  ])
+  const provider = { getMigrations: async () => Object.fromEntries(migrations) }
+  const { error } = await new Migrator({ db, provider }).migrateToLatest()
+  if (error) {
+    await db.destroy()
+    throw error
+  }
+  return db
+}
+
+/** SQLite's log keeps old copies of pages until it is folded into the main file. */
+export async function flushErasedRows(db: Db) {
+  if (db.getExecutor().adapter instanceof SqliteAdapter)
+    await sql`pragma wal_checkpoint(truncate)`.execute(db)
+}

@@ -1,0 +1,70 @@
+import { isSharedDuring } from '@relaxed/core/challenges'
+import { countRun, withdraw, type CountedRun } from './contributions'
+import { lockStaysOf } from './groups'
+import type { Db } from './tables'
+
+/** Brings feeds and totals in line with a run that was added, changed or deleted. */
+export async function followRun(
+  db: Db,
+  before: CountedRun | undefined,
+  after: CountedRun | undefined,
+) {
+  const [was, is] = [before, after].map((run) => (run?.visibility === 'groups' ? run : undefined))
+  const userId = (was ?? is)?.userId
+  if (!userId) return
+  const stays = await lockStaysOf(db, userId)
+
+  const countedIn = was ? await withdraw(db, 'runId', was.id) : []
+  if (was) await db.deleteFrom('feed_entries').where('runId', '=', was.id).execute()
+  if (!is) return
+
+  // Leaving, or an early end, takes back nothing that was counted.
+  await countRun(db, is, stays, was?.startedAt === is.startedAt ? countedIn : [])
+  const entries = stays
+    .filter((stay) => stay.leftAt === null && isSharedDuring(is, stay))
+    .map(({ groupId }) => ({ groupId, runId: is.id, userId, startedAt: is.startedAt }))
+  if (entries.length) await db.insertInto('feed_entries').values(entries).execute()
+}
+
+export function findFeedEntry(db: Db, groupId: string, runId: string) {
+  return db
+    .selectFrom('feed_entries')
+    .selectAll()
+    .where((eb) => eb.and({ groupId, runId }))
+    .executeTakeFirst()
+}
+
+/** Newest first, starting after the entry `olderThan`. */
+export function feedPage(
+  db: Db,
+  groupId: string,
+  limit: number,
+  olderThan?: { startedAt: number; runId: string },
+) {
+  let entries = db
+    .selectFrom('feed_entries')
+    .select(['runId', 'startedAt'])
+    .where('groupId', '=', groupId)
+  if (olderThan)
+    entries = entries
+      .where('startedAt', '<=', olderThan.startedAt)
+      .where((eb) => eb('startedAt', '<', olderThan.startedAt).or('runId', '<', olderThan.runId))
+  // The page is picked first, so that no planner can choose to join the whole feed.
+  const page = entries.orderBy('startedAt', 'desc').orderBy('runId', 'desc').limit(limit).as('page')
+  return db
+    .selectFrom(page)
+    .innerJoin('runs', 'runs.id', 'page.runId')
+    .innerJoin('tracks', 'tracks.runId', 'page.runId')
+    .select([
+      'runs.id',
+      'runs.userId',
+      'runs.startedAt',
+      'timeZone',
+      'note',
+      'outline',
+      'zones as ownZones',
+    ])
+    .orderBy('page.startedAt', 'desc')
+    .orderBy('page.runId', 'desc')
+    .execute()
+}

@@ -1,0 +1,96 @@
+import type { BadgeCode } from '@relaxed/core/badges'
+import type { Membership, Period } from '@relaxed/core/challenges'
+import type { ChallengeDraft } from '@relaxed/core/schemas/group'
+import type { Visibility } from '@relaxed/core/schemas/run'
+import type { Units } from '@relaxed/core/units'
+import type { Kysely } from 'kysely'
+
+// Instants are epoch milliseconds and booleans are 0 or 1, which both databases read alike.
+
+export interface UserRow {
+  id: string
+  /** Null from the moment deletion is requested. */
+  email: string | null
+  displayName: string | null
+  units: Units
+  weightKg: number | null
+  messageTime: string | null
+  createdAt: number
+  /** Counts this user's changes. Raising it is also how a transaction locks the user. */
+  revision: number
+}
+
+export interface RunRow {
+  id: string
+  userId: string
+  startedAt: number
+  endedAt: number
+  updatedAt: number
+  timeZone: string
+  activeSeconds: number
+  distanceM: number
+  calories: number
+  steps: number | null
+  visibility: Visibility
+  note: string | null
+  thumbnail: string
+  /** JSON. */
+  pauses: string
+  /** JSON. */
+  zones: string
+}
+
+export interface GroupRow {
+  id: string
+  name: string
+  creatorId: string
+  inviteCode: string
+  createdAt: number
+  memberCount: number
+  /** Raising it is how a transaction locks the group. */
+  version: number
+}
+
+export interface ChallengeRow extends ChallengeDraft, Period {
+  id: string
+  groupId: string
+  createdAt: number
+  /** The sum of its contributions, kept up to date so that reading it costs nothing. */
+  parts: number
+  completed: number
+}
+
+export interface Tables {
+  users: UserRow
+  sign_in_codes: {
+    emailHash: string
+    codeHash: string
+    expiresAt: number
+    tries: number
+    sent: number
+    countedUntil: number
+  }
+  sessions: {
+    id: string
+    userId: string
+    tokenHash: string
+    previousHash: string
+    expiresAt: number
+  }
+  deletion_requests: { userId: string; requestedAt: number; state: 'pending' | 'done' }
+  badges: { userId: string; badgeCode: BadgeCode; earnedAt: number }
+  runs: RunRow
+  /** One row for every run id ever seen. With no run beside it, the run was deleted. */
+  run_changes: { runId: string; userId: string; revision: number }
+  tracks: { runId: string; userId: string; points: Buffer; outline: Buffer | null }
+  /** `zone` is JSON, and `uses` counts the runs that start or end in it. */
+  zones: { userId: string; zone: string; uses: number }
+  groups: GroupRow
+  /** One row for each stay in a group. */
+  memberships: Membership & { id: string; groupId: string; userId: string }
+  challenges: ChallengeRow
+  contributions: { challengeId: string; runId: string; userId: string; parts: number }
+  feed_entries: { groupId: string; runId: string; userId: string; startedAt: number }
+}
+
+export type Db = Kysely<Tables>

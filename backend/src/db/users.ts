@@ -1,0 +1,70 @@
+import { DEFAULT_MESSAGE_TIME, type Profile } from '@relaxed/core/schemas/profile'
+import { randomUUID } from 'node:crypto'
+import { accountDeleted } from '../api'
+import type { Db, Tables, UserRow } from './tables'
+import { inTransaction } from './transaction'
+
+/** Shown until a name is chosen. The address is never used for one, since groups see names. */
+export const nameOf = ({ displayName }: Pick<UserRow, 'displayName'>) => displayName ?? 'Runner'
+
+export async function findOrAddUser(db: Db, email: string, now: number): Promise<UserRow> {
+  const known = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst()
+  if (known) return known
+  const profile = {
+    displayName: null,
+    units: 'km',
+    weightKg: null,
+    messageTime: DEFAULT_MESSAGE_TIME,
+  } as const
+  const user = { id: randomUUID(), email, createdAt: now, revision: 0, ...profile }
+  await db.insertInto('users').values(user).execute()
+  return user
+}
+
+export function readUser(db: Db, id: string): Promise<UserRow> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(accountDeleted)
+}
+
+async function lockUser(db: Db, id: string) {
+  const { numUpdatedRows } = await db
+    .updateTable('users')
+    .set((eb) => ({ revision: eb('revision', '+', 1) }))
+    .where('id', '=', id)
+    .where('email', 'is not', null)
+    .executeTakeFirstOrThrow()
+  if (!numUpdatedRows) throw accountDeleted()
+}
+
+/** A transaction in which a user's changes take turns. It fails if a deletion got there first. */
+export function asUser<T>(db: Db, userId: string, work: (trx: Db) => Promise<T>): Promise<T> {
+  return inTransaction(db, async (trx) => {
+    await lockUser(trx, userId)
+    return work(trx)
+  })
+}
+
+export async function updateProfile(db: Db, id: string, changes: Partial<Profile>) {
+  if (Object.keys(changes).length)
+    await db.updateTable('users').set(changes).where('id', '=', id).execute()
+}
+
+export function readBadges(db: Db, userId: string) {
+  return db
+    .selectFrom('badges')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('earnedAt')
+    .execute()
+}
+
+export async function addBadges(db: Db, badges: Tables['badges'][]) {
+  await db.insertInto('badges').ignore().values(badges).execute()
+}

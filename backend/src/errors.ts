@@ -1,0 +1,38 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
+import { Refusal, type Api } from './api'
+
+/** Messages from drivers and parsers quote their input, so only the kind and place are logged. */
+export function loggable(error: unknown) {
+  const { name, code, stack = '', message = '' } = error as Partial<FastifyError>
+  const frames = stack
+    .replace(message, '')
+    .split('\n')
+    .filter((line) => line.startsWith('    at '))
+  return { error: name, code, at: frames.slice(0, 5).map((line) => line.trim()) }
+}
+
+function refusalFor(error: FastifyError, request: FastifyRequest): Refusal | null {
+  if (error instanceof Refusal) return error
+  const [issue] = error.validation ?? []
+  if (issue)
+    return new Refusal(
+      'invalid_request',
+      `${issue.instancePath.slice(1) || error.validationContext}: ${issue.message}`,
+    )
+  if (error.statusCode === 413)
+    return new Refusal(
+      'too_large',
+      `A request body is at most ${request.routeOptions.bodyLimit / 2 ** 20} MB`,
+    )
+  if (error.statusCode === 429) return new Refusal('too_many_requests', error.message)
+  return (error.statusCode ?? 500) < 500 ? new Refusal('invalid_request', error.message) : null
+}
+
+export const errorHandler =
+  (api: Api) => (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
+    const refusal = refusalFor(error, request)
+    if (!refusal) api.log(loggable(error))
+    const { status, code, message } =
+      refusal ?? new Refusal('server_error', 'Something went wrong on the server. Try again.')
+    return reply.status(status).send({ code, message })
+  }

@@ -1,0 +1,31 @@
+import type { Api } from '../api'
+import { eraseUser, pendingDeletions } from '../db/deletions'
+import { flushErasedRows } from '../db/open'
+import { removeStaleSessions } from '../db/sessions'
+import { removeStaleCodes } from '../db/signInCodes'
+import { inTransaction } from '../db/transaction'
+import { loggable } from '../errors'
+
+const EVERY_MS = 10 * 60_000
+
+/** Finishes deletions and drops what has expired. Any number of processes may run it at once. */
+export async function keepHouse({ db, now }: Api) {
+  for (const userId of await pendingDeletions(db))
+    await inTransaction(db, (trx) => eraseUser(trx, userId))
+  await inTransaction(db, async (trx) => {
+    await removeStaleCodes(trx, now())
+    await removeStaleSessions(trx, now())
+  })
+  await flushErasedRows(db)
+}
+
+/** Runs now and every ten minutes. Gives the function that stops it. */
+export function scheduleHousekeeping(api: Api) {
+  const run = () => keepHouse(api).catch((error) => api.log(loggable(error)))
+  let latest = run()
+  const timer = setInterval(() => (latest = latest.then(run)), EVERY_MS)
+  return () => {
+    clearInterval(timer)
+    return latest
+  }
+}

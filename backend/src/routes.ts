@@ -1,0 +1,156 @@
+import { LIMITS } from '@relaxed/core/limits'
+import * as account from '@relaxed/core/schemas/account'
+import { errorSchema } from '@relaxed/core/schemas/errors'
+import * as group from '@relaxed/core/schemas/group'
+import { profileSchema } from '@relaxed/core/schemas/profile'
+import * as sync from '@relaxed/core/schemas/sync'
+import type { FastifyInstance, FastifyRequest } from 'fastify'
+import type { ZodTypeProvider } from 'fastify-type-provider-zod'
+import { z } from 'zod'
+import type { Api } from './api'
+import * as auth from './controllers/auth'
+import * as challenges from './controllers/challenges'
+import { showGroup } from './controllers/groupDetail'
+import * as groups from './controllers/groups'
+import { checkHealth } from './controllers/health'
+import * as me from './controllers/me'
+import * as runs from './controllers/runs'
+import { DELETION_PAGE } from './deletionPage'
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    userId: string
+  }
+}
+
+const id = z.uuid().toLowerCase()
+const byId = z.object({ id })
+const done = z.object({})
+
+const takes = <Parts extends object, Reply extends z.ZodType>(parts: Parts, reply: Reply) => ({
+  schema: { ...parts, response: { 200: reply, '4xx': errorSchema } },
+})
+
+// A whole running club may share one network. Guessing codes is limited per address as well.
+const perNetwork = { rateLimit: { max: 600, timeWindow: '1 minute' } }
+const perUser = {
+  rateLimit: {
+    max: 120,
+    timeWindow: '10 minutes',
+    hook: 'preHandler' as const,
+    keyGenerator: (r: FastifyRequest) => r.userId,
+  },
+}
+
+function addOpenRoutes(server: FastifyInstance, api: Api) {
+  const app = server.withTypeProvider<ZodTypeProvider>()
+  const hidden = { schema: { hide: true } }
+
+  app.get('/health', takes({}, z.object({ status: z.string(), mode: z.string() })), () =>
+    checkHealth(api),
+  )
+  app.get('/openapi.json', hidden, () => app.swagger())
+  app.get('/delete-my-data', hidden, (_, reply) => reply.type('text/html').send(DELETION_PAGE))
+
+  app.post(
+    '/auth/request-code',
+    { ...takes({ body: account.codeRequestSchema }, done), config: perNetwork },
+    (r) => auth.requestCode(api, r.body),
+  )
+  app.post(
+    '/auth/verify',
+    { ...takes({ body: account.verifyRequestSchema }, account.signInSchema), config: perNetwork },
+    (r) => auth.verify(api, r.body),
+  )
+  app.post(
+    '/auth/refresh',
+    takes({ body: account.refreshRequestSchema }, account.tokensSchema),
+    (r) => auth.refresh(api, r.body.refreshToken),
+  )
+  app.post('/auth/sign-out', takes({ body: account.refreshRequestSchema }, done), (r) =>
+    auth.signOut(api, r.body.refreshToken),
+  )
+}
+
+function addSignedInRoutes(server: FastifyInstance, api: Api) {
+  const app = server.withTypeProvider<ZodTypeProvider>()
+  app.decorateRequest('userId', '')
+  app.addHook(
+    'onRoute',
+    ({ schema }) => void Object.assign(schema ?? {}, { security: [{ bearer: [] }] }),
+  )
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('Cache-Control', 'no-store')
+    request.userId = await auth.identify(api, request.headers.authorization)
+  })
+
+  app.get('/me', takes({}, account.userSchema), (r) => me.show(api, r.userId))
+  app.patch('/me', takes({ body: profileSchema.partial() }, account.userSchema), (r) =>
+    me.edit(api, r.userId, r.body),
+  )
+  app.put('/me/badges', takes({ body: account.badgeListSchema }, account.badgeListSchema), (r) =>
+    me.mergeBadges(api, r.userId, r.body.badges),
+  )
+  app.post('/me/deletion', takes({}, account.deletionSchema), (r) =>
+    me.requestDeletion(api, r.userId),
+  )
+
+  app.get('/runs', takes({ querystring: sync.runChangesQuerySchema }, sync.runChangesSchema), (r) =>
+    runs.listChanges(api, r.userId, r.query.cursor),
+  )
+  app.get('/runs/:id', takes({ params: byId }, sync.runWithPointsSchema), (r) =>
+    runs.show(api, r.userId, r.params.id),
+  )
+  app.put(
+    '/runs/:id',
+    {
+      ...takes({ params: byId, body: sync.runUploadSchema }, sync.serverRunSchema),
+      bodyLimit: LIMITS.requestBytes,
+    },
+    (r) => runs.upload(api, r.userId, r.params.id, r.body),
+  )
+  app.delete('/runs/:id', takes({ params: byId }, done), (r) =>
+    runs.remove(api, r.userId, r.params.id),
+  )
+
+  app.get('/groups', takes({}, group.groupListSchema), (r) => groups.list(api, r.userId))
+  app.post('/groups', takes({ body: group.groupDraftSchema }, group.groupSchema), (r) =>
+    groups.create(api, r.userId, r.body.name),
+  )
+  app.post(
+    '/groups/join',
+    { ...takes({ body: group.joinRequestSchema }, group.groupSchema), config: perUser },
+    (r) => groups.join(api, r.userId, r.body.code),
+  )
+  app.get(
+    '/groups/:id',
+    takes({ params: byId, querystring: group.groupDetailQuerySchema }, group.groupDetailSchema),
+    (r) => showGroup(api, r.userId, r.params.id, r.query.cursor),
+  )
+  app.delete('/groups/:id', takes({ params: byId }, done), (r) =>
+    groups.remove(api, r.userId, r.params.id),
+  )
+  app.post('/groups/:id/invite-code', takes({ params: byId }, group.inviteSchema), (r) =>
+    groups.renewInvite(api, r.userId, r.params.id),
+  )
+  app.delete(
+    '/groups/:id/members/:userId',
+    takes({ params: byId.extend({ userId: id }) }, done),
+    (r) => groups.removeMember(api, r.userId, r.params.id, r.params.userId),
+  )
+  app.post(
+    '/groups/:id/challenges',
+    takes({ params: byId, body: group.challengeDraftSchema }, group.challengeSchema),
+    (r) => challenges.create(api, r.userId, r.params.id, r.body),
+  )
+  app.post(
+    '/groups/:id/challenges/:challengeId/end',
+    takes({ params: byId.extend({ challengeId: id }) }, group.challengeSchema),
+    (r) => challenges.end(api, r.userId, r.params.id, r.params.challengeId),
+  )
+}
+
+export async function addRoutes(app: FastifyInstance, api: Api) {
+  addOpenRoutes(app, api)
+  await app.register(async (signedIn) => addSignedInRoutes(signedIn, api))
+}

@@ -1,0 +1,63 @@
+import compress from '@fastify/compress'
+import rateLimit from '@fastify/rate-limit'
+import swagger from '@fastify/swagger'
+import Fastify from 'fastify'
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod'
+import { notFound, type Api } from './api'
+import { errorHandler } from './errors'
+import { addRoutes } from './routes'
+import { guardTransport, tlsOptions } from './security/transport'
+import { serveWebApp } from './web'
+
+const REQUEST_TIMEOUT_MS = 120_000
+
+/** `webRoot` is the folder of the web build. Without it, this is the API alone. */
+export async function buildServer(api: Api, webRoot?: string) {
+  const app = Fastify({
+    https: tlsOptions(api.config),
+    trustProxy: api.config.TLS_PROXY,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: errorHandler(api),
+  })
+  app.setValidatorCompiler(validatorCompiler)
+  app.setSerializerCompiler(serializerCompiler)
+  app.setErrorHandler(errorHandler(api))
+
+  // HTTP clients often label an empty body as JSON, which Fastify would refuse.
+  const parseJson = app.getDefaultJsonParser('error', 'error')
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
+  )
+
+  await guardTransport(app, api.config)
+  await app.register(compress, { encodings: ['gzip'] })
+  await app.register(rateLimit, { global: false })
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      info: { title: 'Relaxed Running Tracker', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  })
+
+  // The route's pattern is logged, never the URL, which can hold an invite code.
+  if (api.config.MODE === 'production')
+    app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) =>
+      api.log({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }),
+    )
+
+  await addRoutes(app, api)
+  const sendPage = webRoot && (await serveWebApp(app, webRoot))
+  app.setNotFoundHandler((request, reply) => {
+    const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html')
+    if (sendPage && wantsPage) return sendPage(reply)
+    throw notFound('route')
+  })
+  return app
+}
