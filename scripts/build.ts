@@ -3,12 +3,14 @@ import { execSync } from 'node:child_process'
 import { createHash } from 'node:crypto'
 import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
+import { gzipSync } from 'node:zlib'
 
 const WEB_SOURCES = [
   'package-lock.json',
   'core/src',
   'frontend/app.config.ts',
   'frontend/index.tsx',
+  'frontend/metro.config.js',
   'frontend/assets',
   'frontend/src',
 ]
@@ -49,8 +51,10 @@ function buildWebIfChanged() {
   execSync('npx expo export --platform web --output-dir ../dist/web', {
     cwd: 'frontend',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    stdio: ['ignore', 2, 2],
+    stdio: ['ignore', 'ignore', 'inherit'],
   })
+  for (const file of filesUnder('dist/web').filter((name) => /\.(js|ttf)$/.test(name)))
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)))
   writeFileSync(WEB_STAMP, stamp)
 }
 

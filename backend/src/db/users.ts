@@ -1,11 +1,10 @@
-import { DEFAULT_MESSAGE_TIME, type Profile } from '@relaxed/core/schemas/profile'
+import { DEFAULT_MESSAGE_TIME, DEFAULT_NAME, type Profile } from '@relaxed/core/schemas/profile'
 import { randomUUID } from 'node:crypto'
 import { accountDeleted } from '../api'
 import type { Db, Tables, UserRow } from './tables'
 import { inTransaction } from './transaction'
 
-/** Shown until a name is chosen. The address is never used for one, since groups see names. */
-export const nameOf = ({ displayName }: Pick<UserRow, 'displayName'>) => displayName ?? 'Runner'
+export const nameOf = ({ displayName }: Pick<UserRow, 'displayName'>) => displayName ?? DEFAULT_NAME
 
 export async function findOrAddUser(db: Db, email: string, now: number): Promise<UserRow> {
   const known = await db

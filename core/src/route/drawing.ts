@@ -26,7 +26,7 @@ export function roundStepAbove(value: number): number {
   return power * ([1, 2, 5].find((step) => step * power >= value) ?? 10)
 }
 
-function placeBetween(from: Place, to: Place, share: number): Place {
+export function placeBetween(from: Place, to: Place, share: number): Place {
   const plane = planeAround(from)
   const { x, y } = plane.toOffset(to)
   return plane.toPlace({ x: x * share, y: y * share })

@@ -4,6 +4,8 @@ import { UNITS } from '../units'
 import { boundedText } from './text'
 
 export const DEFAULT_MESSAGE_TIME = '08:00'
+/** Shown until a name is chosen. The address is never used for one, since groups see names. */
+export const DEFAULT_NAME = 'Runner'
 
 export const profileSchema = z.object({
   displayName: boundedText(1, LIMITS.displayName),

@@ -13,6 +13,7 @@ import { addSteps, setSteps } from '@relaxed/core/recording/stepCount'
 import { activeSpans } from '@relaxed/core/timeline'
 import type { TrackPoint } from '@relaxed/core/track'
 import type { Journal } from '../storage/journal'
+import { createSignal } from '../storage/signal'
 import { locationSwitch, type LocationUpdates } from './locationSwitch'
 
 export interface RecorderPorts {
@@ -29,7 +30,7 @@ export type StartOutcome = 'started' | 'alreadyRunning' | 'storageFull' | 'locat
 /** Keeps one run at a time safe on disk, with location on exactly while that run needs it. */
 export function createRecorder(ports: RecorderPorts) {
   const { journal } = ports
-  const listeners = new Set<() => void>()
+  const { emit: announce, subscribe } = createSignal()
   const stored = journal.load()
   const storedRun = stored.run ?? salvage(ports.newId(), ports.timeZone(), stored.points)
   let session: Session | null = storedRun && sessionOf(storedRun, stored.points, true)
@@ -38,7 +39,6 @@ export function createRecorder(ports: RecorderPorts) {
 
   const needsLocation = () => session !== null && live.needsLocation(session.run)
   const location = locationSwitch(ports.location, needsLocation)
-  const announce = () => listeners.forEach((listener) => listener())
 
   /** Applies a step to the run, if there is one, and stores the result before anything else. */
   function change(step: (current: Session, now: number) => TrackPoint[] | void) {
@@ -129,16 +129,13 @@ export function createRecorder(ports: RecorderPorts) {
     setSteps: (count: number) =>
       change(({ run, track }, now) => setSteps(run, count, now, track.distanceM)),
 
-    subscribe(listener: () => void) {
-      listeners.add(listener)
-      return () => void listeners.delete(listener)
-    },
-
+    subscribe,
     status: () =>
       session && {
         id: session.run.id,
         phase: live.phaseOf(session.run),
         interrupted: session.run.interrupted,
+        reminded: session.run.reminded,
         storageFull,
       },
     points: (): readonly TrackPoint[] => session?.track.points ?? [],

@@ -1,0 +1,81 @@
+import { Assets as navigationAssets } from '@react-navigation/elements'
+import { createTheme, ThemeProvider } from '@rneui/themed'
+import { Asset } from 'expo-asset'
+import { loadAsync as loadFonts } from 'expo-font'
+import { preventAutoHideAsync } from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import { setBackgroundColorAsync } from 'expo-system-ui'
+import { useEffect, useLayoutEffect, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { toast, Toaster } from 'sonner-native'
+import { ActionButton } from './components/ActionButton'
+import { BadgeCelebration } from './components/BadgeCelebration'
+import { CrashBoundary } from './components/CrashBoundary'
+import { ICON_FONT } from './components/Icon'
+import { Message } from './components/Message'
+import { Page } from './components/Page'
+import { isOpenElsewhere, takePageBack } from './device/page'
+import { Router } from './navigation/Router'
+import { onRefusal } from './services/sync/pushRuns'
+import { connectApp } from './stores/connectApp'
+import { DARK, usePalette } from './theme'
+
+void preventAutoHideAsync()
+
+function Connected() {
+  const { t } = useTranslation()
+  // Before the navigator's own effects, which would rewrite an invite link's address.
+  useLayoutEffect(connectApp, [])
+  useEffect(() => onRefusal(() => toast(t('run.history.refusedToast'), { duration: 10_000 })), [t])
+  return (
+    <>
+      <Router />
+      <BadgeCelebration />
+    </>
+  )
+}
+
+function OpenElsewhere() {
+  const { t } = useTranslation()
+  return (
+    <Page bare>
+      <Message heading={1} title={t('common.elsewhere.title')} body={t('common.elsewhere.body')}>
+        <ActionButton label={t('common.elsewhere.action')} onPress={takePageBack} />
+      </Message>
+    </Page>
+  )
+}
+
+export function App() {
+  const palette = usePalette()
+  const mode = palette === DARK ? 'dark' : 'light'
+  const theme = useMemo(
+    () => createTheme({ mode, [`${mode}Colors`]: { primary: palette.green } }),
+    [mode, palette],
+  )
+  useEffect(() => void setBackgroundColorAsync(palette.ground), [palette])
+  useEffect(
+    () => void Promise.allSettled([Asset.loadAsync(navigationAssets), loadFonts(ICON_FONT)]),
+    [],
+  )
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ThemeProvider theme={theme}>
+          <StatusBar style="auto" />
+          <View role="main" style={[styles.fill, { backgroundColor: palette.ground }]}>
+            <CrashBoundary>{isOpenElsewhere() ? <OpenElsewhere /> : <Connected />}</CrashBoundary>
+            <Toaster theme={mode} position="top-center" />
+          </View>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+})

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from './ActionButton'
+import { AppText } from './AppText'
+import { Notice } from './Notice'
+import { Sheet } from './Sheet'
+import { useAction } from './useAction'
+
+export interface Question {
+  title: string
+  body: string
+  confirm: string
+  cancel?: string
+  destructive?: boolean
+  onConfirm(): unknown
+  explainFailure?(error: unknown): string | false
+}
+
+/** Stays open, with the reason, if the confirmed work fails. */
+export function ConfirmDialog({
+  title,
+  body,
+  confirm,
+  cancel,
+  destructive,
+  onConfirm,
+  explainFailure,
+  onClose,
+}: Question & { onClose(): void }) {
+  const { t } = useTranslation()
+  const action = useAction(async () => {
+    await onConfirm()
+    onClose()
+  }, explainFailure)
+  const confirmButton = (
+    <ActionButton
+      label={confirm}
+      kind={destructive ? 'destructive' : 'main'}
+      busy={action.busy}
+      onPress={action.run}
+    />
+  )
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <AppText centred>{body}</AppText>
+      {action.error && <Notice attention text={action.error} />}
+      {!destructive && confirmButton}
+      <ActionButton label={cancel ?? t('common.cancel')} kind="second" onPress={onClose} />
+      {destructive && confirmButton}
+    </Sheet>
+  )
+}

@@ -1,0 +1,33 @@
+import { Component, type ReactNode } from 'react'
+import { reportCrash } from '../device/crashReports'
+import { i18n } from '../locales/i18n'
+import { ActionButton } from './ActionButton'
+import { Message } from './Message'
+import { Page } from './Page'
+
+/** A broken screen must not take down the process that is recording. React needs a class here. */
+export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
+  state = { crashed: false }
+
+  static getDerivedStateFromError = () => ({ crashed: true })
+
+  componentDidCatch = reportCrash
+
+  render() {
+    if (!this.state.crashed) return this.props.children
+    return (
+      <Page bare>
+        <Message
+          heading={1}
+          title={i18n.t('common.crash.title')}
+          body={i18n.t('common.crash.body')}
+        >
+          <ActionButton
+            label={i18n.t('common.retry')}
+            onPress={() => this.setState({ crashed: false })}
+          />
+        </Message>
+      </Page>
+    )
+  }
+}

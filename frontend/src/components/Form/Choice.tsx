@@ -1,0 +1,59 @@
+import { Pressable, StyleSheet, View } from 'react-native'
+import { useTextScale } from '../../device/textScale'
+import { TOUCH_TARGET, usePalette } from '../../theme'
+import { AppText } from '../AppText'
+
+interface Props<T extends string> {
+  label: string
+  options: readonly T[]
+  labelOf(option: T): string
+  value: NoInfer<T>
+  onChange(value: NoInfer<T>): void
+}
+
+/** One of a few options, side by side unless the text is large. */
+export function Choice<T extends string>({ label, options, labelOf, value, onChange }: Props<T>) {
+  const { green, outline } = usePalette()
+  const flexDirection = useTextScale() > 1.3 ? 'column' : 'row'
+  return (
+    <View style={styles.choice}>
+      <AppText variant="strong">{label}</AppText>
+      <View role="radiogroup" aria-label={label} style={[styles.options, { flexDirection }]}>
+        {options.map((option) => {
+          const chosen = option === value
+          const look = chosen
+            ? { backgroundColor: green, borderColor: green }
+            : { borderColor: outline }
+          return (
+            <Pressable
+              key={option}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(option)}
+              style={({ pressed }) => [styles.option, look, pressed && styles.pressed]}
+            >
+              <AppText variant="strong" tone={chosen ? 'onGreen' : 'text'} centred>
+                {labelOf(option)}
+              </AppText>
+            </Pressable>
+          )
+        })}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  choice: { gap: 6 },
+  options: { gap: 8, flexWrap: 'wrap' },
+  option: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    padding: 10,
+    borderWidth: 1,
+    borderRadius: 10,
+  },
+  pressed: { opacity: 0.7 },
+})

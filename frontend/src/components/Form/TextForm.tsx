@@ -1,0 +1,43 @@
+import { revalidateLogic, useForm } from '@tanstack/react-form'
+import type { ComponentProps } from 'react'
+import { ActionButton } from '../ActionButton'
+import { Card } from '../Card'
+import { useAction } from '../useAction'
+import { Field } from './Field'
+import { bind } from './fieldRules'
+
+interface Props {
+  field: ComponentProps<typeof Field>
+  initial?: string
+  problemOf(text: string): string | undefined
+  submitLabel: string
+  onSubmit(text: string): Promise<unknown>
+}
+
+/** A form of one field that goes to the server. What was typed stays if that fails. */
+export function TextForm({ field: look, initial = '', problemOf, submitLabel, onSubmit }: Props) {
+  const submit = useAction(onSubmit)
+  const form = useForm({
+    defaultValues: { text: initial },
+    validationLogic: revalidateLogic(),
+    onSubmit: ({ value }) => submit.run(value.text),
+  })
+  return (
+    <>
+      <Card>
+        <form.Field name="text" validators={{ onDynamic: ({ value }) => problemOf(value) }}>
+          {(field) => (
+            <Field
+              {...look}
+              {...bind(field)}
+              error={bind(field).error ?? submit.error}
+              returnKeyType="go"
+              onSubmitEditing={() => form.handleSubmit()}
+            />
+          )}
+        </form.Field>
+      </Card>
+      <ActionButton label={submitLabel} busy={submit.busy} onPress={form.handleSubmit} />
+    </>
+  )
+}

@@ -1,0 +1,46 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { HeaderHeightContext } from '@react-navigation/elements'
+import { use, type ReactNode } from 'react'
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { COLUMN, GAP } from '../theme'
+
+interface Props {
+  children: ReactNode
+  /** Stays in thumb reach while the rest scrolls. */
+  footer?: ReactNode
+  /** For a screen with no header above it. */
+  bare?: boolean
+}
+
+/** A screen's body: it scrolls, and keeps clear of the keyboard and the phone's edges. */
+export function Page({ children, footer, bare }: Props) {
+  const insets = useSafeAreaInsets()
+  const headerHeight = use(HeaderHeightContext) ?? 0
+  const paddingBottom = GAP + (use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0)
+  return (
+    // Edge-to-edge Android no longer shrinks the window for the keyboard.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      keyboardVerticalOffset={bare ? 0 : headerHeight}
+      style={[styles.fill, bare && { paddingTop: insets.top }]}
+    >
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+    </KeyboardAvoidingView>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { ...COLUMN, flexGrow: 1, padding: GAP, gap: GAP },
+  footer: { ...COLUMN, paddingHorizontal: GAP, paddingTop: 8, gap: 8 },
+})

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { PERMISSION_KINDS } from '../device/permissions'
+import type { PermissionKind } from '../device/permissionTypes'
+import { checkPermissions, requestPermission, usePermissions } from '../stores/permissions'
+import { ActionButton } from './ActionButton'
+import { AppText } from './AppText'
+import { Card } from './Card'
+import { Icon, type IconName } from './Icon'
+import { SettingsButton } from './SettingsButton'
+
+const ICONS: Record<PermissionKind, IconName> = {
+  location: 'navigate-outline',
+  backgroundLocation: 'lock-closed-outline',
+  motion: 'footsteps-outline',
+  notifications: 'notifications-outline',
+}
+
+function PermissionCard({ kind }: { kind: PermissionKind }) {
+  const { t } = useTranslation()
+  const { [kind]: state, location } = usePermissions()
+  const title = t(`permissions.${kind}.title`)
+  const granted = state === 'granted'
+  // Both systems offer background location only once "while using" has been given.
+  const waiting = kind === 'backgroundLocation' && location !== 'granted'
+  const needsSettings = state === 'blocked' || state === 'approximate' || state === 'servicesOff'
+  return (
+    <Card testID={`permission-${kind}`}>
+      <View style={styles.top}>
+        <Icon name={granted && !waiting ? 'checkmark-circle' : ICONS[kind]} size={26} />
+        <View style={styles.words}>
+          <AppText variant="strong">{title}</AppText>
+          <AppText variant="small" tone="green" aria-live="polite">
+            {waiting ? t('permissions.locationFirst') : state && t(`permissions.state.${state}`)}
+          </AppText>
+          <AppText variant="small" tone="muted">
+            {t(`permissions.${kind}.reason`)} {!granted && t(`permissions.${kind}.skipped`)}
+          </AppText>
+        </View>
+      </View>
+      {!waiting && state === 'askable' && (
+        <ActionButton
+          kind="second"
+          label={t('permissions.setUp')}
+          spokenLabel={`${t('permissions.setUp')}: ${title}`}
+          onPress={() => requestPermission(kind).then(checkPermissions)}
+        />
+      )}
+      {!waiting && needsSettings && (
+        <SettingsButton
+          kind="second"
+          state={state}
+          spokenLabel={`${t('common.settings')}: ${title}`}
+        />
+      )}
+    </Card>
+  )
+}
+
+/** Each permission with its reason and its real state. No prompt appears without a tap. */
+export function PermissionList() {
+  return PERMISSION_KINDS.map((kind) => <PermissionCard key={kind} kind={kind} />)
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', gap: 12 },
+  words: { flex: 1, gap: 2 },
+})

@@ -1,0 +1,40 @@
+import { Circle, G, Path, Text } from 'react-native-svg'
+import { SVG_FONT, usePalette } from '../../theme'
+
+// Each is drawn around 0,0. The flag rises clear of the ring, so both show where a loop closes.
+
+export function StartMarker() {
+  const { green, card } = usePalette()
+  return <Circle testID="start-marker" r={8} fill={card} stroke={green} strokeWidth={4} />
+}
+
+export function FinishMarker() {
+  const { accent, text, card } = usePalette()
+  return (
+    <G testID="finish-marker" strokeLinejoin="round" strokeLinecap="round">
+      <Path d="M0 0V-27" stroke={card} strokeWidth={5} />
+      <Path d="M0-27L17-21L0-15Z" fill={accent} stroke={text} strokeWidth={1.5} />
+      <Path d="M0 0V-27" stroke={text} strokeWidth={2} />
+      <Circle r={4} fill={accent} stroke={text} strokeWidth={1.5} />
+    </G>
+  )
+}
+
+export function DistanceMarker({ count }: { count: number }) {
+  const { card, green, muted } = usePalette()
+  return (
+    <G>
+      <Circle r={9} fill={card} stroke={green} strokeWidth={1} />
+      <Text
+        y={3.5}
+        fontSize={10}
+        fontWeight="700"
+        fontFamily={SVG_FONT}
+        fill={muted}
+        textAnchor="middle"
+      >
+        {count}
+      </Text>
+    </G>
+  )
+}

@@ -1,0 +1,2 @@
+/** The web build contacts no tile server, so the grid is all there is. */
+export const TileMap = () => null

@@ -1,0 +1,65 @@
+import { drawSharedRoute } from '@relaxed/core/route/drawing'
+import { viewportFor } from '@relaxed/core/route/viewport'
+import type { Place } from '@relaxed/core/track'
+import { useTranslation } from 'react-i18next'
+import Svg, { Circle, G, Rect, Text } from 'react-native-svg'
+import { SVG_FONT, usePalette } from '../../theme'
+import { GridLayer } from '../Route/GridLayer'
+import { RouteLayer } from '../Route/RouteLayer'
+
+export const PICTURE = { width: 360, height: 450 }
+const MAP = { width: PICTURE.width, height: 330 }
+const INSET = 24
+
+interface Props {
+  /** Already cut by the hidden zones. The picture is fitted to this alone, not the whole run. */
+  route: Place[][]
+  day: string
+  distance: string
+  time: string
+}
+
+export function SharePicture({ route, day, distance, time }: Props) {
+  const { t } = useTranslation()
+  const { header, onHeader, accent, muted } = usePalette()
+  const viewport = viewportFor(route.flat(), MAP, 44)
+  const right = PICTURE.width - INSET
+  return (
+    <Svg width="100%" height="100%" viewBox={`0 0 ${PICTURE.width} ${PICTURE.height}`}>
+      <GridLayer viewport={viewport} />
+      <RouteLayer drawing={drawSharedRoute(route)} viewport={viewport} />
+      <Rect
+        y={MAP.height}
+        width={PICTURE.width}
+        height={PICTURE.height - MAP.height}
+        fill={header}
+      />
+      <G fontFamily={SVG_FONT} fill={onHeader}>
+        {!route.length && (
+          <Text
+            x={MAP.width / 2}
+            y={MAP.height / 2 - 10}
+            fontSize={15}
+            fill={muted}
+            textAnchor="middle"
+          >
+            {t('run.share.noRoute')}
+          </Text>
+        )}
+        <Text x={INSET} y={381} fontSize={34} fontWeight="700">
+          {distance}
+        </Text>
+        <Text x={right} y={381} fontSize={22} fontWeight="700" textAnchor="end">
+          {time}
+        </Text>
+        <Text x={INSET} y={424} fontSize={14}>
+          {day}
+        </Text>
+        <Text x={right - 18} y={424} fontSize={13} textAnchor="end">
+          {t('common.appName')}
+        </Text>
+        <Circle cx={right - 6} cy={419.5} r={6} fill={accent} />
+      </G>
+    </Svg>
+  )
+}

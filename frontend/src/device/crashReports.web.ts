@@ -1,0 +1,3 @@
+// The web build contacts no host but its own.
+export const startCrashReports = () => {}
+export const reportCrash = () => {}

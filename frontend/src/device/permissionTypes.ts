@@ -1,0 +1,13 @@
+export type PermissionKind = 'location' | 'backgroundLocation' | 'motion' | 'notifications'
+
+export type PermissionState =
+  | 'granted'
+  /** The system will show its prompt. */
+  | 'askable'
+  /** Only Settings can change it now. */
+  | 'blocked'
+  | 'approximate'
+  | 'servicesOff'
+  /** A browser can only ask by using location, so it waits for Start. */
+  | 'askedAtStart'
+  | 'unavailable'

@@ -1,0 +1,42 @@
+export const common = {
+  appName: 'Relaxed Running',
+  back: 'Back',
+  cancel: 'Cancel',
+  continue: 'Continue',
+  done: 'Done',
+  save: 'Save',
+  saved: 'Saved',
+  retry: 'Try again',
+  settings: 'Settings',
+  loading: 'Loading',
+  tooLong: 'That is over {{limit}} characters.',
+  required: 'Fill this in to continue.',
+  unreachable: 'The server could not be reached. Check your connection and try again.',
+  tooManyRequests: 'That was a lot of tries in a row. Wait a few minutes and try again.',
+  failed:
+    'That did not work, and your runs are safe. If the phone is full, free some space and try again.',
+  unsaved: {
+    title: 'Leave without saving?',
+    body: 'What you changed here has not been saved yet.',
+    confirm: 'Leave',
+  },
+  tabs: {
+    home: 'Home',
+    history: 'History',
+    badges: 'Badges',
+    groups: 'Groups',
+    profile: 'Profile',
+  },
+  notFound: {
+    title: 'Nothing here',
+    body: 'This page does not exist, or is not here any more.',
+    action: 'Go to the start',
+  },
+  crash: { title: 'Something went wrong', body: 'Your runs are safe, including one in progress.' },
+  elsewhere: {
+    title: 'Open in another tab',
+    body: 'The app works in one tab at a time, to keep your runs safe.',
+    action: 'Use it here',
+  },
+  units: { km: 'Kilometres', mi: 'Miles' },
+}

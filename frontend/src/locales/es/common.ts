@@ -1,0 +1,45 @@
+export const common = {
+  appName: 'Relaxed Running',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  continue: 'Continuar',
+  done: 'Listo',
+  save: 'Guardar',
+  saved: 'Guardado',
+  retry: 'Reintentar',
+  settings: 'Ajustes',
+  loading: 'Cargando',
+  tooLong: 'Pasa de {{limit}} caracteres.',
+  required: 'Rellena este campo para continuar.',
+  unreachable: 'No se pudo conectar con el servidor. Comprueba tu conexión y reinténtalo.',
+  tooManyRequests: 'Han sido muchos intentos seguidos. Espera unos minutos y reinténtalo.',
+  failed:
+    'No ha funcionado, y tus salidas están a salvo. Si el teléfono está lleno, libera espacio y reinténtalo.',
+  unsaved: {
+    title: '¿Salir sin guardar?',
+    body: 'Lo que has cambiado aquí aún no está guardado.',
+    confirm: 'Salir',
+  },
+  tabs: {
+    home: 'Inicio',
+    history: 'Historial',
+    badges: 'Insignias',
+    groups: 'Grupos',
+    profile: 'Perfil',
+  },
+  notFound: {
+    title: 'Aquí no hay nada',
+    body: 'Esta página no existe o ya no está aquí.',
+    action: 'Ir al inicio',
+  },
+  crash: {
+    title: 'Algo ha fallado',
+    body: 'Tus salidas están a salvo, también la que esté en curso.',
+  },
+  elsewhere: {
+    title: 'Abierta en otra pestaña',
+    body: 'La app funciona en una sola pestaña para mantener tus salidas a salvo.',
+    action: 'Usarla aquí',
+  },
+  units: { km: 'Kilómetros', mi: 'Millas' },
+}

@@ -1,0 +1,134 @@
+export const run = {
+  figures: {
+    time: 'Tiempo',
+    distance: 'Distancia',
+    currentPace: 'Ritmo actual',
+    averagePace: 'Ritmo medio',
+    calories: 'Calorías (estimadas)',
+    steps: 'Pasos',
+    none: 'no disponible',
+  },
+  minutes: '{{minutes}} min',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  describe: 'Mapa de tu ruta: {{distance}} en {{time}}.',
+  map: {
+    title: 'Tu ruta',
+    open: 'Abre el mapa a pantalla completa',
+    empty: 'No hay ruta que dibujar',
+    north: 'N',
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
+    fit: 'Ver toda la ruta',
+    unavailable: 'La ruta tiene copia de seguridad y se verá cuando tengas conexión.',
+  },
+  summary: {
+    title: 'Resumen',
+    first: 'Has salido. De eso se trata.',
+    warm: {
+      a: 'Mira adónde te han llevado tus pies.',
+      b: 'Un rato bien aprovechado.',
+      c: 'Una línea más en tu propio mapa.',
+    },
+    discard: 'Descartar',
+    confirmDiscard: {
+      title: '¿Descartar esta salida?',
+      body: 'Su ruta se borrará y no se podrá recuperar.',
+    },
+    tooShort: {
+      title: 'Ha sido cortita',
+      body: 'Para guardar una salida hacen falta un minuto y 50 metros. No pasa nada: vuelve a empezar cuando quieras.',
+    },
+    noDistance: {
+      title: 'Tu rato ha valido igual',
+      body: 'El GPS ha visto menos de 50 metros, así que no hay ruta que guardar. Pasa bajo techo y en la cinta: esta app mide salidas al aire libre.',
+    },
+    abandoned:
+      'Esta salida llevaba seis horas abierta, así que apagamos la ubicación y la terminamos donde te moviste por última vez.',
+    wentSilent:
+      'No llegó la ubicación durante unos minutos, así que parte de la ruta puede salir discontinua o faltar. El ahorro de energía puede causarlo.',
+  },
+  note: { label: 'Nota (opcional)', placeholder: '¿Qué tal te has sentido?' },
+  visibility: {
+    label: 'Quién puede verla',
+    private: 'Privada',
+    groups: 'Compartida con mis grupos',
+    privateHint:
+      'Privada significa que solo la ves tú. Nadie más ve la ruta, la nota ni los datos.',
+    groupsHint:
+      'Tus grupos ven tu nombre, el día, tu nota y esta parte de la ruta. Suma a sus totales comunes.',
+    guestHint:
+      'No tienes cuenta, así que nadie la ve. Las salidas que añadas luego a una cuenta empiezan como privadas.',
+    preview: 'La ruta tal como la ven los demás, con el inicio y el final ocultos',
+    allHidden: 'Esta ruta queda oculta, y la salida cuenta igual.',
+    stillShared: 'Tus grupos aún pueden ver esta salida hasta que el cambio llegue al servidor.',
+  },
+  detail: {
+    title: 'Salida',
+    saveChanges: 'Guardar cambios',
+    export: 'Exportar como GPX',
+    exportHint: 'Tu propia copia, con la ruta completa.',
+    delete: 'Eliminar salida',
+    confirmDelete: {
+      title: '¿Eliminar esta salida?',
+      body: 'Se borrará con su ruta, aquí y en tu copia de seguridad. Tus insignias se quedan.',
+      confirm: 'Eliminar',
+    },
+  },
+  graph: {
+    title: 'El ritmo por el camino',
+    describe: 'Gráfica del ritmo durante {{time}}, entre {{from}} y {{to}} por {{unit}}.',
+    pace: 'min /{{unit}}',
+    time: 'minutos',
+  },
+  trim: {
+    keepAll: 'Dejarla entera',
+    title: 'Recortar el final',
+    hint: 'Para cuando la salida siguió después de que pararas.',
+    body: 'Desliza hasta donde terminaste de verdad.',
+    slider: 'Dónde termina la salida',
+    action: 'Recortar',
+    confirm: {
+      title: '¿Recortar esta salida?',
+      body: 'Quedará en {{distance}} y {{time}}, y los pasos mostrarán un guion. Una vez guardada, el resto no se puede recuperar.',
+    },
+  },
+  share: {
+    noRoute: 'Una ruta que queda en privado',
+    title: 'Compartir como imagen',
+    hint: 'La ruta se oculta cerca de donde empiezan y terminan tus salidas, para que la imagen no muestre dónde vives.',
+    action: 'Compartir imagen',
+    describe: 'Imagen de tu salida del {{day}}: {{distance}} en {{time}}.',
+  },
+  history: {
+    empty: 'Aún no hay salidas.',
+    emptyHint: 'Cada una que guardes te esperará aquí con su mapa.',
+    waiting: 'Aún sin copia de seguridad',
+    refused: 'Sin copia de seguridad',
+    refusedToast:
+      'El servidor no ha aceptado una salida. Está a salvo en este teléfono, pero sin copia de seguridad.',
+    stillShared:
+      'Tus grupos aún pueden ver una salida que eliminaste, hasta que el cambio llegue al servidor.',
+  },
+  gpx: {
+    import: 'Importar de un archivo GPX',
+    added_one: '{{count}} salida añadida, como privada.',
+    added_other: '{{count}} salidas añadidas, como privadas.',
+    alreadySaved_one: '{{count}} salida ya estaba aquí.',
+    alreadySaved_other: '{{count}} salidas ya estaban aquí.',
+    skippedPoints_one: '{{count}} punto no tenía hora o posición y se ha omitido.',
+    skippedPoints_other: '{{count}} puntos no tenían hora o posición y se han omitido.',
+    shortRuns_one: '{{count}} recorrido era demasiado corto para guardarlo.',
+    shortRuns_other: '{{count}} recorridos eran demasiado cortos para guardarlos.',
+    problem: {
+      tooBig: 'Este archivo supera el límite de 25 MB.',
+      notGpx: 'No es un archivo GPX en UTF-8. Exporta la salida como GPX y reinténtalo.',
+      damaged: 'Este archivo GPX está dañado o incompleto. Vuelve a exportarlo.',
+      noTrack: 'Este archivo GPX no tiene ningún recorrido con posiciones.',
+      noTimes:
+        'Los puntos de este archivo no tienen horas legibles, así que parece una ruta planificada.',
+      tooManyPoints: 'Una salida de este archivo supera el límite de 100 000 puntos.',
+      tooShort: 'El recorrido de este archivo no llega a un minuto o a 50 metros a pie.',
+      inFuture: 'Una salida de este archivo tiene fecha de dentro de más de un día.',
+    },
+  },
+}

@@ -1,0 +1,70 @@
+import type { Day } from '@relaxed/core/calendar'
+import { METRES_PER_UNIT, type Units } from '@relaxed/core/units'
+import { deviceRegion } from '../device/locale'
+import { i18n } from './i18n'
+
+// Making a formatter is slow on a phone, and a list uses one for every row.
+const formatters = new Map<string, { format(value: number): string }>()
+
+function formatWith(
+  name: string,
+  value: number,
+  make: (locale: string) => { format(value: number): string },
+) {
+  const key = `${i18n.language} ${name}`
+  const formatter =
+    formatters.get(key) ?? make([i18n.language, deviceRegion()].filter(Boolean).join('-'))
+  formatters.set(key, formatter)
+  return formatter.format(value)
+}
+
+export function formatNumber(value: number, most = 0, least = most): string {
+  const digits = { maximumFractionDigits: most, minimumFractionDigits: least }
+  return formatWith(`${least}-${most}`, value, (locale) => new Intl.NumberFormat(locale, digits))
+}
+
+export const distanceIn = (units: Units, metres: number, digits = 2) =>
+  formatNumber(metres / METRES_PER_UNIT[units], digits)
+
+export const formatDistance = (units: Units, metres: number, digits = 2) =>
+  `${distanceIn(units, metres, digits)} ${units}`
+
+/** To the nearest minute, in words that a screen reader can say. */
+export function formatMinutes(seconds: number): string {
+  const total = Math.round(seconds / 60)
+  const [hours, minutes] = [Math.floor(total / 60), total % 60]
+  return hours
+    ? i18n.t('run.hoursAndMinutes', { hours, minutes })
+    : i18n.t('run.minutes', { minutes })
+}
+
+const DATE_STYLES = {
+  initial: { weekday: 'narrow' },
+  weekday: { weekday: 'long' },
+  short: { weekday: 'short', day: 'numeric', month: 'short' },
+  dated: { day: 'numeric', month: 'short', year: 'numeric' },
+  long: { day: 'numeric', month: 'long', year: 'numeric' },
+  month: { month: 'long', year: 'numeric' },
+  time: { hour: 'numeric', minute: '2-digit' },
+  moment: { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>
+
+type DateStyle = keyof typeof DATE_STYLES
+
+export function formatInstant(instant: number, timeZone: string, style: DateStyle): string {
+  return formatWith(
+    `${style} ${timeZone}`,
+    instant,
+    (locale) => new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone }),
+  )
+}
+
+export function formatDay(day: Day, style: DateStyle): string {
+  const text = formatInstant(Date.parse(day), 'UTC', style)
+  // Spanish writes months and weekdays in lower case, but these begin a line.
+  return text.charAt(0).toUpperCase() + text.slice(1)
+}
+
+/** `time` is HH:mm. */
+export const formatTimeOfDay = (time: string) =>
+  formatInstant(Date.parse(`2000-01-01T${time}:00Z`), 'UTC', 'time')

@@ -1,0 +1,54 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  useNavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native'
+import { createURL } from 'expo-linking'
+import { hideAsync } from 'expo-splash-screen'
+import { useEffect, useState } from 'react'
+import { Navigation } from '.'
+import { usePendingInvite } from '../stores/groups'
+import { useLiveRun } from '../stores/liveRun'
+import { useAccount, useStage } from '../stores/session'
+import { DARK, usePalette } from '../theme'
+
+const LINKING = {
+  enabled: true,
+  prefixes: [createURL('/')],
+  config: { initialRouteName: 'Tabs' as const },
+}
+
+/** The navigator, and the two moves that the app makes by itself. */
+export function Router() {
+  const palette = usePalette()
+  const navigation = useNavigationContainerRef<ParamListBase>()
+  const [ready, setReady] = useState(false)
+  const inApp = useStage() === 'app' && ready
+  const code = usePendingInvite()
+  const accountId = useAccount()?.id
+
+  // Opening the app on a run goes straight to it.
+  useEffect(() => {
+    const isOnTabs = inApp && navigation.getRootState()?.routes.length === 1
+    if (isOnTabs && useLiveRun.getState().status) navigation.navigate('CurrentRun')
+  }, [inApp, navigation])
+
+  useEffect(() => {
+    if (inApp && code) navigation.navigate('JoinGroup', { code }, { pop: true })
+  }, [inApp, code, accountId, navigation])
+
+  const base = palette === DARK ? DarkTheme : DefaultTheme
+  const { green: primary, ground: background, card, text, divider: border } = palette
+  return (
+    <Navigation
+      ref={navigation}
+      linking={LINKING}
+      theme={{ ...base, colors: { ...base.colors, primary, background, card, text, border } }}
+      onReady={() => {
+        setReady(true)
+        void hideAsync()
+      }}
+    />
+  )
+}

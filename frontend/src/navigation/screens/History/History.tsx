@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list'
+import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '../../../components/AppText'
+import { Message } from '../../../components/Message'
+import { Notice } from '../../../components/Notice'
+import { formatDay } from '../../../locales/format'
+import type { RunEntry } from '../../../storage/runs'
+import { useOutbox, useRunIndex } from '../../../stores/runs'
+import { COLUMN, GAP } from '../../../theme'
+import { ImportButton } from './ImportButton'
+import { RunRow } from './RunRow'
+
+const PAGE = 50
+
+const monthOf = (entry?: RunEntry) => entry?.day.slice(0, 7)
+
+function Month({ entry }: { entry: RunEntry }) {
+  return (
+    <AppText variant="strong" tone="muted" heading={2} style={styles.month}>
+      {formatDay(entry.day, 'month')}
+    </AppText>
+  )
+}
+
+export function History() {
+  const { t } = useTranslation()
+  const index = useRunIndex()
+  const deletedButShared = Object.values(useOutbox()).includes('deleteShared')
+  // The list measures every item it is given, so it gets them a page at a time.
+  const [count, setCount] = useState(PAGE)
+  const entries = useMemo(() => index.slice(0, count), [index, count])
+  return (
+    <View style={styles.list}>
+      <FlashList
+        data={entries}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={() => setCount(entries.length + PAGE)}
+        renderItem={({ item, index: i }) => (
+          <>
+            {monthOf(item) !== monthOf(entries[i - 1]) && <Month entry={item} />}
+            <RunRow entry={item} />
+          </>
+        )}
+        ListHeaderComponent={
+          <View style={[styles.header, !entries.length && styles.empty]}>
+            {deletedButShared && <Notice attention text={t('run.history.stillShared')} />}
+            {!entries.length && (
+              <Message title={t('run.history.empty')} body={t('run.history.emptyHint')} />
+            )}
+            <ImportButton />
+          </View>
+        }
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { ...COLUMN, flex: 1 },
+  header: { paddingHorizontal: GAP, paddingTop: 4, gap: 8 },
+  empty: { paddingVertical: GAP },
+  month: { paddingHorizontal: GAP, paddingTop: 12, paddingBottom: 8 },
+})

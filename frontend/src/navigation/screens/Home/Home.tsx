@@ -1,0 +1,75 @@
+import { badgeProgress } from '@relaxed/core/badges'
+import { daysBetween } from '@relaxed/core/calendar'
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '../../../components/AppText'
+import { Card } from '../../../components/Card'
+import { Landscape } from '../../../components/Landscape'
+import { Notice } from '../../../components/Notice'
+import { Page } from '../../../components/Page'
+import { dailyMessage } from '../../../stores/dailyMessage'
+import { useRunIndex } from '../../../stores/runs'
+import { useToday } from '../../../stores/today'
+import { GAP } from '../../../theme'
+import { FirstRunCard } from './FirstRunCard'
+import { SampleRunButton } from './SampleRunButton'
+import { StartCard } from './StartCard'
+import { WeekStrip } from './WeekStrip'
+
+const WELCOME_BACK_AFTER_DAYS = 14
+
+export function Home() {
+  const { t } = useTranslation()
+  const today = useToday()
+  const runs = useRunIndex()
+  const { weeklyRuns, weekStreak } = useMemo(() => badgeProgress(runs, today), [runs, today])
+  const [latest] = runs
+  const footer = (
+    <>
+      {!latest && (
+        <AppText variant="strong" centred>
+          {t('home.empty')}
+        </AppText>
+      )}
+      <StartCard />
+    </>
+  )
+  return (
+    <Page footer={footer}>
+      <WeekStrip today={today} ranOn={(day) => runs.some((run) => run.day === day)} />
+      <View style={styles.week}>
+        <AppText variant="strong">{t('home.runsThisWeek', { count: weeklyRuns })}</AppText>
+        <AppText variant="small" tone="muted">
+          {weekStreak ? t('home.streak', { count: weekStreak }) : t('home.noStreak')}
+        </AppText>
+      </View>
+      {latest && daysBetween(latest.day, today) >= WELCOME_BACK_AFTER_DAYS && (
+        <Notice icon="sunny-outline" text={t('home.welcomeBack')} />
+      )}
+      {!latest && <FirstRunCard />}
+      <Card flush>
+        <Landscape square height={latest ? 170 : 96} />
+        <View style={styles.message}>
+          <AppText variant="small" tone="muted">
+            {t('home.today')}
+          </AppText>
+          <AppText variant="subtitle">{dailyMessage(today)}</AppText>
+        </View>
+      </Card>
+      <SampleRunButton />
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  week: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: GAP,
+    marginTop: -6,
+  },
+  message: { padding: GAP, gap: 2 },
+})

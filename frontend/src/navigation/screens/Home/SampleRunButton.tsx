@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../../components/ActionButton'
+import { createSampleRun } from '../../../recording/sampleRun'
+import { isLocalServer } from '../../../services/authService'
+import { startSampleRun, usePhase } from '../../../stores/liveRun'
+
+/** Only in the web build, and only against a server in local mode. */
+export function SampleRunButton() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const phase = usePhase()
+  const [offered, setOffered] = useState(false)
+  useEffect(() => {
+    if (createSampleRun) isLocalServer().then(setOffered, () => {})
+  }, [])
+  if (!offered || phase) return null
+  const play = () =>
+    startSampleRun(t('live.sampleNote')).then(() => navigation.navigate('CurrentRun'))
+  return (
+    <ActionButton kind="quiet" icon="play-circle-outline" label={t('home.sample')} onPress={play} />
+  )
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../components/ActionButton'
+import { Message } from '../../components/Message'
+import { Page } from '../../components/Page'
+import { useStage } from '../../stores/session'
+
+const FIRST_SCREENS = { welcome: 'Welcome', onboarding: 'Onboarding', app: 'Tabs' } as const
+
+export function NotFound({ body }: { body?: string }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const name = FIRST_SCREENS[useStage()]
+  return (
+    <Page>
+      <Message title={t('common.notFound.title')} body={body ?? t('common.notFound.body')}>
+        <ActionButton
+          label={t('common.notFound.action')}
+          onPress={() => navigation.reset({ routes: [{ name }] })}
+        />
+      </Message>
+    </Page>
+  )
+}

@@ -1,0 +1,68 @@
+import { useEffect, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { BackHandler, Platform, StyleSheet, View } from 'react-native'
+import { AppText } from '../../../components/AppText'
+import { IconButton } from '../../../components/IconButton'
+import { Page } from '../../../components/Page'
+import { TOUCH_TARGET, usePalette } from '../../../theme'
+
+const STEPS = [1, 2, 3]
+
+interface Props {
+  /** Left out when this is the only step. */
+  step?: number
+  title: string
+  body: string
+  onBack?(): void
+  footer?: ReactNode
+  children: ReactNode
+}
+
+export function StepFrame({ step, title, body, onBack, footer, children }: Props) {
+  const { t } = useTranslation()
+  const { green, divider } = usePalette()
+
+  useEffect(() => {
+    if (!onBack || Platform.OS !== 'android') return
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => (onBack(), true))
+    return () => subscription.remove()
+  }, [onBack])
+
+  return (
+    <Page bare footer={footer}>
+      {step && (
+        <View style={styles.top}>
+          {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
+          <View style={styles.progress}>
+            <AppText variant="small" tone="muted">
+              {t('onboarding.progress', { step, steps: STEPS.length })}
+            </AppText>
+            <View style={styles.bars}>
+              {STEPS.map((each) => (
+                <View
+                  key={each}
+                  style={[styles.bar, { backgroundColor: each <= step ? green : divider }]}
+                />
+              ))}
+            </View>
+          </View>
+        </View>
+      )}
+      <View style={styles.words}>
+        <AppText variant="title" heading={1}>
+          {title}
+        </AppText>
+        <AppText tone="muted">{body}</AppText>
+      </View>
+      {children}
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TOUCH_TARGET },
+  progress: { flex: 1, gap: 4 },
+  bars: { flexDirection: 'row', gap: 6 },
+  bar: { flex: 1, height: 5, borderRadius: 3 },
+  words: { gap: 8 },
+})

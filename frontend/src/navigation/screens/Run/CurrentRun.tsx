@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native'
+import { useLayoutEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { usePhase } from '../../../stores/liveRun'
+import { useFinishedRun } from '../../../stores/summary'
+import { NotFound } from '../NotFound'
+import { LiveRun } from './LiveRun'
+import { RunSummary } from './RunSummary'
+
+/** Live run or Run summary. The recorder decides which, however the run came to end. */
+export function CurrentRun() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const phase = usePhase()
+  const finished = useFinishedRun()
+  const [hadRun] = useState(Boolean(phase))
+  const title = t(finished ? 'run.summary.title' : 'live.title')
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title])
+  if (finished) return <RunSummary run={finished} />
+  if (phase) return <LiveRun />
+  // A run that was just saved or discarded leaves a blank screen to slide away.
+  return hadRun ? null : <NotFound />
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { ActionButton } from '../../../components/ActionButton'
+import { AppText } from '../../../components/AppText'
+import { Landscape } from '../../../components/Landscape'
+import { Notice } from '../../../components/Notice'
+import { Page } from '../../../components/Page'
+import { usePendingInvite } from '../../../stores/groups'
+import { runAsGuest, useSignIn } from '../../../stores/session'
+import { EmailForm } from './EmailForm'
+
+export function Welcome() {
+  const { t } = useTranslation()
+  const ended = useSignIn((state) => state.ended)
+  const invite = usePendingInvite()
+  return (
+    <Page bare>
+      <Landscape height={190} />
+      <View style={styles.words}>
+        <AppText variant="title" heading={1} centred>
+          {t('onboarding.welcome.title')}
+        </AppText>
+        <AppText tone="muted" centred>
+          {t('onboarding.welcome.promise')}
+        </AppText>
+      </View>
+      {ended && ended !== 'signOut' && <Notice text={t(`onboarding.welcome.${ended}`)} />}
+      {invite && <Notice icon="people-outline" text={t('onboarding.welcome.invited')} />}
+      <EmailForm />
+      <View>
+        <ActionButton kind="quiet" label={t('onboarding.welcome.asGuest')} onPress={runAsGuest} />
+        <AppText variant="small" tone="muted" centred>
+          {t('onboarding.welcome.asGuestHint')}
+        </AppText>
+      </View>
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  words: { gap: 8, paddingVertical: 8 },
+})

@@ -1,0 +1,90 @@
+import { estimateCalories } from '@relaxed/core/figures'
+import { zonesForRun } from '@relaxed/core/route/hiddenZones'
+import { thumbnailOf } from '@relaxed/core/route/thumbnail'
+import { scaleCalories } from '@relaxed/core/route/trim'
+import type { Recording, Run } from '@relaxed/core/schemas/run'
+import { removeSharedFiles } from '../device/files'
+import { secureRandom } from '../device/random'
+import { accountSlot } from '../storage/device'
+import { setErrand } from '../storage/outbox'
+import { profileSlot } from '../storage/profile'
+import {
+  accountZones,
+  readRun,
+  removePoints,
+  removeRuns,
+  writePoints,
+  writeRuns,
+  type StoredRun,
+} from '../storage/runs'
+import { sync } from './sync/queue'
+import { editedAfter, mayBeShared } from './sync/reconcile'
+
+// Every change lands on the phone first, and throws if the phone has no room for it.
+
+export type RunChoices = Pick<Run, 'note' | 'visibility'>
+
+function measuredPart(
+  { id, startedAt, endedAt, timeZone, activeSeconds, pauses, distanceM, steps, points }: Recording,
+  zones: Run['zones'],
+) {
+  return {
+    ...{ id, startedAt, endedAt, timeZone, activeSeconds, pauses, distanceM, steps },
+    zones: zonesForRun(points, [...accountZones(), ...zones], secureRandom),
+    thumbnail: thumbnailOf(points),
+  }
+}
+
+function keep(run: StoredRun) {
+  if (accountSlot.read()) setErrand([run.id], 'put')
+  writeRuns([{ ...run, syncState: 'local', refused: false }])
+  void sync()
+}
+
+/** `previewedZones` are those the runner was shown, so that others see the same. */
+export function addRun(
+  recording: Recording,
+  choices: RunChoices,
+  previewedZones: Run['zones'] = [],
+) {
+  const run: StoredRun = {
+    ...measuredPart(recording, previewedZones),
+    ...choices,
+    calories: estimateCalories(recording.distanceM, profileSlot.read().weightKg),
+    updatedAt: new Date().toISOString(),
+    syncState: 'local',
+    refused: false,
+    confirmed: null,
+    sent: [],
+  }
+  try {
+    writePoints(run.id, recording.points)
+    keep(run)
+  } catch (error) {
+    // Half a run would be uploaded even after a Discard.
+    removeRuns([run.id])
+    throw error
+  }
+}
+
+export function editRun(id: string, changes: Partial<Run>) {
+  const run = readRun(id)
+  if (run) keep({ ...run, ...changes, updatedAt: editedAfter(run, Date.now()) })
+}
+
+export function replaceWithTrimmed(trimmed: Recording) {
+  const run = readRun(trimmed.id)
+  if (!run || trimmed.endedAt >= run.endedAt) return
+  editRun(run.id, { ...measuredPart(trimmed, []), calories: scaleCalories(run, trimmed.distanceM) })
+  writePoints(run.id, trimmed.points)
+}
+
+export function removeRun(id: string) {
+  const run = readRun(id)
+  // First, to make room for the writes below on a full phone.
+  removePoints([id])
+  if (run && accountSlot.read()) setErrand([id], mayBeShared(run) ? 'deleteShared' : 'delete')
+  removeRuns([id])
+  removeSharedFiles()
+  void sync()
+}

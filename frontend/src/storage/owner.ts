@@ -1,0 +1,33 @@
+import type { ZodType } from 'zod'
+import { accountSlot } from './device'
+import { eraseShelf, openShelf } from './files'
+import { createSignal } from './signal'
+import { slotOn } from './slot'
+
+/** Owns what is recorded without an account. */
+export const GUEST = 'guest'
+
+export const currentOwner = () => accountSlot.read()?.id ?? GUEST
+
+export const ownerShelf = (owner = currentOwner()) => openShelf(`owner.${owner}`)
+
+/** Points have a file of their own, which start-up never has to open. */
+export const routesShelf = (owner = currentOwner()) => openShelf(`routes.${owner}`)
+
+const ownerChanged = createSignal()
+export const onOwnerChange = ownerChanged.subscribe
+
+accountSlot.subscribe(ownerChanged.emit)
+
+/** A value that each account, and the guest, has their own copy of. */
+export function ownerSlot<T>(key: string, schema: ZodType<T>, fallback: () => NoInfer<T>) {
+  const slot = slotOn(ownerShelf, key, schema, fallback)
+  onOwnerChange(slot.reload)
+  return slot
+}
+
+export function eraseOwner(owner: string) {
+  eraseShelf(`routes.${owner}`)
+  eraseShelf(`owner.${owner}`)
+  ownerChanged.emit()
+}

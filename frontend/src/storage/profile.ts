@@ -1,0 +1,50 @@
+import { earnedBadgesSchema } from '@relaxed/core/schemas/account'
+import { DEFAULT_MESSAGE_TIME, DEFAULT_NAME, profileSchema } from '@relaxed/core/schemas/profile'
+import { UNITS, unitsForRegion } from '@relaxed/core/units'
+import { WEIGHT_UNITS } from '@relaxed/core/weight'
+import { z } from 'zod'
+import { deviceRegion } from '../device/locale'
+import { ownerSlot } from './owner'
+
+export const profileSlot = ownerSlot('profile', profileSchema, () => ({
+  displayName: DEFAULT_NAME,
+  units: unitsForRegion(deviceRegion()),
+  weightKg: null,
+  messageTime: DEFAULT_MESSAGE_TIME,
+}))
+
+/** Changes that the server has yet to confirm. */
+export const profileEditsSlot = ownerSlot('profileEdits', profileSchema.partial(), () => ({}))
+
+export const weightUnitSlot = ownerSlot('weightUnit', z.enum(WEIGHT_UNITS), () =>
+  deviceRegion() === 'US' ? 'lb' : 'kg',
+)
+
+export const badgesSlot = ownerSlot('badges', earnedBadgesSchema, () => [])
+
+export const STARTING_POINTS = ['new', 'returning', 'calmer'] as const
+
+/** The profile form as typed, which need not be valid yet. */
+const profileTextSchema = z.object({
+  name: z.string(),
+  units: z.enum(UNITS),
+  weight: z.string(),
+  weightUnit: z.enum(WEIGHT_UNITS),
+})
+export type ProfileText = z.infer<typeof profileTextSchema>
+
+const onboardingSchema = z.object({
+  step: z.enum(['startingPoint', 'about', 'ready', 'permissionsOnly', 'done']),
+  /** It changes words only, and never leaves the phone. */
+  startingPoint: z.enum(STARTING_POINTS).nullable(),
+  typed: profileTextSchema.nullable(),
+  firstRunCardDismissed: z.boolean(),
+})
+export type Onboarding = z.infer<typeof onboardingSchema>
+
+export const onboardingSlot = ownerSlot('onboarding', onboardingSchema, () => ({
+  step: 'startingPoint' as const,
+  startingPoint: null,
+  typed: null,
+  firstRunCardDismissed: false,
+}))

@@ -1,0 +1,28 @@
+import { deservedBadges, type BadgeCode } from '@relaxed/core/badges'
+import { create } from 'zustand'
+import { badgesSlot } from '../storage/profile'
+import { runIndexSlot } from '../storage/runs'
+import { mirror } from './mirror'
+import { refreshCalendar } from './today'
+
+export const useEarnedBadges = mirror(badgesSlot)
+
+/** Badges whose animation has yet to play. Kept in memory only, so that it plays once. */
+export const useCelebration = create<{ codes: BadgeCode[] }>(() => ({ codes: [] }))
+
+export const endCelebration = () =>
+  useCelebration.setState(({ codes }) => ({ codes: codes.slice(1) }))
+
+/** Adds the badges that the runs now deserve, and gives the new ones. None is ever taken away. */
+export function awardBadges(): BadgeCode[] {
+  const earned = badgesSlot.read()
+  const fresh = deservedBadges(runIndexSlot.read(), refreshCalendar()).filter(
+    (code) => !earned.some(({ badgeCode }) => badgeCode === code),
+  )
+  const earnedAt = new Date().toISOString()
+  if (fresh.length)
+    badgesSlot.write([...earned, ...fresh.map((badgeCode) => ({ badgeCode, earnedAt }))])
+  return fresh
+}
+
+export const celebrateNewBadges = () => useCelebration.setState({ codes: awardBadges() })

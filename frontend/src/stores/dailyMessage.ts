@@ -1,0 +1,37 @@
+import type { Day } from '@relaxed/core/calendar'
+import { messageFor } from '@relaxed/core/dailyMessage'
+import { deviceLanguage, deviceTimeZone } from '../device/locale'
+import { notifier } from '../device/notifier'
+import { DAILY_MESSAGES } from '../locales/i18n'
+import { accountSlot, asGuestSlot } from '../storage/device'
+import { onboardingSlot, profileSlot } from '../storage/profile'
+import { usePermissions } from './permissions'
+import { useCalendar } from './today'
+
+export const dailyMessage = (day: Day) => messageFor(day, DAILY_MESSAGES[deviceLanguage()])
+
+let scheduledFor: string | undefined
+let previous: Promise<unknown> = Promise.resolve()
+
+function reschedule() {
+  const inApp = (accountSlot.read() || asGuestSlot.read()) && onboardingSlot.read().step === 'done'
+  const time = inApp ? profileSlot.read().messageTime : null
+  const { notifications } = usePermissions.getState()
+  const wanted = time
+    ? [time, notifications, deviceLanguage(), deviceTimeZone(), useCalendar.getState().today].join()
+    : 'off'
+  if (wanted === scheduledFor) return
+  scheduledFor = wanted
+  // One at a time, so that a cancel cannot land in the middle of a schedule.
+  previous = previous
+    .then(() => (time ? notifier.scheduleDaily(time, dailyMessage) : notifier.cancelAll()))
+    .catch(() => (scheduledFor = undefined))
+}
+
+/** Keeps the notifications in step with everything they depend on. Gives the ways to stop. */
+export function connectDailyMessage() {
+  reschedule()
+  return [accountSlot, asGuestSlot, onboardingSlot, profileSlot, usePermissions, useCalendar].map(
+    (source) => source.subscribe(reschedule),
+  )
+}

@@ -1,0 +1,17 @@
+import { dayIn, wallClock } from '@relaxed/core/calendar'
+import { create } from 'zustand'
+import { deviceTimeZone } from '../device/locale'
+
+function readCalendar() {
+  const timeZone = deviceTimeZone()
+  return { today: dayIn(Date.now(), timeZone), hour: wallClock(Date.now(), timeZone).hour() }
+}
+
+export const useCalendar = create(readCalendar)
+
+export const useToday = () => useCalendar(({ today }) => today)
+
+export function refreshCalendar() {
+  useCalendar.setState(readCalendar())
+  return useCalendar.getState().today
+}

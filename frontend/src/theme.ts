@@ -1,0 +1,65 @@
+import { Platform, useColorScheme } from 'react-native'
+
+export const LIGHT = {
+  ground: '#f9f9f9',
+  card: '#ffffff',
+  text: '#1c211c',
+  muted: '#666666',
+  divider: '#e2e5e2',
+  outline: '#858b85',
+  green: '#008000',
+  onGreen: '#ffffff',
+  greenSoft: '#edf6ed',
+  header: '#008000',
+  onHeader: '#ffffff',
+  accent: '#FFA500',
+  onAccent: '#1c211c',
+  accentSoft: '#fff4de',
+  danger: '#b3261e',
+  mapGround: '#eef4ec',
+  mapGrid: '#dbe6d8',
+  sky: '#fff4de',
+  farHill: '#c5e3bd',
+  nearHill: '#8cc883',
+  tree: '#2f7d33',
+  path: '#fffaf0',
+  qrInk: '#000000',
+  qrPaper: '#ffffff',
+  shadow: '0px 2px 10px rgba(20, 40, 20, 0.09)',
+}
+
+export type Palette = typeof LIGHT
+
+export const DARK: Palette = {
+  ...LIGHT,
+  ground: '#121212',
+  card: '#1e201e',
+  text: '#f1f3f1',
+  muted: '#b0b5b0',
+  divider: '#333733',
+  green: '#4CAF50',
+  onGreen: '#0b170c',
+  greenSoft: '#1a2a1b',
+  header: '#1b5e20',
+  accentSoft: '#33280f',
+  danger: '#ffb4ab',
+  mapGround: '#182019',
+  mapGrid: '#253026',
+  sky: '#26302c',
+  farHill: '#2b4a30',
+  nearHill: '#38663c',
+  tree: '#6dbd71',
+  path: '#c9d6c2',
+  shadow: '0px 2px 10px rgba(0, 0, 0, 0.4)',
+}
+
+export const usePalette = () => (useColorScheme() === 'dark' ? DARK : LIGHT)
+
+export const RADIUS = 14
+export const GAP = 16
+export const TOUCH_TARGET = 48
+/** On a tablet or in a browser, content keeps to a phone-like column. */
+export const COLUMN = { width: '100%', maxWidth: 560, alignSelf: 'center' } as const
+
+/** Text in SVG falls back to a serif in a browser, and to the system font on a phone. */
+export const SVG_FONT = Platform.select({ web: 'system-ui, Roboto, sans-serif' })
