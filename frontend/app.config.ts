@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
+import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins'
 
 const { API_URL, APP_ID = 'org.example.relaxedrunning', ANDROID_MAPS_KEY, SENTRY_DSN } = process.env
 
@@ -102,4 +103,17 @@ const config: ExpoConfig = {
   ],
 }
 
-export default config
+// Library plugins add background fetch and remote push, and the app uses neither.
+const withLocationOnly: ConfigPlugin = (base) =>
+  withInfoPlist(base, (mod) => {
+    mod.modResults.UIBackgroundModes = ['location']
+    return mod
+  })
+
+const withoutPush: ConfigPlugin = (base) =>
+  withEntitlementsPlist(base, (mod) => {
+    delete mod.modResults['aps-environment']
+    return mod
+  })
+
+export default withoutPush(withLocationOnly(config))

@@ -61,5 +61,7 @@ export const TOUCH_TARGET = 48
 /** On a tablet or in a browser, content keeps to a phone-like column. */
 export const COLUMN = { width: '100%', maxWidth: 560, alignSelf: 'center' } as const
 
-/** Text in SVG falls back to a serif in a browser, and to the system font on a phone. */
-export const SVG_FONT = Platform.select({ web: 'system-ui, Roboto, sans-serif' })
+/** What plain text gets in a browser, for SVG, inputs and the navigator, which would differ. */
+export const FONT_FAMILY = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+})

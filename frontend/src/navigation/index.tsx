@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ParseKeys } from 'i18next'
 import { i18n } from '../locales/i18n'
 import { useAccount, useStage } from '../stores/session'
+import { FONT_FAMILY } from '../theme'
 import { CreateChallenge } from './screens/Groups/CreateChallenge'
 import { CreateGroup } from './screens/Groups/CreateGroup'
 import { GroupDetail } from './screens/Groups/GroupDetail'
@@ -38,6 +39,7 @@ const RootStack = createNativeStackNavigator({
     headerBackButtonDisplayMode: 'minimal',
     headerStyle: { backgroundColor: colors.background },
     headerTintColor: colors.text,
+    headerTitleStyle: { fontFamily: FONT_FAMILY, fontWeight: '600' },
   }),
   groups: {
     Arriving: {

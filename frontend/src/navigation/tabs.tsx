@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { GreetingHeader } from '../components/GreetingHeader'
 import { Icon } from '../components/Icon'
 import { i18n } from '../locales/i18n'
-import { DARK, LIGHT } from '../theme'
+import { DARK, FONT_FAMILY, LIGHT } from '../theme'
 import { Badges } from './screens/Badges/Badges'
 import { GroupList } from './screens/Groups/GroupList'
 import { History } from './screens/History/History'
@@ -41,7 +41,11 @@ export const Tabs = createBottomTabNavigator({
     tabBarLabelPosition: 'below-icon',
     // Five labels cannot grow and still fit. iOS enlarges one on a long press.
     tabBarAllowFontScaling: false,
-    tabBarLabelStyle: { fontSize: 11, lineHeight: 13 },
+    tabBarLabelStyle: {
+      fontSize: 11,
+      lineHeight: 13,
+      ...(FONT_FAMILY && { fontFamily: FONT_FAMILY }),
+    },
     tabBarIconStyle: { height: 25 },
   }),
   screens: {

@@ -35,7 +35,8 @@ function measuredPart(
   }
 }
 
-function keep(run: StoredRun) {
+function keep(run: StoredRun, points?: Recording['points']) {
+  if (points) writePoints(run.id, points)
   if (accountSlot.read()) setErrand([run.id], 'put')
   writeRuns([{ ...run, syncState: 'local', refused: false }])
   void sync()
@@ -58,8 +59,7 @@ export function addRun(
     sent: [],
   }
   try {
-    writePoints(run.id, recording.points)
-    keep(run)
+    keep(run, recording.points)
   } catch (error) {
     // Half a run would be uploaded even after a Discard.
     removeRuns([run.id])
@@ -67,16 +67,16 @@ export function addRun(
   }
 }
 
-export function editRun(id: string, changes: Partial<Run>) {
+export function editRun(id: string, changes: Partial<Run>, points?: Recording['points']) {
   const run = readRun(id)
-  if (run) keep({ ...run, ...changes, updatedAt: editedAfter(run, Date.now()) })
+  if (run) keep({ ...run, ...changes, updatedAt: editedAfter(run, Date.now()) }, points)
 }
 
 export function replaceWithTrimmed(trimmed: Recording) {
   const run = readRun(trimmed.id)
   if (!run || trimmed.endedAt >= run.endedAt) return
-  editRun(run.id, { ...measuredPart(trimmed, []), calories: scaleCalories(run, trimmed.distanceM) })
-  writePoints(run.id, trimmed.points)
+  const calories = scaleCalories(run, trimmed.distanceM)
+  editRun(run.id, { ...measuredPart(trimmed, []), calories }, trimmed.points)
 }
 
 export function removeRun(id: string) {

@@ -3,10 +3,11 @@ import * as Linking from 'expo-linking'
 import { onReconnect } from '../device/connection'
 import { isInFront, onForeground } from '../device/foreground'
 import { followDeviceLanguage } from '../locales/i18n'
-import { sync } from '../services/sync/queue'
+import { onSynced, sync } from '../services/sync/queue'
 import { removeTokens } from '../services/tokens'
 import { accountSlot } from '../storage/device'
 import { readRun, writeRuns } from '../storage/runs'
+import { awardBadges } from './badges'
 import { connectDailyMessage } from './dailyMessage'
 import { setPendingInvite } from './groups'
 import { attendRun, clearRun, connectLiveRun, resetDraft, useLiveRun } from './liveRun'
@@ -54,6 +55,8 @@ export function connectApp() {
     ...connectDailyMessage(),
     onForeground(catchUp),
     onReconnect(sync),
+    // Runs from two phones may together deserve a badge that neither did.
+    onSynced(awardBadges),
     accountSlot.subscribe(settleAccount),
     useLiveRun.subscribe(settleAccount),
     // Android delivers nothing after location is switched back on, until it is asked again.

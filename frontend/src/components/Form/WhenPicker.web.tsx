@@ -1,6 +1,6 @@
 import { useColorScheme } from 'react-native'
 import { fontSize } from '../../device/textScale'
-import { TOUCH_TARGET, usePalette } from '../../theme'
+import { FONT_FAMILY, TOUCH_TARGET, usePalette } from '../../theme'
 import type { WhenPickerProps } from './WhenPicker'
 
 export function WhenPicker({ label, mode, value, onChange }: WhenPickerProps) {
@@ -28,5 +28,5 @@ const box = {
   minHeight: TOUCH_TARGET,
   padding: '0 12px',
   borderRadius: 10,
-  font: `${fontSize(17)}px system-ui, sans-serif`,
+  font: `${fontSize(17)}px ${FONT_FAMILY}`,
 } as const

@@ -4,7 +4,7 @@ import { METRES_PER_UNIT, type Units } from '@relaxed/core/units'
 import { useTranslation } from 'react-i18next'
 import { G, Path, Rect, Text } from 'react-native-svg'
 import { formatNumber } from '../../locales/format'
-import { SVG_FONT, usePalette } from '../../theme'
+import { FONT_FAMILY, usePalette } from '../../theme'
 
 const SMALLEST_SQUARE = 30
 const SMALL_UNITS = { km: { name: 'm', metres: 1 }, mi: { name: 'ft', metres: 0.3048 } }
@@ -40,7 +40,7 @@ export function GridLayer({
     ...rules(anchor.y, height).map((y) => `M0 ${y}H${width}`),
   ]
   return (
-    <G fontFamily={SVG_FONT} fontSize={11}>
+    <G fontFamily={FONT_FAMILY} fontSize={11}>
       <Rect width={width} height={height} fill={mapGround} />
       <Path d={grid.join('')} stroke={mapGrid} strokeWidth={1} />
       {square && (

@@ -1,5 +1,5 @@
 import { Circle, G, Path, Text } from 'react-native-svg'
-import { SVG_FONT, usePalette } from '../../theme'
+import { FONT_FAMILY, usePalette } from '../../theme'
 
 // Each is drawn around 0,0. The flag rises clear of the ring, so both show where a loop closes.
 
@@ -29,7 +29,7 @@ export function DistanceMarker({ count }: { count: number }) {
         y={3.5}
         fontSize={10}
         fontWeight="700"
-        fontFamily={SVG_FONT}
+        fontFamily={FONT_FAMILY}
         fill={muted}
         textAnchor="middle"
       >

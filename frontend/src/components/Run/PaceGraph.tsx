@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native'
 import Svg, { G, Path, Text } from 'react-native-svg'
 import { formatMinutes } from '../../locales/format'
 import { useProfile } from '../../stores/profile'
-import { SVG_FONT, usePalette } from '../../theme'
+import { FONT_FAMILY, usePalette } from '../../theme'
 import { AppText } from '../AppText'
 import { Card } from '../Card'
 import { useSize } from '../useSize'
@@ -69,7 +69,7 @@ export function PaceGraph({ run }: { run: Recording }) {
       <View accessible role="img" aria-label={label} onLayout={onLayout} style={styles.graph}>
         {size && (
           <Svg width={size.width} height={HEIGHT}>
-            <G fontFamily={SVG_FONT} fontSize={12} fill={muted}>
+            <G fontFamily={FONT_FAMILY} fontSize={12} fill={muted}>
               <Text y={12}>{t('run.graph.pace', { unit: units })}</Text>
               {ticks(top, bottom, step).map((minutes) => (
                 <G key={minutes}>

@@ -3,7 +3,7 @@ import { viewportFor } from '@relaxed/core/route/viewport'
 import type { Place } from '@relaxed/core/track'
 import { useTranslation } from 'react-i18next'
 import Svg, { Circle, G, Rect, Text } from 'react-native-svg'
-import { SVG_FONT, usePalette } from '../../theme'
+import { FONT_FAMILY, usePalette } from '../../theme'
 import { GridLayer } from '../Route/GridLayer'
 import { RouteLayer } from '../Route/RouteLayer'
 
@@ -34,7 +34,7 @@ export function SharePicture({ route, day, distance, time }: Props) {
         height={PICTURE.height - MAP.height}
         fill={header}
       />
-      <G fontFamily={SVG_FONT} fill={onHeader}>
+      <G fontFamily={FONT_FAMILY} fill={onHeader}>
         {!route.length && (
           <Text
             x={MAP.width / 2}

@@ -5,7 +5,7 @@ export const dailyMessages = [
   'You do not have to earn a day off.',
   'If you can chat, the pace is right.',
   'Ten minutes outside is a real outing.',
-  'Nobody is timing you, and you need not look either.',
+  'You can leave the clock in your pocket.',
   'Turning back early is a good decision too.',
   'The path will still be there tomorrow.',
   'Stop for the view whenever you like.',

@@ -24,9 +24,8 @@ async function upload(run: StoredRun) {
   if (!sent.some((version) => sameVersion(version, run)))
     writeRuns([{ ...run, sent: [...sent, versionOf(run)] }])
   const routeChanged = confirmed?.endedAt !== run.endedAt
-  const points = routeChanged
-    ? readPoints(id)?.filter(({ t }) => t <= Date.parse(run.endedAt))
-    : undefined
+  // Left out, they would mean "unchanged". Damaged ones go as none, which the server refuses.
+  const points = routeChanged ? (readPoints(id) ?? []) : undefined
   acceptRuns([await putRun(id, { ...fields, points, baseUpdatedAt: confirmed?.updatedAt ?? null })])
 }
 

@@ -61,6 +61,6 @@ export function History() {
 const styles = StyleSheet.create({
   list: { ...COLUMN, flex: 1 },
   header: { paddingHorizontal: GAP, paddingTop: 4, gap: 8 },
-  empty: { paddingVertical: GAP },
+  empty: { paddingTop: GAP, paddingBottom: GAP },
   month: { paddingHorizontal: GAP, paddingTop: 12, paddingBottom: 8 },
 })

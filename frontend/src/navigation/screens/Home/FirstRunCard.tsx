@@ -7,9 +7,7 @@ import { updateOnboarding, useOnboarding } from '../../../stores/profile'
 
 export function FirstRunCard() {
   const { t } = useTranslation()
-  const { startingPoint, firstRunCardDismissed } = useOnboarding()
-  if (firstRunCardDismissed) return null
-  const point = startingPoint ?? 'new'
+  const point = useOnboarding().startingPoint ?? 'new'
   return (
     <Card style={styles.card}>
       <View style={styles.top}>

@@ -9,6 +9,7 @@ import { Landscape } from '../../../components/Landscape'
 import { Notice } from '../../../components/Notice'
 import { Page } from '../../../components/Page'
 import { dailyMessage } from '../../../stores/dailyMessage'
+import { useOnboarding } from '../../../stores/profile'
 import { useRunIndex } from '../../../stores/runs'
 import { useToday } from '../../../stores/today'
 import { GAP } from '../../../theme'
@@ -24,6 +25,7 @@ export function Home() {
   const today = useToday()
   const runs = useRunIndex()
   const { weeklyRuns, weekStreak } = useMemo(() => badgeProgress(runs, today), [runs, today])
+  const { firstRunCardDismissed } = useOnboarding()
   const [latest] = runs
   const footer = (
     <>
@@ -47,9 +49,9 @@ export function Home() {
       {latest && daysBetween(latest.day, today) >= WELCOME_BACK_AFTER_DAYS && (
         <Notice icon="sunny-outline" text={t('home.welcomeBack')} />
       )}
-      {!latest && <FirstRunCard />}
+      {!latest && !firstRunCardDismissed && <FirstRunCard />}
       <Card flush>
-        <Landscape square height={latest ? 170 : 96} />
+        {(latest || firstRunCardDismissed) && <Landscape square height={170} />}
         <View style={styles.message}>
           <AppText variant="small" tone="muted">
             {t('home.today')}

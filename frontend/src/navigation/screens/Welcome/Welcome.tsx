@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
 import { Landscape } from '../../../components/Landscape'
@@ -15,7 +15,7 @@ export function Welcome() {
   const invite = usePendingInvite()
   return (
     <Page bare>
-      <Landscape height={190} />
+      <Landscape height={useWindowDimensions().height > 760 ? 250 : 130} />
       <View style={styles.words}>
         <AppText variant="title" heading={1} centred>
           {t('onboarding.welcome.title')}

@@ -1,0 +1,6 @@
+import { currentPhone } from '../../testing/phone'
+
+const phone = currentPhone()
+
+export const init = (options) => void (phone.crashOptions = options)
+export const captureException = jest.fn()

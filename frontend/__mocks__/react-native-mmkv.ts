@@ -1,0 +1,23 @@
+import { currentPhone } from '../testing/phone'
+
+const phone = currentPhone()
+
+export function createMMKV({ id, recoveryStrategy }) {
+  if (recoveryStrategy !== 'recover-on-error')
+    throw new Error('A damaged file would be discarded whole')
+  if (!phone.disk.has(id)) phone.disk.set(id, new Map())
+  const values = phone.disk.get(id)
+  return {
+    getString: (key) => values.get(key),
+    set(key, value) {
+      if (phone.diskFull) throw new Error(`Failed to set value for key "${key}"!`)
+      values.set(key, value)
+    },
+    remove: (key) => values.delete(key),
+    getAllKeys: () => [...values.keys()],
+    clearAll: () => values.clear(),
+    trim: () => {},
+  }
+}
+
+export const deleteMMKV = (id) => phone.disk.delete(id)

@@ -1,0 +1,89 @@
+// The world outside the app's process. It outlasts a restart, and the fakes in __mocks__ act on it.
+
+export function newPhone(os = 'ios') {
+  return {
+    os,
+    language: 'en',
+    region: 'IE',
+    timeZone: 'Europe/Berlin',
+    appState: 'active',
+    online: true,
+    battery: 0.8,
+    settings: { apiUrl: 'https://api.example.org' },
+    launchUrl: null,
+
+    disk: new Map(),
+    diskFull: false,
+    files: new Map(),
+    keychain: new Map(),
+    keychainLocked: false,
+
+    /** Each is undetermined, granted, denied (Android may ask again) or blocked. */
+    permissions: {
+      location: 'granted',
+      background: 'undetermined',
+      motion: 'granted',
+      notifications: 'granted',
+      camera: 'undetermined',
+    },
+    /** What the user will choose at the next prompts. */
+    answer: 'granted',
+    prompts: [],
+    precise: true,
+    locationServices: true,
+    /** The registered location task, which the system keeps across restarts. */
+    locationTask: null,
+    locationStarts: 0,
+
+    stepTimes: [],
+    hasPedometer: true,
+    scheduled: new Map(),
+    presented: new Map(),
+    channels: new Set(),
+    haptics: [],
+    opened: [],
+    shared: [],
+    pickedFile: null,
+    crashOptions: null,
+
+    /** What the running process has registered. It dies with the process. */
+    process: newProcess(),
+  }
+}
+
+export const newProcess = () => ({
+  tasks: new Map(),
+  appState: new Set(),
+  network: new Set(),
+  steps: new Set(),
+  notificationHandler: null,
+})
+
+/** The phone that modules being loaded now will belong to. */
+export const currentPhone = () => globalThis.fakePhone
+
+export const switchToPhone = (phone) => (globalThis.fakePhone = phone)
+
+export function listen(listeners, listener) {
+  listeners.add(listener)
+  return { remove: () => listeners.delete(listener) }
+}
+
+export function permissionOf(phone, kind) {
+  const state = phone.permissions[kind]
+  return {
+    status: state === 'blocked' ? 'denied' : state,
+    granted: state === 'granted',
+    canAskAgain: state !== 'blocked',
+    expires: 'never',
+  }
+}
+
+/** iOS prompts once. Android prompts twice. */
+export function promptFor(phone, kind) {
+  const state = phone.permissions[kind]
+  if (state === 'granted' || state === 'blocked') return
+  phone.prompts.push(kind)
+  const isLastPrompt = phone.os === 'ios' || state === 'denied'
+  phone.permissions[kind] = phone.answer === 'denied' && isLastPrompt ? 'blocked' : phone.answer
+}

@@ -1,0 +1,58 @@
+import { newPhone, switchToPhone } from './phone'
+
+/** The app's services on a phone of their own. `network` decides what becomes of each request. */
+export function syncingPhone(app, network = (deliver) => deliver()) {
+  const phone = newPhone()
+  const handle = { phone }
+
+  handle.restart = () => {
+    const process = (phone.process = {})
+    const unlessDead = (value) => (phone.process === process ? value : new Promise(() => {}))
+    switchToPhone(phone)
+    jest.isolateModules(() => {
+      const { AxiosError } = require('axios')
+      for (const path of [
+        'services/account',
+        'services/authService',
+        'services/client',
+        'services/runLibrary',
+        'services/sync/queue',
+        'services/sync/pullRuns',
+        'services/sync/reconcile',
+        'storage/device',
+        'storage/outbox',
+        'storage/profile',
+        'storage/runs',
+      ])
+        Object.assign(handle, require(`../src/${path}`))
+      handle.http.defaults.adapter = async ({ method, url, params, data, headers }) => {
+        const deliver = async () => {
+          const reply = await app.inject({
+            method,
+            url,
+            query: params,
+            payload: data,
+            headers: headers.toJSON(),
+          })
+          return { status: reply.statusCode, data: reply.json() }
+        }
+        await unlessDead()
+        const response = await network(deliver, `${method} ${url}`).then(unlessDead)
+        if (response?.status < 300) return response
+        throw new AxiosError('Failed', 'ERR', undefined, undefined, response)
+      }
+    })
+    return handle
+  }
+
+  handle.signIn = async (email, keepGuestData = true) => {
+    await handle.requestCode(email)
+    await handle.enterAccount(await handle.verifyCode(email, '123456'), keepGuestData)
+    await handle.sync()
+  }
+
+  /** A run's points, fetched if need be. */
+  handle.pointsOf = async (id) => handle.readPoints(id) ?? handle.fetchPoints(id)
+
+  return handle.restart()
+}
