@@ -2,11 +2,8 @@ import compress from '@fastify/compress'
 import rateLimit from '@fastify/rate-limit'
 import swagger from '@fastify/swagger'
 import Fastify from 'fastify'
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod'
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod'
+import { compile, type ZodType } from 'zod'
 import { notFound, type Api } from './api'
 import { errorHandler } from './errors'
 import { addRoutes } from './routes'
@@ -23,8 +20,14 @@ export async function buildServer(api: Api, webRoot?: string) {
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: errorHandler(api),
   })
-  app.setValidatorCompiler(validatorCompiler)
-  app.setSerializerCompiler(serializerCompiler)
+  // Compiled, since checking a run's points is otherwise the largest cost of sending it either way.
+  app.setValidatorCompiler<ZodType>((route) =>
+    validatorCompiler({ ...route, schema: compile(route.schema) }),
+  )
+  app.setSerializerCompiler<ZodType>(({ schema }) => {
+    const reply = compile(schema)
+    return (data) => JSON.stringify(reply.parse(data))
+  })
   app.setErrorHandler(errorHandler(api))
 
   // HTTP clients often label an empty body as JSON, which Fastify would refuse.

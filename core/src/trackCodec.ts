@@ -5,13 +5,19 @@ import { STEPS_PER_ACCURACY_M, STEPS_PER_DEGREE, type TrackPoint } from './track
 // latitude, longitude and accuracy, as zigzag varints. The last is doubled, and is odd when the
 // change in segment follows.
 const FORMAT = 1
+const MOST_BYTES_A_POINT = 5 * 8
 
 const zigzag = (value: number) => (value < 0 ? -2 * value - 1 : 2 * value)
 const unzigzag = (value: number) => (value % 2 ? -(value + 1) / 2 : value / 2)
 
 export function encodeTrack(points: readonly TrackPoint[]): Uint8Array {
-  const bytes = [FORMAT]
-  const put = (value: number) => varint.encode(value, bytes, bytes.length)
+  const bytes = new Uint8Array(1 + points.length * MOST_BYTES_A_POINT)
+  let length = 0
+  function put(value: number) {
+    varint.encode(value, bytes, length)
+    length += varint.encode.bytes ?? 0
+  }
+  put(FORMAT)
   let last = { t: 0, lat: 0, lon: 0, accuracy: 0, segment: 0 }
   for (const point of points) {
     const next = {
@@ -29,7 +35,7 @@ export function encodeTrack(points: readonly TrackPoint[]): Uint8Array {
     if (newSegment) put(zigzag(next.segment - last.segment))
     last = next
   }
-  return Uint8Array.from(bytes)
+  return bytes.slice(0, length)
 }
 
 export function decodeTrack(bytes: Uint8Array): TrackPoint[] {

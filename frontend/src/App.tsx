@@ -9,6 +9,7 @@ import { useEffect, useLayoutEffect, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { FadeIn, FadeOut } from 'react-native-reanimated'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { toast, Toaster } from 'sonner-native'
 import { ActionButton } from './components/ActionButton'
@@ -22,6 +23,9 @@ import { Router } from './navigation/Router'
 import { onRefusal } from './services/sync/pushRuns'
 import { connectApp } from './stores/connectApp'
 import { DARK, usePalette } from './theme'
+
+// The library's own motion does not run in a browser.
+const TOAST_MOTION = { enter: FadeIn, exit: FadeOut }
 
 void preventAutoHideAsync()
 
@@ -68,7 +72,7 @@ export function App() {
           <StatusBar style="auto" />
           <View role="main" style={[styles.fill, { backgroundColor: palette.ground }]}>
             <CrashBoundary>{isOpenElsewhere() ? <OpenElsewhere /> : <Connected />}</CrashBoundary>
-            <Toaster theme={mode} position="top-center" />
+            <Toaster theme={mode} position="top-center" animation={TOAST_MOTION} />
           </View>
         </ThemeProvider>
       </SafeAreaProvider>

@@ -1,4 +1,5 @@
 import { Platform, useColorScheme } from 'react-native'
+import { useTextScale } from './device/textScale'
 
 export const LIGHT = {
   ground: '#f9f9f9',
@@ -23,6 +24,7 @@ export const LIGHT = {
   nearHill: '#8cc883',
   tree: '#2f7d33',
   path: '#fffaf0',
+  scrim: 'rgba(0, 0, 0, 0.45)',
   qrInk: '#000000',
   qrPaper: '#ffffff',
   shadow: '0px 2px 10px rgba(20, 40, 20, 0.09)',
@@ -50,10 +52,14 @@ export const DARK: Palette = {
   nearHill: '#38663c',
   tree: '#6dbd71',
   path: '#c9d6c2',
+  scrim: 'rgba(0, 0, 0, 0.75)',
   shadow: '0px 2px 10px rgba(0, 0, 0, 0.4)',
 }
 
 export const usePalette = () => (useColorScheme() === 'dark' ? DARK : LIGHT)
+
+/** From here on, things that sit side by side are stacked instead. */
+export const useLargeText = () => useTextScale() > 1.3
 
 export const RADIUS = 14
 export const GAP = 16

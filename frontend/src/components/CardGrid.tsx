@@ -1,10 +1,10 @@
 import { Children, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useTextScale } from '../device/textScale'
+import { useLargeText } from '../theme'
 
 /** Two columns, or one when the text is large. */
 export function CardGrid({ children }: { children: ReactNode }) {
-  const flexBasis = useTextScale() > 1.3 ? '100%' : '40%'
+  const flexBasis = useLargeText() ? '100%' : '40%'
   return (
     <View style={styles.grid}>
       {Children.map(

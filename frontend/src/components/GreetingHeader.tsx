@@ -3,10 +3,9 @@ import { StatusBar } from 'expo-status-bar'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, Text, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useTextScale } from '../device/textScale'
 import { useProfile } from '../stores/profile'
 import { useCalendar } from '../stores/today'
-import { COLUMN, GAP, TOUCH_TARGET, usePalette } from '../theme'
+import { COLUMN, GAP, TOUCH_TARGET, useLargeText, usePalette } from '../theme'
 import { AppText } from './AppText'
 
 function initialsOf(name: string): string {
@@ -31,7 +30,7 @@ export function GreetingHeader({
   const greeting = t(`home.greeting.${useCalendar(({ hour }) => partOfDay(hour))}`, {
     name: displayName,
   })
-  const variant = useTextScale() > 1.3 ? 'small' : 'subtitle'
+  const variant = useLargeText() ? 'small' : 'subtitle'
   return (
     <View style={{ backgroundColor: header, paddingTop: useSafeAreaInsets().top }}>
       {useIsFocused() && <StatusBar style="light" />}

@@ -12,13 +12,15 @@ interface Props {
 
 /** A dialog that is open while it is mounted. `Alert` does nothing in a browser. */
 export function Sheet({ title, onClose, children }: Props) {
+  const { card, scrim } = usePalette()
   return (
     <Dialog
       isVisible
       aria-label={title}
       onBackdropPress={onClose}
       pressableProps={{ accessible: false, tabIndex: -1 }}
-      overlayStyle={[styles.dialog, { backgroundColor: usePalette().card }]}
+      overlayStyle={[styles.dialog, { backgroundColor: card }]}
+      backdropStyle={{ backgroundColor: scrim }}
     >
       <ScrollView contentContainerStyle={styles.content}>
         <AppText variant="subtitle" heading={2} centred>

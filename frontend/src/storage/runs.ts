@@ -29,6 +29,8 @@ const storedRunSchema = runSchema.extend({
 })
 export type StoredRun = z.infer<typeof storedRunSchema>
 
+export const isWaiting = ({ syncState, refused }: StoredRun) => syncState === 'local' && !refused
+
 const entrySchema = z.object({
   id: z.string(),
   startedAt: z.number(),
@@ -107,6 +109,7 @@ const indexedPart = (run?: StoredRun) =>
   JSON.stringify([run?.startedAt, run?.distanceM, run?.zones])
 
 export function writeRuns(runs: StoredRun[]) {
+  if (!runs.length) return
   const listed = new Set(runIndexSlot.read().map(({ id }) => id))
   const moved = runs.filter(
     (run) => !listed.has(run.id) || indexedPart(run) !== indexedPart(readRun(run.id)),

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native'
-import { useTextScale } from '../../device/textScale'
-import { TOUCH_TARGET, usePalette } from '../../theme'
+
+import { TOUCH_TARGET, useLargeText, usePalette } from '../../theme'
 import { AppText } from '../AppText'
 
 interface Props<T extends string> {
@@ -14,11 +14,11 @@ interface Props<T extends string> {
 /** One of a few options, side by side unless the text is large. */
 export function Choice<T extends string>({ label, options, labelOf, value, onChange }: Props<T>) {
   const { green, outline } = usePalette()
-  const flexDirection = useTextScale() > 1.3 ? 'column' : 'row'
+  const sideBySide = !useLargeText()
   return (
     <View style={styles.choice}>
       <AppText variant="strong">{label}</AppText>
-      <View role="radiogroup" aria-label={label} style={[styles.options, { flexDirection }]}>
+      <View role="radiogroup" aria-label={label} style={[styles.options, sideBySide && styles.row]}>
         {options.map((option) => {
           const chosen = option === value
           const look = chosen
@@ -45,7 +45,8 @@ export function Choice<T extends string>({ label, options, labelOf, value, onCha
 
 const styles = StyleSheet.create({
   choice: { gap: 6 },
-  options: { gap: 8, flexWrap: 'wrap' },
+  options: { gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   option: {
     flexGrow: 1,
     maxWidth: '100%',

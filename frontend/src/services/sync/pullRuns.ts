@@ -2,12 +2,12 @@ import type { Run } from '@relaxed/core/schemas/run'
 import type { TrackPoint } from '@relaxed/core/track'
 import { cursorSlot, outboxSlot, setErrand } from '../../storage/outbox'
 import {
+  isWaiting,
   readRun,
   removePoints,
   removeRuns,
   writePoints,
   writeRuns,
-  type StoredRun,
 } from '../../storage/runs'
 import { getRun, getRunChanges } from '../runService'
 import { reconcile } from './reconcile'
@@ -20,7 +20,6 @@ export function acceptRuns(remote: Run[]) {
   const runs = remote
     .filter(({ id }) => (outbox[id] ?? 'put') === 'put')
     .map((run) => reconcile(readRun(run.id), run))
-  const isWaiting = ({ syncState, refused }: StoredRun) => syncState === 'local' && !refused
   const trimmedElsewhere = runs.filter(
     ({ id, endedAt }) => (readRun(id)?.endedAt ?? endedAt) !== endedAt,
   )

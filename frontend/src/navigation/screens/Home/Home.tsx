@@ -1,13 +1,14 @@
 import { badgeProgress } from '@relaxed/core/badges'
-import { daysBetween } from '@relaxed/core/calendar'
+import { addDays, daysBetween } from '@relaxed/core/calendar'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { Card } from '../../../components/Card'
 import { Landscape } from '../../../components/Landscape'
 import { Notice } from '../../../components/Notice'
 import { Page } from '../../../components/Page'
+import { useTextScale } from '../../../device/textScale'
 import { dailyMessage } from '../../../stores/dailyMessage'
 import { useOnboarding } from '../../../stores/profile'
 import { useRunIndex } from '../../../stores/runs'
@@ -23,23 +24,28 @@ const WELCOME_BACK_AFTER_DAYS = 14
 export function Home() {
   const { t } = useTranslation()
   const today = useToday()
+  const weekAgo = addDays(today, -7)
   const runs = useRunIndex()
   const { weeklyRuns, weekStreak } = useMemo(() => badgeProgress(runs, today), [runs, today])
   const { firstRunCardDismissed } = useOnboarding()
   const [latest] = runs
+  const recent = runs.filter(({ day }) => day >= weekAgo)
+  const roomy = useWindowDimensions().height / useTextScale() > 640
+  const emptyText = !latest && (
+    <AppText variant="strong" centred>
+      {t('home.empty')}
+    </AppText>
+  )
   const footer = (
     <>
-      {!latest && (
-        <AppText variant="strong" centred>
-          {t('home.empty')}
-        </AppText>
-      )}
-      <StartCard />
+      {roomy && emptyText}
+      <StartCard roomy={roomy} />
     </>
   )
   return (
     <Page footer={footer}>
-      <WeekStrip today={today} ranOn={(day) => runs.some((run) => run.day === day)} />
+      {!roomy && emptyText}
+      <WeekStrip today={today} ranOn={(day) => recent.some((run) => run.day === day)} />
       <View style={styles.week}>
         <AppText variant="strong">{t('home.runsThisWeek', { count: weeklyRuns })}</AppText>
         <AppText variant="small" tone="muted">

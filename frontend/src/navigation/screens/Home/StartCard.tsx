@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { Icon } from '../../../components/Icon'
-import { useTextScale } from '../../../device/textScale'
 import { usePhase } from '../../../stores/liveRun'
 import { RADIUS, usePalette } from '../../../theme'
 import { useStart } from './useStart'
 
-export function StartCard() {
+/** `roomy` is false on a short screen or with large text, where the card must leave space. */
+export function StartCard({ roomy }: { roomy: boolean }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { green, accent, shadow } = usePalette()
   const phase = usePhase()
   const start = useStart()
-  const roomy = useWindowDimensions().height / useTextScale() > 640
   const label = t(phase ? 'home.backToRun' : 'home.start')
   return (
     <Pressable
@@ -28,7 +27,7 @@ export function StartCard() {
       ]}
     >
       <View style={styles.words}>
-        <AppText variant={phase ? 'subtitle' : 'figure'} tone="onGreen">
+        <AppText variant={roomy && !phase ? 'figure' : 'subtitle'} tone="onGreen">
           {label}
         </AppText>
         {roomy && <AppText tone="onGreen">{t(`home.${phase ?? 'startHint'}`)}</AppText>}
@@ -45,7 +44,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    paddingHorizontal: 24,
+    paddingHorizontal: 20,
     paddingVertical: 12,
     borderRadius: RADIUS,
   },

@@ -1,0 +1,45 @@
+import { source as axeSource } from 'axe-core'
+import { expect, test } from './support/fixtures'
+import { enlargeText, tour } from './support/tour'
+
+const SMALL = { width: 320, height: 640 }
+
+/** Text that runs off the side, and controls too small for a thumb. */
+function layoutFaults() {
+  const shown = [...document.querySelectorAll('#root *, [role=dialog] *')].filter(
+    (node) => node.checkVisibility() && !node.closest('svg, [aria-hidden=true]'),
+  )
+  const box = (node) => node.getBoundingClientRect()
+  const cutOff = shown.filter(
+    (node) =>
+      node.matches('[dir=auto]') && (box(node).right > innerWidth + 1 || box(node).left < -1),
+  )
+  const tiny = shown.filter(
+    (node) =>
+      node.matches('[role=button], [role=radio], [role=tab], input') &&
+      Math.min(box(node).width, box(node).height) < 47.5,
+  )
+  return [...cutOff, ...tiny].map((node) => node.outerHTML.slice(0, 300))
+}
+
+for (const [language, colorScheme, textScale] of [
+  ['en', 'light', 1],
+  ['es', 'dark', 1],
+  ['en', 'dark', 2],
+  ['es', 'light', 2],
+])
+  test(`every screen is accessible at 320 points: ${language}, ${colorScheme}, text × ${textScale}`, async ({
+    newPhone,
+    server,
+  }) => {
+    const phone = await newPhone({ viewport: SMALL, colorScheme, locale: `${language}-ES` })
+    await enlargeText(phone, textScale)
+    await phone.context.addInitScript(axeSource)
+    await tour(phone, server, language, async (screen) => {
+      const { violations } = await phone.page.evaluate(() => window.axe.run())
+      const found = violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+      )
+      expect.soft([...found, ...(await phone.page.evaluate(layoutFaults))], screen).toEqual([])
+    })
+  })
