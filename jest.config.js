@@ -34,6 +34,9 @@ const node = (folder, more) => ({
 
 module.exports = {
   testTimeout: 180_000,
+  maxWorkers: Math.min(4, Math.max(2, require('node:os').availableParallelism() - 1)),
+  // Each restart that a test acts out loads the whole app again.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     node('core'),
     node('backend'),

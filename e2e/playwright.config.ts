@@ -4,6 +4,7 @@ import { chromiumOptions } from '../scripts/chromium'
 export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 15_000 },

@@ -28,7 +28,10 @@ test('iOS has specific purposes, background location alone, and no plain HTTP', 
   ])
   for (const [, text] of purposes) expect(text).toMatch(/run|invitation/)
   expect([plist.UIBackgroundModes, entitlements]).toEqual([['location'], {}])
-  expect(plist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false })
+  expect(plist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: false,
+  })
 })
 
 test('Android has exactly the permissions that a run needs, no backup and no plain HTTP', () => {

@@ -1,7 +1,12 @@
 import type { ExpoConfig } from 'expo/config'
 import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins'
 
-const { API_URL, APP_ID = 'org.example.relaxedrunning', ANDROID_MAPS_KEY, SENTRY_DSN } = process.env
+const API_URL = process.env.API_URL
+const APP_ID = process.env.APP_ID ?? 'org.example.relaxedrunning'
+const ANDROID_MAPS_KEY = process.env.ANDROID_MAPS_KEY
+const SENTRY_DSN = process.env.SENTRY_DSN
+// A development build loads its JavaScript from the local network.
+const IS_DEV_BUILD = Boolean(process.env.DEV_BUILD)
 
 if (API_URL && !API_URL.startsWith('https://')) throw new Error('API_URL must start with https://')
 
@@ -38,7 +43,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: IS_DEV_BUILD,
+      },
+    },
   },
   android: {
     package: APP_ID,

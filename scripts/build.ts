@@ -58,5 +58,8 @@ function buildWebIfChanged() {
   writeFileSync(WEB_STAMP, stamp)
 }
 
-buildServer()
-if (process.argv[2] !== 'server') buildWebIfChanged()
+// npm runs `prepare` to pack or to install from git, but also after `npm ci`, which needs no build.
+if (process.env.npm_command !== 'ci') {
+  buildServer()
+  if (process.argv[2] !== 'server') buildWebIfChanged()
+}

@@ -22,11 +22,8 @@ const settingsSchema = z.object({
 
 export type Config = z.infer<typeof settingsSchema> & { MODE: 'local' | 'production' }
 
-export class ConfigError extends Error {
-  constructor(problems: string[]) {
-    super(['The server cannot start:', ...problems].join('\n- '))
-  }
-}
+const cannotStart = (problems: string[]) =>
+  new Error(['The server cannot start:', ...problems].join('\n- '))
 
 function safetyProblems(config: Config): string[] {
   const production = config.MODE === 'production'
@@ -52,13 +49,13 @@ export function readConfig(env: Record<string, string | undefined>): Config {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value))
   const { data, error } = settingsSchema.safeParse(given)
   if (error)
-    throw new ConfigError(error.issues.map(({ path, message }) => `${path.join()}: ${message}`))
+    throw cannotStart(error.issues.map(({ path, message }) => `${path.join()}: ${message}`))
   const config: Config = {
     ...data,
     MODE: data.MODE ?? (data.NODE_ENV === 'production' ? 'production' : 'local'),
   }
   const problems = safetyProblems(config)
-  if (problems.length) throw new ConfigError(problems)
+  if (problems.length) throw cannotStart(problems)
   return config
 }
 

@@ -4,7 +4,7 @@ import { errorSchema } from '@relaxed/core/schemas/errors'
 import * as group from '@relaxed/core/schemas/group'
 import { profileSchema } from '@relaxed/core/schemas/profile'
 import * as sync from '@relaxed/core/schemas/sync'
-import type { FastifyInstance, FastifyRequest } from 'fastify'
+import type { FastifyInstance } from 'fastify'
 import type { ZodTypeProvider } from 'fastify-type-provider-zod'
 import { z } from 'zod'
 import type { Api } from './api'
@@ -16,6 +16,7 @@ import { checkHealth } from './controllers/health'
 import * as me from './controllers/me'
 import * as runs from './controllers/runs'
 import { DELETION_PAGE } from './deletionPage'
+import { limitWrongGuesses, perNetwork } from './security/rateLimits'
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -30,17 +31,6 @@ const done = z.object({})
 const takes = <Parts extends object, Reply extends z.ZodType>(parts: Parts, reply: Reply) => ({
   schema: { ...parts, response: { 200: reply, '4xx': errorSchema } },
 })
-
-// A whole running club may share one network. Guessing codes is limited per address as well.
-const perNetwork = { rateLimit: { max: 600, timeWindow: '1 minute' } }
-const perUser = {
-  rateLimit: {
-    max: 120,
-    timeWindow: '10 minutes',
-    hook: 'preHandler' as const,
-    keyGenerator: (r: FastifyRequest) => r.userId,
-  },
-}
 
 function addOpenRoutes(server: FastifyInstance, api: Api) {
   const app = server.withTypeProvider<ZodTypeProvider>()
@@ -119,7 +109,7 @@ function addSignedInRoutes(server: FastifyInstance, api: Api) {
   )
   app.post(
     '/groups/join',
-    { ...takes({ body: group.joinRequestSchema }, group.groupSchema), config: perUser },
+    { ...takes({ body: group.joinRequestSchema }, group.groupSchema), ...limitWrongGuesses(app) },
     (r) => groups.join(api, r.userId, r.body.code),
   )
   app.get(

@@ -1,5 +1,7 @@
-// On iOS a temporary file comes back as a bare path, which the share sheet would refuse.
-export const captureRef = async (_view, { result, width, height }) =>
-  result === 'base64'
-    ? Buffer.from(`PNG ${width}x${height}`).toString('base64')
-    : '/tmp/picture.png'
+export async function captureRef(_view, { result, width, height }) {
+  const { PixelRatio, Platform } = require('react-native')
+  const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1
+  // On iOS a temporary file comes back as a bare path, which the share sheet would refuse.
+  if (result !== 'base64') return '/tmp/picture.png'
+  return Buffer.from(`PNG ${width * scale}x${height * scale}`).toString('base64')
+}

@@ -90,5 +90,5 @@ test('acceptance 6: location stops', async () => {
     data: { locations: [{ timestamp: Date.now(), coords }] },
   })
   expect(stored()).toBe(before)
-  expect(phone().disk.get('routes.guest').size).toBe(2)
+  expect(phone().disk.get('routes.guest-1').size).toBe(2)
 })

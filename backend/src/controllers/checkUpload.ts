@@ -14,7 +14,6 @@ export function checkTimes({ startedAt, endedAt, activeSeconds }: RunUpload, now
   const lengthMs = Date.parse(endedAt) - Date.parse(startedAt)
   if (Date.parse(startedAt) > now + LIMITS.futureStartMs)
     throw invalidRun('startedAt: Must be at most a day in the future')
-  if (Date.parse(startedAt) < 0) throw invalidRun('startedAt: Must be in 1970 or later')
   if (lengthMs < 0) throw invalidRun('endedAt: Must not be before startedAt')
   if (activeSeconds * 1000 > lengthMs + CLOCK_SLACK_MS)
     throw invalidRun('activeSeconds: Must fit between startedAt and endedAt')

@@ -124,3 +124,11 @@ test('the feed is paged, newest first, from joining until leaving', async () => 
   await member.ok(`DELETE ${path}/members/${member.id}`)
   expect((await detail()).runs).toEqual([])
 })
+
+test('wrong invite codes are limited, and right ones are not', async () => {
+  const { member, group } = await (await startApi()).startGroup()
+  const statuses = []
+  for (const code of [...Array(30).fill(group.inviteCode), ...Array(21).fill('WRONG234')])
+    statuses.push((await member.call('POST /groups/join', { code })).status)
+  expect(statuses).toEqual([...Array(30).fill(200), ...Array(20).fill(404), 429])
+})

@@ -101,6 +101,7 @@ test.each([
   [{ activeSeconds: 99_999 }, /activeSeconds/],
   [{ note: '🏃'.repeat(281) }, /280/],
   [{ visibility: 'public' }, /visibility/],
+  [{ updatedAt: '0000-01-01T00:00:00+01:00' }, /updatedAt/],
   [{ timeZone: 'Mars/Olympus' }, /timeZone/],
   [{ startedAt: '2025-06-03T07:00:01Z', endedAt: '2025-06-03T08:00:00Z' }, /day in the future/],
   [{ endedAt: '2025-06-01T07:00:00Z' }, /endedAt/],

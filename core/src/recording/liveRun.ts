@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { pauseSchema } from '../schemas/run'
 import { activeMsAt } from '../timeline'
 import { fixFilterSchema, newFixFilter } from './fixFilter'
+import { SIGNAL_GAP_MS } from './gate'
 import { newRunClock, runClockSchema } from './runClock'
 
 export const ABANDONED_AFTER_MS = 6 * 3600_000
@@ -22,7 +23,7 @@ export const liveRunSchema = z.object({
   interrupted: z.boolean(),
   /** Whether this pause has had its one reminder. */
   reminded: z.boolean(),
-  /** The latest fix of any quality, or the latest Start or Resume, which have no accuracy. */
+  /** The latest fix of any quality, or the latest Start or Resume. */
   heard: z.object({ t: z.number(), accuracyM: z.number().nullable() }),
   longestSilenceMs: z.number(),
   clock: runClockSchema,
@@ -96,7 +97,8 @@ export function resume(run: LiveRun, now: number) {
   if (run.pausedAt === null || run.finishedAt !== null) return
   run.pauses.push({ from: run.pausedAt, to: now })
   Object.assign(run, { pausedAt: null, attendedAt: now, interrupted: false })
-  if (now - run.heard.t > 1000) hear(run, now, null)
+  // Silence is counted from here, and a signal that was fresh stays so.
+  hear(run, now, now - run.heard.t > SIGNAL_GAP_MS ? null : run.heard.accuracyM)
 }
 
 export function finish(run: LiveRun, now: number) {

@@ -1,8 +1,9 @@
 import { checkTrack } from '../checkTrack'
+import { planeAround } from '../route/plane'
 import { moved, simulateFixes } from '../testing/fixes'
-import { MONDAY_MORNING as START } from '../testing/routes'
+import { MONDAY_MORNING as START, seededRandom } from '../testing/routes'
 import { splitSegments } from '../track'
-import * as live from './liveRun'
+import { finish, newLiveRun, pause, resume } from './liveRun'
 import { finishedRunOf, readoutOf } from './readout'
 import { advance, deliver, sessionOf } from './session'
 import { addSteps } from './stepCount'
@@ -13,7 +14,7 @@ const rest = (seconds) => ({ seconds, speedMps: 0 })
 const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8]
 
 function begin() {
-  const session = sessionOf(live.newLiveRun('run', START, 'UTC'), [], false)
+  const session = sessionOf(newLiveRun('run', START, 'UTC'), [], false)
   const now = (seconds) => advance(session, at(seconds))
   const batch = (seconds, fixes) => (now(seconds), deliver(session, fixes))
   return {
@@ -22,7 +23,7 @@ function begin() {
     /** Delivers fix number i at second i, whatever it says its time is. */
     feed: (fixes, from = 0, to = fixes.length) =>
       fixes.slice(from, to).map((fix, i) => batch(from + i, fix ? [fix] : [])),
-    press: (button, seconds) => live[button](session.run, now(seconds)),
+    press: (button, seconds) => ({ pause, resume, finish })[button](session.run, now(seconds)),
     steps: (count, seconds) => addSteps(session.run, count, now(seconds), session.track.distanceM),
     readout: (seconds) => readoutOf(session.run, session.track, now(seconds)),
     result() {
@@ -91,6 +92,16 @@ describe.each(SEEDS)('seed %d', (seed) => {
       400,
     )
     expectNear(record(Array(8).fill(jog(40, { turn: 180 })), undefined, { seed }).distanceM, 800)
+  })
+
+  test('a shaky receiver adds nothing to a walk or a wait', () => {
+    const random = seededRandom(seed)
+    const shake = (fix) => ({
+      ...fix,
+      ...planeAround(fix).toPlace({ x: 5 * random(), y: 5 * random() }),
+    })
+    expectNear(record([{ seconds: 500, speedMps: 1.2 }], shake, { seed }).distanceM, 600, 0.05)
+    expect(record([rest(300)], shake, { seed }).distanceM).toBeLessThan(15)
   })
 
   test('a ride is left out and starts a new segment, even with a long stop in it', () => {

@@ -1,9 +1,12 @@
 import { z } from 'zod'
 import { isPlausibleStep, metresBetween, type TrackPoint } from '../track'
 import { pointOf, storedPointSchema, type Fix } from './fix'
+import { jitterSchema, nextJitter } from './jitter'
 
 /** Shorter steps are mostly GPS wobble; longer ones cut corners. */
 const STRIDE_M = 4.5
+/** A shaky receiver gets longer strides, in which its noise is a small part. */
+const JITTERS_PER_STRIDE = 6
 /** Slower than any walk, and above the speed that a phone at rest reports. */
 export const MOVING_MPS = 0.25
 const SPEED_MEMORY_MS = 4000
@@ -20,7 +23,7 @@ export const stridesSchema = z.object({
   tail: storedPointSchema.nullable(),
   /** Reported speed, smoothed. Null while the phone gives none that can be believed. */
   speedMps: z.number().nullable(),
-  speedAt: z.number(),
+  jitter: jitterSchema,
 })
 
 /** Turns the trusted fixes of one segment into points about five metres apart. */
@@ -28,7 +31,13 @@ export type Strides = z.infer<typeof stridesSchema>
 
 export function beginStrides(fix: Fix, segment: number): Strides {
   const speedMps = smoothSpeed(null, fix, 0)
-  return { anchor: pointOf(fix, segment), opened: false, tail: null, speedMps, speedAt: fix.t }
+  return {
+    anchor: pointOf(fix, segment),
+    opened: false,
+    tail: null,
+    speedMps,
+    jitter: { recent: [fix], metres: 0 },
+  }
 }
 
 function smoothSpeed(smoothed: number | null, { speedMps }: Fix, elapsedMs: number) {
@@ -43,8 +52,9 @@ export function stride(strides: Strides, fix: Fix): TrackPoint[] {
   const { anchor, opened, tail } = strides
   const point = pointOf(fix, anchor.segment)
   const metres = metresBetween(anchor, point)
-  strides.speedMps = smoothSpeed(strides.speedMps, fix, fix.t - strides.speedAt)
-  strides.speedAt = fix.t
+  const previous = strides.jitter.recent.at(-1) ?? fix
+  strides.speedMps = smoothSpeed(strides.speedMps, fix, fix.t - previous.t)
+  strides.jitter = nextJitter(strides.jitter, fix)
   const moving = (strides.speedMps ?? (1000 * metres) / (point.t - anchor.t)) >= MOVING_MPS
 
   // While the receiver warms up, a sharper fix corrects the start instead of adding distance.
@@ -54,11 +64,19 @@ export function stride(strides: Strides, fix: Fix): TrackPoint[] {
   }
   if (!isPlausibleStep(anchor, point)) return []
   const accuracyM = Math.max(anchor.accuracyM, point.accuracyM)
-  const strideM = moving ? Math.max(STRIDE_M, accuracyM / 2) : driftRadiusM(accuracyM)
+  const noiseM = strides.jitter.metres * JITTERS_PER_STRIDE
+  const strideM = Math.max(
+    noiseM,
+    moving ? Math.max(STRIDE_M, accuracyM / 2) : driftRadiusM(accuracyM),
+  )
 
   const tailM = tail ? metresBetween(anchor, tail) : 0
   // A stride across a U-turn would cut off its tip, so the tip becomes a point.
-  if (tail && moving && tailM + metresBetween(tail, point) - metres > strideM / 3) {
+  if (
+    tail &&
+    moving &&
+    tailM + metresBetween(tail, point) - metres > Math.max(strideM / 3, noiseM)
+  ) {
     Object.assign(strides, { anchor: tail, tail: null })
     return [tail]
   }

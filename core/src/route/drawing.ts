@@ -2,7 +2,7 @@ import { SIGNAL_GAP_MS } from '../recording/gate'
 import { runningDistancesM, type Place, type TrackPoint } from '../track'
 import { METRES_PER_UNIT, type Units } from '../units'
 import { simplifyLines } from './outline'
-import { planeAround } from './plane'
+import { placeBetween } from './plane'
 
 const MOST_VERTICES = 1300
 const MOST_GAP_VERTICES = 200
@@ -24,12 +24,6 @@ export interface RouteDrawing {
 export function roundStepAbove(value: number): number {
   const power = 10 ** Math.floor(Math.log10(value))
   return power * ([1, 2, 5].find((step) => step * power >= value) ?? 10)
-}
-
-export function placeBetween(from: Place, to: Place, share: number): Place {
-  const plane = planeAround(from)
-  const { x, y } = plane.toOffset(to)
-  return plane.toPlace({ x: x * share, y: y * share })
 }
 
 export function drawRoute(points: readonly TrackPoint[], units: Units): RouteDrawing {

@@ -5,7 +5,7 @@ import { runningDistancesM, splitSegments, type TrackPoint } from '../track'
 
 const MOST_SAMPLES = 180
 /** Long enough to hide GPS wobble, short enough to show a minute of walking. */
-const SMOOTHING_MS = 30_000
+const SMOOTHING_MS = 45_000
 /** Standing still has no pace, so it is drawn at that of the slowest stroll. */
 const SLOWEST_SEC_PER_KM = 1800
 

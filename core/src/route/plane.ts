@@ -50,3 +50,10 @@ export function extentOf(offsets: readonly Offset[]): Extent {
   const centre = { x: (west + east) / 2, y: (south + north) / 2 }
   return { centre, width: east - west, height: north - south }
 }
+
+/** The place a `share` of the way along the straight line between two others. */
+export function placeBetween(from: Place, to: Place, share: number): Place {
+  const plane = planeAround(from)
+  const { x, y } = plane.toOffset(to)
+  return plane.toPlace({ x: x * share, y: y * share })
+}

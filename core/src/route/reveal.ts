@@ -1,5 +1,6 @@
 import { metresBetween } from '../track'
-import { placeBetween, type RouteDrawing } from './drawing'
+import type { RouteDrawing } from './drawing'
+import { placeBetween } from './plane'
 
 /** Gives the drawing with only a share of its length, for a route that draws itself. */
 export function revealOf(drawing: RouteDrawing): (share: number) => RouteDrawing {

@@ -4,7 +4,14 @@ import { LIMITS } from '../limits'
 import type { TrackPoint } from '../track'
 import { boundedText } from './text'
 
-export const instantSchema = z.iso.datetime({ offset: true })
+export const LATEST_INSTANT = Date.UTC(10000, 0) - 1
+
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .refine(
+    (text) => Date.parse(text) >= 0 && Date.parse(text) <= LATEST_INSTANT,
+    'Must be from 1970 to 9999',
+  )
 export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'Must be an IANA time zone')
 
 export const placeSchema = z.object({

@@ -1,8 +1,14 @@
 import { z } from 'zod'
 import { LIMITS } from '../limits'
-import { hiddenZoneSchema, instantSchema, pauseSchema, placeSchema, runSchema } from './run'
+import {
+  hiddenZoneSchema,
+  instantSchema,
+  LATEST_INSTANT,
+  pauseSchema,
+  placeSchema,
+  runSchema,
+} from './run'
 
-const LATEST_INSTANT = Date.UTC(10000, 0)
 const MOST_ZONES = 500
 const LARGEST_COUNT = 2 ** 31 - 1
 

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
-import type { View } from 'react-native'
+import { PixelRatio, Platform, type View } from 'react-native'
 import { captureRef } from 'react-native-view-shot'
 
 export interface PickedFile {
@@ -39,7 +39,10 @@ export async function sharePicture(
   view: View,
   size: { width: number; height: number },
 ) {
-  const png = await captureRef(view, { format: 'png', result: 'base64', ...size })
+  // iOS takes this size in points, and Android in pixels.
+  const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1
+  const [width, height] = [size.width / scale, size.height / scale]
+  const png = await captureRef(view, { format: 'png', result: 'base64', width, height })
   await share(name, png, 'base64', { mimeType: 'image/png', UTI: 'public.png' })
 }
 

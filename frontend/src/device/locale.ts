@@ -1,7 +1,7 @@
 import { isTimeZone } from '@relaxed/core/calendar'
 import { getCalendars, getLocales } from 'expo-localization'
 
-export const LANGUAGES = ['en', 'es'] as const
+const LANGUAGES = ['en', 'es'] as const
 
 /** The first of the phone's languages that the app speaks. */
 export function deviceLanguage() {

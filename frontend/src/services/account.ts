@@ -2,7 +2,7 @@ import { profileSchema, type Profile } from '@relaxed/core/schemas/profile'
 import { removeSharedFiles } from '../device/files'
 import { accountSlot, asGuestSlot } from '../storage/device'
 import { setErrand } from '../storage/outbox'
-import { eraseOwner, GUEST } from '../storage/owner'
+import { currentOwner, eraseOwner, guestOwner } from '../storage/owner'
 import {
   badgesSlot,
   onboardingSlot,
@@ -23,15 +23,15 @@ export function editProfile(changes: Partial<Profile>) {
 
 /** The guest's copy is erased only once all of it has been written to the account. */
 function adoptGuestRuns() {
-  const runs = readAllRuns(GUEST).filter(({ id }) => !readRun(id))
-  for (const { id } of runs) writePoints(id, readPoints(id, GUEST) ?? [])
+  const runs = readAllRuns(guestOwner()).filter(({ id }) => !readRun(id))
+  for (const { id } of runs) writePoints(id, readPoints(id, guestOwner()) ?? [])
   setErrand(
     runs.map(({ id }) => id),
     'put',
   )
   // A run is shared only by someone who can see which groups it would go to.
   writeRuns(runs.map((run) => ({ ...run, visibility: 'private' })))
-  eraseOwner(GUEST)
+  eraseOwner(guestOwner())
 }
 
 /** With `keepGuestData`, what was done here without an account moves into it. */
@@ -78,7 +78,7 @@ async function dropSession() {
 
 /** Back to Welcome. Without `erase`, the owner's runs wait on the phone for their return. */
 export function leaveOwner(erase: boolean) {
-  if (erase) eraseOwner(accountSlot.read()?.id ?? GUEST)
+  if (erase) eraseOwner(currentOwner())
   removeSharedFiles()
   asGuestSlot.write(false)
   accountSlot.write(null)

@@ -20,7 +20,7 @@ export const failedWith = (error: unknown, code: ErrorCode) =>
   error instanceof ApiError && error.code === code
 
 /** Without a safe address, nothing is sent at all. */
-export function serverAddress(): string | null {
+function serverAddress(): string | null {
   const { apiUrl } = buildSettings()
   if (!apiUrl) return null
   const { protocol, hostname } = new URL(apiUrl)

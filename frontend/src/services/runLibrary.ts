@@ -22,7 +22,7 @@ import { editedAfter, mayBeShared } from './sync/reconcile'
 
 // Every change lands on the phone first, and throws if the phone has no room for it.
 
-export type RunChoices = Pick<Run, 'note' | 'visibility'>
+type RunChoices = Pick<Run, 'note' | 'visibility'>
 
 function measuredPart(
   { id, startedAt, endedAt, timeZone, activeSeconds, pauses, distanceM, steps, points }: Recording,

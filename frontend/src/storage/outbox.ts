@@ -1,14 +1,15 @@
 import { z } from 'zod'
-import { currentOwner, GUEST, ownerSlot } from './owner'
+import { accountSlot } from './device'
+import { ownerSlot } from './owner'
 import { isWaiting, readAllRuns } from './runs'
 
 /** `deleteShared` is a delete of a run that groups can see until the server hears of it. */
 const errandSchema = z.enum(['put', 'delete', 'deleteShared'])
-export type Errand = z.infer<typeof errandSchema>
+type Errand = z.infer<typeof errandSchema>
 
 /** What the server has yet to be told, by run id. If it is lost, the runs rebuild it. */
 export const outboxSlot = ownerSlot('outbox', z.record(z.string(), errandSchema), () => {
-  const waiting = currentOwner() === GUEST ? [] : readAllRuns().filter(isWaiting)
+  const waiting = accountSlot.read() ? readAllRuns().filter(isWaiting) : []
   return Object.fromEntries(waiting.map(({ id }) => [id, 'put' as const]))
 })
 

@@ -1,13 +1,15 @@
-import type { ZodType } from 'zod'
+import { z, type ZodType } from 'zod'
 import { accountSlot } from './device'
-import { eraseShelf, openShelf } from './files'
+import { deviceShelf, eraseShelf, openShelf } from './files'
 import { createSignal } from './signal'
 import { slotOn } from './slot'
 
-/** Owns what is recorded without an account. */
-export const GUEST = 'guest'
+const guestSlot = slotOn(deviceShelf, 'guest', z.int(), () => 1)
 
-export const currentOwner = () => accountSlot.read()?.id ?? GUEST
+/** Owns what is recorded without an account. After an erasure it is a new one, with new files. */
+export const guestOwner = () => `guest-${guestSlot.read()}`
+
+export const currentOwner = () => accountSlot.read()?.id ?? guestOwner()
 
 export const ownerShelf = (owner = currentOwner()) => openShelf(`owner.${owner}`)
 
@@ -27,6 +29,7 @@ export function ownerSlot<T>(key: string, schema: ZodType<T>, fallback: () => No
 }
 
 export function eraseOwner(owner: string) {
+  if (owner === guestOwner()) guestSlot.update((count) => count + 1)
   eraseShelf(`routes.${owner}`)
   eraseShelf(`owner.${owner}`)
   ownerChanged.emit()

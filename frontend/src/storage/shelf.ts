@@ -7,7 +7,7 @@ export type KeyValues = Pick<
 >
 
 /** The layout in docs/data.md. A change to it raises this number and migrates in `shelfOn`. */
-export const STORAGE_FORMAT = 1
+const STORAGE_FORMAT = 1
 const FORMAT_KEY = 'format'
 
 function parseJson(text: string | undefined): unknown {

@@ -6,6 +6,7 @@ import { followDeviceLanguage } from '../locales/i18n'
 import { onSynced, sync } from '../services/sync/queue'
 import { removeTokens } from '../services/tokens'
 import { accountSlot } from '../storage/device'
+import { deleteEmptiedFiles } from '../storage/files'
 import { readRun, writeRuns } from '../storage/runs'
 import { awardBadges } from './badges'
 import { connectDailyMessage } from './dailyMessage'
@@ -38,6 +39,7 @@ function tidyUpAfterLastLaunch() {
     clearRun()
   }
   resetDraft()
+  deleteEmptiedFiles()
   settleAccount()
   // The iOS keychain outlives an uninstall, so tokens may be left from an earlier install.
   if (!accountSlot.read()) removeTokens().catch(() => {})

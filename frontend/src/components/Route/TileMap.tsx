@@ -10,7 +10,7 @@ import { isConnected } from '../../device/connection'
 import { usePalette } from '../../theme'
 import { DistanceMarker, FinishMarker, StartMarker } from './Markers'
 
-export interface TileMapProps {
+interface Props {
   drawing: RouteDrawing
   /** The view to open on. */
   viewport: Viewport
@@ -54,7 +54,7 @@ export function TileMap({
   viewport,
   movable = false,
   onShown,
-}: TileMapProps) {
+}: Props) {
   const { green } = usePalette()
   const [state, setState] = useState<'off' | 'loading' | 'shown'>('off')
   const region = regionOf(viewport)

@@ -33,7 +33,7 @@ export function RouteCard({ run, caption, animated, onPress }: Props) {
           <View style={styles.words}>
             <AppText variant="subtitle">{caption}</AppText>
             <AppText variant="small" tone="muted">
-              {formatInstant(Date.parse(run.startedAt), run.timeZone, 'moment')}
+              {formatInstant(Date.parse(run.startedAt), run.timeZone, 'datedMoment')}
             </AppText>
           </View>
           <Icon name="expand-outline" tone="muted" />

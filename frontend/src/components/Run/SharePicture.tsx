@@ -4,12 +4,14 @@ import type { Place } from '@relaxed/core/track'
 import { useTranslation } from 'react-i18next'
 import Svg, { Circle, G, Rect, Text } from 'react-native-svg'
 import { FONT_FAMILY, usePalette } from '../../theme'
+import { Scene, SCENE } from '../Landscape'
 import { GridLayer } from '../Route/GridLayer'
 import { RouteLayer } from '../Route/RouteLayer'
 
 export const PICTURE = { width: 360, height: 450 }
 const MAP = { width: PICTURE.width, height: 330 }
 const INSET = 24
+const SCENE_SCALE = 1.3
 
 interface Props {
   /** Already cut by the hidden zones. The picture is fitted to this alone, not the whole run. */
@@ -21,13 +23,27 @@ interface Props {
 
 export function SharePicture({ route, day, distance, time }: Props) {
   const { t } = useTranslation()
-  const { header, onHeader, accent, muted } = usePalette()
+  const { header, onHeader, accent, sky } = usePalette()
   const viewport = viewportFor(route.flat(), MAP, 44)
   const right = PICTURE.width - INSET
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${PICTURE.width} ${PICTURE.height}`}>
-      <GridLayer viewport={viewport} />
-      <RouteLayer drawing={drawSharedRoute(route)} viewport={viewport} />
+      {route.length ? (
+        <>
+          <GridLayer viewport={viewport} />
+          <RouteLayer drawing={drawSharedRoute(route)} viewport={viewport} />
+        </>
+      ) : (
+        // A short run is often hidden whole, and still deserves a picture.
+        <>
+          <Rect {...MAP} fill={sky} />
+          <G
+            transform={`translate(${(MAP.width - SCENE_SCALE * SCENE.width) / 2} ${MAP.height - SCENE_SCALE * SCENE.height}) scale(${SCENE_SCALE})`}
+          >
+            <Scene />
+          </G>
+        </>
+      )}
       <Rect
         y={MAP.height}
         width={PICTURE.width}
@@ -35,17 +51,6 @@ export function SharePicture({ route, day, distance, time }: Props) {
         fill={header}
       />
       <G fontFamily={FONT_FAMILY} fill={onHeader}>
-        {!route.length && (
-          <Text
-            x={MAP.width / 2}
-            y={MAP.height / 2 - 10}
-            fontSize={15}
-            fill={muted}
-            textAnchor="middle"
-          >
-            {t('run.share.noRoute')}
-          </Text>
-        )}
         <Text x={INSET} y={381} fontSize={34} fontWeight="700">
           {distance}
         </Text>

@@ -94,7 +94,8 @@ export const run = {
     },
   },
   share: {
-    noRoute: 'A route kept private',
+    noRoute:
+      'This whole route is near where your runs start or finish, so the picture leaves it out.',
     title: 'Share as an image',
     hint: 'The route is hidden near where your runs start and finish, so the picture does not show where you live.',
     action: 'Share image',

@@ -93,7 +93,8 @@ export const run = {
     },
   },
   share: {
-    noRoute: 'Una ruta que queda en privado',
+    noRoute:
+      'Toda esta ruta queda cerca de donde empiezan o terminan tus salidas, así que la imagen no la muestra.',
     title: 'Compartir como imagen',
     hint: 'La ruta se oculta cerca de donde empiezan y terminan tus salidas, para que la imagen no muestre dónde vives.',
     action: 'Compartir imagen',

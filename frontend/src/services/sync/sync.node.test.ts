@@ -3,6 +3,9 @@ import { loopPoints, MONDAY_MORNING, recordingOf, seededRandom } from '@relaxed/
 import { startApi } from '../../../../backend/src/testing/harness'
 import { syncingPhone } from '../../../testing/syncingPhone'
 
+// The one module here that imports React Native itself.
+jest.mock('../../device/files', () => ({ removeSharedFiles() {} }))
+
 const EMAIL = 'runner@example.org'
 const PRIVATE = { note: null, visibility: 'private' }
 const SHARED = { note: null, visibility: 'groups' }
@@ -49,7 +52,7 @@ test('a new phone gets profile, runs, zones and badges, and keeps its own newer 
   expect(b.accountZones()).toEqual(expect.arrayContaining(a.accountZones()))
   expect([b.readPoints(older.id), await b.pointsOf(older.id)]).toEqual([undefined, older.points])
   expect(b.readRun(newer.id)).toMatchObject({ syncState: 'synced', visibility: 'private' })
-  expect([...b.phone.disk.keys()].filter((id) => id.endsWith('guest'))).toEqual([])
+  expect(['owner.guest-1', 'routes.guest-1'].map((id) => b.phone.disk.get(id).size)).toEqual([0, 0])
 })
 
 test('failures retry with backoff, and only a refusal from the API drops the upload', async () => {

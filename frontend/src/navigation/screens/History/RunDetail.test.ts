@@ -81,7 +81,7 @@ test('the full map, the picture and the GPX file work, and deleting clears the s
   expect([
     shows('No runs yet.'),
     phone().files.size,
-    phone().disk.get('routes.guest').size,
+    phone().disk.get('routes.guest-1').size,
   ]).toEqual([true, 0, 1])
   await openRun()
   await tap(/Map of your route/)

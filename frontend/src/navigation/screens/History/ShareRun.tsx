@@ -48,7 +48,10 @@ function Preview({ run }: { run: Recording }) {
           <SharePicture route={route} {...words} />
         </View>
       </Card>
-      <Notice icon="shield-checkmark-outline" text={t('run.share.hint')} />
+      <Notice
+        icon="shield-checkmark-outline"
+        text={t(route.length ? 'run.share.hint' : 'run.share.noRoute')}
+      />
       {share.error && <Notice attention text={share.error} />}
     </Page>
   )
