@@ -104,6 +104,7 @@ export async function openPhone(
       await field('E-mail address').fill(email)
       await tap('Send me a code')
       await field('Six-digit code').fill('123456')
+      await field('Six-digit code').waitFor({ state: 'detached' })
     },
     async beginWithAccount(email: string, name = '') {
       await page.goto('/')

@@ -37,9 +37,9 @@ function signalOf({ heard }: LiveRun, now: number): Signal {
   return isAccurate(heard.accuracyM) ? 'good' : 'weak'
 }
 
-function currentPace(recent: TrackPoint[], now: number): number | null {
+function currentPace(recent: TrackPoint[], heardAt: number): number | null {
   const last = recent.at(-1)
-  if (!last || now - last.t > STANDING_AFTER_MS) return null
+  if (!last || heardAt - last.t > STANDING_AFTER_MS) return null
   const stretch = recent.filter(({ segment }) => segment === last.segment)
   const elapsedMs = last.t - (stretch[0] ?? last).t
   const metres = trackDistanceM(stretch)
@@ -53,13 +53,15 @@ export function readoutOf(run: LiveRun, track: LiveTrack, now: number): Readout 
   const averagePace = averagePaceSecPerKm({ activeSeconds, distanceM })
   const recent = track.points.slice(neighboursAt(track, now - PACE_WINDOW_MS).index)
   const going = phaseOf(run) === 'recording'
+  const signal = signalOf(run, now)
+  const hasPace = going && averagePace !== null && signal !== 'searching'
   return {
     activeSeconds,
     distanceM,
-    currentPaceSecPerKm: going && averagePace ? currentPace([...recent, ...closing], now) : null,
+    currentPaceSecPerKm: hasPace ? currentPace([...recent, ...closing], run.heard.t) : null,
     averagePaceSecPerKm: averagePace,
     steps: believableSteps(run, now, track.distanceM),
-    signal: signalOf(run, now),
+    signal,
     silent: going && now - run.heard.t > SILENT_AFTER_MS,
     seemsIndoors: going && activeSeconds * 1000 > INDOORS_AFTER_MS && distanceM < MIN_RUN_M / 2,
   }

@@ -174,6 +174,13 @@ test('current pace is steady, hidden under 100 m, and falls away when standing',
   expect(paces.at(-10)).toBeNull()
 })
 
+test('current pace holds between sparse fixes, but not through a lost signal', () => {
+  const { feed, readout } = begin()
+  feed(simulateFixes([jog(96)]).map((fix, i) => (i % 8 ? null : fix)))
+  expectNear(readout(104).currentPaceSecPerKm, 400, 0.06)
+  expect(readout(107).currentPaceSecPerKm).toBeNull()
+})
+
 test('the signal is good to 30 m, weak to 50 m, and searching beyond that or after 10 s', () => {
   const { batch, readout } = begin()
   const [fix] = simulateFixes([])

@@ -1,6 +1,6 @@
+import { computeDestinationPoint } from 'geolib'
 import type { HiddenZone } from '../schemas/run'
 import { metresBetween, type Place } from '../track'
-import { planeAround } from './plane'
 
 export const HIDDEN_WITHIN_M = 200
 const ZONE_RADIUS_M = 300
@@ -20,9 +20,8 @@ const depthInside = (zone: HiddenZone, place: Place) => zone.radiusM - metresBet
 
 function zoneAround(place: Place, random: Random): HiddenZone {
   const offsetM = MAX_OFFSET_M * Math.sqrt(random())
-  const angle = 2 * Math.PI * random()
-  const offset = { x: offsetM * Math.cos(angle), y: offsetM * Math.sin(angle) }
-  return { ...planeAround(place).toPlace(offset), radiusM: ZONE_RADIUS_M }
+  const centre = computeDestinationPoint([place.lon, place.lat], offsetM, 360 * random())
+  return { lat: centre.latitude, lon: centre.longitude, radiusM: ZONE_RADIUS_M }
 }
 
 /**

@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+import { hiddenZoneSchema } from '../schemas/run'
 import { simulateFixes } from '../testing/fixes'
 import { loopPoints, PARK, seededRandom } from '../testing/routes'
 import { metresBetween } from '../track'
@@ -95,4 +96,18 @@ test('a run that only passes the door is hidden there too', () => {
   ])
   expect(route).toHaveLength(2)
   expect(nearestM(route, PARK)).toBeGreaterThan(200)
+})
+
+test('a zone is a valid place that covers its end, even at a pole or on longitude 180', () => {
+  const random = seededRandom()
+  for (const end of Array(50)
+    .fill([
+      { lat: 90, lon: 0 },
+      { lat: -89.9999, lon: 10 },
+      { lat: 0, lon: 180 },
+    ])
+    .flat()) {
+    const [zone] = zonesForRun([end], [], random)
+    expect(metresBetween(hiddenZoneSchema.parse(zone), end)).toBeLessThan(100)
+  }
 })

@@ -45,7 +45,7 @@ export function Row({ title, details = [], leading, trailing, onPress }: Props) 
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, paddingVertical: 10, gap: 14 },
+  row: { minHeight: 56, paddingVertical: 10, gap: 7 },
   text: { maxWidth: '100%' },
   pressed: { opacity: 0.6 },
 })

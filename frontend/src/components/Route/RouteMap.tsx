@@ -52,6 +52,8 @@ export function RouteMap({
     [places, size, camera],
   )
   const isEmpty = places.length === 0
+  // A shared route gets no scale bar, since the feed shows no distance.
+  const isOwnRoute = drawing.ends !== null
   return (
     <View
       onLayout={onLayout}
@@ -65,7 +67,7 @@ export function RouteMap({
       >
         {viewport && !tilesShown && (
           <Svg width={viewport.width} height={viewport.height}>
-            <GridLayer viewport={viewport} units={isEmpty ? undefined : units} />
+            <GridLayer viewport={viewport} units={isOwnRoute ? units : undefined} />
             <RouteLayer drawing={shown} viewport={viewport} />
           </Svg>
         )}

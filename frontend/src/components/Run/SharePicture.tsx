@@ -11,7 +11,7 @@ import { RouteLayer } from '../Route/RouteLayer'
 export const PICTURE = { width: 360, height: 450 }
 const MAP = { width: PICTURE.width, height: 330 }
 const INSET = 24
-const SCENE_SCALE = 1.3
+const SCENE_SCALE = 1.15
 
 interface Props {
   /** Already cut by the hidden zones. The picture is fitted to this alone, not the whole run. */
