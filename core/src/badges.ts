@@ -52,3 +52,11 @@ export function deservedBadges(runs: readonly DatedRun[], today: Day): BadgeCode
   const reached = { ...badgeProgress(runs, today), weeklyRuns }
   return BADGES.filter(({ rule, threshold }) => reached[rule] >= threshold).map(({ code }) => code)
 }
+
+/** The badges in `offered` that `held` lacks. A badge is never taken away, so lists only grow. */
+export function missingBadges<T extends { badgeCode: BadgeCode }>(
+  held: readonly { badgeCode: BadgeCode }[],
+  offered: readonly T[],
+): T[] {
+  return offered.filter(({ badgeCode }) => !held.some((badge) => badge.badgeCode === badgeCode))
+}

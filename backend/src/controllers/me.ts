@@ -1,3 +1,4 @@
+import { missingBadges } from '@relaxed/core/badges'
 import type { EarnedBadges, User } from '@relaxed/core/schemas/account'
 import type { Profile } from '@relaxed/core/schemas/profile'
 import { isoOf, type Api } from '../api'
@@ -27,9 +28,11 @@ export async function edit(api: Api, userId: string, changes: Partial<Profile>) 
 /** Badges are earned on the phone and never taken away, so the two lists are simply joined. */
 export async function mergeBadges({ db }: Api, userId: string, offered: EarnedBadges) {
   const known = await readBadges(db, userId)
-  const added = offered
-    .filter(({ badgeCode }) => !known.some((badge) => badge.badgeCode === badgeCode))
-    .map(({ badgeCode, earnedAt }) => ({ userId, badgeCode, earnedAt: Date.parse(earnedAt) }))
+  const added = missingBadges(known, offered).map(({ badgeCode, earnedAt }) => ({
+    userId,
+    badgeCode,
+    earnedAt: Date.parse(earnedAt),
+  }))
   if (added.length) await asUser(db, userId, (trx) => addBadges(trx, added))
   const badges = added.length ? await readBadges(db, userId) : known
   return {

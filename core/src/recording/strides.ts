@@ -72,11 +72,8 @@ export function stride(strides: Strides, fix: Fix): TrackPoint[] {
 
   const tailM = tail ? metresBetween(anchor, tail) : 0
   // A stride across a U-turn would cut off its tip, so the tip becomes a point.
-  if (
-    tail &&
-    moving &&
-    tailM + metresBetween(tail, point) - metres > Math.max(strideM / 3, noiseM)
-  ) {
+  const detourM = tail ? tailM + metresBetween(tail, point) - metres : 0
+  if (tail && moving && detourM > Math.max(strideM / 3, noiseM)) {
     Object.assign(strides, { anchor: tail, tail: null })
     return [tail]
   }

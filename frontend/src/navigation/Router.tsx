@@ -7,7 +7,7 @@ import {
 import { createURL } from 'expo-linking'
 import { hideAsync } from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
-import { Navigation } from '.'
+import { Navigator } from '.'
 import { usePendingInvite } from '../stores/groups'
 import { useLiveRun } from '../stores/liveRun'
 import { useAccount, useStage } from '../stores/session'
@@ -41,7 +41,7 @@ export function Router() {
   const base = palette === DARK ? DarkTheme : DefaultTheme
   const { green: primary, ground: background, card, text, divider: border } = palette
   return (
-    <Navigation
+    <Navigator
       ref={navigation}
       linking={LINKING}
       theme={{ ...base, colors: { ...base.colors, primary, background, card, text, border } }}

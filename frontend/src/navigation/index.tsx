@@ -33,7 +33,7 @@ const titled =
 const headless = titled('common.appName', { headerShown: false })
 
 // The API owns /runs, /groups and /me, so no screen's path may begin with those.
-const RootStack = createNativeStackNavigator({
+const ScreenStack = createNativeStackNavigator({
   screenOptions: ({ theme: { colors } }) => ({
     headerShadowVisible: false,
     headerBackButtonDisplayMode: 'minimal',
@@ -123,11 +123,11 @@ const RootStack = createNativeStackNavigator({
   },
 })
 
-export const Navigation = createStaticNavigation(RootStack)
+export const Navigator = createStaticNavigation(ScreenStack)
 
-type RootStackType = typeof RootStack
+type ScreenStackType = typeof ScreenStack
 
 declare module '@react-navigation/core' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into the library's type
-  interface RootNavigator extends RootStackType {}
+  interface RootNavigator extends ScreenStackType {}
 }

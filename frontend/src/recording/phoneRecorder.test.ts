@@ -255,3 +255,28 @@ test('the first run has hints, a low battery is mentioned, and hidden figures st
   await tap('Finish')
   expect(shows('That was a short one')).toBe(true)
 })
+
+test('Start on a full phone says so, and leaves no run and no location', async () => {
+  await openAsGuest()
+  phone().diskFull = true
+  await tap('Start')
+  expect([shows(/no room on this phone/), recorder().status(), phone().locationTask]).toEqual([
+    true,
+    null,
+    null,
+  ])
+})
+
+test('a death partway through Save leaves one saved run, and no summary to discard', async () => {
+  await startAndJog(200)
+  await holdToFinish()
+  await settle(() =>
+    require('../services/runLibrary').addRun(recorder().finishedRun(), {
+      note: null,
+      visibility: 'private',
+    }),
+  )
+  phone().disk.get('owner.guest-1').set('runIndex', '[]')
+  await openApp()
+  expect([shows('1 run this week'), recorder().status()]).toEqual([true, null])
+})

@@ -66,13 +66,9 @@ export function createRecorder(ports: RecorderPorts) {
       const run = live.newLiveRun(ports.newId(), ports.now(), ports.timeZone())
       session = sessionOf(run, [], false)
       change(() => {})
-      const failure = storageFull
-        ? 'storageFull'
-        : (await location.match())
-          ? null
-          : 'locationFailed'
-      if (failure) await clear()
-      return failure ?? 'started'
+      if (!storageFull && (await location.match())) return 'started'
+      await clear()
+      return storageFull ? 'storageFull' : 'locationFailed'
     },
 
     /** Fixes are stored before this returns; the promise is for turning location off. */

@@ -1,3 +1,4 @@
+import { missingBadges } from '@relaxed/core/badges'
 import { profileSchema, type Profile } from '@relaxed/core/schemas/profile'
 import { removeSharedFiles } from '../device/files'
 import { accountSlot, asGuestSlot } from '../storage/device'
@@ -59,12 +60,7 @@ export async function enterAccount({ user, ...tokens }: SignIn, keepGuestData: b
     editProfile(guest.profile)
   }
   if (keepGuestData) {
-    badgesSlot.update((own) => [
-      ...own,
-      ...guest.badges.filter(
-        (badge) => !own.some(({ badgeCode }) => badgeCode === badge.badgeCode),
-      ),
-    ])
+    badgesSlot.update((own) => [...own, ...missingBadges(own, guest.badges)])
     adoptGuestRuns()
   }
   void sync()

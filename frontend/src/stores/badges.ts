@@ -1,4 +1,4 @@
-import { deservedBadges, type BadgeCode } from '@relaxed/core/badges'
+import { deservedBadges, missingBadges, type BadgeCode } from '@relaxed/core/badges'
 import { create } from 'zustand'
 import { badgesSlot } from '../storage/profile'
 import { runIndexSlot } from '../storage/runs'
@@ -15,14 +15,14 @@ export const endCelebration = () =>
 
 /** Adds the badges that the runs now deserve, and gives the new ones. None is ever taken away. */
 export function awardBadges(): BadgeCode[] {
-  const earned = badgesSlot.read()
-  const fresh = deservedBadges(runIndexSlot.read(), refreshCalendar()).filter(
-    (code) => !earned.some(({ badgeCode }) => badgeCode === code),
-  )
   const earnedAt = new Date().toISOString()
-  if (fresh.length)
-    badgesSlot.write([...earned, ...fresh.map((badgeCode) => ({ badgeCode, earnedAt }))])
-  return fresh
+  const deserved = deservedBadges(runIndexSlot.read(), refreshCalendar())
+  const fresh = missingBadges(
+    badgesSlot.read(),
+    deserved.map((badgeCode) => ({ badgeCode, earnedAt })),
+  )
+  if (fresh.length) badgesSlot.update((earned) => [...earned, ...fresh])
+  return fresh.map(({ badgeCode }) => badgeCode)
 }
 
 export const celebrateNewBadges = () => useCelebration.setState({ codes: awardBadges() })

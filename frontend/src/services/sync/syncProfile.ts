@@ -1,3 +1,4 @@
+import { missingBadges } from '@relaxed/core/badges'
 import { profileSchema } from '@relaxed/core/schemas/profile'
 import { badgesSlot, profileEditsSlot, profileSlot } from '../../storage/profile'
 import { getMe, patchMe, putBadges } from '../meService'
@@ -20,8 +21,6 @@ export async function syncProfile() {
 
 export async function syncBadges() {
   const { badges } = await putBadges(badgesSlot.read())
-  const earnedMeanwhile = badgesSlot
-    .read()
-    .filter(({ badgeCode }) => !badges.some((badge) => badge.badgeCode === badgeCode))
+  const earnedMeanwhile = missingBadges(badges, badgesSlot.read())
   badgesSlot.write([...badges, ...earnedMeanwhile])
 }

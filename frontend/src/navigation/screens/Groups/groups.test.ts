@@ -1,4 +1,15 @@
-import { fire, openApp, screen, settle, shows, tab, tap, type } from '../../../../testing/app'
+import {
+  fire,
+  holdToFinish,
+  jog,
+  openApp,
+  screen,
+  settle,
+  shows,
+  tab,
+  tap,
+  type,
+} from '../../../../testing/app'
 import { currentPhone as phone } from '../../../../testing/phone'
 
 // The screens against canned replies. The browser tests cover them against the real server.
@@ -158,6 +169,20 @@ test('a sign-out waits for the run in progress, and a locked keychain causes non
     0,
     0,
   ])
+})
+
+test('a run in progress outlives an account that was deleted from another phone', async () => {
+  await signIn()
+  await tap('Start')
+  await jog(200)
+  await settle(() => require('../../../services/signedIn').endAccount('deleted'))
+  await holdToFinish()
+  await tap('Save')
+  expect([shows('Run at your own pace'), phone().disk.get(`owner.${user.id}`).size]).toEqual([
+    true,
+    0,
+  ])
+  expect(require('../../../storage/runs').readAllRuns()).toHaveLength(1)
 })
 
 test('tokens left in the keychain by an earlier install are cleared, and a guest can sign in', async () => {
