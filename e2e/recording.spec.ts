@@ -126,3 +126,24 @@ test('the sample run plays through the recorder, marked, with no location', asyn
   await phone.record(160)
   await expect(phone.field('Note')).toHaveValue('')
 })
+
+test('lifting the finger after a hold does not press Save, and a long name fits', async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({ hasTouch: true, isMobile: true })
+  await phone.beginAsGuest('W'.repeat(30))
+  await expect(phone.button('Open your profile')).toBeInViewport({ ratio: 1 })
+  await phone.start()
+  await phone.jog(200)
+  const touch = await phone.context.newCDPSession(phone.page)
+  const { x, y } = await phone.button('Hold to finish').boundingBox()
+  await touch.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: x + 50, y: y + 20 }],
+  })
+  await expect(phone.button('Save')).toBeVisible()
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+  await phone.page.waitForTimeout(500)
+  await phone.button('Save').tap()
+  await expect(phone.text('A new badge')).toBeVisible()
+})

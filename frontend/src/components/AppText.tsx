@@ -18,7 +18,12 @@ export function AppText({
   style,
   ...rest
 }: Props) {
-  const look = { color: usePalette()[tone], textAlign: centred ? 'center' : 'auto' } as const
+  // Without a minimum, a browser lets one long word push its neighbours off the screen.
+  const look = {
+    minWidth: 0,
+    color: usePalette()[tone],
+    textAlign: centred ? 'center' : 'auto',
+  } as const
   const role = heading && ({ role: 'heading', 'aria-level': heading } as const)
   return <Text {...role} {...rest} style={[styles[variant], look, style]} />
 }

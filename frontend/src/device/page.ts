@@ -3,3 +3,4 @@ export const isOpenElsewhere = (): boolean => false
 export const claimPage = () => {}
 export const takePageBack = () => {}
 export const declareLanguage = (_language: string) => {}
+export const ignoreRelease = () => {}

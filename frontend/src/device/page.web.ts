@@ -17,3 +17,19 @@ export const takePageBack = () => window.location.replace('/')
 export function declareLanguage(language: string) {
   document.documentElement.lang = language
 }
+
+const CLICK_AFTER_RELEASE_MS = 50
+
+/** Lifting a finger that is down now would click whatever has come to be under it. */
+export function ignoreRelease() {
+  const listening = new AbortController()
+  const options = { capture: true, signal: listening.signal }
+  window.addEventListener('click', (click) => click.stopPropagation(), options)
+  window.addEventListener('pointerdown', () => listening.abort(), options)
+  for (const end of ['pointerup', 'pointercancel'])
+    window.addEventListener(
+      end,
+      () => setTimeout(() => listening.abort(), CLICK_AFTER_RELEASE_MS),
+      options,
+    )
+}

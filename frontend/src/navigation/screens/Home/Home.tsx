@@ -55,6 +55,7 @@ export function Home() {
       {latest && daysBetween(latest.day, today) >= WELCOME_BACK_AFTER_DAYS && (
         <Notice icon="sunny-outline" text={t('home.welcomeBack')} />
       )}
+      <SampleRunButton />
       {!latest && !firstRunCardDismissed && <FirstRunCard />}
       <Card flush>
         {(latest || firstRunCardDismissed) && <Landscape square height={170} />}
@@ -65,7 +66,6 @@ export function Home() {
           <AppText variant="subtitle">{dailyMessage(today)}</AppText>
         </View>
       </Card>
-      <SampleRunButton />
     </Page>
   )
 }

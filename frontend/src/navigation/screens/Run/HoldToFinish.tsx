@@ -11,6 +11,7 @@ import Animated, {
 } from 'react-native-reanimated'
 import { AppText } from '../../../components/AppText'
 import { ConfirmDialog } from '../../../components/ConfirmDialog'
+import { ignoreRelease } from '../../../device/page'
 import { finishRun } from '../../../stores/liveRun'
 import { RADIUS, usePalette } from '../../../theme'
 
@@ -33,7 +34,10 @@ export function HoldToFinish() {
     .minDuration(HOLD_MS)
     .maxDistance(SLIP)
     .onBegin(() => held.set(withTiming(1, FILLING)))
-    .onStart(finishRun)
+    .onStart(() => {
+      ignoreRelease()
+      finishRun()
+    })
     .onFinalize(() => held.set(withTiming(0)))
   return (
     <>
