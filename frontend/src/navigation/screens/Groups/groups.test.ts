@@ -2,7 +2,9 @@ import {
   fire,
   holdToFinish,
   jog,
+  kill,
   openApp,
+  openAsGuest,
   screen,
   settle,
   shows,
@@ -78,7 +80,7 @@ const REPLIES = {
   [`post /groups/${group.id}/challenges`]: challenge,
 }
 
-async function signIn() {
+async function signIn(lastTap = 'Continue') {
   const sent = {}
   await openApp(() => {
     require('../../../services/client').http.defaults.adapter = async ({ method, url, data }) => {
@@ -89,7 +91,7 @@ async function signIn() {
   await type('E-mail address', ' Runner@Example.org')
   await tap('Send me a code')
   await type('Six-digit code', 'Your code is 123456, for 10 minutes')
-  await tap('Continue')
+  await tap(lastTap)
   return sent
 }
 
@@ -193,4 +195,20 @@ test('tokens left in the keychain by an earlier install are cleared, and a guest
   await tab('Groups')
   await tap('Sign in')
   expect(screen().getByLabelText('E-mail address')).toBeTruthy()
+})
+
+test('signing in later asks about the runs on the phone, and a group that is gone says so', async () => {
+  await openAsGuest()
+  await tap('Start')
+  await jog(200)
+  await holdToFinish()
+  await tap('Save')
+  await kill()
+  phone().disk.get('device').delete('asGuest')
+  await signIn('Add to my account')
+  expect(shows('1 run this week')).toBe(true)
+  await tab('Groups')
+  await tap(/Sunday strollers/)
+  await settle(() => require('../../../stores/groups').forgetGroup(group.id))
+  expect(shows(/no longer in it/)).toBe(true)
 })
