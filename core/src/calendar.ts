@@ -49,6 +49,11 @@ export function dayIn(instant: number, timeZone: string): Day {
   return wallClock(instant, timeZone).format(DAY_FORMAT)
 }
 
+/** A run belongs to the day on which it started, where it started. */
+export function dayOfRun({ startedAt, timeZone }: { startedAt: string; timeZone: string }): Day {
+  return dayIn(Date.parse(startedAt), timeZone)
+}
+
 /** When a wall clock in the zone first shows `time` (HH:mm) on `day`, or jumps over it. */
 export function instantAt(day: Day, time: string, timeZone: string): number {
   const wanted = Date.parse(`${day}T${time}:00Z`)

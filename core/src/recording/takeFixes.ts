@@ -24,13 +24,12 @@ function pointsFor(run: LiveRun, track: LiveTrack, fix: Fix): TrackPoint[] {
 }
 
 /**
- * Adds a delivery of dated fixes to the run, and gives the new points. A fix belongs where its
+ * Adds a delivery of dated fixes, oldest first, and gives the new points. A fix belongs where its
  * own time puts it, whenever it arrives, so those from a pause or outside the run leave no trace.
  */
 export function takeFixes(run: LiveRun, track: LiveTrack, delivery: readonly Fix[]): TrackPoint[] {
-  const ordered = inTimeOrder(delivery)
-  for (const { t, accuracyM } of ordered) hear(run, t, accuracyM)
-  let fixes = ordered.filter((fix) => isUsable(fix) && fix.t <= clockEnd(run, fix.t))
+  for (const { t, accuracyM } of delivery) hear(run, t, accuracyM)
+  let fixes = delivery.filter((fix) => isUsable(fix) && fix.t <= clockEnd(run, fix.t))
 
   // Fixes that overtook this delivery are still waiting at the gate: line them up behind it.
   const { gate } = run.filter

@@ -2,7 +2,7 @@ import { isLongEnough } from '../figures'
 import type { Recording } from '../schemas/run'
 import { countLeading } from '../search'
 import { activeMsAt } from '../timeline'
-import { runningDistancesM, trackDistanceM } from '../track'
+import { stepM, trackDistanceM } from '../track'
 
 function secondsAt(run: Recording, t: number): number {
   const ms = activeMsAt({ startedAt: Date.parse(run.startedAt), pauses: run.pauses }, t)
@@ -11,13 +11,12 @@ function secondsAt(run: Recording, t: number): number {
 
 /** The earliest time that a run can be cut back to and still be long enough to keep. */
 export function earliestEnd(run: Recording): number {
-  const distances = runningDistancesM(run.points)
-  const efforts = run.points.map(({ t }, i) => ({ t, distanceM: distances[i] ?? 0 }))
-  const tooShort = countLeading(
-    efforts,
-    ({ t, distanceM }) => !isLongEnough({ distanceM, activeSeconds: secondsAt(run, t) }),
-  )
-  return run.points[tooShort]?.t ?? Date.parse(run.endedAt)
+  let distanceM = 0
+  const firstLongEnough = run.points.find((point, i) => {
+    distanceM += stepM(run.points[i - 1], point)
+    return isLongEnough({ distanceM, activeSeconds: secondsAt(run, point.t) })
+  })
+  return firstLongEnough?.t ?? Date.parse(run.endedAt)
 }
 
 /** The run as if Finish had been pressed at its last point up to `end`. Steps cannot be split. */

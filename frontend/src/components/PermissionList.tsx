@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { PERMISSION_KINDS } from '../device/permissions'
-import type { PermissionKind } from '../device/permissionTypes'
+import { needsSettings, type PermissionKind } from '../device/permissionTypes'
 import { checkPermissions, requestPermission, usePermissions } from '../stores/permissions'
 import { ActionButton } from './ActionButton'
 import { AppText } from './AppText'
@@ -23,7 +23,6 @@ function PermissionCard({ kind }: { kind: PermissionKind }) {
   const granted = state === 'granted'
   // Both systems offer background location only once "while using" has been given.
   const waiting = kind === 'backgroundLocation' && location !== 'granted'
-  const needsSettings = state === 'blocked' || state === 'approximate' || state === 'servicesOff'
   return (
     <Card testID={`permission-${kind}`}>
       <View style={styles.top}>
@@ -46,7 +45,7 @@ function PermissionCard({ kind }: { kind: PermissionKind }) {
           onPress={() => requestPermission(kind).then(checkPermissions)}
         />
       )}
-      {!waiting && needsSettings && (
+      {!waiting && needsSettings(state) && (
         <SettingsButton
           kind="second"
           state={state}

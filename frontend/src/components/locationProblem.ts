@@ -1,8 +1,7 @@
-import type { PermissionState } from '../device/permissionTypes'
+import { needsSettings, type PermissionState } from '../device/permissionTypes'
 import { i18n } from '../locales/i18n'
 
 /** What stands in the way of location, and how to clear it. */
 export function locationProblem(state: PermissionState): string {
-  const needsSettings = state === 'blocked' || state === 'approximate' || state === 'servicesOff'
-  return i18n.t(`permissions.help.${needsSettings ? state : 'askable'}`)
+  return i18n.t(`permissions.help.${needsSettings(state) ? state : 'askable'}`)
 }

@@ -11,3 +11,7 @@ export type PermissionState =
   /** A browser can only ask by using location, so it waits for Start. */
   | 'askedAtStart'
   | 'unavailable'
+
+/** The app cannot ask its way out of these. */
+export const needsSettings = (state: PermissionState | undefined) =>
+  state === 'blocked' || state === 'approximate' || state === 'servicesOff'

@@ -1,4 +1,4 @@
-import { dayIn } from '@relaxed/core/calendar'
+import { dayOfRun } from '@relaxed/core/calendar'
 import { exportGpx } from '@relaxed/core/gpx/exportGpx'
 import { checkGpxSize, importGpx, type ImportedRun } from '@relaxed/core/gpx/importGpx'
 import type { Run } from '@relaxed/core/schemas/run'
@@ -9,10 +9,8 @@ import { newId } from '../device/random'
 import { readRun, runIndexSlot } from '../storage/runs'
 import { addRun } from './runLibrary'
 
-export const fileNameOf = (
-  { startedAt, timeZone }: Pick<Run, 'startedAt' | 'timeZone'>,
-  extension: string,
-) => `run-${dayIn(Date.parse(startedAt), timeZone)}.${extension}`
+export const fileNameOf = (run: Pick<Run, 'startedAt' | 'timeZone'>, extension: string) =>
+  `run-${dayOfRun(run)}.${extension}`
 
 export const exportRun = (run: Run, points: TrackPoint[]) =>
   shareGpx(fileNameOf(run, 'gpx'), exportGpx(run, points))

@@ -1,4 +1,4 @@
-import { dayIn } from '@relaxed/core/calendar'
+import { dayOfRun } from '@relaxed/core/calendar'
 import { zoneKey } from '@relaxed/core/route/hiddenZones'
 import { hiddenZoneSchema, runSchema, type HiddenZone } from '@relaxed/core/schemas/run'
 import type { TrackPoint } from '@relaxed/core/track'
@@ -58,13 +58,9 @@ export function readAllRuns(owner = currentOwner()): StoredRun[] {
   return shelf.keys(RUN_PREFIX).flatMap((key) => shelf.read(key, storedRunSchema) ?? [])
 }
 
-function entryOf({ id, startedAt, timeZone, distanceM }: StoredRun): RunEntry {
-  return {
-    id,
-    startedAt: Date.parse(startedAt),
-    day: dayIn(Date.parse(startedAt), timeZone),
-    distanceM,
-  }
+function entryOf(run: StoredRun): RunEntry {
+  const { id, startedAt, distanceM } = run
+  return { id, startedAt: Date.parse(startedAt), day: dayOfRun(run), distanceM }
 }
 
 const newestFirst = (entries: RunEntry[]) => entries.sort((a, b) => b.startedAt - a.startedAt)
@@ -131,9 +127,9 @@ export function writePoints(id: string, points: readonly TrackPoint[]) {
 }
 
 export function removePoints(ids: string[]) {
-  if (!ids.length) return
-  ids.forEach(routesShelf().remove)
-  routesShelf().compact()
+  const removed = ids.filter((id) => routesShelf().remove(id))
+  // Compacting rewrites every route, so it is done only when one has gone.
+  if (removed.length) routesShelf().compact()
 }
 
 export function removeRuns(ids: string[]) {

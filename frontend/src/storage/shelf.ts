@@ -32,7 +32,7 @@ export function shelfOn(file: KeyValues) {
       format = String(STORAGE_FORMAT)
       file.set(key, JSON.stringify(value))
     },
-    remove: (key: string) => void file.remove(key),
+    remove: (key: string) => file.remove(key),
     keys: (prefix: string) => file.getAllKeys().filter((key) => key.startsWith(prefix)),
     /** MMKV only appends, so removed values stay in the file until this rewrites it. */
     compact: () => file.trim(),

@@ -39,3 +39,11 @@ test('it is cancelled when switched off, and on deletion', async () => {
   await tap('Delete everything')
   expect([scheduled(), shows('Run at your own pace')]).toEqual([[], true])
 })
+
+test('a launch schedules the messages once', async () => {
+  let schedule
+  await openAsGuest(() => {
+    schedule = jest.spyOn(require('../device/notifier').notifier, 'scheduleDaily')
+  })
+  expect(schedule).toHaveBeenCalledTimes(1)
+})

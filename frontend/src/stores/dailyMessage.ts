@@ -17,6 +17,8 @@ function reschedule() {
   const inApp = (accountSlot.read() || asGuestSlot.read()) && onboardingSlot.read().step === 'done'
   const time = inApp ? profileSlot.read().messageTime : null
   const { notifications } = usePermissions.getState()
+  // Just after launch the permission is unread. Scheduling now would be redone once it is known.
+  if (time && !notifications) return
   const wanted = time
     ? [time, notifications, deviceLanguage(), deviceTimeZone(), useCalendar.getState().today].join()
     : 'off'

@@ -14,6 +14,6 @@ export const checkPermission = async (kind: PermissionKind) =>
 
 export const checkPermissions = () => Promise.all(PERMISSION_KINDS.map(checkPermission))
 
-// On iOS the background request rejects when it is refused, so the state is read afresh.
+// If the request itself fails, the state is still worth reading.
 export const requestPermission = async (kind: PermissionKind) =>
   remember(kind, await askPermission(kind).catch(() => readPermission(kind)))

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { dayIn } from '@relaxed/core/calendar'
+import { dayOfRun } from '@relaxed/core/calendar'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../../components/Card'
@@ -36,7 +36,7 @@ export function RunDetail({ route: { params } }: RunScreenProps) {
       {recording ? (
         <RouteCard
           run={recording}
-          caption={formatDay(dayIn(Date.parse(run.startedAt), run.timeZone), 'weekday')}
+          caption={formatDay(dayOfRun(run), 'weekday')}
           onPress={() => navigation.navigate('FullMap', params)}
         />
       ) : (

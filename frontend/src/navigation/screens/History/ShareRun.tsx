@@ -1,4 +1,4 @@
-import { dayIn } from '@relaxed/core/calendar'
+import { dayOfRun } from '@relaxed/core/calendar'
 import type { Recording } from '@relaxed/core/schemas/run'
 import { useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -28,7 +28,7 @@ function Preview({ run }: { run: Recording }) {
   )
   // Rounded, since an exact distance would tell how far the hidden ends reach.
   const words = {
-    day: formatDay(dayIn(Date.parse(run.startedAt), run.timeZone), 'long'),
+    day: formatDay(dayOfRun(run), 'long'),
     distance: formatDistance(units, run.distanceM, 1),
     time: formatMinutes(run.activeSeconds),
   }
