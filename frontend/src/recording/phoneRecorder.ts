@@ -6,7 +6,7 @@ import {
 } from '../device/locationUpdates'
 import { newId } from '../device/random'
 import { clearRunNotices, remindToResume, showRunNotice } from '../device/runCues'
-import { liveShelf } from '../storage/files'
+import { liveRunStorage } from '../storage/files'
 import { journalOn } from '../storage/journal'
 import { createRecorder, type Recorder } from './recorder'
 
@@ -15,7 +15,7 @@ let recorder: Recorder | undefined
 /** The one recorder that is wired to the real GPS, clock and storage. */
 export function phoneRecorder(): Recorder {
   return (recorder ??= createRecorder({
-    journal: journalOn(liveShelf()),
+    journal: journalOn(liveRunStorage()),
     location: {
       start: () => startLocationUpdates().then(showRunNotice),
       stop: () => stopLocationUpdates().then(clearRunNotices),

@@ -1,6 +1,6 @@
 import type { RawFix } from '@relaxed/core/recording/fix'
 import { journalOn } from '../storage/journal'
-import { shelfOn, valuesInMemory } from '../storage/shelf'
+import { createJsonStore, valuesInMemory } from '../storage/jsonStore'
 import { createRecorder } from './recorder'
 
 export interface Trace {
@@ -21,7 +21,7 @@ export function playbackRecorder(
   const clock = { now: startedAt }
   const idle = async () => {}
   const recorder = createRecorder({
-    journal: journalOn(shelfOn(file)),
+    journal: journalOn(createJsonStore(file)),
     location: { start: idle, stop: idle },
     now: () => clock.now,
     newId: () => id,

@@ -2,7 +2,7 @@ import { checkTrack } from '@relaxed/core/checkTrack'
 import { moved, simulateFixes } from '@relaxed/core/testing/fixes'
 import { MONDAY_MORNING, seededRandom } from '@relaxed/core/testing/routes'
 import { journalOn } from '../storage/journal'
-import { shelfOn, valuesInMemory } from '../storage/shelf'
+import { createJsonStore, valuesInMemory } from '../storage/jsonStore'
 import { createRecorder } from './recorder'
 
 /** A phone whose process can die, even between two writes, while its disk and GPS live on. */
@@ -11,14 +11,14 @@ function phoneAt(clock) {
   const phone = {
     locationOn: false,
     writesLeft: Infinity,
-    stored: () => journalOn(shelfOn(disk)).load().points,
+    stored: () => journalOn(createJsonStore(disk)).load().points,
   }
   const set = (key, value) => phone.writesLeft-- > 0 && disk.set(key, value)
   const turn = (on) => async () => void (phone.locationOn = await Promise.resolve(on))
   phone.restart = () => {
     phone.writesLeft = Infinity
     phone.recorder = createRecorder({
-      journal: journalOn(shelfOn({ ...disk, set })),
+      journal: journalOn(createJsonStore({ ...disk, set })),
       location: { start: turn(true), stop: turn(false) },
       now: () => clock.now,
       newId: () => 'run',

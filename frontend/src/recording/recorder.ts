@@ -13,7 +13,7 @@ import { addSteps, setSteps } from '@relaxed/core/recording/stepCount'
 import { activeSpans } from '@relaxed/core/timeline'
 import type { TrackPoint } from '@relaxed/core/track'
 import type { Journal } from '../storage/journal'
-import { createSignal } from '../storage/signal'
+import { createEmitter } from '../storage/emitter'
 import { locationSwitch, type LocationUpdates } from './locationSwitch'
 
 export interface RecorderPorts {
@@ -30,7 +30,7 @@ export type StartOutcome = 'started' | 'alreadyRunning' | 'storageFull' | 'locat
 /** Keeps one run at a time safe on disk, with location on exactly while that run needs it. */
 export function createRecorder(ports: RecorderPorts) {
   const { journal } = ports
-  const { emit: announce, subscribe } = createSignal()
+  const { emit: announce, subscribe } = createEmitter()
   const stored = journal.load()
   const storedRun = stored.run ?? salvage(ports.newId(), ports.timeZone(), stored.points)
   let session: Session | null = storedRun && sessionOf(storedRun, stored.points, true)

@@ -1,15 +1,15 @@
 import { missingBadges } from '@relaxed/core/badges'
 import { profileSchema, type Profile } from '@relaxed/core/schemas/profile'
 import { removeSharedFiles } from '../device/files'
-import { accountSlot, asGuestSlot } from '../storage/device'
-import { setErrand } from '../storage/outbox'
+import { storedAccount, storedAsGuest } from '../storage/device'
+import { setPendingChange } from '../storage/outbox'
 import { currentOwner, eraseOwner, guestOwner } from '../storage/owner'
 import {
-  badgesSlot,
-  onboardingSlot,
-  profileEditsSlot,
-  profileSlot,
-  weightUnitSlot,
+  storedBadges,
+  storedOnboarding,
+  storedProfileEdits,
+  storedProfile,
+  storedWeightUnit,
 } from '../storage/profile'
 import { readAllRuns, readPoints, readRun, writePoints, writeRuns } from '../storage/runs'
 import { revokeSession, type SignIn } from './authService'
@@ -17,8 +17,8 @@ import { sync } from './sync/queue'
 import { readTokens, removeTokens, writeTokens } from './tokens'
 
 export function editProfile(changes: Partial<Profile>) {
-  if (accountSlot.read()) profileEditsSlot.update((edits) => ({ ...edits, ...changes }))
-  profileSlot.update((profile) => ({ ...profile, ...changes }))
+  if (storedAccount.read()) storedProfileEdits.update((edits) => ({ ...edits, ...changes }))
+  storedProfile.update((profile) => ({ ...profile, ...changes }))
   void sync()
 }
 
@@ -26,7 +26,7 @@ export function editProfile(changes: Partial<Profile>) {
 function adoptGuestRuns() {
   const runs = readAllRuns(guestOwner()).filter(({ id }) => !readRun(id))
   for (const { id } of runs) writePoints(id, readPoints(id, guestOwner()) ?? [])
-  setErrand(
+  setPendingChange(
     runs.map(({ id }) => id),
     'put',
   )
@@ -38,29 +38,29 @@ function adoptGuestRuns() {
 /** With `keepGuestData`, what was done here without an account moves into it. */
 export async function enterAccount({ user, ...tokens }: SignIn, keepGuestData: boolean) {
   const guest = {
-    profile: profileSlot.read(),
-    onboarding: onboardingSlot.read(),
-    badges: badgesSlot.read(),
-    weightUnit: weightUnitSlot.read(),
+    profile: storedProfile.read(),
+    onboarding: storedOnboarding.read(),
+    badges: storedBadges.read(),
+    weightUnit: storedWeightUnit.read(),
   }
   const guestWasReady = guest.onboarding.step === 'done'
   await writeTokens(tokens)
-  accountSlot.write({ id: user.id, email: user.email, ending: null })
+  storedAccount.write({ id: user.id, email: user.email, ending: null })
 
-  const isNewHere = onboardingSlot.read().step === 'startingPoint'
+  const isNewHere = storedOnboarding.read().step === 'startingPoint'
   if (isNewHere && user.onboarded) {
-    profileSlot.write(profileSchema.parse(user))
-    onboardingSlot.update((onboarding) => ({
+    storedProfile.write(profileSchema.parse(user))
+    storedOnboarding.update((onboarding) => ({
       ...onboarding,
       step: guestWasReady ? 'done' : 'permissionsOnly',
     }))
   } else if (isNewHere && guestWasReady && keepGuestData) {
-    onboardingSlot.write(guest.onboarding)
-    weightUnitSlot.write(guest.weightUnit)
+    storedOnboarding.write(guest.onboarding)
+    storedWeightUnit.write(guest.weightUnit)
     editProfile(guest.profile)
   }
   if (keepGuestData) {
-    badgesSlot.update((own) => [...own, ...missingBadges(own, guest.badges)])
+    storedBadges.update((own) => [...own, ...missingBadges(own, guest.badges)])
     adoptGuestRuns()
   }
   void sync()
@@ -76,8 +76,8 @@ async function dropSession() {
 export function leaveOwner(erase: boolean) {
   if (erase) eraseOwner(currentOwner())
   removeSharedFiles()
-  asGuestSlot.write(false)
-  accountSlot.write(null)
+  storedAsGuest.write(false)
+  storedAccount.write(null)
   // Offline, the server's session is left to expire: its tokens are gone from here either way.
   dropSession().catch(() => {})
 }

@@ -6,7 +6,7 @@ import type { TrackPoint } from '@relaxed/core/track'
 import { shareGpx, withPickedFile } from '../device/files'
 import { deviceTimeZone } from '../device/locale'
 import { newId } from '../device/random'
-import { readRun, runIndexSlot } from '../storage/runs'
+import { readRun, storedRunIndex } from '../storage/runs'
 import { addRun } from './runLibrary'
 
 export const fileNameOf = (run: Pick<Run, 'startedAt' | 'timeZone'>, extension: string) =>
@@ -17,7 +17,7 @@ export const exportRun = (run: Run, points: TrackPoint[]) =>
 
 /** Nobody is on two runs at once, so one that overlaps a saved run is that run. */
 function isAlreadySaved({ startedAt, endedAt }: ImportedRun): boolean {
-  const latestBefore = runIndexSlot.read().find((entry) => entry.startedAt < Date.parse(endedAt))
+  const latestBefore = storedRunIndex.read().find((entry) => entry.startedAt < Date.parse(endedAt))
   return Boolean(latestBefore && (readRun(latestBefore.id)?.endedAt ?? '') > startedAt)
 }
 

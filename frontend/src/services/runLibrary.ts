@@ -5,9 +5,9 @@ import { scaleCalories } from '@relaxed/core/route/trim'
 import type { Recording, Run } from '@relaxed/core/schemas/run'
 import { removeSharedFiles } from '../device/files'
 import { secureRandom } from '../device/random'
-import { accountSlot } from '../storage/device'
-import { setErrand } from '../storage/outbox'
-import { profileSlot } from '../storage/profile'
+import { storedAccount } from '../storage/device'
+import { setPendingChange } from '../storage/outbox'
+import { storedProfile } from '../storage/profile'
 import {
   accountZones,
   readRun,
@@ -37,7 +37,7 @@ function measuredPart(
 
 function keep(run: StoredRun, points?: Recording['points']) {
   if (points) writePoints(run.id, points)
-  if (accountSlot.read()) setErrand([run.id], 'put')
+  if (storedAccount.read()) setPendingChange([run.id], 'put')
   writeRuns([{ ...run, syncState: 'local', refused: false }])
   void sync()
 }
@@ -51,7 +51,7 @@ export function addRun(
   const run: StoredRun = {
     ...measuredPart(recording, previewedZones),
     ...choices,
-    calories: estimateCalories(recording.distanceM, profileSlot.read().weightKg),
+    calories: estimateCalories(recording.distanceM, storedProfile.read().weightKg),
     updatedAt: new Date().toISOString(),
     syncState: 'local',
     refused: false,
@@ -83,7 +83,8 @@ export function removeRun(id: string) {
   const run = readRun(id)
   // First, to make room for the writes below on a full phone.
   removePoints([id])
-  if (run && accountSlot.read()) setErrand([id], mayBeShared(run) ? 'deleteShared' : 'delete')
+  if (run && storedAccount.read())
+    setPendingChange([id], mayBeShared(run) ? 'deleteShared' : 'delete')
   removeRuns([id])
   removeSharedFiles()
   void sync()

@@ -1,13 +1,13 @@
 import { tokensSchema, type Tokens } from '@relaxed/core/schemas/account'
 import type { AxiosRequestConfig } from 'axios'
 import type { ZodType } from 'zod'
-import { accountSlot, type Account } from '../storage/device'
+import { storedAccount, type Account } from '../storage/device'
 import { ApiError, failedWith, send } from './client'
 import { readTokens, writeTokens } from './tokens'
 
 /** Asks for the account to be left. That waits for any run in progress. */
 export function endAccount(ending: Account['ending']) {
-  accountSlot.update(
+  storedAccount.update(
     (account) =>
       account && { ...account, ending: account.ending === 'deleted' ? 'deleted' : ending },
   )
@@ -39,9 +39,9 @@ async function refresh(stale: Tokens, checkAccount: () => void): Promise<Tokens>
  * account. A reply that comes after a change of account is dropped.
  */
 export async function sendSignedIn<T>(request: AxiosRequestConfig, reply: ZodType<T>): Promise<T> {
-  const accountId = accountSlot.read()?.id
+  const accountId = storedAccount.read()?.id
   function checkAccount() {
-    if (!accountId || accountSlot.read()?.id !== accountId) throw new ApiError()
+    if (!accountId || storedAccount.read()?.id !== accountId) throw new ApiError()
   }
   function sendWith({ accessToken }: Tokens) {
     checkAccount()

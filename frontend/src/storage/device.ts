@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { deviceShelf } from './files'
-import { slotOn } from './slot'
+import { deviceStorage } from './files'
+import { createStoredValue } from './storedValue'
 
 const accountSchema = z.object({
   id: z.string(),
@@ -11,18 +11,23 @@ const accountSchema = z.object({
 
 export type Account = z.infer<typeof accountSchema>
 
-export const accountSlot = slotOn(deviceShelf, 'account', accountSchema.nullable(), () => null)
+export const storedAccount = createStoredValue(
+  deviceStorage,
+  'account',
+  accountSchema.nullable(),
+  () => null,
+)
 
-const flag = (key: string) => slotOn(deviceShelf, key, z.boolean(), () => false)
+const flag = (key: string) => createStoredValue(deviceStorage, key, z.boolean(), () => false)
 
 /** Chose to run without an account. */
-export const asGuestSlot = flag('asGuest')
+export const storedAsGuest = flag('asGuest')
 /** Chose to see nothing but the time on Live run. */
-export const timeOnlySlot = flag('timeOnly')
+export const storedTimeOnly = flag('timeOnly')
 
 /** The code from an invite link, kept through sign-in. */
-export const pendingInviteSlot = slotOn(
-  deviceShelf,
+export const storedPendingInvite = createStoredValue(
+  deviceStorage,
   'pendingInvite',
   z.string().nullable(),
   () => null,

@@ -1,6 +1,6 @@
 import { groupDetailSchema, groupListSchema, type GroupDetail } from '@relaxed/core/schemas/group'
 import { z } from 'zod'
-import { ownerShelf, ownerSlot } from './owner'
+import { ownerStorage, createOwnerValue } from './owner'
 
 const GROUP_PREFIX = 'group:'
 
@@ -11,19 +11,23 @@ export interface Cached<T> {
 
 const cached = <T extends z.ZodType>(value: T) => z.object({ value, fetchedAt: z.number() })
 
-export const groupListSlot = ownerSlot('groups', cached(groupListSchema).nullable(), () => null)
+export const storedGroupList = createOwnerValue(
+  'groups',
+  cached(groupListSchema).nullable(),
+  () => null,
+)
 
 export const readGroup = (id: string) =>
-  ownerShelf().read(GROUP_PREFIX + id, cached(groupDetailSchema))
+  ownerStorage().read(GROUP_PREFIX + id, cached(groupDetailSchema))
 
 export const writeGroup = (group: Cached<GroupDetail>) =>
-  ownerShelf().write(GROUP_PREFIX + group.value.id, group)
+  ownerStorage().write(GROUP_PREFIX + group.value.id, group)
 
 /** Forgets every group that the user is no longer in. */
 export function keepOnlyGroups(ids: string[]) {
-  const shelf = ownerShelf()
-  shelf
+  const storage = ownerStorage()
+  storage
     .keys(GROUP_PREFIX)
     .filter((key) => !ids.includes(key.slice(GROUP_PREFIX.length)))
-    .forEach(shelf.remove)
+    .forEach(storage.remove)
 }

@@ -1,28 +1,32 @@
 import { z } from 'zod'
-import { accountSlot } from './device'
-import { ownerSlot } from './owner'
+import { storedAccount } from './device'
+import { createOwnerValue } from './owner'
 import { isWaiting, readAllRuns } from './runs'
 
 /** `deleteShared` is a delete of a run that groups can see until the server hears of it. */
-const errandSchema = z.enum(['put', 'delete', 'deleteShared'])
-type Errand = z.infer<typeof errandSchema>
+const pendingChangeSchema = z.enum(['put', 'delete', 'deleteShared'])
+type PendingChange = z.infer<typeof pendingChangeSchema>
 
 /** What the server has yet to be told, by run id. If it is lost, the runs rebuild it. */
-export const outboxSlot = ownerSlot('outbox', z.record(z.string(), errandSchema), () => {
-  const waiting = accountSlot.read() ? readAllRuns().filter(isWaiting) : []
-  return Object.fromEntries(waiting.map(({ id }) => [id, 'put' as const]))
-})
+export const storedOutbox = createOwnerValue(
+  'outbox',
+  z.record(z.string(), pendingChangeSchema),
+  () => {
+    const waiting = storedAccount.read() ? readAllRuns().filter(isWaiting) : []
+    return Object.fromEntries(waiting.map(({ id }) => [id, 'put' as const]))
+  },
+)
 
 /** Null takes the runs out of the queue. */
-export function setErrand(ids: string[], errand: Errand | null) {
+export function setPendingChange(ids: string[], pending: PendingChange | null) {
   if (!ids.length) return
-  const outbox = { ...outboxSlot.read() }
+  const outbox = { ...storedOutbox.read() }
   for (const id of ids)
-    if (errand) outbox[id] = errand
+    if (pending) outbox[id] = pending
     else delete outbox[id]
   // Written even if unchanged, so that a restored phone never has to rebuild it.
-  outboxSlot.write(outbox)
+  storedOutbox.write(outbox)
 }
 
 /** How far down the server's list of changes this phone has read. */
-export const cursorSlot = ownerSlot('cursor', z.int(), () => 0)
+export const storedCursor = createOwnerValue('cursor', z.int(), () => 0)

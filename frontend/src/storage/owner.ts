@@ -1,36 +1,36 @@
 import { z, type ZodType } from 'zod'
-import { accountSlot } from './device'
-import { deviceShelf, eraseShelf, openShelf } from './files'
-import { createSignal } from './signal'
-import { slotOn } from './slot'
+import { storedAccount } from './device'
+import { deviceStorage, eraseStorage, openStorage } from './files'
+import { createEmitter } from './emitter'
+import { createStoredValue } from './storedValue'
 
-const guestSlot = slotOn(deviceShelf, 'guest', z.int(), () => 1)
+const storedGuest = createStoredValue(deviceStorage, 'guest', z.int(), () => 1)
 
 /** Owns what is recorded without an account. After an erasure it is a new one, with new files. */
-export const guestOwner = () => `guest-${guestSlot.read()}`
+export const guestOwner = () => `guest-${storedGuest.read()}`
 
-export const currentOwner = () => accountSlot.read()?.id ?? guestOwner()
+export const currentOwner = () => storedAccount.read()?.id ?? guestOwner()
 
-export const ownerShelf = (owner = currentOwner()) => openShelf(`owner.${owner}`)
+export const ownerStorage = (owner = currentOwner()) => openStorage(`owner.${owner}`)
 
 /** Points have a file of their own, which start-up never has to open. */
-export const routesShelf = (owner = currentOwner()) => openShelf(`routes.${owner}`)
+export const routesStorage = (owner = currentOwner()) => openStorage(`routes.${owner}`)
 
-const ownerChanged = createSignal()
+const ownerChanged = createEmitter()
 export const onOwnerChange = ownerChanged.subscribe
 
-accountSlot.subscribe(ownerChanged.emit)
+storedAccount.subscribe(ownerChanged.emit)
 
 /** A value that each account, and the guest, has their own copy of. */
-export function ownerSlot<T>(key: string, schema: ZodType<T>, fallback: () => NoInfer<T>) {
-  const slot = slotOn(ownerShelf, key, schema, fallback)
-  onOwnerChange(slot.reload)
-  return slot
+export function createOwnerValue<T>(key: string, schema: ZodType<T>, fallback: () => NoInfer<T>) {
+  const stored = createStoredValue(ownerStorage, key, schema, fallback)
+  onOwnerChange(stored.reload)
+  return stored
 }
 
 export function eraseOwner(owner: string) {
-  if (owner === guestOwner()) guestSlot.update((count) => count + 1)
-  eraseShelf(`routes.${owner}`)
-  eraseShelf(`owner.${owner}`)
+  if (owner === guestOwner()) storedGuest.update((count) => count + 1)
+  eraseStorage(`routes.${owner}`)
+  eraseStorage(`owner.${owner}`)
   ownerChanged.emit()
 }

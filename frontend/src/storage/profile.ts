@@ -4,9 +4,9 @@ import { UNITS, unitsForRegion } from '@relaxed/core/units'
 import { WEIGHT_UNITS } from '@relaxed/core/weight'
 import { z } from 'zod'
 import { deviceRegion } from '../device/locale'
-import { ownerSlot } from './owner'
+import { createOwnerValue } from './owner'
 
-export const profileSlot = ownerSlot('profile', profileSchema, () => ({
+export const storedProfile = createOwnerValue('profile', profileSchema, () => ({
   displayName: DEFAULT_NAME,
   units: unitsForRegion(deviceRegion()),
   weightKg: null,
@@ -14,13 +14,17 @@ export const profileSlot = ownerSlot('profile', profileSchema, () => ({
 }))
 
 /** Changes that the server has yet to confirm. */
-export const profileEditsSlot = ownerSlot('profileEdits', profileSchema.partial(), () => ({}))
+export const storedProfileEdits = createOwnerValue(
+  'profileEdits',
+  profileSchema.partial(),
+  () => ({}),
+)
 
-export const weightUnitSlot = ownerSlot('weightUnit', z.enum(WEIGHT_UNITS), () =>
+export const storedWeightUnit = createOwnerValue('weightUnit', z.enum(WEIGHT_UNITS), () =>
   deviceRegion() === 'US' ? 'lb' : 'kg',
 )
 
-export const badgesSlot = ownerSlot('badges', earnedBadgesSchema, () => [])
+export const storedBadges = createOwnerValue('badges', earnedBadgesSchema, () => [])
 
 export const STARTING_POINTS = ['new', 'returning', 'calmer'] as const
 
@@ -42,7 +46,7 @@ const onboardingSchema = z.object({
 })
 export type Onboarding = z.infer<typeof onboardingSchema>
 
-export const onboardingSlot = ownerSlot('onboarding', onboardingSchema, () => ({
+export const storedOnboarding = createOwnerValue('onboarding', onboardingSchema, () => ({
   step: 'startingPoint' as const,
   startingPoint: null,
   typed: null,

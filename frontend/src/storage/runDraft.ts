@@ -1,7 +1,7 @@
 import { visibilitySchema } from '@relaxed/core/schemas/run'
 import { z } from 'zod'
-import { liveShelf } from './files'
-import { slotOn } from './slot'
+import { liveRunStorage } from './files'
+import { createStoredValue } from './storedValue'
 
 const draftSchema = z.object({
   note: z.string(),
@@ -12,7 +12,7 @@ const draftSchema = z.object({
 export type RunDraft = z.infer<typeof draftSchema>
 
 /** What has been chosen on Run summary so far. It is cleared with the run. */
-export const runDraftSlot = slotOn(liveShelf, 'draft', draftSchema, () => ({
+export const storedRunDraft = createStoredValue(liveRunStorage, 'draft', draftSchema, () => ({
   note: '',
   visibility: 'private' as const,
   trimAt: null,

@@ -3,9 +3,9 @@ import { zoneKey } from '@relaxed/core/route/hiddenZones'
 import { hiddenZoneSchema, runSchema, type HiddenZone } from '@relaxed/core/schemas/run'
 import type { TrackPoint } from '@relaxed/core/track'
 import { z } from 'zod'
-import { currentOwner, onOwnerChange, ownerShelf, ownerSlot, routesShelf } from './owner'
+import { currentOwner, onOwnerChange, ownerStorage, createOwnerValue, routesStorage } from './owner'
 import { packedPointsSchema, packPoints } from './packedPoints'
-import { createSignal } from './signal'
+import { createEmitter } from './emitter'
 
 const RUN_PREFIX = 'run:'
 
@@ -40,7 +40,7 @@ const entrySchema = z.object({
 export type RunEntry = z.infer<typeof entrySchema>
 
 const parsed = new Map<string, StoredRun | undefined>()
-const runsChanged = createSignal()
+const runsChanged = createEmitter()
 export const onRunsChange = runsChanged.subscribe
 onOwnerChange(() => {
   parsed.clear()
@@ -49,13 +49,13 @@ onOwnerChange(() => {
 
 /** Gives the same object until the run changes. */
 export function readRun(id: string): StoredRun | undefined {
-  if (!parsed.has(id)) parsed.set(id, ownerShelf().read(RUN_PREFIX + id, storedRunSchema))
+  if (!parsed.has(id)) parsed.set(id, ownerStorage().read(RUN_PREFIX + id, storedRunSchema))
   return parsed.get(id)
 }
 
 export function readAllRuns(owner = currentOwner()): StoredRun[] {
-  const shelf = ownerShelf(owner)
-  return shelf.keys(RUN_PREFIX).flatMap((key) => shelf.read(key, storedRunSchema) ?? [])
+  const storage = ownerStorage(owner)
+  return storage.keys(RUN_PREFIX).flatMap((key) => storage.read(key, storedRunSchema) ?? [])
 }
 
 function entryOf(run: StoredRun): RunEntry {
@@ -66,7 +66,7 @@ function entryOf(run: StoredRun): RunEntry {
 const newestFirst = (entries: RunEntry[]) => entries.sort((a, b) => b.startedAt - a.startedAt)
 
 /** All that Home, Badges and History's order need. If it is damaged, the runs rebuild it. */
-export const runIndexSlot = ownerSlot('runIndex', z.array(entrySchema), () =>
+export const storedRunIndex = createOwnerValue('runIndex', z.array(entrySchema), () =>
   newestFirst(readAllRuns().map(entryOf)),
 )
 
@@ -82,21 +82,21 @@ function withZonesOf(runs: StoredRun[], uses: ZoneUses = {}): ZoneUses {
   return uses
 }
 
-const zoneUsesSlot = ownerSlot('zones', zoneUsesSchema, () => withZonesOf(readAllRuns()))
+const storedZoneUses = createOwnerValue('zones', zoneUsesSchema, () => withZonesOf(readAllRuns()))
 
 /** Every hidden zone that some run starts or ends in. */
 export const accountZones = (): HiddenZone[] =>
-  Object.values(zoneUsesSlot.read()).map(({ zone }) => zone)
+  Object.values(storedZoneUses.read()).map(({ zone }) => zone)
 
 function reindex(written: StoredRun[], touchedIds: Set<string>) {
-  const stillUsed = Object.entries(zoneUsesSlot.read())
+  const stillUsed = Object.entries(storedZoneUses.read())
     .map(
       ([key, { zone, runIds }]) =>
         [key, { zone, runIds: runIds.filter((id) => !touchedIds.has(id)) }] as const,
     )
     .filter(([, { runIds }]) => runIds.length)
-  zoneUsesSlot.write(withZonesOf(written, Object.fromEntries(stillUsed)))
-  runIndexSlot.update((entries) =>
+  storedZoneUses.write(withZonesOf(written, Object.fromEntries(stillUsed)))
+  storedRunIndex.update((entries) =>
     newestFirst([...written.map(entryOf), ...entries.filter(({ id }) => !touchedIds.has(id))]),
   )
 }
@@ -106,12 +106,12 @@ const indexedPart = (run?: StoredRun) =>
 
 export function writeRuns(runs: StoredRun[]) {
   if (!runs.length) return
-  const listed = new Set(runIndexSlot.read().map(({ id }) => id))
+  const listed = new Set(storedRunIndex.read().map(({ id }) => id))
   const moved = runs.filter(
     (run) => !listed.has(run.id) || indexedPart(run) !== indexedPart(readRun(run.id)),
   )
   for (const run of runs) {
-    ownerShelf().write(RUN_PREFIX + run.id, run)
+    ownerStorage().write(RUN_PREFIX + run.id, run)
     parsed.set(run.id, run)
   }
   if (moved.length) reindex(moved, new Set(moved.map(({ id }) => id)))
@@ -119,27 +119,27 @@ export function writeRuns(runs: StoredRun[]) {
 }
 
 export function readPoints(id: string, owner = currentOwner()): TrackPoint[] | undefined {
-  return routesShelf(owner).read(id, packedPointsSchema)
+  return routesStorage(owner).read(id, packedPointsSchema)
 }
 
 export function writePoints(id: string, points: readonly TrackPoint[]) {
-  routesShelf().write(id, packPoints(points))
+  routesStorage().write(id, packPoints(points))
 }
 
 export function removePoints(ids: string[]) {
-  const removed = ids.filter((id) => routesShelf().remove(id))
+  const removed = ids.filter((id) => routesStorage().remove(id))
   // Compacting rewrites every route, so it is done only when one has gone.
-  if (removed.length) routesShelf().compact()
+  if (removed.length) routesStorage().compact()
 }
 
 export function removeRuns(ids: string[]) {
   if (!ids.length) return
   removePoints(ids)
   for (const id of ids) {
-    ownerShelf().remove(RUN_PREFIX + id)
+    ownerStorage().remove(RUN_PREFIX + id)
     parsed.delete(id)
   }
   reindex([], new Set(ids))
-  ownerShelf().compact()
+  ownerStorage().compact()
   runsChanged.emit()
 }

@@ -39,18 +39,20 @@ test('format 1 opens whole: profile, run, route, zone, badge, queue and a paused
     figure('calories'),
     screen().getByRole('radio', { checked: true, name: 'Shared to my groups' }),
   ]).toEqual(['0.60', '36', expect.anything()])
-  const { accountZones, readPoints, runIndexSlot } = require('./runs')
-  const [{ id, distanceM }] = runIndexSlot.read()
+  const { accountZones, readPoints, storedRunIndex } = require('./runs')
+  const [{ id, distanceM }] = storedRunIndex.read()
   expect(require('@relaxed/core/track').trackDistanceM(readPoints(id))).toBe(distanceM)
-  expect([accountZones().length, require('./outbox').outboxSlot.read()]).toEqual([
+  expect([accountZones().length, require('./outbox').storedOutbox.read()]).toEqual([
     1,
     { [id]: 'put' },
   ])
 })
 
 test('a newer format is refused, not read as damage', () => {
-  const { shelfOn, valuesInMemory } = require('./shelf')
-  expect(() => shelfOn(valuesInMemory(new Map([['format', '2']])))).toThrow('needs a newer app')
+  const { createJsonStore, valuesInMemory } = require('./jsonStore')
+  expect(() => createJsonStore(valuesInMemory(new Map([['format', '2']])))).toThrow(
+    'needs a newer app',
+  )
 })
 
 test('a damaged index is rebuilt from the runs', async () => {

@@ -1,11 +1,11 @@
 import { deservedBadges, missingBadges, type BadgeCode } from '@relaxed/core/badges'
 import { create } from 'zustand'
-import { badgesSlot } from '../storage/profile'
-import { runIndexSlot } from '../storage/runs'
-import { mirror } from './mirror'
+import { storedBadges } from '../storage/profile'
+import { storedRunIndex } from '../storage/runs'
+import { useStoredValue } from './useStoredValue'
 import { refreshCalendar } from './today'
 
-export const useEarnedBadges = mirror(badgesSlot)
+export const useEarnedBadges = () => useStoredValue(storedBadges)
 
 /** Badges whose animation has yet to play. Kept in memory only, so that it plays once. */
 export const useCelebration = create<{ codes: BadgeCode[] }>(() => ({ codes: [] }))
@@ -16,12 +16,12 @@ export const endCelebration = () =>
 /** Adds the badges that the runs now deserve, and gives the new ones. None is ever taken away. */
 export function awardBadges(): BadgeCode[] {
   const earnedAt = new Date().toISOString()
-  const deserved = deservedBadges(runIndexSlot.read(), refreshCalendar())
+  const deserved = deservedBadges(storedRunIndex.read(), refreshCalendar())
   const fresh = missingBadges(
-    badgesSlot.read(),
+    storedBadges.read(),
     deserved.map((badgeCode) => ({ badgeCode, earnedAt })),
   )
-  if (fresh.length) badgesSlot.update((earned) => [...earned, ...fresh])
+  if (fresh.length) storedBadges.update((earned) => [...earned, ...fresh])
   return fresh.map(({ badgeCode }) => badgeCode)
 }
 

@@ -5,7 +5,7 @@ import { isInFront, onForeground } from '../device/foreground'
 import { followDeviceLanguage } from '../locales/i18n'
 import { onSynced, sync } from '../services/sync/queue'
 import { removeTokens } from '../services/tokens'
-import { accountSlot } from '../storage/device'
+import { storedAccount } from '../storage/device'
 import { deleteEmptiedFiles } from '../storage/files'
 import { readRun, writeRuns } from '../storage/runs'
 import { awardBadges } from './badges'
@@ -42,7 +42,7 @@ function tidyUpAfterLastLaunch() {
   deleteEmptiedFiles()
   settleAccount()
   // The iOS keychain outlives an uninstall, so tokens may be left from an earlier install.
-  if (!accountSlot.read()) removeTokens().catch(() => {})
+  if (!storedAccount.read()) removeTokens().catch(() => {})
 }
 
 /** Ties the stores to the phone for as long as there are screens. Gives the way to undo it. */
@@ -59,7 +59,7 @@ export function connectApp() {
     onReconnect(sync),
     // Runs from two phones may together deserve a badge that neither did.
     onSynced(awardBadges),
-    accountSlot.subscribe(settleAccount),
+    storedAccount.subscribe(settleAccount),
     useLiveRun.subscribe(settleAccount),
     // Android delivers nothing after location is switched back on, until it is asked again.
     usePermissions.subscribe((now, before) => {

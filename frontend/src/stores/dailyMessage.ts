@@ -3,8 +3,8 @@ import { messageFor } from '@relaxed/core/dailyMessage'
 import { deviceLanguage, deviceTimeZone } from '../device/locale'
 import { notifier } from '../device/notifier'
 import { DAILY_MESSAGES } from '../locales/i18n'
-import { accountSlot, asGuestSlot } from '../storage/device'
-import { onboardingSlot, profileSlot } from '../storage/profile'
+import { storedAccount, storedAsGuest } from '../storage/device'
+import { storedOnboarding, storedProfile } from '../storage/profile'
 import { usePermissions } from './permissions'
 import { useCalendar } from './today'
 
@@ -14,8 +14,9 @@ let scheduledFor: string | undefined
 let previous: Promise<unknown> = Promise.resolve()
 
 function reschedule() {
-  const inApp = (accountSlot.read() || asGuestSlot.read()) && onboardingSlot.read().step === 'done'
-  const time = inApp ? profileSlot.read().messageTime : null
+  const inApp =
+    (storedAccount.read() || storedAsGuest.read()) && storedOnboarding.read().step === 'done'
+  const time = inApp ? storedProfile.read().messageTime : null
   const { notifications } = usePermissions.getState()
   // Just after launch the permission is unread. Scheduling now would be redone once it is known.
   if (time && !notifications) return
@@ -33,7 +34,12 @@ function reschedule() {
 /** Keeps the notifications in step with everything they depend on. Gives the ways to stop. */
 export function connectDailyMessage() {
   reschedule()
-  return [accountSlot, asGuestSlot, onboardingSlot, profileSlot, usePermissions, useCalendar].map(
-    (source) => source.subscribe(reschedule),
-  )
+  return [
+    storedAccount,
+    storedAsGuest,
+    storedOnboarding,
+    storedProfile,
+    usePermissions,
+    useCalendar,
+  ].map((source) => source.subscribe(reschedule))
 }

@@ -2,20 +2,20 @@ import type { GroupDetail } from '@relaxed/core/schemas/group'
 import { create } from 'zustand'
 import { failedWith } from '../services/client'
 import { getGroup, getGroups } from '../services/groupService'
-import { pendingInviteSlot } from '../storage/device'
+import { storedPendingInvite } from '../storage/device'
 import {
-  groupListSlot,
+  storedGroupList,
   keepOnlyGroups,
   readGroup,
   writeGroup,
   type Cached,
 } from '../storage/groups'
 import { onOwnerChange } from '../storage/owner'
-import { mirror } from './mirror'
+import { useStoredValue } from './useStoredValue'
 
-export const useGroupList = mirror(groupListSlot)
-export const usePendingInvite = mirror(pendingInviteSlot)
-export const setPendingInvite = pendingInviteSlot.write
+export const useGroupList = () => useStoredValue(storedGroupList)
+export const usePendingInvite = () => useStoredValue(storedPendingInvite)
+export const setPendingInvite = storedPendingInvite.write
 
 /** Null for a group that is gone, or that the user is no longer in. */
 const useGroupDetails = create<Record<string, Cached<GroupDetail> | null | undefined>>(() => ({}))
@@ -26,15 +26,15 @@ export const useGroup = (id: string) => useGroupDetails((groups) => groups[id])
 export async function refreshGroups() {
   const groups = await getGroups()
   keepOnlyGroups(groups.map(({ id }) => id))
-  groupListSlot.write({ value: groups, fetchedAt: Date.now() })
+  storedGroupList.write({ value: groups, fetchedAt: Date.now() })
 }
 
 export function forgetGroup(id: string) {
   useGroupDetails.setState({ [id]: null })
-  groupListSlot.update(
+  storedGroupList.update(
     (list) => list && { ...list, value: list.value.filter((group) => group.id !== id) },
   )
-  keepOnlyGroups(groupListSlot.read()?.value.map((group) => group.id) ?? [])
+  keepOnlyGroups(storedGroupList.read()?.value.map((group) => group.id) ?? [])
 }
 
 /** Shows the cached copy at once, and then the server's. */

@@ -6,10 +6,10 @@ import { phoneRecorder } from '../recording/phoneRecorder'
 import type { Recorder, StartOutcome } from '../recording/recorder'
 import { createSampleRun } from '../recording/sampleRun'
 import { countSteps } from '../recording/stepCounting'
-import { timeOnlySlot } from '../storage/device'
-import { liveShelf } from '../storage/files'
-import { runDraftSlot } from '../storage/runDraft'
-import { mirror } from './mirror'
+import { storedTimeOnly } from '../storage/device'
+import { liveRunStorage } from '../storage/files'
+import { storedRunDraft } from '../storage/runDraft'
+import { useStoredValue } from './useStoredValue'
 import { checkPermission, requestPermission } from './permissions'
 
 let sample: Recorder | undefined
@@ -32,8 +32,8 @@ export const useLiveRun = create<LiveRunState>(() => ({
 
 export const usePhase = () => useLiveRun(({ status }) => status?.phase)
 
-export const useTimeOnly = mirror(timeOnlySlot)
-export const setTimeOnly = timeOnlySlot.write
+export const useTimeOnly = () => useStoredValue(storedTimeOnly)
+export const setTimeOnly = storedTimeOnly.write
 
 function publish() {
   const status = activeRecorder().status()
@@ -75,7 +75,7 @@ export async function startSampleRun(note: string) {
   const { recorder, play } = createSampleRun()
   sample = recorder
   recorder.subscribe(publish)
-  runDraftSlot.update((draft) => ({ ...draft, note }))
+  storedRunDraft.update((draft) => ({ ...draft, note }))
   await play()
 }
 
@@ -106,6 +106,6 @@ export function clearRun() {
 
 /** A draft must never carry over, least of all its "Shared", to the next run. */
 export function resetDraft() {
-  if (!phoneRecorder().status()) liveShelf().empty()
-  runDraftSlot.reload()
+  if (!phoneRecorder().status()) liveRunStorage().empty()
+  storedRunDraft.reload()
 }

@@ -3,13 +3,13 @@ import { useEffect, useMemo, useState, useSyncExternalStore } from 'react'
 import { importPickedFile } from '../services/gpxFiles'
 import { removeRun } from '../services/runLibrary'
 import { fetchPoints } from '../services/sync/pullRuns'
-import { outboxSlot } from '../storage/outbox'
-import { onRunsChange, readPoints, readRun, runIndexSlot } from '../storage/runs'
+import { storedOutbox } from '../storage/outbox'
+import { onRunsChange, readPoints, readRun, storedRunIndex } from '../storage/runs'
 import { awardBadges } from './badges'
-import { mirror } from './mirror'
+import { useStoredValue } from './useStoredValue'
 
-export const useRunIndex = mirror(runIndexSlot)
-export const useOutbox = mirror(outboxSlot)
+export const useRunIndex = () => useStoredValue(storedRunIndex)
+export const useOutbox = () => useStoredValue(storedOutbox)
 
 export const useRun = (id: string) => useSyncExternalStore(onRunsChange, () => readRun(id))
 

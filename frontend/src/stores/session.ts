@@ -4,14 +4,14 @@ import { requestCode, verifyCode, type SignIn } from '../services/authService'
 import { failedWith } from '../services/client'
 import { requestDeletion } from '../services/meService'
 import { endAccount } from '../services/signedIn'
-import { accountSlot, asGuestSlot, type Account } from '../storage/device'
-import { runIndexSlot } from '../storage/runs'
+import { storedAccount, storedAsGuest, type Account } from '../storage/device'
+import { storedRunIndex } from '../storage/runs'
 import { clearRun, useLiveRun } from './liveRun'
-import { mirror } from './mirror'
+import { useStoredValue } from './useStoredValue'
 import { useOnboarding } from './profile'
 
-export const useAccount = mirror(accountSlot)
-const useAsGuest = mirror(asGuestSlot)
+export const useAccount = () => useStoredValue(storedAccount)
+const useAsGuest = () => useStoredValue(storedAsGuest)
 
 interface SignInState {
   email: string
@@ -29,7 +29,7 @@ export function useStage(): 'welcome' | 'onboarding' | 'app' {
   return step === 'done' ? 'app' : 'onboarding'
 }
 
-export const runAsGuest = () => asGuestSlot.write(true)
+export const runAsGuest = () => storedAsGuest.write(true)
 
 export async function sendCode(email: string) {
   await requestCode(email)
@@ -43,15 +43,15 @@ export async function completeSignIn(verified: SignIn, keepGuestData: boolean) {
 
 export async function submitCode(code: string) {
   const verified = await verifyCode(useSignIn.getState().email, code)
-  if (runIndexSlot.read().length) useSignIn.setState({ verified })
-  else await completeSignIn(verified, asGuestSlot.read())
+  if (storedRunIndex.read().length) useSignIn.setState({ verified })
+  else await completeSignIn(verified, storedAsGuest.read())
 }
 
 export const signOut = () => endAccount('signOut')
 
 /** Leaves an account that is ending, unless a run still has to be saved or discarded. */
 export function settleAccount() {
-  const ended = accountSlot.read()?.ending
+  const ended = storedAccount.read()?.ending
   if (!ended || useLiveRun.getState().status) return
   useSignIn.setState({ ended })
   leaveOwner(ended === 'deleted')
@@ -59,7 +59,7 @@ export function settleAccount() {
 
 /** With an account this needs the server, and deletes nothing if the call fails. */
 export async function deleteMyData() {
-  const hadAccount = Boolean(accountSlot.read())
+  const hadAccount = Boolean(storedAccount.read())
   if (hadAccount)
     await requestDeletion().catch((error: unknown) => {
       if (!failedWith(error, 'account_deleted')) throw error
@@ -69,4 +69,4 @@ export async function deleteMyData() {
   endAccount('deleted')
 }
 
-export const backToWelcome = () => (accountSlot.read() ? signOut() : asGuestSlot.write(false))
+export const backToWelcome = () => (storedAccount.read() ? signOut() : storedAsGuest.write(false))

@@ -8,18 +8,18 @@ import { useMemo } from 'react'
 import { secureRandom } from '../device/random'
 import { leaveOwner } from '../services/account'
 import { addRun, replaceWithTrimmed } from '../services/runLibrary'
-import { accountSlot } from '../storage/device'
+import { storedAccount } from '../storage/device'
 import { onOwnerChange } from '../storage/owner'
-import { runDraftSlot, type RunDraft } from '../storage/runDraft'
+import { storedRunDraft, type RunDraft } from '../storage/runDraft'
 import { accountZones } from '../storage/runs'
 import { celebrateNewBadges } from './badges'
 import { clearRun, useLiveRun } from './liveRun'
-import { mirror } from './mirror'
+import { useStoredValue } from './useStoredValue'
 
-export const useRunDraft = mirror(runDraftSlot)
+export const useRunDraft = () => useStoredValue(storedRunDraft)
 
 export const updateDraft = (changes: Partial<RunDraft>) =>
-  runDraftSlot.update((draft) => ({ ...draft, ...changes }))
+  storedRunDraft.update((draft) => ({ ...draft, ...changes }))
 
 /** The finished run as it would be saved, with any trim applied. */
 export function useFinishedRun(): FinishedRun | null {
@@ -49,7 +49,7 @@ export function saveRun(
 ) {
   if (useLiveRun.getState().finished?.id !== run.id) return false
   // The account was deleted from another phone mid-run. This run outlives it, without an account.
-  if (accountSlot.read()?.ending === 'deleted') leaveOwner(true)
+  if (storedAccount.read()?.ending === 'deleted') leaveOwner(true)
   addRun(run, { note: note.trim() || null, visibility }, previewedZones)
   celebrateNewBadges()
   clearRun()

@@ -1,6 +1,6 @@
 import type { Run } from '@relaxed/core/schemas/run'
 import type { TrackPoint } from '@relaxed/core/track'
-import { cursorSlot, outboxSlot, setErrand } from '../../storage/outbox'
+import { storedCursor, storedOutbox, setPendingChange } from '../../storage/outbox'
 import {
   isWaiting,
   readRun,
@@ -16,7 +16,7 @@ const idsOf = (runs: Run[]) => runs.map(({ id }) => id)
 
 /** Takes in the server's copies of some runs. */
 export function acceptRuns(remote: Run[]) {
-  const outbox = outboxSlot.read()
+  const outbox = storedOutbox.read()
   const runs = remote
     .filter(({ id }) => (outbox[id] ?? 'put') === 'put')
     .map((run) => reconcile(readRun(run.id), run))
@@ -24,22 +24,22 @@ export function acceptRuns(remote: Run[]) {
     ({ id, endedAt }) => (readRun(id)?.endedAt ?? endedAt) !== endedAt,
   )
   removePoints(idsOf(trimmedElsewhere))
-  setErrand(idsOf(runs.filter(isWaiting)), 'put')
+  setPendingChange(idsOf(runs.filter(isWaiting)), 'put')
   writeRuns(runs)
-  setErrand(idsOf(runs.filter((run) => !isWaiting(run))), null)
+  setPendingChange(idsOf(runs.filter((run) => !isWaiting(run))), null)
 }
 
 export function acceptDeletions(ids: string[]) {
   removeRuns(ids.filter(readRun))
-  setErrand(ids, null)
+  setPendingChange(ids, null)
 }
 
 export async function pullRuns() {
   for (let more = true; more;) {
-    const changes = await getRunChanges(cursorSlot.read())
+    const changes = await getRunChanges(storedCursor.read())
     acceptRuns(changes.runs)
     acceptDeletions(changes.deleted)
-    if (changes.cursor !== cursorSlot.read()) cursorSlot.write(changes.cursor)
+    if (changes.cursor !== storedCursor.read()) storedCursor.write(changes.cursor)
     more = changes.more
   }
 }

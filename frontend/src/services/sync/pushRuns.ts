@@ -1,12 +1,12 @@
-import { outboxSlot, setErrand } from '../../storage/outbox'
+import { storedOutbox, setPendingChange } from '../../storage/outbox'
 import { readPoints, readRun, writeRuns, type StoredRun } from '../../storage/runs'
-import { createSignal } from '../../storage/signal'
+import { createEmitter } from '../../storage/emitter'
 import { ApiError, failedWith } from '../client'
 import { deleteRun, putRun } from '../runService'
 import { acceptDeletions, acceptRuns } from './pullRuns'
 import { sameVersion, versionOf } from './reconcile'
 
-const refusals = createSignal()
+const refusals = createEmitter()
 export const onRefusal = refusals.subscribe
 
 /** The server has answered for good, so sending the same again would be pointless. */
@@ -34,16 +34,16 @@ function giveUpOn(id: string, sentVersion: StoredRun | undefined) {
   const changedMeanwhile = sentVersion && (!run || !sameVersion(run, sentVersion))
   if (changedMeanwhile) return
   if (run) writeRuns([{ ...run, refused: true }])
-  setErrand([id], null)
+  setPendingChange([id], null)
   refusals.emit()
 }
 
 async function push(id: string) {
-  const errand = outboxSlot.read()[id]
-  const run = errand === 'put' ? readRun(id) : undefined
+  const pending = storedOutbox.read()[id]
+  const run = pending === 'put' ? readRun(id) : undefined
   try {
     if (run?.syncState === 'local') await upload(run)
-    else if (!errand || errand === 'put') setErrand([id], null)
+    else if (!pending || pending === 'put') setPendingChange([id], null)
     else await deleteRun(id).then(() => acceptDeletions([id]))
   } catch (error) {
     if (failedWith(error, 'run_deleted')) acceptDeletions([id])
@@ -54,10 +54,10 @@ async function push(id: string) {
 
 /** Works through the outbox. A run that trips the server up does not hold back the others. */
 export async function pushRuns() {
-  const outbox = Object.entries(outboxSlot.read())
+  const outbox = Object.entries(storedOutbox.read())
   // Deletes and edits go first: they are small, and may be taking a run out of view.
-  const isNew = ([id, errand]: (typeof outbox)[number]) =>
-    Number(errand === 'put' && !readRun(id)?.confirmed)
+  const isNew = ([id, pending]: (typeof outbox)[number]) =>
+    Number(pending === 'put' && !readRun(id)?.confirmed)
   for (const [id] of outbox.sort((a, b) => isNew(a) - isNew(b)))
     await push(id).catch((error: unknown) => {
       if (!failedWith(error, 'server_error')) throw error

@@ -1,7 +1,7 @@
-import { accountSlot } from '../../storage/device'
-import { outboxSlot } from '../../storage/outbox'
-import { profileEditsSlot } from '../../storage/profile'
-import { createSignal } from '../../storage/signal'
+import { storedAccount } from '../../storage/device'
+import { storedOutbox } from '../../storage/outbox'
+import { storedProfileEdits } from '../../storage/profile'
+import { createEmitter } from '../../storage/emitter'
 import { pullRuns } from './pullRuns'
 import { pushRuns } from './pushRuns'
 import { syncBadges, syncProfile } from './syncProfile'
@@ -9,7 +9,7 @@ import { syncBadges, syncProfile } from './syncProfile'
 const FIRST_RETRY_MS = 2000
 const LONGEST_RETRY_MS = 5 * 60_000
 
-const passes = createSignal()
+const passes = createEmitter()
 /** Fires when the server has been brought up to date. */
 export const onSynced = passes.subscribe
 
@@ -19,7 +19,7 @@ let failures = 0
 let retry: ReturnType<typeof setTimeout> | undefined
 
 const waitingCount = () =>
-  Object.keys(outboxSlot.read()).length + Object.keys(profileEditsSlot.read()).length
+  Object.keys(storedOutbox.read()).length + Object.keys(storedProfileEdits.read()).length
 
 /** True if nothing is left to send. */
 async function pass(): Promise<boolean> {
@@ -42,7 +42,7 @@ async function passUntilSettled() {
   do {
     wantedAgain = false
     clearTimeout(retry)
-    settled = !accountSlot.read() || (await pass())
+    settled = !storedAccount.read() || (await pass())
   } while (wantedAgain)
   failures = settled ? 0 : failures + 1
   const backoffMs = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1))

@@ -41,13 +41,13 @@ test('a new phone gets profile, runs, zones and badges, and keeps its own newer 
   const { a, b } = await start()
   const [older, newer] = [runAt(100), runAt(50)]
   a.editProfile({ displayName: 'Early bird', weightKg: 60 })
-  a.badgesSlot.write([{ badgeCode: 'firstRun', earnedAt: older.endedAt }])
+  a.storedBadges.write([{ badgeCode: 'firstRun', earnedAt: older.endedAt }])
   a.addRun(older, SHARED)
   await a.sync()
   b.addRun(newer, SHARED)
   await b.signIn(EMAIL)
-  expect(b.profileSlot.read()).toEqual(a.profileSlot.read())
-  expect(b.badgesSlot.read()).toEqual(a.badgesSlot.read())
+  expect(b.storedProfile.read()).toEqual(a.storedProfile.read())
+  expect(b.storedBadges.read()).toEqual(a.storedBadges.read())
   expect(b.readRun(older.id)).toEqual(a.readRun(older.id))
   expect(b.accountZones()).toEqual(expect.arrayContaining(a.accountZones()))
   expect([b.readPoints(older.id), await b.pointsOf(older.id)]).toEqual([undefined, older.points])
@@ -68,7 +68,7 @@ test('failures retry with backoff, and only a refusal from the API drops the upl
     link.reply = reply
     a.addRun(run, PRIVATE)
     await a.sync()
-    expect(a.outboxSlot.read()).toEqual({ [run.id]: 'put' })
+    expect(a.storedOutbox.read()).toEqual({ [run.id]: 'put' })
   }
   link.calls = []
   await jest.advanceTimersByTimeAsync(10 * 60_000)
@@ -80,7 +80,7 @@ test('failures retry with backoff, and only a refusal from the API drops the upl
       ? answer(400, { code: 'invalid_request', message: '' })()
       : deliver()
   await a.sync()
-  expect([a.outboxSlot.read(), a.readRun(run.id), a.readPoints(run.id)]).toMatchObject([
+  expect([a.storedOutbox.read(), a.readRun(run.id), a.readPoints(run.id)]).toMatchObject([
     {},
     { syncState: 'local', refused: true },
     run.points,
@@ -95,7 +95,7 @@ test('an expired token gets one shared refresh, and being offline for it is no s
   link.reply = (deliver, route) =>
     route === 'post /auth/refresh' ? deliver().then(offline) : deliver()
   await a.sync()
-  expect(a.accountSlot.read().ending).toBeNull()
+  expect(a.storedAccount.read().ending).toBeNull()
   Object.assign(link, { reply: undefined, calls: [] })
   await Promise.all([1, 2, 3].map(() => a.fetchPoints(runAt(100).id)))
   expect(link.calls.filter((route) => route === 'post /auth/refresh')).toHaveLength(1)
@@ -107,11 +107,11 @@ test('a dead session ends the account, and its unsynced run waits for that accou
   await api.db.deleteFrom('sessions').execute()
   a.addRun(run, PRIVATE)
   await a.sync()
-  expect(a.accountSlot.read().ending).toBe('expired')
+  expect(a.storedAccount.read().ending).toBe('expired')
   a.leaveOwner(false)
   link.calls = []
   await a.signIn('other@example.org', false)
-  expect([a.runIndexSlot.read(), a.readRun(run.id), link.calls.join()]).toEqual([
+  expect([a.storedRunIndex.read(), a.readRun(run.id), link.calls.join()]).toEqual([
     [],
     undefined,
     expect.not.stringContaining(run.id),
@@ -137,7 +137,7 @@ test('until the server confirms Private or a delete, the run counts as visible',
   await a.sync()
   link.reply = offline
   a.removeRun(run.id)
-  expect(a.outboxSlot.read()).toEqual({ [run.id]: 'deleteShared' })
+  expect(a.storedOutbox.read()).toEqual({ [run.id]: 'deleteShared' })
 })
 
 test('edits on two phones merge: Private, the shorter route and the note all stay', async () => {
@@ -195,7 +195,7 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
     const lastChoice = new Map()
 
     const withRun = (act) => (phone) => {
-      const entry = pick(phone.runIndexSlot.read())
+      const entry = pick(phone.storedRunIndex.read())
       if (entry) act(phone, phone.readRun(entry.id))
     }
     const choose = (id, choice) => lastChoice.get(id) === 'deleted' || lastChoice.set(id, choice)
@@ -256,11 +256,11 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
     expect(runs.map(({ id }) => id).sort()).toEqual(alive.sort())
     for (const phone of phones) {
       expect([
-        phone.runIndexSlot
+        phone.storedRunIndex
           .read()
           .map(({ id }) => id)
           .sort(),
-        phone.outboxSlot.read(),
+        phone.storedOutbox.read(),
       ]).toEqual([alive, {}])
       for (const { avgPaceSecPerKm: _, ...run } of runs) {
         expect(phone.readRun(run.id)).toMatchObject({ ...run, syncState: 'synced' })

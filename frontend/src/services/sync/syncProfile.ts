@@ -1,11 +1,11 @@
 import { missingBadges } from '@relaxed/core/badges'
 import { profileSchema } from '@relaxed/core/schemas/profile'
-import { badgesSlot, profileEditsSlot, profileSlot } from '../../storage/profile'
+import { storedBadges, storedProfileEdits, storedProfile } from '../../storage/profile'
 import { getMe, patchMe, putBadges } from '../meService'
 import { isRefusal } from './pushRuns'
 
 export async function syncProfile() {
-  const edits = profileEditsSlot.read()
+  const edits = storedProfileEdits.read()
   const patchOrDrop = () =>
     patchMe(edits).catch((error: unknown) => {
       if (isRefusal(error)) return getMe()
@@ -14,13 +14,13 @@ export async function syncProfile() {
   const hasEdits = Object.keys(edits).length > 0
   const user = await (hasEdits ? patchOrDrop() : getMe())
   // Edits made meanwhile go with the next pass, and a profile not yet filled in has nothing to give.
-  if (profileEditsSlot.read() !== edits || !user.onboarded) return
-  profileSlot.write(profileSchema.parse(user))
-  if (hasEdits) profileEditsSlot.write({})
+  if (storedProfileEdits.read() !== edits || !user.onboarded) return
+  storedProfile.write(profileSchema.parse(user))
+  if (hasEdits) storedProfileEdits.write({})
 }
 
 export async function syncBadges() {
-  const { badges } = await putBadges(badgesSlot.read())
-  const earnedMeanwhile = missingBadges(badges, badgesSlot.read())
-  badgesSlot.write([...badges, ...earnedMeanwhile])
+  const { badges } = await putBadges(storedBadges.read())
+  const earnedMeanwhile = missingBadges(badges, storedBadges.read())
+  storedBadges.write([...badges, ...earnedMeanwhile])
 }

@@ -158,13 +158,13 @@ test('a sign-out waits for the run in progress, and a locked keychain causes non
   await tap('Start')
   phone().keychainLocked = true
   await openApp()
-  const { accountSlot } = require('../../../storage/device')
-  expect(accountSlot.read().ending).toBeNull()
+  const { storedAccount } = require('../../../storage/device')
+  expect(storedAccount.read().ending).toBeNull()
   phone().keychainLocked = false
   await settle(require('../../../stores/session').signOut)
   await tap('Hold to finish')
   await tap('Finish')
-  expect(accountSlot.read().id).toBe(user.id)
+  expect(storedAccount.read().id).toBe(user.id)
   await tap('Discard')
   expect([shows('Run at your own pace'), phone().keychain.size, phone().scheduled.size]).toEqual([
     true,

@@ -101,7 +101,7 @@ test('Profile shows a missing pedometer, the battery advice on Android, and a we
   await openApp()
   await tab('Profile')
   expect(screen().getByLabelText('Weight (optional)').props.value).toBe('135')
-  expect(require('../../../storage/profile').profileSlot.read()).toMatchObject({
+  expect(require('../../../storage/profile').storedProfile.read()).toMatchObject({
     units: 'mi',
     weightKg: expect.closeTo(61.235),
   })

@@ -1,4 +1,4 @@
-export function createSignal() {
+export function createEmitter() {
   const listeners = new Set<() => void>()
   return {
     emit: () => listeners.forEach((listener) => listener()),

@@ -6,7 +6,7 @@ export type KeyValues = Pick<
   'getString' | 'set' | 'remove' | 'getAllKeys' | 'clearAll' | 'trim'
 >
 
-/** The layout in docs/data.md. A change to it raises this number and migrates in `shelfOn`. */
+/** The layout in docs/data.md. A change to it raises this number and migrates in `createJsonStore`. */
 const STORAGE_FORMAT = 1
 const FORMAT_KEY = 'format'
 
@@ -19,7 +19,7 @@ function parseJson(text: string | undefined): unknown {
 }
 
 /** Versioned JSON values in one MMKV file. Writes throw when the phone is full. */
-export function shelfOn(file: KeyValues) {
+export function createJsonStore(file: KeyValues) {
   let format = file.getString(FORMAT_KEY)
   // Reading a newer layout as this one would take its runs for damage and write over them.
   if (Number(format) > STORAGE_FORMAT) throw new Error(`Storage format ${format} needs a newer app`)
@@ -43,7 +43,7 @@ export function shelfOn(file: KeyValues) {
   }
 }
 
-export type Shelf = ReturnType<typeof shelfOn>
+export type JsonStore = ReturnType<typeof createJsonStore>
 
 /** For recordings that are not meant to last: the sample run and the replay command. */
 export function valuesInMemory(values = new Map<string, string>()): KeyValues {

@@ -1,29 +1,29 @@
 import type { ZodType } from 'zod'
-import type { Shelf } from './shelf'
-import { createSignal } from './signal'
+import type { JsonStore } from './jsonStore'
+import { createEmitter } from './emitter'
 
-export interface Slot<T> {
+export interface StoredValue<T> {
   read(): T
   write(value: T): void
   update(change: (value: T) => T): void
-  /** Forgets what was read, for when the shelf underneath has changed. */
+  /** Forgets what was read, for when the storage underneath has changed. */
   reload(): void
   subscribe(listener: () => void): () => void
 }
 
 /** One stored value that can be watched. `fallback` stands in when it is missing or damaged. */
-export function slotOn<T>(
-  shelf: () => Shelf,
+export function createStoredValue<T>(
+  storage: () => JsonStore,
   key: string,
   schema: ZodType<T>,
   fallback: () => NoInfer<T>,
-): Slot<T> {
-  const { emit, subscribe } = createSignal()
+): StoredValue<T> {
+  const { emit, subscribe } = createEmitter()
   let cached: { value: T } | undefined
 
-  const read = () => (cached ??= { value: shelf().read(key, schema) ?? fallback() }).value
+  const read = () => (cached ??= { value: storage().read(key, schema) ?? fallback() }).value
   function write(value: T) {
-    shelf().write(key, value)
+    storage().write(key, value)
     cached = { value }
     emit()
   }

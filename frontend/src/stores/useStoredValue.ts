@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react'
+import type { StoredValue } from '../storage/storedValue'
+
+/** Follows a stored value, so screens update whoever writes it. */
+export const useStoredValue = <T>({ subscribe, read }: StoredValue<T>) =>
+  useSyncExternalStore(subscribe, read)
