@@ -3,6 +3,7 @@ import * as account from '@relaxed/core/schemas/account'
 import { errorSchema } from '@relaxed/core/schemas/errors'
 import * as group from '@relaxed/core/schemas/group'
 import { profileSchema } from '@relaxed/core/schemas/profile'
+import { runChangesQuerySchema, runChangesSchema } from '@relaxed/core/schemas/runChanges'
 import * as sync from '@relaxed/core/schemas/sync'
 import type { FastifyInstance } from 'fastify'
 import type { ZodTypeProvider } from 'fastify-type-provider-zod'
@@ -14,6 +15,7 @@ import { showGroup } from './controllers/groupDetail'
 import * as groups from './controllers/groups'
 import { checkHealth } from './controllers/health'
 import * as me from './controllers/me'
+import { listChanges } from './controllers/runChanges'
 import * as runs from './controllers/runs'
 import { DELETION_PAGE } from './deletionPage'
 import { limitWrongGuesses, perNetwork } from './security/rateLimits'
@@ -85,8 +87,8 @@ function addSignedInRoutes(server: FastifyInstance, api: Api) {
     me.requestDeletion(api, r.userId),
   )
 
-  app.get('/runs', takes({ querystring: sync.runChangesQuerySchema }, sync.runChangesSchema), (r) =>
-    runs.listChanges(api, r.userId, r.query.cursor),
+  app.get('/runs', takes({ querystring: runChangesQuerySchema }, runChangesSchema), (r) =>
+    listChanges(api, r.userId, r.query.cursor),
   )
   app.get('/runs/:id', takes({ params: byId }, sync.runWithPointsSchema), (r) =>
     runs.show(api, r.userId, r.params.id),

@@ -1,4 +1,5 @@
 import { getPreciseDistance } from 'geolib'
+import { metresPerDegree } from './ellipsoid'
 
 export const MAX_ACCURACY_M = 30
 export const MAX_SPEED_MPS = 8
@@ -33,8 +34,20 @@ export function roundPoint({ t, lat, lon, accuracyM, segment }: TrackPoint): Tra
   }
 }
 
+/** Up to this many degrees, a flat map agrees with the exact formula to a millimetre. */
+const NEARBY_DEGREES = 0.005
+
 /** On the ellipsoid, to a millimetre: geolib's default of whole metres ruins short steps. */
 export function metresBetween(from: Place, to: Place): number {
+  const north = to.lat - from.lat
+  const east = to.lon - from.lon
+  // Nearly every call is for one stride, where iterating the exact formula is most of the cost.
+  if (Math.abs(north) < NEARBY_DEGREES && Math.abs(east) < NEARBY_DEGREES) {
+    const perDegree = metresPerDegree(from.lat + north / 2)
+    const x = east * perDegree.east
+    const y = north * perDegree.north
+    return Math.round(Math.sqrt(x * x + y * y) * 1000) / 1000
+  }
   const metres = getPreciseDistance([from.lon, from.lat], [to.lon, to.lat], 0.001)
   // The formula does not converge for places on opposite sides of the Earth.
   return Number.isNaN(metres) ? 20_000_000 : metres

@@ -1,6 +1,6 @@
 import { dayIn } from '@relaxed/core/calendar'
 import { distinctZones } from '@relaxed/core/route/hiddenZones'
-import { sharedRoute } from '@relaxed/core/route/sharedRoute'
+import { sharedShape } from '@relaxed/core/route/shape'
 import type { GroupDetail } from '@relaxed/core/schemas/group'
 import { decodeTrack } from '@relaxed/core/trackCodec'
 import { notFound, type Api } from '../api'
@@ -30,11 +30,11 @@ async function readFeed(db: Db, groupId: string, members: GroupDetail['members']
     const member = members.find((candidate) => candidate.userId === userId)
     if (!member || !outline) return []
     // Its own zones are read with the run, so they hold even if it is deleted meanwhile.
-    const route = sharedRoute(
+    const shape = sharedShape(
       decodeTrack(outline),
       distinctZones([...JSON.parse(ownZones), ...(zones.get(userId) ?? [])]),
     )
-    return [{ id, displayName: member.displayName, day: dayIn(startedAt, timeZone), note, route }]
+    return [{ id, displayName: member.displayName, day: dayIn(startedAt, timeZone), note, shape }]
   })
   return { runs, nextCursor: rows.length > RUNS_PER_PAGE ? (page.at(-1)?.id ?? null) : null }
 }

@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto'
 import { isoOf, notFound, Refusal, type Api } from '../api'
 import * as groups from '../db/groups'
 import { sharedRunsBetween } from '../db/runs'
-import { followRun } from '../db/sharing'
+import { updateFeedsAndTotals } from '../db/sharing'
 import type { Db, GroupRow } from '../db/tables'
 import { asUser } from '../db/users'
 import { randomText } from '../security/secrets'
@@ -48,7 +48,7 @@ async function admitMember(db: Db, groupId: string, userId: string, now: number)
     throw new Refusal('group_full', `A group has at most ${LIMITS.membersPerGroup} members`)
   // A phone whose clock is ahead may already have sent a run that starts after this moment.
   for (const run of await sharedRunsBetween(db, [userId], now, Number.MAX_SAFE_INTEGER))
-    await followRun(db, run, run)
+    await updateFeedsAndTotals(db, run, run)
   return presentGroup(await requireMember(db, userId, groupId), userId)
 }
 
@@ -106,7 +106,7 @@ function leave({ db, now }: Api, userId: string, groupId: string) {
     const { creatorId } = await requireMember(trx, userId, groupId)
     if (creatorId === userId)
       throw new Refusal('creator_cannot_leave', 'A creator deletes the group instead')
-    await groups.endStay(trx, groupId, userId, now())
+    await groups.endMembership(trx, groupId, userId, now())
   })
 }
 
@@ -114,7 +114,7 @@ export async function removeMember(api: Api, userId: string, groupId: string, me
   if (memberId === userId) await leave(api, userId, groupId)
   else
     await asCreator(api.db, userId, groupId, async (trx) => {
-      if (!(await groups.endStay(trx, groupId, memberId, api.now()))) throw notFound('member')
+      if (!(await groups.endMembership(trx, groupId, memberId, api.now()))) throw notFound('member')
       // Otherwise they could walk straight back in.
       await groups.setInviteCode(trx, groupId, newInviteCode())
     })

@@ -4,7 +4,7 @@ import type { Profile } from '@relaxed/core/schemas/profile'
 import { isoOf, type Api } from '../api'
 import { withdraw } from '../db/contributions'
 import { addDeletionRequest } from '../db/deletions'
-import { endStay, groupsOf, lockStaysOf, removeGroup } from '../db/groups'
+import { endMembership, groupsOf, lockGroupsOfUser, removeGroup } from '../db/groups'
 import type { UserRow } from '../db/tables'
 import { addBadges, asUser, nameOf, readBadges, readUser, updateProfile } from '../db/users'
 
@@ -43,10 +43,10 @@ export async function mergeBadges({ db }: Api, userId: string, offered: EarnedBa
 /** Takes the user out of everyone's view at once. The job erases the rest. */
 export async function requestDeletion({ db, now }: Api, userId: string) {
   await asUser(db, userId, async (trx) => {
-    await lockStaysOf(trx, userId)
+    await lockGroupsOfUser(trx, userId)
     await withdraw(trx, 'userId', userId)
     for (const { id, creatorId } of await groupsOf(trx, userId).execute())
-      await (creatorId === userId ? removeGroup(trx, id) : endStay(trx, id, userId, now()))
+      await (creatorId === userId ? removeGroup(trx, id) : endMembership(trx, id, userId, now()))
     await addDeletionRequest(trx, userId, now())
   })
   return { state: 'pending' as const }

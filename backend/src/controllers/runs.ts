@@ -1,34 +1,26 @@
 import { averagePaceSecPerKm } from '@relaxed/core/figures'
 import { zonesForRun } from '@relaxed/core/route/hiddenZones'
 import { outlineOf } from '@relaxed/core/route/outline'
+import { overviewOf } from '@relaxed/core/route/overview'
 import { thumbnailOf } from '@relaxed/core/route/thumbnail'
 import type { HiddenZone, Pause } from '@relaxed/core/schemas/run'
-import type { RunChanges, RunUpload } from '@relaxed/core/schemas/sync'
+import type { RunUpload } from '@relaxed/core/schemas/sync'
 import { roundPoint, type TrackPoint } from '@relaxed/core/track'
 import { decodeTrack, encodeTrack } from '@relaxed/core/trackCodec'
 import { isoOf, notFound, Refusal, type Api } from '../api'
-import {
-  addRun,
-  changesSince,
-  findPoints,
-  findRun,
-  logChange,
-  ownerOfRunId,
-  removeRun,
-} from '../db/runs'
-import { followRun } from '../db/sharing'
+import { addRun, findPoints, findRun, removeRun } from '../db/runs'
+import { logChange, ownerOfRunId } from '../db/runChanges'
+import { updateFeedsAndTotals } from '../db/sharing'
 import type { Db, RunRow } from '../db/tables'
 import { asUser } from '../db/users'
 import { moveZoneUses, zonesOfUsers } from '../db/zones'
 import { secureRandom } from '../security/secrets'
 import { checkTimes, invalidRun, measure } from './checkUpload'
 
-const CHANGES_PER_PAGE = 200
-
 const zonesIn = (run?: RunRow): HiddenZone[] => JSON.parse(run?.zones ?? '[]')
 const pack = (points: TrackPoint[]) => Buffer.from(encodeTrack(points))
 
-function present(run: RunRow) {
+export function presentRun(run: RunRow) {
   return {
     ...run,
     startedAt: isoOf(run.startedAt),
@@ -68,12 +60,15 @@ export async function upload({ db, now }: Api, userId: string, id: string, body:
     const known = await isKnownId(trx, userId, id)
     const before = known ? await findRun(trx, id) : undefined
     if (known && !before) throw new Refusal('run_deleted', 'This run has been deleted')
-    if (before && isStale(body, before)) return present(before)
+    if (before && isStale(body, before)) return presentRun(before)
     const points = sentPoints ?? (await storedPoints(trx, id))
     if (!points) throw invalidRun('points: Required for a new run')
 
     const accountZones = (await zonesOfUsers(trx, [userId])).get(userId) ?? []
-    const zones = zonesForRun(points, [...accountZones, ...(body.zones ?? [])], secureRandom)
+    const zones = zonesForRun({ points }, accountZones, secureRandom, [
+      ...zonesIn(before),
+      ...(body.zones ?? []),
+    ])
     const run: RunRow = {
       id,
       userId,
@@ -88,6 +83,7 @@ export async function upload({ db, now }: Api, userId: string, id: string, body:
       visibility: body.visibility,
       note: body.note || null,
       thumbnail: thumbnailOf(points),
+      overview: overviewOf(points),
       pauses: body.pauses ? JSON.stringify(body.pauses) : (before?.pauses ?? '[]'),
       zones: JSON.stringify(zones),
     }
@@ -98,8 +94,8 @@ export async function upload({ db, now }: Api, userId: string, id: string, body:
     })
     await logChange(trx, userId, id)
     await moveZoneUses(trx, userId, zonesIn(before), zones)
-    await followRun(trx, before, run)
-    return present(run)
+    await updateFeedsAndTotals(trx, before, run)
+    return presentRun(run)
   })
 }
 
@@ -110,7 +106,7 @@ export async function remove({ db }: Api, userId: string, id: string) {
     await removeRun(trx, id)
     await logChange(trx, userId, id)
     await moveZoneUses(trx, userId, zonesIn(before), [])
-    await followRun(trx, before, undefined)
+    await updateFeedsAndTotals(trx, before, undefined)
   })
   return {}
 }
@@ -119,19 +115,5 @@ export async function show({ db }: Api, userId: string, id: string) {
   const run = await findRun(db, id)
   const points = run?.userId === userId && (await storedPoints(db, id))
   if (!run || !points) throw notFound('run')
-  return { ...present(run), points }
-}
-
-export async function listChanges(
-  { db }: Api,
-  userId: string,
-  cursor: number,
-): Promise<RunChanges> {
-  const changes = await changesSince(db, userId, cursor, CHANGES_PER_PAGE)
-  return {
-    runs: changes.filter(({ id }) => id).map((change) => present(change as RunRow)),
-    deleted: changes.filter(({ id }) => !id).map(({ runId }) => runId),
-    cursor: changes.at(-1)?.revision ?? cursor,
-    more: changes.length === CHANGES_PER_PAGE,
-  }
+  return { ...presentRun(run), points }
 }

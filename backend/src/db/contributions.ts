@@ -1,5 +1,5 @@
 import { countsToward, partsContributed, totalOf, type Membership } from '@relaxed/core/challenges'
-import { staysIn } from './groups'
+import { membershipsOfGroup } from './groups'
 import { sharedRunsBetween } from './runs'
 import type { ChallengeRow, Db, RunRow } from './tables'
 
@@ -57,33 +57,33 @@ export async function withdraw(db: Db, column: 'runId' | 'userId', id: string): 
 export async function countRun(
   db: Db,
   run: CountedRun,
-  stays: (Membership & { groupId: string })[],
+  memberships: (Membership & { groupId: string })[],
   alreadyCountedIn: string[],
 ) {
-  if (!stays.length) return
+  if (!memberships.length) return
   const challenges = await db
     .selectFrom('challenges')
     .selectAll()
     .where(
       'groupId',
       'in',
-      stays.map(({ groupId }) => groupId),
+      memberships.map(({ groupId }) => groupId),
     )
     .where((eb) => eb('closesAt', '>', run.startedAt).or('id', 'in', ['', ...alreadyCountedIn]))
     .execute()
   for (const challenge of challenges) {
-    const staysThere = stays.filter(({ groupId }) => groupId === challenge.groupId)
-    if (alreadyCountedIn.includes(challenge.id) || countsToward(run, challenge, staysThere))
+    const inThatGroup = memberships.filter(({ groupId }) => groupId === challenge.groupId)
+    if (alreadyCountedIn.includes(challenge.id) || countsToward(run, challenge, inThatGroup))
       await contribute(db, challenge, [run])
   }
 }
 
 /** Gives a new challenge the runs that were shared inside its dates before it was made. */
 export async function countEarlierRuns(db: Db, challenge: ChallengeRow): Promise<ChallengeRow> {
-  const stays = await staysIn(db, challenge.groupId)
+  const memberships = await membershipsOfGroup(db, challenge.groupId)
   const runs = await sharedRunsBetween(
     db,
-    stays.map(({ userId }) => userId),
+    memberships.map(({ userId }) => userId),
     challenge.opensAt,
     challenge.closesAt,
   )
@@ -91,7 +91,7 @@ export async function countEarlierRuns(db: Db, challenge: ChallengeRow): Promise
     countsToward(
       run,
       challenge,
-      stays.filter(({ userId }) => userId === run.userId),
+      memberships.filter(({ userId }) => userId === run.userId),
     ),
   )
   return contribute(db, challenge, counted)

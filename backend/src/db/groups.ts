@@ -30,15 +30,15 @@ export async function lockGroups(db: Db, ids: string[]) {
     .execute()
 }
 
-/** Locks every group that the user is or was in, and gives their stays as they then stand. */
-export async function lockStaysOf(db: Db, userId: string) {
-  const stays = db.selectFrom('memberships').selectAll().where('userId', '=', userId)
-  const groupIds = (await stays.execute()).map(({ groupId }) => groupId)
+/** Locks every group that the user is or was in, and gives their memberships as they then stand. */
+export async function lockGroupsOfUser(db: Db, userId: string) {
+  const memberships = db.selectFrom('memberships').selectAll().where('userId', '=', userId)
+  const groupIds = (await memberships.execute()).map(({ groupId }) => groupId)
   await lockGroups(db, groupIds)
-  return groupIds.length ? stays.execute() : []
+  return groupIds.length ? memberships.execute() : []
 }
 
-export function staysIn(db: Db, groupId: string) {
+export function membershipsOfGroup(db: Db, groupId: string) {
   return db.selectFrom('memberships').selectAll().where('groupId', '=', groupId).execute()
 }
 
@@ -80,7 +80,7 @@ export async function addMember(db: Db, groupId: string, userId: string, now: nu
 }
 
 /** False if they were not a member. Their runs leave the feed, but not the totals. */
-export async function endStay(db: Db, groupId: string, userId: string, now: number) {
+export async function endMembership(db: Db, groupId: string, userId: string, now: number) {
   const { numUpdatedRows } = await db
     .updateTable('memberships')
     .set({ leftAt: now })

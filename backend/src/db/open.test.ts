@@ -23,7 +23,13 @@ test("the first release's database opens whole", async () => {
   const { runner } = await openFirstRelease()
   const { runs, deleted } = await runner.ok('GET /runs')
   expect([runs, deleted.length]).toMatchObject([
-    [{ note: 'First of many', zones: [{ radiusM: 300 }] }],
+    [
+      {
+        note: 'First of many',
+        overview: expect.stringMatching(/.{50}/),
+        zones: [{ radiusM: 300 }],
+      },
+    ],
     1,
   ])
   expect(trackDistanceM((await runner.ok(`GET /runs/${runs[0].id}`)).points)).toBeCloseTo(1500, 0)
@@ -32,7 +38,7 @@ test("the first release's database opens whole", async () => {
   expect(await runner.ok(`GET /groups/${group.id}`)).toMatchObject({
     name: 'Sunday strollers',
     challenges: [{ total: expect.closeTo(1.5) }],
-    runs: [{ day: '2025-06-02', route: [expect.any(Array)] }],
+    runs: [{ day: '2025-06-02', shape: [expect.any(Array)] }],
   })
 })
 

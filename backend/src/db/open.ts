@@ -12,9 +12,10 @@ import {
 } from 'kysely'
 import { createPool } from 'mysql2'
 import * as firstRelease from './migrations/001-first-release'
+import * as runOverviews from './migrations/002-run-overviews'
 import type { Db, Tables } from './tables'
 
-const MIGRATIONS = { '001-first-release': firstRelease }
+const MIGRATIONS = { '001-first-release': firstRelease, '002-run-overviews': runOverviews }
 
 function sqliteDialect(path: string): Dialect {
   const database = new Sqlite(path)
@@ -58,7 +59,7 @@ export async function openDatabase(location: string): Promise<Db> {
   const tableOptions = sql.raw(isMariaDb ? 'collate utf8mb4_nopad_bin' : '')
   const migrations = Object.entries(MIGRATIONS).map(([name, { up }]) => [
     name,
-    { up: (schema: Kysely<unknown>) => up(schema, tableOptions) },
+    { up: (schema: Db) => up(schema, tableOptions) },
   ])
   const provider = { getMigrations: async () => Object.fromEntries(migrations) }
   const { error } = await new Migrator({ db, provider }).migrateToLatest()

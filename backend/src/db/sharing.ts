@@ -1,10 +1,10 @@
 import { isSharedDuring } from '@relaxed/core/challenges'
 import { countRun, withdraw, type CountedRun } from './contributions'
-import { lockStaysOf } from './groups'
+import { lockGroupsOfUser } from './groups'
 import type { Db } from './tables'
 
 /** Brings feeds and totals in line with a run that was added, changed or deleted. */
-export async function followRun(
+export async function updateFeedsAndTotals(
   db: Db,
   before: CountedRun | undefined,
   after: CountedRun | undefined,
@@ -12,16 +12,16 @@ export async function followRun(
   const [was, is] = [before, after].map((run) => (run?.visibility === 'groups' ? run : undefined))
   const userId = (was ?? is)?.userId
   if (!userId) return
-  const stays = await lockStaysOf(db, userId)
+  const memberships = await lockGroupsOfUser(db, userId)
 
   const countedIn = was ? await withdraw(db, 'runId', was.id) : []
   if (was) await db.deleteFrom('feed_entries').where('runId', '=', was.id).execute()
   if (!is) return
 
   // Leaving, or an early end, takes back nothing that was counted.
-  await countRun(db, is, stays, was?.startedAt === is.startedAt ? countedIn : [])
-  const entries = stays
-    .filter((stay) => stay.leftAt === null && isSharedDuring(is, stay))
+  await countRun(db, is, memberships, was?.startedAt === is.startedAt ? countedIn : [])
+  const entries = memberships
+    .filter((membership) => membership.leftAt === null && isSharedDuring(is, membership))
     .map(({ groupId }) => ({ groupId, runId: is.id, userId, startedAt: is.startedAt }))
   if (entries.length) await db.insertInto('feed_entries').values(entries).execute()
 }

@@ -34,6 +34,7 @@ export interface RunRow {
   visibility: Visibility
   note: string | null
   thumbnail: string
+  overview: string
   /** JSON. */
   pauses: string
   /** JSON. */

@@ -73,14 +73,6 @@ function joinTouching(lines: Place[][]): Place[][] {
   return joined
 }
 
-/** A shared route has no ends or marks: they would tell where it began and how long it was. */
-export const drawSharedRoute = (lines: Place[][]): RouteDrawing => ({
-  lines,
-  gaps: [],
-  ends: null,
-  marks: [],
-})
-
 export function placesOf({ lines, gaps, ends }: RouteDrawing): Place[] {
   return [...lines.flat(), ...gaps.flat(), ...(ends ? [ends.start, ends.finish] : [])]
 }

@@ -1,6 +1,7 @@
 import { computeDestinationPoint } from 'geolib'
-import type { HiddenZone } from '../schemas/run'
+import type { HiddenZone, Recording } from '../schemas/run'
 import { metresBetween, type Place } from '../track'
+import { endsOf } from './ends'
 
 export const HIDDEN_WITHIN_M = 200
 const ZONE_RADIUS_M = 300
@@ -25,20 +26,19 @@ function zoneAround(place: Place, random: Random): HiddenZone {
 }
 
 /**
- * The zones that a run starts or ends in: the account's own, and a new one for each end that
- * none of them covers by 200 m.
+ * The zones that a run lists: those it `had`, and one for each end that they do not cover by
+ * 200 m. That is one of the account's if there is one, so that many runs show the same circle.
  */
 export function zonesForRun(
-  points: readonly Place[],
+  run: Pick<Recording, 'points' | 'realEnds'>,
   accountZones: readonly HiddenZone[],
   random: Random,
+  had: readonly HiddenZone[] = [],
 ): HiddenZone[] {
-  const ends = [points[0], points.at(-1)].filter((end) => end !== undefined)
-  const zones = distinctZones(
-    accountZones.filter((zone) => ends.some((end) => depthInside(zone, end) >= 0)),
-  )
-  for (const end of ends)
-    if (!zones.some((zone) => depthInside(zone, end) >= HIDDEN_WITHIN_M))
-      zones.push(zoneAround(end, random))
+  const zones = distinctZones(had)
+  for (const end of endsOf(run)) {
+    const covers = (zone: HiddenZone) => depthInside(zone, end) >= HIDDEN_WITHIN_M
+    if (!zones.some(covers)) zones.push(accountZones.find(covers) ?? zoneAround(end, random))
+  }
   return zones
 }

@@ -1,3 +1,4 @@
+import { metresPerDegree } from '../ellipsoid'
 import type { Place } from '../track'
 
 /** Metres east and north of a plane's origin. */
@@ -11,18 +12,11 @@ export interface Plane {
   toPlace(offset: Offset): Place
 }
 
-const EQUATOR_RADIUS_M = 6_378_137
-const ECCENTRICITY_SQUARED = 0.00669438
-const RADIANS = Math.PI / 180
-
 const wrapLongitude = (degrees: number) => degrees - 360 * Math.round(degrees / 360)
 
 /** A flat map in metres that is true near `origin`, at any latitude and across longitude 180. */
 export function planeAround(origin: Place): Plane {
-  const squash = 1 - ECCENTRICITY_SQUARED * Math.sin(origin.lat * RADIANS) ** 2
-  const perDegree = (EQUATOR_RADIUS_M * RADIANS) / Math.sqrt(squash)
-  const east = perDegree * Math.cos(origin.lat * RADIANS)
-  const north = (perDegree * (1 - ECCENTRICITY_SQUARED)) / squash
+  const { east, north } = metresPerDegree(origin.lat)
   return {
     toOffset: ({ lat, lon }) => ({
       x: wrapLongitude(lon - origin.lon) * east,

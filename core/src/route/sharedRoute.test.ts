@@ -52,7 +52,10 @@ test('no shared point or line comes within 200 m of the start or finish', () => 
           loop: loopPoints({ origin, seed, metres: 200 + (seed % 4000) }),
           sparse: out.filter((_, i) => i % 150 === 0),
         }[kind]
-        const route = sharedRoute(outlineOf(points), zonesForRun(points, [], seededRandom(seed)))
+        const route = sharedRoute(
+          outlineOf(points),
+          zonesForRun({ points }, [], seededRandom(seed)),
+        )
         shown += Math.sign(route.length)
         expect(
           Math.min(nearestM(route, points[0]), nearestM(route, points.at(-1))),
@@ -72,7 +75,7 @@ test('100 runs from one door, with GPS scatter, show one circle that is not cent
     for (let run = 0; run < 100; run++) {
       const origin = planeAround(PARK).toPlace({ x: 20 * random() - 10, y: 20 * random() - 10 })
       const points = loopPoints({ origin, seed: run, everySeconds: 20 })
-      zones = distinctZones([...zones, ...zonesForRun(points, zones, random)])
+      zones = distinctZones([...zones, ...zonesForRun({ points }, zones, random)])
       cutEnds.push(
         ...sharedRoute(outlineOf(points), zones).flatMap((piece) => [piece[0], piece.at(-1)]),
       )
@@ -86,13 +89,13 @@ test('100 runs from one door, with GPS scatter, show one circle that is not cent
 })
 
 test('a run that only passes the door is hidden there too', () => {
-  const home = zonesForRun([PARK], [], seededRandom())
+  const home = zonesForRun({ points: [PARK] }, [], seededRandom())
   const passing = pointsAlong([{ seconds: 750, speedMps: 4 }], {
     origin: planeAround(PARK).toPlace({ x: -1500, y: 0 }),
   })
   const route = sharedRoute(outlineOf(passing), [
     ...home,
-    ...zonesForRun(passing, home, seededRandom()),
+    ...zonesForRun({ points: passing }, home, seededRandom()),
   ])
   expect(route).toHaveLength(2)
   expect(nearestM(route, PARK)).toBeGreaterThan(200)
@@ -107,7 +110,7 @@ test('a zone is a valid place that covers its end, even at a pole or on longitud
       { lat: 0, lon: 180 },
     ])
     .flat()) {
-    const [zone] = zonesForRun([end], [], random)
+    const [zone] = zonesForRun({ points: [end] }, [], random)
     expect(metresBetween(hiddenZoneSchema.parse(zone), end)).toBeLessThan(100)
   }
 })

@@ -2,7 +2,7 @@ import type { HiddenZone } from '../schemas/run'
 import { splitSegments, type Place, type TrackPoint } from '../track'
 import { planeAround, type Offset } from './plane'
 
-// Covers the rounding below, and the flat map's error at a zone's edge.
+// Covers the flat map's error at a zone's edge.
 const MARGIN_M = 2
 const METRES_PER_DEGREE_AT_LEAST = 110_000
 
@@ -16,6 +16,11 @@ function crossing(a: Offset, b: Offset, radius: number): [number, number] | null
   if (halfSquared <= 0) return null
   const [enter, leave] = [nearest - Math.sqrt(halfSquared), nearest + Math.sqrt(halfSquared)]
   return enter < 1 && leave > 0 ? [enter, leave] : null
+}
+
+export function entersZone(line: readonly Place[], zone: HiddenZone): boolean {
+  const offsets = line.map(planeAround(zone).toOffset)
+  return offsets.some((to, i) => crossing(offsets[i - 1] ?? to, to, zone.radiusM))
 }
 
 function cutOut(line: Place[], zone: HiddenZone): Place[][] {
@@ -38,9 +43,7 @@ function cutOut(line: Place[], zone: HiddenZone): Place[][] {
   return [...pieces, piece].filter(({ length }) => length > 1)
 }
 
-const rounded = (degrees: number) => Math.round(degrees * 1e5) / 1e5
-
-/** What other people may see of a route: its outline, with no times and every zone cut out. */
+/** A route's outline with every zone cut out. It still holds places, so only its shape is shared. */
 export function sharedRoute(
   outline: readonly TrackPoint[],
   zones: readonly HiddenZone[],
@@ -52,7 +55,5 @@ export function sharedRoute(
     return lat + reach >= south && lat - reach <= north
   })
   const lines: Place[][] = splitSegments(outline).filter(({ length }) => length > 1)
-  return nearby
-    .reduce((pieces, zone) => pieces.flatMap((piece) => cutOut(piece, zone)), lines)
-    .map((piece) => piece.map(({ lat, lon }) => ({ lat: rounded(lat), lon: rounded(lon) })))
+  return nearby.reduce((pieces, zone) => pieces.flatMap((piece) => cutOut(piece, zone)), lines)
 }

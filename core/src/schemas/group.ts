@@ -1,7 +1,8 @@
 import { z } from 'zod'
 import { readInviteCode } from '../inviteCode'
 import { LIMITS } from '../limits'
-import { instantSchema, placeSchema, timeZoneSchema } from './run'
+import { SHAPE_SIZE } from '../route/shape'
+import { instantSchema, timeZoneSchema } from './run'
 import { boundedText } from './text'
 
 export const METRICS = ['distance', 'runs', 'minutes'] as const
@@ -52,13 +53,15 @@ export type Group = z.infer<typeof groupSchema>
 
 export const groupListSchema = z.array(groupSchema)
 
+const shapeNumber = z.int().min(0).max(SHAPE_SIZE)
+
 // Replies are cut down to this shape, which is what keeps figures and times out of the feed.
 const sharedRunSchema = z.object({
   id: z.uuid(),
   displayName: z.string(),
   day: z.string(),
   note: z.string().nullable(),
-  route: z.array(z.array(placeSchema)),
+  shape: z.array(z.array(z.tuple([shapeNumber, shapeNumber]))),
 })
 export type SharedRun = z.infer<typeof sharedRunSchema>
 

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { isTimeZone } from '../calendar'
 import { LIMITS } from '../limits'
-import type { TrackPoint } from '../track'
+import type { Place, TrackPoint } from '../track'
 import { boundedText } from './text'
 
 export const LATEST_INSTANT = Date.UTC(10000, 0) - 1
@@ -46,10 +46,12 @@ export const runSchema = z.object({
   steps: z.int().nonnegative().nullable(),
   visibility: visibilitySchema,
   note: noteSchema.nullable(),
-  /** The hidden zones that this run starts or ends in. */
+  /** The hidden zones that this run keeps in being. */
   zones: z.array(hiddenZoneSchema),
   /** The route's shape as an SVG path in a 100 × 100 box. It holds no coordinates. */
   thumbnail: z.string(),
+  /** A light copy of the route, for the runner's own map. Empty until it is known. */
+  overview: z.string().default(''),
 })
 
 export type Run = z.infer<typeof runSchema>
@@ -58,4 +60,8 @@ export type Run = z.infer<typeof runSchema>
 export type Recording = Pick<
   Run,
   'id' | 'startedAt' | 'endedAt' | 'timeZone' | 'activeSeconds' | 'pauses' | 'distanceM' | 'steps'
-> & { points: TrackPoint[] }
+> & {
+  points: TrackPoint[]
+  /** Where the runner really was at Start, Finish and a ride's ends, which the points may not show. */
+  realEnds?: Place[]
+}

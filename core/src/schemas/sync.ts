@@ -51,13 +51,3 @@ export type RunUpload = z.infer<typeof runUploadSchema>
 export const serverRunSchema = runSchema.extend({ avgPaceSecPerKm: z.number().nullable() })
 
 export const runWithPointsSchema = serverRunSchema.extend({ points: z.array(trackPointSchema) })
-
-export const runChangesQuerySchema = z.object({ cursor: z.coerce.number().int().min(0).default(0) })
-
-export const runChangesSchema = z.object({
-  runs: z.array(serverRunSchema),
-  deleted: z.array(z.string()),
-  cursor: z.int(),
-  more: z.boolean(),
-})
-export type RunChanges = z.infer<typeof runChangesSchema>

@@ -38,8 +38,8 @@ export function startLocationUpdates() {
     deferredUpdatesInterval: 0,
     deferredUpdatesDistance: 0,
     foregroundService: {
-      notificationTitle: i18n.t('live.notice.title'),
-      notificationBody: i18n.t('live.notice.body'),
+      notificationTitle: i18n.t('recording.notice.title'),
+      notificationBody: i18n.t('recording.notice.body'),
       notificationColor: LIGHT.green,
       killServiceOnDestroy: false,
     },

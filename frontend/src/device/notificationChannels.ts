@@ -18,6 +18,6 @@ export async function createChannels() {
   })
   await Notifications.setNotificationChannelAsync(CHANNELS.reminder, {
     ...quiet,
-    name: i18n.t('live.reminder.channel'),
+    name: i18n.t('recording.reminder.channel'),
   })
 }

@@ -28,8 +28,8 @@ const post = (identifier: string, text: 'notice' | 'reminder') =>
   Notifications.scheduleNotificationAsync({
     identifier,
     content: {
-      title: i18n.t(`live.${text}.title`),
-      body: i18n.t(`live.${text}.body`),
+      title: i18n.t(`recording.${text}.title`),
+      body: i18n.t(`recording.${text}.body`),
       sound: false,
     },
     trigger: Platform.OS === 'android' ? { channelId: CHANNELS.reminder } : null,

@@ -11,7 +11,7 @@ const linesOf = (node, path = '') =>
 const english = linesOf({ ...en, daily: englishDaily })
 const spanish = linesOf({ ...es, daily: spanishDaily })
 
-const PROMISES = ['onboarding.welcome.promise']
+const PROMISES = ['welcome.promise']
 
 const PRESSURE = {
   en: /\b(best|records?|fast(er|est)|slow(er|est)|behind|lost|lose|miss(ed)?|goals?|targets?|rank(ing)?s?|leaderboard|beat|better|compare|harder|push|should|must|failed|streak)\b/i,

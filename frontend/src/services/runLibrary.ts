@@ -1,5 +1,6 @@
 import { estimateCalories } from '@relaxed/core/figures'
 import { zonesForRun } from '@relaxed/core/route/hiddenZones'
+import { overviewOf } from '@relaxed/core/route/overview'
 import { thumbnailOf } from '@relaxed/core/route/thumbnail'
 import { scaleCalories } from '@relaxed/core/route/trim'
 import type { Recording, Run } from '@relaxed/core/schemas/run'
@@ -24,14 +25,14 @@ import { editedAfter, mayBeShared } from './sync/reconcile'
 
 type RunChoices = Pick<Run, 'note' | 'visibility'>
 
-function measuredPart(
-  { id, startedAt, endedAt, timeZone, activeSeconds, pauses, distanceM, steps, points }: Recording,
-  zones: Run['zones'],
-) {
+function measuredPart(recording: Recording, zones: Run['zones']) {
+  const { id, startedAt, endedAt, timeZone, activeSeconds, pauses, distanceM, steps, points } =
+    recording
   return {
     ...{ id, startedAt, endedAt, timeZone, activeSeconds, pauses, distanceM, steps },
-    zones: zonesForRun(points, [...accountZones(), ...zones], secureRandom),
+    zones: zonesForRun(recording, accountZones(), secureRandom, zones),
     thumbnail: thumbnailOf(points),
+    overview: overviewOf(points),
   }
 }
 
@@ -76,7 +77,7 @@ export function replaceWithTrimmed(trimmed: Recording) {
   const run = readRun(trimmed.id)
   if (!run || trimmed.endedAt >= run.endedAt) return
   const calories = scaleCalories(run, trimmed.distanceM)
-  editRun(run.id, { ...measuredPart(trimmed, []), calories }, trimmed.points)
+  editRun(run.id, { ...measuredPart(trimmed, run.zones), calories }, trimmed.points)
 }
 
 export function removeRun(id: string) {

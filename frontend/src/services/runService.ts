@@ -1,9 +1,5 @@
-import {
-  runChangesSchema,
-  runWithPointsSchema,
-  serverRunSchema,
-  type RunUpload,
-} from '@relaxed/core/schemas/sync'
+import { runChangesSchema } from '@relaxed/core/schemas/runChanges'
+import { runWithPointsSchema, serverRunSchema, type RunUpload } from '@relaxed/core/schemas/sync'
 import { z } from 'zod'
 import { sendSignedIn } from './signedIn'
 

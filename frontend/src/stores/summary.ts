@@ -1,7 +1,7 @@
 import type { FinishedRun } from '@relaxed/core/recording/readout'
 import { zonesForRun } from '@relaxed/core/route/hiddenZones'
 import { outlineOf } from '@relaxed/core/route/outline'
-import { sharedRoute } from '@relaxed/core/route/sharedRoute'
+import { sharedShape } from '@relaxed/core/route/shape'
 import { trimEnd } from '@relaxed/core/route/trim'
 import type { HiddenZone, Recording } from '@relaxed/core/schemas/run'
 import { useMemo } from 'react'
@@ -36,10 +36,10 @@ let previewedZones: HiddenZone[] = []
 onOwnerChange(() => (previewedZones = []))
 
 /** What other people would see of a route. */
-export function routeForOthers({ points }: Pick<Recording, 'points'>) {
+export function shapeForOthers(run: Pick<Recording, 'points' | 'realEnds'>) {
   const known = accountZones()
-  previewedZones = zonesForRun(points, [...known, ...previewedZones], secureRandom)
-  return sharedRoute(outlineOf(points), [...known, ...previewedZones])
+  previewedZones = zonesForRun(run, [...known, ...previewedZones], secureRandom)
+  return sharedShape(outlineOf(run.points), [...known, ...previewedZones])
 }
 
 /** False for a second tap. Throws if the phone is full, and the run is then still waiting. */

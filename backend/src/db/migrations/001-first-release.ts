@@ -1,4 +1,5 @@
-import { sql, type ColumnDataType, type Expression, type Kysely } from 'kysely'
+import { sql, type ColumnDataType, type Expression } from 'kysely'
+import type { Db } from '../tables'
 
 type ColumnType = ColumnDataType | Expression<unknown>
 type Column = ColumnType | { nullable: ColumnType }
@@ -104,7 +105,7 @@ const TABLES: Record<string, Table> = {
 }
 
 /** MariaDB cannot roll back a new table, so each step is safe to repeat after a failure. */
-export async function up(db: Kysely<unknown>, tableOptions: Expression<unknown>) {
+export async function up(db: Db, tableOptions: Expression<unknown>) {
   for (const [name, { columns, key, unique, indexes = [] }] of Object.entries(TABLES)) {
     let table = db.schema.createTable<string>(name).ifNotExists().modifyEnd(tableOptions)
     for (const [column, type] of Object.entries(columns))

@@ -1,25 +1,35 @@
-import { drawSharedRoute } from '@relaxed/core/route/drawing'
-import type { Place } from '@relaxed/core/track'
-import { useMemo } from 'react'
+import type { Shape } from '@relaxed/core/route/shape'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { RouteMap } from './RouteMap'
+import { StyleSheet, View } from 'react-native'
+import Svg from 'react-native-svg'
+import { usePalette } from '../../theme'
+import { AppText } from '../AppText'
+import { ShapeLayer } from './ShapeLayer'
+
+const SIZE = { width: 320, height: 160 }
 
 /** A route as other people see it, in the feed and in the runner's own preview alike. */
-export function SharedRouteMap({ route, label }: { route: Place[][]; label: string }) {
+export function SharedRouteMap({ shape, label }: { shape: Shape; label: string }) {
   const { t } = useTranslation()
-  const drawing = useMemo(() => drawSharedRoute(route), [route])
+  const frame = [styles.frame, { backgroundColor: usePalette().mapGround }]
+  if (!shape.length)
+    return (
+      <View style={frame}>
+        <AppText variant="small" tone="muted" centred style={styles.hidden}>
+          {t('run.visibility.allHidden')}
+        </AppText>
+      </View>
+    )
   return (
-    <RouteMap
-      drawing={drawing}
-      label={label}
-      emptyLabel={t('run.visibility.allHidden')}
-      style={route.length ? styles.map : styles.hidden}
-    />
+    <View accessible role="img" aria-label={label} style={frame}>
+      <Svg width="100%" height={SIZE.height} viewBox={`0 0 ${SIZE.width} ${SIZE.height}`}>
+        <ShapeLayer shape={shape} size={SIZE} padding={20} />
+      </Svg>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  map: { height: 200, borderRadius: 10 },
-  hidden: { minHeight: 80, borderRadius: 10 },
+  frame: { borderRadius: 10 },
+  hidden: { padding: 16 },
 })

@@ -4,7 +4,7 @@ import type { TrackPoint } from '@relaxed/core/track'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAccount } from '../../stores/session'
-import { routeForOthers } from '../../stores/summary'
+import { shapeForOthers } from '../../stores/summary'
 import { AppText } from '../AppText'
 import { Card } from '../Card'
 import { Choice } from '../Form/Choice'
@@ -30,7 +30,7 @@ export function RunChoices({ choices: { note, visibility }, points, onChange }: 
   const { t } = useTranslation()
   const isGuest = !useAccount()
   const shared = visibility === 'groups'
-  const route = useMemo(() => shared && points && routeForOthers({ points }), [shared, points])
+  const shape = useMemo(() => shared && points && shapeForOthers({ points }), [shared, points])
   return (
     <Card>
       <Field
@@ -51,7 +51,7 @@ export function RunChoices({ choices: { note, visibility }, points, onChange }: 
       <AppText variant="small" tone="muted">
         {t(`run.visibility.${visibility}Hint`)} {shared && isGuest && t('run.visibility.guestHint')}
       </AppText>
-      {route && <SharedRouteMap route={route} label={t('run.visibility.preview')} />}
+      {shape && <SharedRouteMap shape={shape} label={t('run.visibility.preview')} />}
     </Card>
   )
 }

@@ -1,12 +1,9 @@
-import { drawSharedRoute } from '@relaxed/core/route/drawing'
-import { viewportFor } from '@relaxed/core/route/viewport'
-import type { Place } from '@relaxed/core/track'
+import type { Shape } from '@relaxed/core/route/shape'
 import { useTranslation } from 'react-i18next'
 import Svg, { Circle, G, Rect, Text } from 'react-native-svg'
 import { FONT_FAMILY, usePalette } from '../../theme'
 import { Scene, SCENE } from '../Landscape'
-import { GridLayer } from '../Route/GridLayer'
-import { RouteLayer } from '../Route/RouteLayer'
+import { ShapeLayer } from '../Route/ShapeLayer'
 
 export const PICTURE = { width: 360, height: 450 }
 const MAP = { width: PICTURE.width, height: 330 }
@@ -14,24 +11,22 @@ const INSET = 24
 const SCENE_SCALE = 1.15
 
 interface Props {
-  /** Already cut by the hidden zones. The picture is fitted to this alone, not the whole run. */
-  route: Place[][]
+  shape: Shape
   day: string
   distance: string
   time: string
 }
 
-export function SharePicture({ route, day, distance, time }: Props) {
+export function SharePicture({ shape, day, distance, time }: Props) {
   const { t } = useTranslation()
-  const { header, onHeader, accent, sky } = usePalette()
-  const viewport = viewportFor(route.flat(), MAP, 44)
+  const { header, onHeader, accent, sky, mapGround } = usePalette()
   const right = PICTURE.width - INSET
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${PICTURE.width} ${PICTURE.height}`}>
-      {route.length ? (
+      {shape.length ? (
         <>
-          <GridLayer viewport={viewport} />
-          <RouteLayer drawing={drawSharedRoute(route)} viewport={viewport} />
+          <Rect {...MAP} fill={mapGround} />
+          <ShapeLayer shape={shape} size={MAP} padding={44} />
         </>
       ) : (
         // A short run is often hidden whole, and still deserves a picture.

@@ -1,23 +1,31 @@
 import { badges } from './badges'
 import { common } from './common'
+import { files } from './files'
 import { groups } from './groups'
 import { home } from './home'
 import { live } from './live'
 import { onboarding } from './onboarding'
 import { permissions } from './permissions'
 import { profile } from './profile'
+import { recording } from './recording'
 import { run } from './run'
 import { signIn } from './signIn'
+import { trim } from './trim'
+import { welcome } from './welcome'
 
 export const en = {
   badges,
   common,
+  files,
   groups,
   home,
   live,
   onboarding,
   permissions,
   profile,
+  recording,
   run,
   signIn,
+  trim,
+  welcome,
 }

@@ -1,5 +1,3 @@
-import { GPX_PROBLEMS } from '@relaxed/core/gpx/gpxError'
-
 export const run = {
   figures: {
     time: 'Time',
@@ -36,18 +34,6 @@ export const run = {
       title: 'Discard this run?',
       body: 'Its route will be erased, and cannot be brought back.',
     },
-    tooShort: {
-      title: 'That was a short one',
-      body: 'A run needs one minute and 50 metres to be saved. Nothing is wrong: start again whenever you like.',
-    },
-    noDistance: {
-      title: 'Your time still mattered',
-      body: 'GPS saw under 50 metres, so there is no route to save. That happens indoors and on a treadmill: this app measures outdoor runs.',
-    },
-    abandoned:
-      'This run was left going for six hours, so we turned location off and ended it where you last moved.',
-    wentSilent:
-      'No location came for some minutes, so part of the route may be dashed or absent. Power saving can cause this.',
   },
   note: { label: 'Note (optional)', placeholder: 'How did it feel?' },
   visibility: {
@@ -81,18 +67,6 @@ export const run = {
     pace: 'min /{{unit}}',
     time: 'minutes',
   },
-  trim: {
-    keepAll: 'Keep it whole',
-    title: 'Trim the end',
-    hint: 'For when the run went on after you had stopped.',
-    body: 'Slide back to where you really finished.',
-    slider: 'Where the run ends',
-    action: 'Trim',
-    confirm: {
-      title: 'Trim this run?',
-      body: 'It will be {{distance}} in {{time}}, and steps will show a dash. Once saved, the rest cannot be brought back.',
-    },
-  },
   share: {
     noRoute:
       'This whole route is near where your runs start or finish, so the picture leaves it out.',
@@ -109,17 +83,5 @@ export const run = {
     refusedToast:
       'The server would not take a run. It is safe on this phone, but is not backed up.',
     stillShared: 'Your groups can still see a run you deleted, until that reaches the server.',
-  },
-  gpx: {
-    import: 'Import from a GPX file',
-    added_one: '{{count}} run added, as Private.',
-    added_other: '{{count}} runs added, as Private.',
-    alreadySaved_one: '{{count}} run was already here.',
-    alreadySaved_other: '{{count}} runs were already here.',
-    skippedPoints_one: '{{count}} point had no time or position and was left out.',
-    skippedPoints_other: '{{count}} points had no time or position and were left out.',
-    shortRuns_one: '{{count}} track was too short to save.',
-    shortRuns_other: '{{count}} tracks were too short to save.',
-    problem: GPX_PROBLEMS,
   },
 }

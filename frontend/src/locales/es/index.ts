@@ -1,24 +1,32 @@
 import type { en } from '../en'
 import { badges } from './badges'
 import { common } from './common'
+import { files } from './files'
 import { groups } from './groups'
 import { home } from './home'
 import { live } from './live'
 import { onboarding } from './onboarding'
 import { permissions } from './permissions'
 import { profile } from './profile'
+import { recording } from './recording'
 import { run } from './run'
 import { signIn } from './signIn'
+import { trim } from './trim'
+import { welcome } from './welcome'
 
 export const es: typeof en = {
   badges,
   common,
+  files,
   groups,
   home,
   live,
   onboarding,
   permissions,
   profile,
+  recording,
   run,
   signIn,
+  trim,
+  welcome,
 }

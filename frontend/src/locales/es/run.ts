@@ -34,18 +34,6 @@ export const run = {
       title: '¿Descartar esta salida?',
       body: 'Su ruta se borrará y no se podrá recuperar.',
     },
-    tooShort: {
-      title: 'Ha sido cortita',
-      body: 'Para guardar una salida hacen falta un minuto y 50 metros. No pasa nada: vuelve a empezar cuando quieras.',
-    },
-    noDistance: {
-      title: 'Tu rato ha valido igual',
-      body: 'El GPS ha visto menos de 50 metros, así que no hay ruta que guardar. Pasa bajo techo y en la cinta: esta app mide salidas al aire libre.',
-    },
-    abandoned:
-      'Esta salida llevaba seis horas abierta, así que apagamos la ubicación y la terminamos donde te moviste por última vez.',
-    wentSilent:
-      'No llegó la ubicación durante unos minutos, así que parte de la ruta puede salir discontinua o faltar. El ahorro de energía puede causarlo.',
   },
   note: { label: 'Nota (opcional)', placeholder: '¿Qué tal te has sentido?' },
   visibility: {
@@ -80,18 +68,6 @@ export const run = {
     pace: 'min /{{unit}}',
     time: 'minutos',
   },
-  trim: {
-    keepAll: 'Dejarla entera',
-    title: 'Recortar el final',
-    hint: 'Para cuando la salida siguió después de que pararas.',
-    body: 'Desliza hasta donde terminaste de verdad.',
-    slider: 'Dónde termina la salida',
-    action: 'Recortar',
-    confirm: {
-      title: '¿Recortar esta salida?',
-      body: 'Quedará en {{distance}} y {{time}}, y los pasos mostrarán un guion. Una vez guardada, el resto no se puede recuperar.',
-    },
-  },
   share: {
     noRoute:
       'Toda esta ruta queda cerca de donde empiezan o terminan tus salidas, así que la imagen no la muestra.',
@@ -109,27 +85,5 @@ export const run = {
       'El servidor no ha aceptado una salida. Está a salvo en este teléfono, pero sin copia de seguridad.',
     stillShared:
       'Tus grupos aún pueden ver una salida que eliminaste, hasta que el cambio llegue al servidor.',
-  },
-  gpx: {
-    import: 'Importar de un archivo GPX',
-    added_one: '{{count}} salida añadida, como privada.',
-    added_other: '{{count}} salidas añadidas, como privadas.',
-    alreadySaved_one: '{{count}} salida ya estaba aquí.',
-    alreadySaved_other: '{{count}} salidas ya estaban aquí.',
-    skippedPoints_one: '{{count}} punto no tenía hora o posición y se ha omitido.',
-    skippedPoints_other: '{{count}} puntos no tenían hora o posición y se han omitido.',
-    shortRuns_one: '{{count}} recorrido era demasiado corto para guardarlo.',
-    shortRuns_other: '{{count}} recorridos eran demasiado cortos para guardarlos.',
-    problem: {
-      tooBig: 'Este archivo supera el límite de 25 MB.',
-      notGpx: 'No es un archivo GPX en UTF-8. Exporta la salida como GPX y reinténtalo.',
-      damaged: 'Este archivo GPX está dañado o incompleto. Vuelve a exportarlo.',
-      noTrack: 'Este archivo GPX no tiene ningún recorrido con posiciones.',
-      noTimes:
-        'Los puntos de este archivo no tienen horas legibles, así que parece una ruta planificada.',
-      tooManyPoints: 'Una salida de este archivo supera el límite de 100 000 puntos.',
-      tooShort: 'El recorrido de este archivo no llega a un minuto o a 50 metros a pie.',
-      inFuture: 'Una salida de este archivo tiene fecha de dentro de más de un día.',
-    },
   },
 }

@@ -19,7 +19,7 @@ export function isRefusal(error: unknown): boolean {
 }
 
 async function upload(run: StoredRun) {
-  const { syncState, refused, confirmed, sent, thumbnail, id, ...fields } = run
+  const { syncState, refused, confirmed, sent, thumbnail, overview, id, ...fields } = run
   // Noted first, so that this upload is known for our own if its reply gets lost.
   if (!sent.some((version) => sameVersion(version, run)))
     writeRuns([{ ...run, sent: [...sent, versionOf(run)] }])

@@ -19,7 +19,7 @@ export function Feed({ group }: { group: Cached<GroupDetail> }) {
   return (
     <Section title={t('groups.feed.title')}>
       {!runs.length && <AppText tone="muted">{t('groups.feed.empty')}</AppText>}
-      {runs.map(({ id, displayName, day, note, route }) => (
+      {runs.map(({ id, displayName, day, note, shape }) => (
         <Card key={id} testID="shared-run">
           <View>
             <AppText variant="strong">{displayName}</AppText>
@@ -28,7 +28,7 @@ export function Feed({ group }: { group: Cached<GroupDetail> }) {
             </AppText>
           </View>
           {note && <AppText>{note}</AppText>}
-          <SharedRouteMap route={route} label={t('groups.feed.route', { name: displayName })} />
+          <SharedRouteMap shape={shape} label={t('groups.feed.route', { name: displayName })} />
         </Card>
       ))}
       {older.error && <Notice attention text={older.error} />}

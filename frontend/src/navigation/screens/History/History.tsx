@@ -9,7 +9,7 @@ import { formatDay } from '../../../locales/format'
 import type { RunEntry } from '../../../storage/runs'
 import { useOutbox, useRunIndex } from '../../../stores/runs'
 import { COLUMN, GAP } from '../../../theme'
-import { ImportButton } from './ImportButton'
+import { ImportButton } from '../Files/ImportButton'
 import { RunRow } from './RunRow'
 
 const PAGE = 50

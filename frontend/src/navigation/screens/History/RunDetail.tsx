@@ -52,8 +52,8 @@ export function RunDetail({ route: { params } }: RunScreenProps) {
             onPress={() => navigation.navigate('ShareRun', params)}
           />
           <Row
-            title={t('run.trim.title')}
-            details={[t('run.trim.hint')]}
+            title={t('trim.title')}
+            details={[t('trim.hint')]}
             onPress={() => navigation.navigate('TrimRun', params)}
           />
           <Row

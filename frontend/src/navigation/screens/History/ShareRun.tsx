@@ -13,7 +13,7 @@ import { sharePicture } from '../../../device/files'
 import { formatDay, formatDistance, formatMinutes } from '../../../locales/format'
 import { fileNameOf } from '../../../services/gpxFiles'
 import { useProfile } from '../../../stores/profile'
-import { routeForOthers } from '../../../stores/summary'
+import { shapeForOthers } from '../../../stores/summary'
 import { WithRecording, type RunScreenProps } from './WithRecording'
 
 const EXPORT_SIZE = { width: 3 * PICTURE.width, height: 3 * PICTURE.height }
@@ -22,7 +22,7 @@ function Preview({ run }: { run: Recording }) {
   const { t } = useTranslation()
   const { units } = useProfile()
   const picture = useRef<View>(null)
-  const route = useMemo(() => routeForOthers(run), [run])
+  const shape = useMemo(() => shapeForOthers(run), [run])
   const share = useAction(
     () => picture.current && sharePicture(fileNameOf(run, 'png'), picture.current, EXPORT_SIZE),
   )
@@ -45,12 +45,12 @@ function Preview({ run }: { run: Recording }) {
     >
       <Card flush accessible role="img" aria-label={t('run.share.describe', words)}>
         <View ref={picture} collapsable={false} style={styles.picture}>
-          <SharePicture route={route} {...words} />
+          <SharePicture shape={shape} {...words} />
         </View>
       </Card>
       <Notice
         icon="shield-checkmark-outline"
-        text={t(route.length ? 'run.share.hint' : 'run.share.noRoute')}
+        text={t(shape.length ? 'run.share.hint' : 'run.share.noRoute')}
       />
       {share.error && <Notice attention text={share.error} />}
     </Page>

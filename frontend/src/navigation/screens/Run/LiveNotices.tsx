@@ -15,19 +15,19 @@ export function LiveProblem({ readout }: { readout: Readout }) {
   const { t } = useTranslation()
   const { status, isSample } = useLiveRun()
   const location = usePermissions((states) => states.location) ?? 'granted'
-  if (isSample) return <Notice attention text={t('live.hint.sample')} />
+  if (isSample) return <Notice attention text={t('recording.hint.sample')} />
   if (location !== 'granted' && readout.signal !== 'good')
     return (
-      <Notice attention text={`${locationProblem(location)} ${t('live.hint.runIsSafe')}`}>
+      <Notice attention text={`${locationProblem(location)} ${t('recording.hint.runIsSafe')}`}>
         <SettingsButton kind="second" state={location} />
       </Notice>
     )
   const problem = [
-    status?.storageFull && t('live.hint.storageFull'),
-    status?.interrupted && t('live.hint.interrupted'),
-    status?.phase === 'paused' && status.reminded && t('live.reminder.body'),
-    readout.silent && t('live.hint.silent'),
-    readout.seemsIndoors && t('live.hint.indoors'),
+    status?.storageFull && t('recording.hint.storageFull'),
+    status?.interrupted && t('recording.hint.interrupted'),
+    status?.phase === 'paused' && status.reminded && t('recording.reminder.body'),
+    readout.silent && t('recording.hint.silent'),
+    readout.seemsIndoors && t('recording.hint.indoors'),
   ].find(Boolean)
   return problem ? <Notice attention text={problem} /> : null
 }
@@ -41,14 +41,14 @@ export function LiveHints({ minute }: { minute: number }) {
   if (isSample) return null
   return (
     <>
-      {!TRACKS_WHILE_LOCKED && <Notice icon="globe-outline" text={t('live.hint.browser')} />}
+      {!TRACKS_WHILE_LOCKED && <Notice icon="globe-outline" text={t('recording.hint.browser')} />}
       {TRACKS_WHILE_LOCKED && isFirstRun && (
-        <Notice icon="lock-closed-outline" text={t('live.hint.pocket')} />
+        <Notice icon="lock-closed-outline" text={t('recording.hint.pocket')} />
       )}
       {(batteryLow || isFirstRun) && (
         <Notice
           icon="battery-half-outline"
-          text={t(batteryLow ? 'live.hint.lowBattery' : 'live.hint.battery')}
+          text={t(batteryLow ? 'recording.hint.lowBattery' : 'recording.hint.battery')}
         />
       )}
     </>

@@ -65,8 +65,8 @@ export function RunSummary({ run }: { run: FinishedRun }) {
       <RunChoices choices={draft} points={run.points} onChange={choose.run} />
       <Card flush>
         <Row
-          title={t('run.trim.title')}
-          details={[t('run.trim.hint')]}
+          title={t('trim.title')}
+          details={[t('trim.hint')]}
           onPress={() => navigation.navigate('TrimRun', { id: run.id })}
         />
       </Card>

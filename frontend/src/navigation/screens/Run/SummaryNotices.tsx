@@ -10,8 +10,8 @@ export function SummaryNotices({ run: { abandoned, wentSilent } }: { run: Finish
   return (
     <>
       {isSample && <Notice attention text={t('live.sampleNote')} />}
-      {abandoned && <Notice text={t('run.summary.abandoned')} />}
-      {wentSilent && <Notice text={t('run.summary.wentSilent')} />}
+      {abandoned && <Notice text={t('recording.abandoned')} />}
+      {wentSilent && <Notice text={t('recording.wentSilent')} />}
       {wentSilent && <BatteryAdvice />}
     </>
   )

@@ -13,7 +13,7 @@ export function TooShort({ run, onDiscard }: { run: FinishedRun; onDiscard(): vo
   const reason = run.activeSeconds < REAL_EFFORT_SECONDS ? 'tooShort' : 'noDistance'
   return (
     <Page footer={<ActionButton label={t('run.summary.discard')} onPress={onDiscard} />}>
-      <Message title={t(`run.summary.${reason}.title`)} body={t(`run.summary.${reason}.body`)} />
+      <Message title={t(`recording.${reason}.title`)} body={t(`recording.${reason}.body`)} />
       <SummaryNotices run={run} />
     </Page>
   )

@@ -18,19 +18,19 @@ export function Welcome() {
       <Landscape height={useWindowDimensions().height > 760 ? 250 : 130} />
       <View style={styles.words}>
         <AppText variant="title" heading={1} centred>
-          {t('onboarding.welcome.title')}
+          {t('welcome.title')}
         </AppText>
         <AppText tone="muted" centred>
-          {t('onboarding.welcome.promise')}
+          {t('welcome.promise')}
         </AppText>
       </View>
-      {ended && ended !== 'signOut' && <Notice text={t(`onboarding.welcome.${ended}`)} />}
-      {invite && <Notice icon="people-outline" text={t('onboarding.welcome.invited')} />}
+      {ended && ended !== 'signOut' && <Notice text={t(`welcome.${ended}`)} />}
+      {invite && <Notice icon="people-outline" text={t('welcome.invited')} />}
       <EmailForm />
       <View>
-        <ActionButton kind="quiet" label={t('onboarding.welcome.asGuest')} onPress={runAsGuest} />
+        <ActionButton kind="quiet" label={t('welcome.asGuest')} onPress={runAsGuest} />
         <AppText variant="small" tone="muted" centred>
-          {t('onboarding.welcome.asGuestHint')}
+          {t('welcome.asGuestHint')}
         </AppText>
       </View>
     </Page>

@@ -17,11 +17,11 @@ export function ImportButton() {
       const counts = await importRuns()
       setReport(
         OUTCOMES.flatMap((outcome) =>
-          counts?.[outcome] ? t(`run.gpx.${outcome}`, { count: counts[outcome] }) : [],
+          counts?.[outcome] ? t(`files.${outcome}`, { count: counts[outcome] }) : [],
         ).join(' '),
       )
     },
-    (error) => error instanceof GpxError && t(`run.gpx.problem.${error.problem}`),
+    (error) => error instanceof GpxError && t(`files.problem.${error.problem}`),
   )
   const message = importing.error ?? report
   return (
@@ -29,7 +29,7 @@ export function ImportButton() {
       <ActionButton
         kind="quiet"
         icon="download-outline"
-        label={t('run.gpx.import')}
+        label={t('files.import')}
         busy={importing.busy}
         onPress={importing.run}
       />

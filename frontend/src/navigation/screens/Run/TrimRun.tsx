@@ -18,7 +18,7 @@ import { formatDistance } from '../../../locales/format'
 import { useLiveRun } from '../../../stores/liveRun'
 import { useProfile } from '../../../stores/profile'
 import { keepTrim } from '../../../stores/summary'
-import { WithRecording, type RunScreenProps } from './WithRecording'
+import { WithRecording, type RunScreenProps } from '../History/WithRecording'
 
 const SLIDER_STEPS = 300
 
@@ -43,13 +43,13 @@ function TrimEditor({ run }: { run: Recording }) {
   }
   const action =
     trimmed === run ? (
-      <ActionButton kind="second" label={t('run.trim.keepAll')} onPress={confirm} />
+      <ActionButton kind="second" label={t('trim.keepAll')} onPress={confirm} />
     ) : (
       <ConfirmButton
         kind="main"
-        label={t('run.trim.action')}
-        title={t('run.trim.confirm.title')}
-        body={t('run.trim.confirm.body', figures)}
+        label={t('trim.action')}
+        title={t('trim.confirm.title')}
+        body={t('trim.confirm.body', figures)}
         onConfirm={confirm}
       />
     )
@@ -64,9 +64,9 @@ function TrimEditor({ run }: { run: Recording }) {
         />
       </Card>
       <Card>
-        <AppText>{t('run.trim.body')}</AppText>
+        <AppText>{t('trim.body')}</AppText>
         <Slider
-          label={t('run.trim.slider')}
+          label={t('trim.slider')}
           spokenValue={`${figures.distance}, ${figures.time}`}
           max={SLIDER_STEPS}
           onChange={setPosition}

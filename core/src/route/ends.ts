@@ -1,0 +1,49 @@
+import type { Recording } from '../schemas/run'
+import { metresBetween, type Place, type TrackPoint } from '../track'
+
+/** Anything shorter may be a stale first fix, or the walk from a car. */
+const SUBSTANTIAL_M = 150
+/** A longer step was not seen being walked. */
+const LONGEST_STEP_M = 100
+/** A segment that begins farther than this from the one before follows a ride or a jump. */
+const RIDE_M = 200
+const STOP = { ms: 5 * 60_000, withinM: 60 }
+
+/** The first point of the first stretch that is long enough to be the outing itself. */
+function firstSubstantial(points: readonly TrackPoint[]): Place[] {
+  let [start, lengthM] = [points[0], 0]
+  for (const [i, point] of points.entries()) {
+    const previous = points[i - 1] ?? point
+    const metres = metresBetween(previous, point)
+    if (previous.segment !== point.segment || metres > LONGEST_STEP_M) [start, lengthM] = [point, 0]
+    else lengthM += metres
+    if (start && lengthM >= SUBSTANTIAL_M) return [start]
+  }
+  return []
+}
+
+function ridesAndStops(points: readonly TrackPoint[]): Place[] {
+  const ends: Place[] = []
+  let arrival: TrackPoint | undefined
+  points.forEach((point, i) => {
+    const previous = points[i - 1] ?? point
+    arrival ??= point
+    const rode = previous.segment !== point.segment && metresBetween(previous, point) > RIDE_M
+    const stopped = point.t - arrival.t > STOP.ms
+    if (rode || stopped) ends.push(previous, point)
+    if (stopped || metresBetween(arrival, point) > STOP.withinM) arrival = point
+  })
+  return ends
+}
+
+/** Every place on a run that could be where the runner lives. */
+export function endsOf({ points, realEnds = [] }: Pick<Recording, 'points' | 'realEnds'>): Place[] {
+  return [
+    ...points.slice(0, 1),
+    ...points.slice(-1),
+    ...realEnds,
+    ...firstSubstantial(points),
+    ...firstSubstantial([...points].reverse()),
+    ...ridesAndStops(points),
+  ]
+}

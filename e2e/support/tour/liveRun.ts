@@ -1,0 +1,23 @@
+import { loopPoints } from '@relaxed/core/testing/routes'
+import type { Visit } from './visit'
+
+export async function visitLiveRun({ phone, words, at, arrive }: Visit) {
+  const { home, live, recording, run } = words
+  const { tap, text } = phone
+  await tap(home.start)
+  await tap(live.holdToFinish)
+  await arrive('finish-question', live.confirmFinish.title)
+  await phone.confirm(live.finish)
+  await arrive('too-short', recording.tooShort.title)
+  await tap(run.summary.discard)
+
+  await tap(home.start)
+  await text(live.signal.good).waitFor()
+  const lap = loopPoints({ metres: 2400, everySeconds: 8, seed: 3 }).slice(1)
+  for (const [i, place] of lap.entries()) {
+    await phone.moveTo(place, Math.floor(i / 15) % 3 ? 7 : 12)
+    if (i === 85) await at('live')
+  }
+  await tap(live.holdToFinish)
+  await phone.confirm(live.finish)
+}

@@ -1,0 +1,15 @@
+import { titled } from '../../screenOptions'
+import { FullMap } from './FullMap'
+import { RunDetail } from './RunDetail'
+import { ShareRun } from './ShareRun'
+
+export const historyScreens = {
+  RunDetail: { screen: RunDetail, options: titled('run.detail.title'), linking: 'run/:id' },
+  // A swipe to go back would fight with dragging.
+  FullMap: {
+    screen: FullMap,
+    options: titled('run.map.title', { gestureEnabled: false }),
+    linking: 'run/:id/map',
+  },
+  ShareRun: { screen: ShareRun, options: titled('run.share.title'), linking: 'run/:id/share' },
+}

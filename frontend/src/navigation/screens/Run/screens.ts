@@ -1,0 +1,13 @@
+import { titled } from '../../screenOptions'
+import { CurrentRun } from './CurrentRun'
+import { TrimRun } from './TrimRun'
+
+export const runScreens = {
+  CurrentRun: { screen: CurrentRun, options: titled('live.title'), linking: 'now' },
+  // A swipe to go back would fight with dragging.
+  TrimRun: {
+    screen: TrimRun,
+    options: titled('trim.title', { gestureEnabled: false }),
+    linking: 'run/:id/trim',
+  },
+}
