@@ -2,9 +2,10 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GAP } from '../theme'
 import { AppText } from './AppText'
-import { Landscape } from './Landscape'
+import { Illustration, type Picture } from './Illustrations/Illustration'
 
 interface Props {
+  picture?: Picture
   title: string
   body?: string
   heading?: 1 | 2
@@ -13,10 +14,10 @@ interface Props {
 }
 
 /** A picture and a few words, for a screen with nothing else to show. */
-export function Message({ title, body, heading = 2, children }: Props) {
+export function Message({ picture = 'welcome', title, body, heading = 2, children }: Props) {
   return (
     <View style={styles.message}>
-      <Landscape height={160} />
+      <Illustration picture={picture} height={160} />
       <View style={styles.words}>
         <AppText variant="subtitle" heading={heading} centred>
           {title}

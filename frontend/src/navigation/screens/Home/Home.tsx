@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card'
 import { Landscape } from '../../../components/Landscape'
 import { Notice } from '../../../components/Notice'
 import { Page } from '../../../components/Page'
+import { WeekStrip } from '../../../components/WeekStrip'
 import { useTextScale } from '../../../device/textScale'
 import { dailyMessage } from '../../../stores/dailyMessage'
 import { useOnboarding } from '../../../stores/profile'
@@ -17,7 +18,6 @@ import { GAP } from '../../../theme'
 import { FirstRunCard } from './FirstRunCard'
 import { SampleRunButton } from './SampleRunButton'
 import { StartCard } from './StartCard'
-import { WeekStrip } from './WeekStrip'
 
 const WELCOME_BACK_AFTER_DAYS = 14
 

@@ -1,8 +1,8 @@
 import { daysOfWeek, type Day } from '@relaxed/core/calendar'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text, View } from 'react-native'
-import { formatDay } from '../../../locales/format'
-import { RADIUS, usePalette } from '../../../theme'
+import { formatDay } from '../locales/format'
+import { RADIUS, usePalette } from '../theme'
 
 /** A day with a run gets a circle. The others are simply days. */
 export function WeekStrip({ today, ranOn }: { today: Day; ranOn(day: Day): boolean }) {

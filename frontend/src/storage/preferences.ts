@@ -1,0 +1,11 @@
+import { z } from 'zod'
+import { deviceStorage } from './files'
+import { createStoredValue } from './storedValue'
+
+/** Chose not to see pace or calories until asking for them. */
+export const storedQuietFigures = createStoredValue(
+  deviceStorage,
+  'quietFigures',
+  z.boolean(),
+  () => false,
+)

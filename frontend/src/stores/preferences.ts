@@ -1,0 +1,6 @@
+import { storedQuietFigures } from '../storage/preferences'
+import { useStoredValue } from './useStoredValue'
+
+/** While true, no screen shows pace or calories until the runner asks there. */
+export const useQuietFigures = () => useStoredValue(storedQuietFigures)
+export const setQuietFigures = storedQuietFigures.write
