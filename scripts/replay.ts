@@ -21,14 +21,16 @@ const traceSchema = z.object({
       lon: z.number(),
       accuracyM: unknownable,
       speedMps: unknownable,
+      headingDeg: unknownable,
     }),
   ),
 })
 
 // A file with several runs still gets one line: their totals, with each in segments of its own.
-function together(runs: Measured[]): Measured {
+function together(runs: Measured[]) {
   const segments = runs.flatMap(({ points }) => splitSegments(points))
   return {
+    runs: runs.length,
     distanceM: runs.reduce((sum, run) => sum + run.distanceM, 0),
     activeSeconds: runs.reduce((sum, run) => sum + run.activeSeconds, 0),
     points: segments.flatMap((line, segment) => line.map((point) => ({ ...point, segment }))),
