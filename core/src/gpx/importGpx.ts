@@ -1,16 +1,27 @@
 import { isLongEnough } from '../figures'
 import { LIMITS } from '../limits'
-import { inTimeOrder, isUsable, pointOf, type Fix } from '../recording/fix'
 import type { Pause, Recording } from '../schemas/run'
 import { activeMsAt } from '../timeline'
-import { isPlausibleStep, renumberSegments, trackDistanceM, type TrackPoint } from '../track'
+import {
+  isAccurate,
+  roundPoint,
+  isPlausibleStep,
+  renumberSegments,
+  trackDistanceM,
+  type TrackPoint,
+} from '../track'
 import { GpxError } from './gpxError'
-import { parseGpx, type GpxTrack } from './parseGpx'
+import { parseGpx, type Fix, type GpxTrack } from './parseGpx'
 
 /** Tracks closer together than this are laps or legs of one run. */
 const SAME_OUTING_MS = 3600_000
 /** Points too fast to reach for this long are a ride or a bad anchor, and start a new segment. */
 const RIDE_AFTER_MS = 60_000
+
+const pointOf = (fix: Fix, segment: number) => roundPoint({ ...fix, segment })
+const isUsable = ({ accuracyM }: Fix) => isAccurate(accuracyM)
+const inTimeOrder = (fixes: Fix[]) =>
+  fixes.sort((a, b) => a.t - b.t).filter((fix, i, all) => fix.t !== all[i - 1]?.t)
 
 export type ImportedRun = Omit<Recording, 'id' | 'timeZone'> & { note: string | null }
 

@@ -1,6 +1,11 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser'
-import { hasPosition, type Fix } from '../recording/fix'
+import type { TrackPoint } from '../track'
 import { GpxError } from './gpxError'
+
+export type Fix = Omit<TrackPoint, 'segment'>
+
+const hasPosition = ({ lat, lon }: Fix) =>
+  Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0)
 
 export interface GpxTrack {
   description: string
@@ -56,7 +61,6 @@ function fixOf(point: unknown): Fix {
     lat: numberOf(textOf(point, 'lat')),
     lon: numberOf(textOf(point, 'lon')),
     accuracyM: accuracyM > 0 ? accuracyM : ASSUMED_ACCURACY_M,
-    speedMps: null,
   }
 }
 
