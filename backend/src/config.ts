@@ -1,7 +1,10 @@
 import { isLoopback } from '@relaxed/core/loopback'
+import { isIP } from 'node:net'
 import { homedir } from 'node:os'
 import { join } from 'node:path'
 import { z } from 'zod'
+
+const httpsUrl = z.url({ protocol: /^https$/, error: 'Must be an https:// URL' })
 
 const settingsSchema = z.object({
   MODE: z.enum(['local', 'production']).optional(),
@@ -18,12 +21,25 @@ const settingsSchema = z.object({
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TLS_PROXY: z.string().optional(),
+  OPERATOR_NAME: z.string().optional(),
+  CONTACT_EMAIL: z.email('Must be an e-mail address').optional(),
+  APP_STORE_URL: httpsUrl.optional(),
+  PLAY_STORE_URL: httpsUrl.optional(),
+  APP_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERT_SHA256: z.string().optional(),
 })
 
 export type Config = z.infer<typeof settingsSchema> & { MODE: 'local' | 'production' }
 
 const cannotStart = (problems: string[]) =>
   new Error(['The server cannot start:', ...problems].join('\n- '))
+
+// Given an IP address, the driver checks the certificate against "localhost".
+function isRemoteIp(address?: string): boolean {
+  const host = address ? new URL(address).hostname.replace(/^\[|\]$/g, '') : ''
+  return isIP(host) !== 0 && !isLoopback(host)
+}
 
 function safetyProblems(config: Config): string[] {
   const production = config.MODE === 'production'
@@ -41,6 +57,8 @@ function safetyProblems(config: Config): string[] {
       !hasCertificate &&
       !isLoopback(config.HOST) &&
       'Local mode needs TLS_CERT_FILE and TLS_KEY_FILE to listen beyond loopback',
+    isRemoteIp(config.DATABASE_URL) &&
+      "DATABASE_URL needs a host name, not an IP address, to check the database's certificate against",
     !production && config.TLS_PROXY && 'TLS_PROXY needs MODE=production',
   ].filter((problem): problem is string => Boolean(problem))
 }
@@ -61,3 +79,7 @@ export function readConfig(env: Record<string, string | undefined>): Config {
 
 /** The stand-in: only this machine can connect, so the sign-in code can be a known one. */
 export const isStandIn = (config: Config) => config.MODE === 'local' && isLoopback(config.HOST)
+
+/** Where runners can write to. Without a setting of its own, it is the sender of their codes. */
+export const contactOf = ({ CONTACT_EMAIL, MAIL_FROM = '' }: Config) =>
+  CONTACT_EMAIL ?? /[^\s<]+@[^\s>]+/.exec(MAIL_FROM)?.[0] ?? null

@@ -1,4 +1,5 @@
 import { LIMITS } from '@relaxed/core/limits'
+import { aboutSchema } from '@relaxed/core/schemas/about'
 import * as account from '@relaxed/core/schemas/account'
 import { errorSchema } from '@relaxed/core/schemas/errors'
 import * as group from '@relaxed/core/schemas/group'
@@ -9,6 +10,7 @@ import type { FastifyInstance } from 'fastify'
 import type { ZodTypeProvider } from 'fastify-type-provider-zod'
 import { z } from 'zod'
 import type { Api } from './api'
+import { contactOf } from './config'
 import * as auth from './controllers/auth'
 import * as challenges from './controllers/challenges'
 import { showGroup } from './controllers/groupDetail'
@@ -41,6 +43,10 @@ function addOpenRoutes(server: FastifyInstance, api: Api) {
   app.get('/health', takes({}, z.object({ status: z.string(), mode: z.string() })), () =>
     checkHealth(api),
   )
+  app.get('/about', takes({}, aboutSchema), () => ({
+    operator: api.config.OPERATOR_NAME ?? null,
+    contactEmail: contactOf(api.config),
+  }))
   app.get('/openapi.json', hidden, () => app.swagger())
   app.get('/delete-my-data', hidden, (_, reply) => reply.type('text/html').send(DELETION_PAGE))
 

@@ -3,6 +3,7 @@ import { z } from 'zod'
 /** Each refusal that the API can give, with its HTTP status. */
 export const ERROR_STATUS = {
   invalid_request: 400,
+  points_required: 400,
   code_not_recognised: 400,
   too_many_groups: 400,
   too_many_challenges: 400,

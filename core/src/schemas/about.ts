@@ -1,0 +1,8 @@
+import { z } from 'zod'
+
+/** Who runs a server. A local one may have no such settings. */
+export const aboutSchema = z.object({
+  operator: z.string().nullable(),
+  contactEmail: z.string().nullable(),
+})
+export type About = z.infer<typeof aboutSchema>
