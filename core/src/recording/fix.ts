@@ -6,6 +6,8 @@ export interface RawFix extends Place {
   t: number
   accuracyM: number | null
   speedMps: number | null
+  /** Clockwise from north. */
+  headingDeg?: number | null
 }
 
 const located = { t: z.number(), lat: z.number(), lon: z.number(), accuracyM: z.number() }

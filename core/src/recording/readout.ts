@@ -27,6 +27,8 @@ export interface Readout {
   signal: Signal
   /** No fix at all for a minute. */
   silent: boolean
+  /** Why distance is not being counted, once that has lasted long enough to say so. */
+  notCounting: 'poorSignal' | 'ride' | null
   /** Minutes have passed on the spot, as on a treadmill. */
   seemsIndoors: boolean
 }
@@ -63,6 +65,7 @@ export function readoutOf(run: LiveRun, track: LiveTrack, now: number): Readout 
     steps: believableSteps(run, now, track.distanceM),
     signal,
     silent: going && now - run.heard.t > SILENT_AFTER_MS,
+    notCounting: null,
     seemsIndoors: going && activeSeconds * 1000 > INDOORS_AFTER_MS && distanceM < MIN_RUN_M / 2,
   }
 }
@@ -71,6 +74,12 @@ export interface FinishedRun extends Recording {
   abandoned: boolean
   /** The phone gave no location for minutes on end. */
   wentSilent: boolean
+  /** The signal was too poor, for long enough, that distance is missing. */
+  missedDistance: boolean
+  leftOutRide: boolean
+  seemsIndoors: boolean
+  /** Set when the run was ended where the outing did, before Finish was pressed. */
+  endedEarly: { reason: 'ride' | 'rest'; whole: Recording } | null
 }
 
 export const allPoints = (run: LiveRun, track: LiveTrack) => [
@@ -93,6 +102,10 @@ export function finishedRunOf(run: LiveRun, track: LiveTrack, now: number): Fini
     steps: believableSteps(run, now, track.distanceM),
     points,
     abandoned: run.abandoned,
+    missedDistance: false,
+    leftOutRide: false,
+    seemsIndoors: false,
+    endedEarly: null,
     wentSilent: Math.max(run.longestSilenceMs, lastSilenceMs) > NOTABLE_SILENCE_MS,
   }
 }

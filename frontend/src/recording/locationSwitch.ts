@@ -1,6 +1,8 @@
 export interface LocationUpdates {
   start(): Promise<void>
   stop(): Promise<void>
+  /** How long Finish may wait for queued fixes, on a system that drops them once stopped. */
+  queueWaitMs?: number
 }
 
 /**

@@ -1,15 +1,8 @@
 import type { RawFix } from '@relaxed/core/recording/fix'
+import type { Trace } from '@relaxed/core/recording/trace'
 import { journalOn } from '../storage/journal'
 import { createJsonStore, valuesInMemory } from '../storage/jsonStore'
 import { createRecorder } from './recorder'
-
-export interface Trace {
-  startedAt: number
-  finishedAt: number
-  events?: { t: number; type: 'pause' | 'resume' }[]
-  /** In order of arrival. Neighbours with the same `receivedAt` came in one batch. */
-  fixes: (RawFix & { receivedAt?: number })[]
-}
 
 /** The app's own recorder, on a clock that the caller moves and with no GPS behind it. */
 export function playbackRecorder(

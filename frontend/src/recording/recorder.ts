@@ -20,10 +20,14 @@ export interface RecorderPorts {
   journal: Journal
   location: LocationUpdates
   now(): number
+  /** A clock that cannot be set, such as `performance.now()`. It may stop while the phone sleeps. */
+  monotonicNow?(): number
   newId(): string
   timeZone(): string
-  remindToResume(): void
+  remindToResume?(): void
 }
+
+export type Reminder = 'resume' | 'stillOut'
 
 export type StartOutcome = 'started' | 'alreadyRunning' | 'storageFull' | 'locationFailed'
 
@@ -36,6 +40,8 @@ export function createRecorder(ports: RecorderPorts) {
   let session: Session | null = storedRun && sessionOf(storedRun, stored.points, true)
   let storageFull = false
   let restartedAt = 0
+  let inFront = false
+  let due: Reminder | null = null
 
   const needsLocation = () => session !== null && live.needsLocation(session.run)
   const location = locationSwitch(ports.location, needsLocation)
@@ -60,7 +66,7 @@ export function createRecorder(ports: RecorderPorts) {
     return location.stopIfUnneeded()
   }
 
-  return {
+  const recorder = {
     async start(): Promise<StartOutcome> {
       if (session) return 'alreadyRunning'
       const run = live.newLiveRun(ports.newId(), ports.now(), ports.timeZone())
@@ -75,7 +81,8 @@ export function createRecorder(ports: RecorderPorts) {
     receive(fixes: readonly RawFix[]) {
       change((current) => {
         const { added, remindToResume } = deliver(current, fixes)
-        if (remindToResume) ports.remindToResume()
+        if (remindToResume) due = 'resume'
+        if (remindToResume) ports.remindToResume?.()
         return added
       })
       return needsLocation() ? undefined : location.stopIfUnneeded()
@@ -122,8 +129,8 @@ export function createRecorder(ports: RecorderPorts) {
 
     addSteps: (added: number) =>
       change(({ run, track }, now) => addSteps(run, added, now, track.distanceM)),
-    setSteps: (count: number) =>
-      change(({ run, track }, now) => setSteps(run, count, now, track.distanceM)),
+    setSteps: (count: number, until?: number) =>
+      change(({ run, track }, now) => setSteps(run, count, until ?? now, track.distanceM)),
 
     subscribe,
     status: () =>
@@ -132,16 +139,40 @@ export function createRecorder(ports: RecorderPorts) {
         phase: live.phaseOf(session.run),
         interrupted: session.run.interrupted,
         reminded: session.run.reminded,
+        reminder: (session.run.reminded && session.run.pausedAt
+          ? 'resume'
+          : null) as Reminder | null,
         storageFull,
       },
     points: (): readonly TrackPoint[] => session?.track.points ?? [],
-    activeSpans: () =>
-      session ? activeSpans(session.run, live.clockEnd(session.run, clockNow(session))) : [],
+    activeSpans: (until?: number) =>
+      session
+        ? activeSpans(session.run, until ?? live.clockEnd(session.run, clockNow(session)))
+        : [],
     readout: () => session && readoutOf(session.run, session.track, clockNow(session)),
     finishedRun: () =>
       session && session.run.finishedAt !== null
         ? finishedRunOf(session.run, session.track, clockNow(session))
         : null,
+  }
+
+  return {
+    ...recorder,
+    addFixes(fixes: readonly RawFix[], delivery = { inFront: false }) {
+      if (delivery.inFront && session?.restored) change(attend)
+      return recorder.receive(fixes)
+    },
+    setInFront(value: boolean) {
+      inFront = value
+      return value ? recorder.attend() : undefined
+    },
+    check: () => (inFront ? recorder.watch() : recorder.wake()),
+    takeReminder() {
+      const reminder = due
+      due = null
+      return reminder
+    },
+    activeMs: () => (session ? live.activeMs(session.run, clockNow(session)) : 0),
   }
 
   function clockNow({ run }: Session) {
