@@ -1,15 +1,9 @@
 import { isTimeZone } from '@relaxed/core/calendar'
 import { getCalendars, getLocales } from 'expo-localization'
+import { chooseLanguage } from '../locales/languages'
 
-const LANGUAGES = ['en', 'es'] as const
-
-/** The first of the phone's languages that the app speaks. */
-export function deviceLanguage() {
-  const spoken = getLocales().flatMap(({ languageCode }) =>
-    LANGUAGES.filter((name) => name === languageCode),
-  )
-  return spoken[0] ?? 'en'
-}
+export const deviceLanguage = () =>
+  chooseLanguage(getLocales().map(({ languageCode }) => languageCode))
 
 export const deviceRegion = () => getLocales()[0].regionCode
 

@@ -4,25 +4,20 @@ import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 import { deviceLanguage } from '../device/locale'
 import { declareLanguage } from '../device/page'
-import { en } from './en'
-import { dailyMessages as english } from './en/dailyMessages'
-import { es } from './es'
-import { dailyMessages as spanish } from './es/dailyMessages'
+import { LANGUAGES, TEXTS } from './languages'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en }
+    resources: { translation: typeof TEXTS.en.app }
   }
 }
-
-export const DAILY_MESSAGES = { en: english, es: spanish }
 
 export const i18n = createInstance()
 
 i18n.on('languageChanged', declareLanguage)
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en }, es: { translation: es } },
+  resources: Object.fromEntries(LANGUAGES.map((name) => [name, { translation: TEXTS[name].app }])),
   lng: deviceLanguage(),
   initAsync: false,
   // React shows every string as text, so escaping would only garble names.

@@ -11,6 +11,8 @@ export class ApiError extends Error {
   constructor(
     readonly status = 0,
     readonly code: ErrorCode | 'unreachable' = 'unreachable',
+    /** How long the server asked to be left alone. */
+    readonly retryAfterSeconds?: number,
   ) {
     super(`API call failed: ${code}`)
   }
@@ -31,11 +33,11 @@ export const http = create({ timeout: TIMEOUT_MS })
 
 function apiErrorOf(error: unknown): ApiError {
   if (!isAxiosError(error) || !error.response) return new ApiError()
-  const { status, data } = error.response
+  const { status, data, headers } = error.response
   const body = errorSchema.safeParse(data).data
   // A hotel's sign-in page or a proxy can send any status. Only "too large" is worth believing.
   if (!body) return status === 413 ? new ApiError(status, 'too_large') : new ApiError()
-  return new ApiError(status, body.code as ErrorCode)
+  return new ApiError(status, body.code as ErrorCode, Number(headers?.['retry-after']) || undefined)
 }
 
 /** One call with no token. Throws an ApiError, which holds nothing of the request. */

@@ -2,7 +2,7 @@ import { z, type ZodType } from 'zod'
 import { storedAccount } from './device'
 import { deviceStorage, eraseStorage, openStorage } from './files'
 import { createEmitter } from './emitter'
-import { createStoredValue } from './storedValue'
+import { createStoredValue, type StoredValue } from './storedValue'
 
 const storedGuest = createStoredValue(deviceStorage, 'guest', z.int(), () => 1)
 
@@ -16,21 +16,57 @@ export const ownerStorage = (owner = currentOwner()) => openStorage(`owner.${own
 /** Points have a file of their own, which start-up never has to open. */
 export const routesStorage = (owner = currentOwner()) => openStorage(`routes.${owner}`)
 
+const caches = new Map<object, unknown>()
+let cachedOwner: string | undefined
 const ownerChanged = createEmitter()
+
+/** Fires when another owner takes over, or one is erased. By then every owner cache is empty. */
 export const onOwnerChange = ownerChanged.subscribe
 
-storedAccount.subscribe(ownerChanged.emit)
+/** The one place where state is reset, so that nothing of one owner's can reach the next. */
+function resetOwnerState() {
+  caches.clear()
+  cachedOwner = currentOwner()
+  ownerChanged.emit()
+}
+
+storedAccount.subscribe(() => cachedOwner !== currentOwner() && resetOwnerState())
+
+/** Something kept in memory for the current owner. It is made afresh for the next. */
+export function createOwnerCache<T>(make: () => T): () => T {
+  return function read() {
+    cachedOwner ??= currentOwner()
+    if (!caches.has(read)) caches.set(read, make())
+    return caches.get(read) as T
+  }
+}
 
 /** A value that each account, and the guest, has their own copy of. */
-export function createOwnerValue<T>(key: string, schema: ZodType<T>, fallback: () => NoInfer<T>) {
-  const stored = createStoredValue(ownerStorage, key, schema, fallback)
-  onOwnerChange(stored.reload)
-  return stored
+export function createOwnerValue<T>(
+  key: string,
+  schema: ZodType<T>,
+  fallback: () => NoInfer<T>,
+): StoredValue<T> {
+  const { emit, subscribe } = createEmitter()
+  const current = createOwnerCache(() => {
+    const stored = createStoredValue(ownerStorage, key, schema, fallback)
+    stored.subscribe(emit)
+    return stored
+  })
+  onOwnerChange(emit)
+  return {
+    read: () => current().read(),
+    write: (value) => current().write(value),
+    update: (change) => current().update(change),
+    reload: () => current().reload(),
+    subscribe,
+  }
 }
 
 export function eraseOwner(owner: string) {
-  if (owner === guestOwner()) storedGuest.update((count) => count + 1)
+  // The files go first, which makes room on a full phone for whatever is written next.
   eraseStorage(`routes.${owner}`)
   eraseStorage(`owner.${owner}`)
-  ownerChanged.emit()
+  if (owner === guestOwner()) storedGuest.update((count) => count + 1)
+  resetOwnerState()
 }

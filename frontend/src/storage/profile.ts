@@ -27,6 +27,7 @@ export const storedWeightUnit = createOwnerValue('weightUnit', z.enum(WEIGHT_UNI
 export const storedBadges = createOwnerValue('badges', earnedBadgesSchema, () => [])
 
 export const STARTING_POINTS = ['new', 'returning', 'calmer'] as const
+export type StartingPoint = (typeof STARTING_POINTS)[number]
 
 /** The profile form as typed, which need not be valid yet. */
 const profileTextSchema = z.object({
@@ -38,8 +39,8 @@ const profileTextSchema = z.object({
 export type ProfileText = z.infer<typeof profileTextSchema>
 
 const onboardingSchema = z.object({
-  step: z.enum(['startingPoint', 'about', 'ready', 'permissionsOnly', 'done']),
-  /** It changes words only, and never leaves the phone. */
+  step: z.enum(['startingPoint', 'firstOuting', 'about', 'ready', 'permissionsOnly', 'done']),
+  /** It never leaves the phone. */
   startingPoint: z.enum(STARTING_POINTS).nullable(),
   typed: profileTextSchema.nullable(),
   firstRunCardDismissed: z.boolean(),

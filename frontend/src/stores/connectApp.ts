@@ -13,7 +13,7 @@ import { connectDailyMessage } from './dailyMessage'
 import { setPendingInvite } from './groups'
 import { attendRun, clearRun, connectLiveRun, resetDraft, useLiveRun } from './liveRun'
 import { checkPermissions, usePermissions } from './permissions'
-import { settleAccount } from './session'
+import { settleAccount } from './account'
 import { refreshCalendar } from './today'
 
 const CALENDAR_CHECK_MS = 60_000

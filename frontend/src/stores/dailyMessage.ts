@@ -2,13 +2,13 @@ import type { Day } from '@relaxed/core/calendar'
 import { messageFor } from '@relaxed/core/dailyMessage'
 import { deviceLanguage, deviceTimeZone } from '../device/locale'
 import { notifier } from '../device/notifier'
-import { DAILY_MESSAGES } from '../locales/i18n'
+import { TEXTS } from '../locales/languages'
 import { storedAccount, storedAsGuest } from '../storage/device'
 import { storedOnboarding, storedProfile } from '../storage/profile'
 import { usePermissions } from './permissions'
 import { useCalendar } from './today'
 
-export const dailyMessage = (day: Day) => messageFor(day, DAILY_MESSAGES[deviceLanguage()])
+export const dailyMessage = (day: Day) => messageFor(day, TEXTS[deviceLanguage()].dailyMessages)
 
 let scheduledFor: string | undefined
 let previous: Promise<unknown> = Promise.resolve()

@@ -7,7 +7,7 @@ import { Notice } from '../../../components/Notice'
 import { Section } from '../../../components/Section'
 import { ApiError } from '../../../services/client'
 import { useOutbox } from '../../../stores/runs'
-import { deleteMyData, signOut, useAccount } from '../../../stores/session'
+import { deleteMyData, signOut, useAccount } from '../../../stores/account'
 
 export function AccountSection() {
   const { t } = useTranslation()

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { emailSchema } from '@relaxed/core/schemas/account'
 import { useTranslation } from 'react-i18next'
 import { TextForm } from '../../../components/Form/TextForm'
-import { sendCode } from '../../../stores/session'
+import { sendCode } from '../../../stores/account'
 
 export function EmailForm() {
   const { t } = useTranslation()

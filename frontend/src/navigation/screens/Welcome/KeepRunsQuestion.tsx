@@ -5,7 +5,7 @@ import { Notice } from '../../../components/Notice'
 import { useAction } from '../../../components/useAction'
 import type { SignIn } from '../../../services/authService'
 import { useRunIndex } from '../../../stores/runs'
-import { completeSignIn } from '../../../stores/session'
+import { completeSignIn } from '../../../stores/account'
 
 export function KeepRunsQuestion({ verified }: { verified: SignIn }) {
   const { t } = useTranslation()

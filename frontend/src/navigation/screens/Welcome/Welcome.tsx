@@ -6,7 +6,7 @@ import { Landscape } from '../../../components/Landscape'
 import { Notice } from '../../../components/Notice'
 import { Page } from '../../../components/Page'
 import { usePendingInvite } from '../../../stores/groups'
-import { runAsGuest, useSignIn } from '../../../stores/session'
+import { runAsGuest, useSignIn } from '../../../stores/account'
 import { EmailForm } from './EmailForm'
 
 export function Welcome() {
