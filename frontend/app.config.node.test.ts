@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process'
 
 function introspect(settings = {}) {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings }
+  const alone = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', API_URL: '' }
+  const env = { ...process.env, ...alone, ...settings }
   const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json']
   const { ios, android } = JSON.parse(
     execFileSync(process.execPath, command, { cwd: __dirname, env, stdio: 'pipe' }),
@@ -15,19 +16,18 @@ function introspect(settings = {}) {
 
 const { plist, entitlements, manifest } = introspect()
 
-test('iOS has specific purposes, background location alone, and no plain HTTP', () => {
+test('iOS has specific purposes, no "Always" and no microphone, and no plain HTTP', () => {
   const purposes = Object.entries(plist).filter(
     ([key]) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription',
   )
   expect(purposes.map(([key]) => key.slice(2, -16)).sort()).toEqual([
     'Camera',
-    'LocationAlways',
-    'LocationAlwaysAndWhenInUse',
     'LocationWhenInUse',
     'Motion',
+    'PhotoLibraryAdd',
   ])
   for (const [, text] of purposes) expect(text).toMatch(/run|invitation/)
-  expect([plist.UIBackgroundModes, entitlements]).toEqual([['location'], {}])
+  expect([plist.UIBackgroundModes, entitlements]).toEqual([['location', 'audio'], {}])
   expect(plist.NSAppTransportSecurity).toEqual({
     NSAllowsArbitraryLoads: false,
     NSAllowsLocalNetworking: false,
@@ -45,14 +45,20 @@ test('Android has exactly the permissions that a run needs, no backup and no pla
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
   ])
-  const [{ $: application }] = manifest.application
+  const [{ $: application, service }] = manifest.application
+  expect(service).toBeUndefined()
   expect([application['android:allowBackup'], application['android:usesCleartextTraffic']]).toEqual(
     ['false', undefined],
   )
+})
+
+test('the phones get the version of the project', () => {
+  expect(plist.CFBundleShortVersionString).toBe(require('../package.json').version)
 })
 
 test('a maps key reaches the manifest, and a plain API address stops the build', () => {

@@ -1,31 +1,39 @@
 import type { ExpoConfig } from 'expo/config'
 import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins'
+import { version } from './package.json'
 
-const API_URL = process.env.API_URL
-const APP_ID = process.env.APP_ID ?? 'org.example.relaxedrunning'
-const ANDROID_MAPS_KEY = process.env.ANDROID_MAPS_KEY
-const SENTRY_DSN = process.env.SENTRY_DSN
+// These belong in .env. This file runs again inside Xcode's build, which has no shell's exports.
+const API_URL = process.env.API_URL || undefined
+const APP_ID = process.env.APP_ID || 'org.example.relaxedrunning'
+const ANDROID_MAPS_KEY = process.env.ANDROID_MAPS_KEY || undefined
+const SENTRY_DSN = process.env.SENTRY_DSN || undefined
 // A development build loads its JavaScript from the local network.
 const IS_DEV_BUILD = Boolean(process.env.DEV_BUILD)
 
 if (API_URL && !API_URL.startsWith('https://')) throw new Error('API_URL must start with https://')
 
+/** Where invite links point. With the app installed, they open it instead of the browser. */
+const invites = API_URL ? new URL(`${API_URL.replace(/\/$/, '')}/join/`) : undefined
+
+/** The stores want a number that rises with each release: 1.2.3 is 10203. */
+const buildNumber = version.split('.').reduce((sum, part) => sum * 100 + parseInt(part, 10), 0)
+
 const PURPOSES = {
   en: {
     NSLocationWhenInUseUsageDescription:
       'Your location draws your route and measures distance, only during a run that you start.',
-    NSLocationAlwaysAndWhenInUseUsageDescription:
-      'This lets a run that you started carry on if the app is closed. Location stops when the run ends.',
     NSMotionUsageDescription: 'Motion data counts your steps during a run.',
     NSCameraUsageDescription: 'The camera scans the QR code of a group invitation.',
+    NSPhotoLibraryAddUsageDescription:
+      'This saves the picture of a run when you choose Save Image.',
   },
   es: {
     NSLocationWhenInUseUsageDescription:
       'Tu ubicación dibuja tu ruta y mide la distancia, solo durante una salida que empieces tú.',
-    NSLocationAlwaysAndWhenInUseUsageDescription:
-      'Permite que una salida que empezaste continúe si la app se cierra. La ubicación se detiene al terminar.',
     NSMotionUsageDescription: 'Los datos de movimiento cuentan tus pasos durante una salida.',
     NSCameraUsageDescription: 'La cámara escanea el código QR de una invitación a un grupo.',
+    NSPhotoLibraryAddUsageDescription:
+      'Permite guardar la imagen de una salida cuando eliges Guardar imagen.',
   },
 }
 
@@ -34,7 +42,7 @@ const android = (names: string[]) => names.map((name) => `android.permission.${n
 const config: ExpoConfig = {
   name: 'Relaxed Running',
   slug: 'relaxed-running',
-  version: '1.0.0',
+  version,
   scheme: 'relaxedrunning',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -42,8 +50,12 @@ const config: ExpoConfig = {
   locales: { en: { ios: PURPOSES.en }, es: { ios: PURPOSES.es } },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
+    // A free Apple account cannot sign an app that has these.
+    associatedDomains: invites && !IS_DEV_BUILD ? [`applinks:${invites.host}`] : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      NSPhotoLibraryAddUsageDescription: PURPOSES.en.NSPhotoLibraryAddUsageDescription,
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: IS_DEV_BUILD,
@@ -52,6 +64,15 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
+    intentFilters: invites && [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: { scheme: 'https', host: invites.hostname, pathPrefix: invites.pathname },
+      },
+    ],
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#008000' },
     // A backup would bring back the location task's registration without its run.
     allowBackup: false,
@@ -73,6 +94,12 @@ const config: ExpoConfig = {
   plugins: [
     'expo-asset',
     'expo-font',
+    // Built for iOS 27, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: Object.keys(PURPOSES) }],
     [
@@ -88,9 +115,9 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission: PURPOSES.en.NSLocationWhenInUseUsageDescription,
-        locationAlwaysAndWhenInUsePermission:
-          PURPOSES.en.NSLocationAlwaysAndWhenInUseUsageDescription,
-        locationAlwaysPermission: PURPOSES.en.NSLocationAlwaysAndWhenInUseUsageDescription,
+        // With "Always", iOS may relaunch the app with no scene: GPS would run, and JS would not.
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
         motionUsagePermission: PURPOSES.en.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
@@ -113,10 +140,10 @@ const config: ExpoConfig = {
   ],
 }
 
-// Library plugins add background fetch and remote push, and the app uses neither.
-const withLocationOnly: ConfigPlugin = (base) =>
+// Audio is for spoken cues. Library plugins add background fetch and remote push, which go unused.
+const withBackgroundModes: ConfigPlugin = (base) =>
   withInfoPlist(base, (mod) => {
-    mod.modResults.UIBackgroundModes = ['location']
+    mod.modResults.UIBackgroundModes = ['location', 'audio']
     return mod
   })
 
@@ -126,4 +153,4 @@ const withoutPush: ConfigPlugin = (base) =>
     return mod
   })
 
-export default withoutPush(withLocationOnly(config))
+export default withoutPush(withBackgroundModes(config))
