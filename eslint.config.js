@@ -20,7 +20,8 @@ const oneWayImports = [
   })),
   { target: './core', from: ['./frontend', './backend'] },
   { target: './frontend', from: './backend' },
-  { target: './backend', from: './frontend' },
+  // Mail and pages take their words from the app's list, so that a language is one folder.
+  { target: './backend', from: './frontend', except: ['./src/locales'] },
 ]
 
 const message = 'Hermes, the JavaScript engine on the phone, lacks this.'

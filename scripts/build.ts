@@ -23,8 +23,9 @@ function filesUnder(path: string): string[] {
 
 function buildServer() {
   buildSync({
-    entryPoints: ['backend/src/main.ts'],
-    outfile: 'dist/server.mjs',
+    entryPoints: { server: 'backend/src/main.ts', uploadWorker: 'backend/src/uploads/worker.ts' },
+    outdir: 'dist',
+    outExtension: { '.js': '.mjs' },
     bundle: true,
     platform: 'node',
     format: 'esm',

@@ -1,5 +1,6 @@
 import { ERROR_STATUS, type ErrorCode } from '@relaxed/core/schemas/errors'
 import type { Config } from './config'
+import type { ErasureLog } from './db/erasureLog'
 import type { Db } from './db/tables'
 import type { CodeSender } from './security/codeSender'
 
@@ -7,6 +8,7 @@ import type { CodeSender } from './security/codeSender'
 export interface Api {
   config: Config
   db: Db
+  erasures: ErasureLog
   secret: string
   codeSender: CodeSender
   now(): number
@@ -19,6 +21,7 @@ export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
+    readonly more: { retryAfterSeconds?: number; receipt?: string } = {},
   ) {
     super(message)
     this.status = ERROR_STATUS[code]

@@ -23,6 +23,10 @@ const settingsSchema = z.object({
   TLS_PROXY: z.string().optional(),
   OPERATOR_NAME: z.string().optional(),
   CONTACT_EMAIL: z.email('Must be an e-mail address').optional(),
+  REVIEW_CODE: z
+    .string()
+    .regex(/^(?!123456)\d{6}$/, 'Must be six digits, other than 123456')
+    .optional(),
   APP_STORE_URL: httpsUrl.optional(),
   PLAY_STORE_URL: httpsUrl.optional(),
   APP_ID: z.string().optional(),

@@ -32,7 +32,8 @@ export const errorHandler =
   (api: Api) => (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
     const refusal = refusalFor(error, request)
     if (!refusal) api.log(loggable(error))
-    const { status, code, message } =
+    const { status, code, message, more } =
       refusal ?? new Refusal('server_error', 'Something went wrong on the server. Try again.')
-    return reply.status(status).send({ code, message })
+    if (more.retryAfterSeconds) reply.header('Retry-After', more.retryAfterSeconds)
+    return reply.status(status).send({ code, message, receipt: more.receipt })
   }

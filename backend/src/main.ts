@@ -5,8 +5,11 @@ import { fileURLToPath } from 'node:url'
 import { parseArgs } from 'node:util'
 import type { Api } from './api'
 import { isStandIn, readConfig } from './config'
+import { erasureLog } from './db/erasureLog'
 import { openDatabase } from './db/open'
+import { loggable } from './errors'
 import { scheduleHousekeeping } from './jobs/housekeeping'
+import { repeatErasures } from './jobs/repeatErasures'
 import { codeSenderFor, STAND_IN_CODE } from './security/codeSender'
 import { localSecret } from './security/secrets'
 import { buildServer } from './server'
@@ -25,16 +28,22 @@ async function serve() {
   dotenv.config({ quiet: true })
   const config = readConfig(process.env)
   mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 })
+  const log = (entry: object) => console.log(JSON.stringify({ time: new Date(), ...entry }))
   const api: Api = {
     config,
     db: await openDatabase(config.DATABASE_URL ?? join(config.DATA_DIR, 'data.sqlite')),
+    erasures: erasureLog(join(config.DATA_DIR, 'erasures.log'), (error) => log(loggable(error))),
     secret: config.TOKEN_SECRET ?? localSecret(config.DATA_DIR),
     codeSender: codeSenderFor(config),
     now: Date.now,
-    log: (entry) => console.log(JSON.stringify({ time: new Date(), ...entry })),
+    log,
   }
   const webRoot = values['api-only'] ? undefined : fileURLToPath(new URL('web', import.meta.url))
-  const app = await buildServer(api, webRoot)
+  await repeatErasures(api)
+  const app = await buildServer(api, {
+    webRoot,
+    uploadWorker: new URL('uploadWorker.mjs', import.meta.url),
+  })
   const address = await app.listen({ host: config.HOST, port: config.PORT })
   const stopHousekeeping = scheduleHousekeeping(api)
 

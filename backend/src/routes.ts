@@ -7,7 +7,7 @@ import { profileSchema } from '@relaxed/core/schemas/profile'
 import { runChangesQuerySchema, runChangesSchema } from '@relaxed/core/schemas/runChanges'
 import * as sync from '@relaxed/core/schemas/sync'
 import type { FastifyInstance } from 'fastify'
-import type { ZodTypeProvider } from 'fastify-type-provider-zod'
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod'
 import { z } from 'zod'
 import type { Api } from './api'
 import { contactOf } from './config'
@@ -15,12 +15,13 @@ import * as auth from './controllers/auth'
 import * as challenges from './controllers/challenges'
 import { showGroup } from './controllers/groupDetail'
 import * as groups from './controllers/groups'
-import { checkHealth } from './controllers/health'
+import { healthCheck } from './controllers/health'
 import * as me from './controllers/me'
 import { listChanges } from './controllers/runChanges'
 import * as runs from './controllers/runs'
 import { DELETION_PAGE } from './deletionPage'
 import { limitWrongGuesses, perNetwork } from './security/rateLimits'
+import type { UploadReader } from './uploads/uploadReader'
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -40,8 +41,10 @@ function addOpenRoutes(server: FastifyInstance, api: Api) {
   const app = server.withTypeProvider<ZodTypeProvider>()
   const hidden = { schema: { hide: true } }
 
-  app.get('/health', takes({}, z.object({ status: z.string(), mode: z.string() })), () =>
-    checkHealth(api),
+  app.get(
+    '/health',
+    takes({}, z.object({ status: z.string(), mode: z.string() })),
+    healthCheck(api),
   )
   app.get('/about', takes({}, aboutSchema), () => ({
     operator: api.config.OPERATOR_NAME ?? null,
@@ -70,7 +73,25 @@ function addOpenRoutes(server: FastifyInstance, api: Api) {
   )
 }
 
-function addSignedInRoutes(server: FastifyInstance, api: Api) {
+/** The body stays bytes until `readUpload` checks it, against the schema that is published here. */
+function addUploadRoute(server: FastifyInstance, api: Api, readUpload: UploadReader) {
+  server.removeAllContentTypeParsers()
+  server.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_, body, done) =>
+    done(null, body),
+  )
+  server.put<{ Params: { id: string }; Body: Buffer | undefined }>(
+    '/runs/:id',
+    {
+      ...takes({ params: byId, body: sync.runUploadSchema }, sync.serverRunSchema),
+      bodyLimit: LIMITS.requestBytes,
+      validatorCompiler: (part) =>
+        part.httpPart === 'body' ? () => true : validatorCompiler({ ...part, schema: byId }),
+    },
+    async (r) => runs.upload(api, r.userId, r.params.id, await readUpload(r.body ?? Buffer.of())),
+  )
+}
+
+function addSignedInRoutes(server: FastifyInstance, api: Api, readUpload: UploadReader) {
   const app = server.withTypeProvider<ZodTypeProvider>()
   app.decorateRequest('userId', '')
   app.addHook(
@@ -96,17 +117,12 @@ function addSignedInRoutes(server: FastifyInstance, api: Api) {
   app.get('/runs', takes({ querystring: runChangesQuerySchema }, runChangesSchema), (r) =>
     listChanges(api, r.userId, r.query.cursor),
   )
-  app.get('/runs/:id', takes({ params: byId }, sync.runWithPointsSchema), (r) =>
-    runs.show(api, r.userId, r.params.id),
-  )
-  app.put(
+  app.get(
     '/runs/:id',
-    {
-      ...takes({ params: byId, body: sync.runUploadSchema }, sync.serverRunSchema),
-      bodyLimit: LIMITS.requestBytes,
-    },
-    (r) => runs.upload(api, r.userId, r.params.id, r.body),
+    takes({ params: byId, querystring: sync.runQuerySchema }, sync.runInEitherFormSchema),
+    (r) => runs.show(api, r.userId, r.params.id, r.query.points),
   )
+  app.register(async (scope) => addUploadRoute(scope, api, readUpload))
   app.delete('/runs/:id', takes({ params: byId }, done), (r) =>
     runs.remove(api, r.userId, r.params.id),
   )
@@ -148,7 +164,7 @@ function addSignedInRoutes(server: FastifyInstance, api: Api) {
   )
 }
 
-export async function addRoutes(app: FastifyInstance, api: Api) {
+export async function addRoutes(app: FastifyInstance, api: Api, readUpload: UploadReader) {
   addOpenRoutes(app, api)
-  await app.register(async (signedIn) => addSignedInRoutes(signedIn, api))
+  await app.register(async (signedIn) => addSignedInRoutes(signedIn, api, readUpload))
 }

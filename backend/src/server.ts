@@ -7,13 +7,23 @@ import { compile, type ZodType } from 'zod'
 import { notFound, type Api } from './api'
 import { errorHandler } from './errors'
 import { addRoutes } from './routes'
+import { refusalOfJson } from './security/jsonBody'
 import { guardTransport, tlsOptions } from './security/transport'
+import { uploadReader } from './uploads/uploadReader'
 import { serveWebApp } from './web'
 
 const REQUEST_TIMEOUT_MS = 120_000
 
-/** `webRoot` is the folder of the web build. Without it, this is the API alone. */
-export async function buildServer(api: Api, webRoot?: string) {
+const JSON_LIMITS = { containers: 1000, values: 5000 }
+
+interface BuiltFiles {
+  /** The folder of the web build. Without it, this is the API alone. */
+  webRoot?: string
+  /** Without it, every upload is read on the main thread. */
+  uploadWorker?: URL
+}
+
+export async function buildServer(api: Api, { webRoot, uploadWorker }: BuiltFiles = {}) {
   const app = Fastify({
     https: tlsOptions(api.config),
     trustProxy: api.config.TLS_PROXY,
@@ -32,10 +42,13 @@ export async function buildServer(api: Api, webRoot?: string) {
 
   // HTTP clients often label an empty body as JSON, which Fastify would refuse.
   const parseJson = app.getDefaultJsonParser('error', 'error')
-  app.addContentTypeParser<string>(
+  app.addContentTypeParser<Buffer>(
     'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
+    { parseAs: 'buffer' },
+    (request, body, done) => {
+      const refusal = refusalOfJson(body, JSON_LIMITS, 'A body holds at most 5,000 values')
+      return refusal || !body.length ? done(refusal) : parseJson(request, body.toString(), done)
+    },
   )
 
   await guardTransport(app, api.config)
@@ -55,7 +68,7 @@ export async function buildServer(api: Api, webRoot?: string) {
       api.log({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }),
     )
 
-  await addRoutes(app, api)
+  await addRoutes(app, api, uploadReader(uploadWorker))
   const sendPage = webRoot && (await serveWebApp(app, webRoot))
   app.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html')

@@ -1,3 +1,4 @@
+import { LATEST_INSTANT } from './schemas/run'
 import {
   isAccurate,
   isPlausibleSpeed,
@@ -7,6 +8,13 @@ import {
   type TrackPoint,
 } from './track'
 
+// Packed points have been through no schema.
+const isPossible = ({ lat, lon, t, accuracyM, segment }: TrackPoint) =>
+  Math.abs(lat) <= 90 &&
+  Math.abs(lon) <= 180 &&
+  t <= LATEST_INSTANT &&
+  Math.min(t, accuracyM, segment) >= 0
+
 /** The distance of rounded points, or the first rule that they break. */
 export function checkTrack(
   points: readonly TrackPoint[],
@@ -14,6 +22,7 @@ export function checkTrack(
   let distanceM = 0
   for (const [i, point] of points.entries()) {
     const previous = points[i - 1] ?? point
+    if (!isPossible(point)) return { fault: `Point ${i} has an impossible place, time or segment` }
     const metres = stepM(previous, point)
     if (!isAccurate(point.accuracyM))
       return { fault: `Point ${i} is less accurate than ${MAX_ACCURACY_M} m` }

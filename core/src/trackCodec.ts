@@ -38,7 +38,8 @@ export function encodeTrack(points: readonly TrackPoint[]): Uint8Array {
   return bytes.slice(0, length)
 }
 
-export function decodeTrack(bytes: Uint8Array): TrackPoint[] {
+/** Stops after `most` points. */
+export function decodeTrack(bytes: Uint8Array, most = Infinity): TrackPoint[] {
   if (bytes[0] !== FORMAT) throw new Error(`Unknown track format ${bytes[0]}`)
   let offset = 1
   const take = () => {
@@ -48,7 +49,7 @@ export function decodeTrack(bytes: Uint8Array): TrackPoint[] {
   }
   const points: TrackPoint[] = []
   let [t, lat, lon, accuracy, segment] = [0, 0, 0, 0, 0]
-  while (offset < bytes.length) {
+  while (offset < bytes.length && points.length < most) {
     t += unzigzag(take())
     lat += unzigzag(take())
     lon += unzigzag(take())

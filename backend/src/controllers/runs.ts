@@ -1,24 +1,17 @@
 import { averagePaceSecPerKm } from '@relaxed/core/figures'
-import { zonesForRun } from '@relaxed/core/route/hiddenZones'
-import { outlineOf } from '@relaxed/core/route/outline'
-import { overviewOf } from '@relaxed/core/route/overview'
-import { thumbnailOf } from '@relaxed/core/route/thumbnail'
-import type { HiddenZone, Pause } from '@relaxed/core/schemas/run'
-import type { RunUpload } from '@relaxed/core/schemas/sync'
-import { roundPoint, type TrackPoint } from '@relaxed/core/track'
-import { decodeTrack, encodeTrack } from '@relaxed/core/trackCodec'
+import { zonesForEnds } from '@relaxed/core/route/hiddenZones'
+import type { Pause } from '@relaxed/core/schemas/run'
+import { decodeTrack } from '@relaxed/core/trackCodec'
 import { isoOf, notFound, Refusal, type Api } from '../api'
-import { addRun, findPoints, findRun, removeRun } from '../db/runs'
 import { logChange, ownerOfRunId } from '../db/runChanges'
+import { findPoints, findRun, removeRun, writeRun, writeTrack } from '../db/runs'
 import { updateFeedsAndTotals } from '../db/sharing'
 import type { Db, RunRow } from '../db/tables'
 import { asUser } from '../db/users'
-import { moveZoneUses, zonesOfUsers } from '../db/zones'
+import { addZoneUses, releaseZones, zonesIn, zonesOfUsers } from '../db/zones'
 import { secureRandom } from '../security/secrets'
-import { checkTimes, invalidRun, measure } from './checkUpload'
-
-const zonesIn = (run?: RunRow): HiddenZone[] => JSON.parse(run?.zones ?? '[]')
-const pack = (points: TrackPoint[]) => Buffer.from(encodeTrack(points))
+import { checkFigures } from '../uploads/checkUpload'
+import type { Upload } from '../uploads/readUpload'
 
 export function presentRun(run: RunRow) {
   return {
@@ -32,11 +25,6 @@ export function presentRun(run: RunRow) {
   }
 }
 
-async function storedPoints(db: Db, id: string) {
-  const packed = await findPoints(db, id)
-  return packed && decodeTrack(packed)
-}
-
 /** Whether the id is in use. Another user's is refused. */
 async function isKnownId(db: Db, userId: string, id: string) {
   const owner = await ownerOfRunId(db, id)
@@ -44,76 +32,82 @@ async function isKnownId(db: Db, userId: string, id: string) {
   return Boolean(owner)
 }
 
-function isStale({ updatedAt, baseUpdatedAt }: RunUpload, stored: RunRow): boolean {
+function isStale({ updatedAt, baseUpdatedAt }: Upload, stored: RunRow): boolean {
   const editedAnother =
     baseUpdatedAt !== undefined && Date.parse(baseUpdatedAt ?? '') !== stored.updatedAt
   return editedAnother || Date.parse(updatedAt) <= stored.updatedAt
 }
 
-/** Replies with the run as the server now has it, which is not the upload if that was stale. */
-export async function upload({ db, now }: Api, userId: string, id: string, body: RunUpload) {
-  checkTimes(body, now())
-  const sentPoints = body.points?.map(roundPoint)
-  const sentDistanceM = sentPoints && measure(body, sentPoints)
+/** A run keeps the zones that it had, since a trim does not move the runner's door. */
+async function zonesAfter(db: Db, userId: string, { route, zones = [] }: Upload, before?: RunRow) {
+  const accountZones = route && (await zonesOfUsers(db, [userId])).get(userId)
+  const had = [...zonesIn(before), ...zones]
+  return zonesForEnds(route?.ends ?? [], accountZones ?? [], secureRandom, had)
+}
 
-  return asUser(db, userId, async (trx) => {
+/** Replies with the run as the server now has it, which is not the upload if that was stale. */
+export async function upload({ db, now, erasures }: Api, userId: string, id: string, sent: Upload) {
+  const { run, before } = await asUser(db, userId, async (trx) => {
     const known = await isKnownId(trx, userId, id)
     const before = known ? await findRun(trx, id) : undefined
     if (known && !before) throw new Refusal('run_deleted', 'This run has been deleted')
-    if (before && isStale(body, before)) return presentRun(before)
-    const points = sentPoints ?? (await storedPoints(trx, id))
-    if (!points) throw invalidRun('points: Required for a new run')
+    if (before && isStale(sent, before)) return { run: before, before }
+    const route = sent.route?.figures ?? before
+    if (!route) throw new Refusal('points_required', 'points: Required for a new run')
 
-    const accountZones = (await zonesOfUsers(trx, [userId])).get(userId) ?? []
-    const zones = zonesForRun({ points }, accountZones, secureRandom, [
-      ...zonesIn(before),
-      ...(body.zones ?? []),
-    ])
+    const zones = await zonesAfter(trx, userId, sent, before)
     const run: RunRow = {
       id,
       userId,
-      startedAt: Date.parse(body.startedAt),
-      endedAt: Date.parse(body.endedAt),
-      updatedAt: Date.parse(body.updatedAt),
-      timeZone: body.timeZone ?? before?.timeZone ?? 'UTC',
-      activeSeconds: body.activeSeconds,
-      distanceM: sentDistanceM ?? measure(body, points),
-      calories: body.calories,
-      steps: body.steps ?? null,
-      visibility: body.visibility,
-      note: body.note || null,
-      thumbnail: thumbnailOf(points),
-      overview: overviewOf(points),
-      pauses: body.pauses ? JSON.stringify(body.pauses) : (before?.pauses ?? '[]'),
+      startedAt: Date.parse(sent.startedAt),
+      endedAt: Date.parse(sent.endedAt),
+      updatedAt: Date.parse(sent.updatedAt),
+      timeZone: sent.timeZone ?? before?.timeZone ?? 'UTC',
+      activeSeconds: sent.activeSeconds,
+      calories: sent.calories,
+      steps: sent.steps ?? null,
+      visibility: sent.visibility,
+      note: sent.note || null,
+      distanceM: route.distanceM,
+      thumbnail: route.thumbnail,
+      overview: route.overview,
+      pauses: sent.pauses ?? before?.pauses ?? '[]',
       zones: JSON.stringify(zones),
     }
-    if (before) await removeRun(trx, id)
-    await addRun(trx, run, {
-      points: pack(points),
-      outline: run.visibility === 'groups' ? pack(outlineOf(points)) : null,
-    })
+    checkFigures(run, now())
+    await writeRun(trx, run)
+    if (sent.route) await writeTrack(trx, run, sent.route)
     await logChange(trx, userId, id)
-    await moveZoneUses(trx, userId, zonesIn(before), zones)
+    await addZoneUses(trx, userId, zones.slice(zonesIn(before).length))
     await updateFeedsAndTotals(trx, before, run)
-    return presentRun(run)
+    return { run, before }
   })
+  if (before?.visibility === 'groups' && run.visibility === 'private')
+    await erasures.add({ kind: 'sharing', userId, runId: id, until: run.updatedAt })
+  return presentRun(run)
 }
 
 /** An unknown id is marked deleted too, in case its upload is still on the way. */
-export async function remove({ db }: Api, userId: string, id: string) {
-  await asUser(db, userId, async (trx) => {
+export function eraseRun(db: Db, userId: string, id: string) {
+  return asUser(db, userId, async (trx) => {
     const before = (await isKnownId(trx, userId, id)) ? await findRun(trx, id) : undefined
     await removeRun(trx, id)
     await logChange(trx, userId, id)
-    await moveZoneUses(trx, userId, zonesIn(before), [])
+    await releaseZones(trx, userId, zonesIn(before))
     await updateFeedsAndTotals(trx, before, undefined)
   })
+}
+
+export async function remove({ db, erasures }: Api, userId: string, runId: string) {
+  await eraseRun(db, userId, runId)
+  await erasures.add({ kind: 'run', userId, runId })
   return {}
 }
 
-export async function show({ db }: Api, userId: string, id: string) {
+export async function show({ db }: Api, userId: string, id: string, form: 'list' | 'packed') {
   const run = await findRun(db, id)
-  const points = run?.userId === userId && (await storedPoints(db, id))
-  if (!run || !points) throw notFound('run')
+  const packed = run?.userId === userId && (await findPoints(db, id))
+  if (!run || !packed) throw notFound('run')
+  const points = form === 'packed' ? packed.toString('base64') : decodeTrack(packed)
   return { ...presentRun(run), points }
 }

@@ -12,13 +12,19 @@ import {
 } from 'kysely'
 import { createPool } from 'mysql2'
 import * as firstRelease from './migrations/001-first-release'
-import * as runOverviews from './migrations/002-run-overviews'
+import * as overviewsAndHealth from './migrations/002-overviews-and-health'
 import type { Db, Tables } from './tables'
 
-const MIGRATIONS = { '001-first-release': firstRelease, '002-run-overviews': runOverviews }
+const MIGRATIONS = {
+  '001-first-release': firstRelease,
+  '002-overviews-and-health': overviewsAndHealth,
+}
+
+/** The whole process stands still while SQLite waits for another program's lock. */
+const LOCK_WAIT_MS = 2000
 
 function sqliteDialect(path: string): Dialect {
-  const database = new Sqlite(path)
+  const database = new Sqlite(path, { timeout: LOCK_WAIT_MS })
   database.pragma('journal_mode = WAL')
   // An acknowledged run must outlast a power cut, and a deleted one must not linger in the file.
   database.pragma('synchronous = FULL')

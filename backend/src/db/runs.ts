@@ -1,4 +1,4 @@
-import type { Db, RunRow, Tables } from './tables'
+import type { Db, RunRow } from './tables'
 
 export function findRun(db: Db, id: string) {
   return db.selectFrom('runs').selectAll().where('id', '=', id).executeTakeFirst()
@@ -13,15 +13,18 @@ export async function findPoints(db: Db, runId: string) {
   return track?.points
 }
 
-export async function addRun(
+export async function writeRun(db: Db, run: RunRow) {
+  await db.replaceInto('runs').values(run).execute()
+}
+
+export async function writeTrack(
   db: Db,
-  run: RunRow,
-  track: Pick<Tables['tracks'], 'points' | 'outline'>,
+  { id, userId }: RunRow,
+  { points, outline }: Record<'points' | 'outline', Uint8Array>,
 ) {
-  await db.insertInto('runs').values(run).execute()
   await db
-    .insertInto('tracks')
-    .values({ runId: run.id, userId: run.userId, ...track })
+    .replaceInto('tracks')
+    .values({ runId: id, userId, points: Buffer.from(points), outline: Buffer.from(outline) })
     .execute()
 }
 

@@ -83,9 +83,10 @@ export interface Tables {
   runs: RunRow
   /** One row for every run id ever seen. With no run beside it, the run was deleted. */
   run_changes: { runId: string; userId: string; revision: number }
-  tracks: { runId: string; userId: string; points: Buffer; outline: Buffer | null }
-  /** `zone` is JSON, and `uses` counts the runs that start or end in it. */
+  tracks: { runId: string; userId: string; points: Buffer; outline: Buffer }
+  /** `zone` is JSON, and `uses` counts the runs that list it. */
   zones: { userId: string; zone: string; uses: number }
+  health_checks: { id: number; checkedAt: number }
   groups: GroupRow
   /** One row for each stay in a group. */
   memberships: Membership & { id: string; groupId: string; userId: string }

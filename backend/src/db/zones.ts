@@ -1,6 +1,10 @@
 import { zoneKey } from '@relaxed/core/route/hiddenZones'
+import { handOverZones } from '@relaxed/core/route/zoneHeirs'
 import type { HiddenZone } from '@relaxed/core/schemas/run'
-import type { Db } from './tables'
+import { logChange } from './runChanges'
+import type { Db, RunRow } from './tables'
+
+export const zonesIn = (run?: Pick<RunRow, 'zones'>): HiddenZone[] => JSON.parse(run?.zones ?? '[]')
 
 export async function zonesOfUsers(db: Db, userIds: string[]): Promise<Map<string, HiddenZone[]>> {
   const zones = new Map(userIds.map((userId): [string, HiddenZone[]] => [userId, []]))
@@ -14,32 +18,67 @@ export async function zonesOfUsers(db: Db, userIds: string[]): Promise<Map<strin
   return zones
 }
 
-/** Moves one run from some zones to others. A zone goes with the last run that uses it. */
-export async function moveZoneUses(db: Db, userId: string, from: HiddenZone[], to: HiddenZone[]) {
-  const [before, after] = [from.map(zoneKey), to.map(zoneKey)]
-  const entered = after.filter((zone) => !before.includes(zone))
-  const left = before.filter((zone) => !after.includes(zone))
-  const addUses = (zones: string[], change: number) =>
-    db
-      .updateTable('zones')
-      .set((eb) => ({ uses: eb('uses', '+', change) }))
-      .where('userId', '=', userId)
-      .where('zone', 'in', zones)
-      .execute()
+const countUses = (db: Db, userId: string, zones: HiddenZone[], change: number) =>
+  db
+    .updateTable('zones')
+    .set((eb) => ({ uses: eb('uses', '+', change) }))
+    .where('userId', '=', userId)
+    .where('zone', 'in', zones.map(zoneKey))
+    .execute()
 
-  if (entered.length) {
+/** One more run lists these zones. */
+export async function addZoneUses(db: Db, userId: string, zones: HiddenZone[]) {
+  if (!zones.length) return
+  await db
+    .insertInto('zones')
+    .ignore()
+    .values(zones.map((zone) => ({ userId, zone: zoneKey(zone), uses: 0 })))
+    .execute()
+  await countUses(db, userId, zones, 1)
+}
+
+async function handOver(db: Db, userId: string, unlisted: HiddenZone[]) {
+  const rows = await db
+    .selectFrom('runs')
+    .select(['id', 'overview', 'distanceM', 'zones'])
+    .where('userId', '=', userId)
+    .execute()
+  const runs = rows.map((row) => ({ ...row, zones: zonesIn(row), had: zonesIn(row).length }))
+  for (const { id, zones, had } of handOverZones(unlisted, runs)) {
     await db
-      .insertInto('zones')
-      .ignore()
-      .values(entered.map((zone) => ({ userId, zone, uses: 0 })))
+      .updateTable('runs')
+      .set({ zones: JSON.stringify(zones) })
+      .where('id', '=', id)
       .execute()
-    await addUses(entered, 1)
-  }
-  if (left.length) {
-    await addUses(left, -1)
+    await addZoneUses(db, userId, zones.slice(had))
+    // Each change needs a revision of its own, or a page of changes could end between two.
     await db
-      .deleteFrom('zones')
-      .where((eb) => eb.and({ userId, uses: 0 }))
+      .updateTable('users')
+      .set((eb) => ({ revision: eb('revision', '+', 1) }))
+      .where('id', '=', userId)
       .execute()
+    await logChange(db, userId, id)
   }
+}
+
+/** A deleted run lets go of its zones. One that no other run lists or touches is erased. */
+export async function releaseZones(db: Db, userId: string, zones: HiddenZone[]) {
+  if (!zones.length) return
+  await countUses(db, userId, zones, -1)
+  const unused = { userId, uses: 0 }
+  const unlisted = await db
+    .selectFrom('zones')
+    .select('zone')
+    .where((eb) => eb.and(unused))
+    .execute()
+  if (!unlisted.length) return
+  await handOver(
+    db,
+    userId,
+    unlisted.map(({ zone }) => JSON.parse(zone)),
+  )
+  await db
+    .deleteFrom('zones')
+    .where((eb) => eb.and(unused))
+    .execute()
 }

@@ -5,11 +5,14 @@ import { removeStaleSessions } from '../db/sessions'
 import { removeStaleCodes } from '../db/signInCodes'
 import { inTransaction } from '../db/transaction'
 import { loggable } from '../errors'
+import { repeatErasures } from './repeatErasures'
 
 const EVERY_MS = 10 * 60_000
 
 /** Finishes deletions and drops what has expired. Any number of processes may run it at once. */
-export async function keepHouse({ db, now }: Api) {
+export async function keepHouse(api: Api) {
+  const { db, now } = api
+  await repeatErasures(api)
   for (const userId of await pendingDeletions(db))
     await inTransaction(db, (trx) => eraseUser(trx, userId))
   await inTransaction(db, async (trx) => {

@@ -1,6 +1,10 @@
 import { loopPoints, MONDAY_MORNING } from '@relaxed/core/testing/routes'
 import { randomUUID } from 'node:crypto'
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
 import { readConfig } from '../config'
+import { erasureLog } from '../db/erasureLog'
 import { openDatabase } from '../db/open'
 import { codeSenderFor } from '../security/codeSender'
 import { buildServer } from '../server'
@@ -12,7 +16,8 @@ afterEach(() => Promise.all(stops.splice(0).map((stop) => stop())))
 
 /** The real server on an empty database, with a clock that the test moves. */
 export async function startApi(env = {}, database = undefined) {
-  const config = readConfig(env)
+  const scratch = mkdtempSync(join(tmpdir(), 'relaxed-data-'))
+  const config = readConfig({ DATA_DIR: scratch, ...env })
   const clock = { now: MONDAY_MORNING }
   const logged = []
   const db = await openDatabase(database ?? (await freshMariaDb()) ?? ':memory:')
@@ -20,13 +25,19 @@ export async function startApi(env = {}, database = undefined) {
   const api = {
     config,
     db,
+    erasures: erasureLog(join(config.DATA_DIR, 'erasures.log'), (error) => logged.push(error)),
     secret,
     codeSender: codeSenderFor(config),
     now: () => clock.now,
     log: (entry) => logged.push(entry),
   }
   const app = await buildServer(api)
-  stops.push(() => app.close().then(() => db.destroy()))
+  stops.push(() =>
+    app
+      .close()
+      .then(() => db.destroy())
+      .then(() => rmSync(scratch, { recursive: true })),
+  )
 
   async function call(route, payload = undefined, headers = {}) {
     const [method, url] = route.split(' ')

@@ -8,6 +8,8 @@ const LONGEST_STEP_M = 100
 /** A segment that begins farther than this from the one before follows a ride or a jump. */
 const RIDE_M = 200
 const STOP = { ms: 5 * 60_000, withinM: 60 }
+/** No outing has this many. A route that seems to keeps those nearest its start and finish. */
+const MOST_STOPS = 200
 
 /** The first point of the first stretch that is long enough to be the outing itself. */
 function firstSubstantial(points: readonly TrackPoint[]): Place[] {
@@ -36,6 +38,9 @@ function ridesAndStops(points: readonly TrackPoint[]): Place[] {
   return ends
 }
 
+const outermost = (ends: Place[]) =>
+  ends.filter((_, i) => Math.min(i, ends.length - 1 - i) < MOST_STOPS / 2)
+
 /** Every place on a run that could be where the runner lives. */
 export function endsOf({ points, realEnds = [] }: Pick<Recording, 'points' | 'realEnds'>): Place[] {
   return [
@@ -44,6 +49,6 @@ export function endsOf({ points, realEnds = [] }: Pick<Recording, 'points' | 're
     ...realEnds,
     ...firstSubstantial(points),
     ...firstSubstantial([...points].reverse()),
-    ...ridesAndStops(points),
+    ...outermost(ridesAndStops(points)),
   ]
 }

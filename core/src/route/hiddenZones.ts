@@ -17,7 +17,10 @@ export function distinctZones(zones: readonly HiddenZone[]): HiddenZone[] {
   return [...new Map(zones.map((zone) => [zoneKey(zone), zone])).values()]
 }
 
-const depthInside = (zone: HiddenZone, place: Place) => zone.radiusM - metresBetween(zone, place)
+// Most of an account's zones are far away, which latitude alone shows.
+const hides = (zone: HiddenZone, place: Place) =>
+  Math.abs(zone.lat - place.lat) < 0.01 &&
+  zone.radiusM - metresBetween(zone, place) >= HIDDEN_WITHIN_M
 
 function zoneAround(place: Place, random: Random): HiddenZone {
   const offsetM = MAX_OFFSET_M * Math.sqrt(random())
@@ -26,19 +29,26 @@ function zoneAround(place: Place, random: Random): HiddenZone {
 }
 
 /**
- * The zones that a run lists: those it `had`, and one for each end that they do not cover by
+ * The zones that a run lists: those it `had`, then one for each end that they do not cover by
  * 200 m. That is one of the account's if there is one, so that many runs show the same circle.
  */
-export function zonesForRun(
-  run: Pick<Recording, 'points' | 'realEnds'>,
+export function zonesForEnds(
+  ends: readonly Place[],
   accountZones: readonly HiddenZone[],
   random: Random,
   had: readonly HiddenZone[] = [],
 ): HiddenZone[] {
   const zones = distinctZones(had)
-  for (const end of endsOf(run)) {
-    const covers = (zone: HiddenZone) => depthInside(zone, end) >= HIDDEN_WITHIN_M
+  for (const end of ends) {
+    const covers = (zone: HiddenZone) => hides(zone, end)
     if (!zones.some(covers)) zones.push(accountZones.find(covers) ?? zoneAround(end, random))
   }
   return zones
 }
+
+export const zonesForRun = (
+  run: Pick<Recording, 'points' | 'realEnds'>,
+  accountZones: readonly HiddenZone[],
+  random: Random,
+  had?: readonly HiddenZone[],
+) => zonesForEnds(endsOf(run), accountZones, random, had)

@@ -4,6 +4,7 @@ import { z } from 'zod'
 export const ERROR_STATUS = {
   invalid_request: 400,
   points_required: 400,
+  code_spent: 400,
   code_not_recognised: 400,
   too_many_groups: 400,
   too_many_challenges: 400,
@@ -26,4 +27,9 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS
 
-export const errorSchema = z.object({ code: z.string(), message: z.string() })
+export const errorSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  /** With `account_deleted`: proof of the deletion, for a server that has forgotten it. */
+  receipt: z.string().optional(),
+})

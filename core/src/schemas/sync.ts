@@ -18,16 +18,21 @@ const trackPointSchema = placeSchema.extend({
   segment: z.int().min(0).max(LARGEST_COUNT),
 })
 
-// The length is checked first, so that an oversized list is refused before its items are read.
-const listOf = <T extends z.ZodType>(item: T, most: number, name: string) =>
-  z.preprocess((value, context) => {
-    if (Array.isArray(value) && value.length > most)
-      context.addIssue({
-        code: 'custom',
-        message: `A run has at most ${most.toLocaleString('en')} ${name}`,
-      })
-    return value
+const tooMany = (most: number, name: string) =>
+  `A run has at most ${most.toLocaleString('en')} ${name}`
+
+export const TOO_MANY_POINTS = tooMany(LIMITS.pointsPerRun, 'points')
+
+/** A list that is refused for its length or its first bad item, not with a fault for every item. */
+function listOf<T extends z.ZodType>(item: T, most: number, name: string) {
+  const quick = z.compile(item)
+  return z.preprocess((value, context) => {
+    if (!Array.isArray(value)) return value
+    if (value.length > most) context.addIssue({ code: 'custom', message: tooMany(most, name) })
+    const firstBad = value.findIndex((each) => !z.validate(quick, each))
+    return firstBad < 0 ? value : value.slice(0, firstBad + 1)
   }, z.array(item))
+}
 
 const count = z.int().min(0).max(LARGEST_COUNT)
 
@@ -41,8 +46,10 @@ export const runUploadSchema = runSchema
     timeZone: runSchema.shape.timeZone.optional(),
     pauses: listOf(pauseSchema, LIMITS.pointsPerRun, 'pauses').optional(),
     zones: listOf(hiddenZoneSchema, MOST_ZONES, 'zones').optional(),
-    /** May be left out when they have not changed. */
-    points: listOf(trackPointSchema, LIMITS.pointsPerRun, 'points').optional(),
+    /** Packed as base64, or a list. They may be left out when they have not changed. */
+    points: z
+      .union([z.string(), listOf(trackPointSchema, LIMITS.pointsPerRun, 'points')])
+      .optional(),
     /** The version that was edited, or null for a new run. If the server has another, it keeps it. */
     baseUpdatedAt: instantSchema.nullish(),
   })
@@ -51,3 +58,9 @@ export type RunUpload = z.infer<typeof runUploadSchema>
 export const serverRunSchema = runSchema.extend({ avgPaceSecPerKm: z.number().nullable() })
 
 export const runWithPointsSchema = serverRunSchema.extend({ points: z.array(trackPointSchema) })
+export const runWithPackedPointsSchema = serverRunSchema.extend({ points: z.string() })
+export const runInEitherFormSchema = serverRunSchema.extend({
+  points: z.union([z.string(), z.array(trackPointSchema)]),
+})
+
+export const runQuerySchema = z.object({ points: z.enum(['list', 'packed']).default('list') })
