@@ -1,7 +1,20 @@
 import { currentPhone } from '../testing/phone'
 
+// Besides `phone.diskFull`, a test can set `phone.writesLeft`, after which the disk is full, or
+// `phone.diskQuota`, in characters over all files, as a browser has. `phone.bytesWritten` counts up.
+
 const phone = currentPhone()
 const opened = new Set()
+
+const sizeOf = (key, value) => (value === undefined ? 0 : key.length + value.length)
+
+function hasRoomFor(growth) {
+  if (phone.diskFull || phone.writesLeft-- <= 0) return false
+  if (phone.diskQuota === undefined || growth <= 0) return true
+  let used = 0
+  for (const values of phone.disk.values()) for (const entry of values) used += sizeOf(...entry)
+  return used + growth <= phone.diskQuota
+}
 
 export function createMMKV({ id, recoveryStrategy }) {
   if (recoveryStrategy !== 'recover-on-error')
@@ -9,16 +22,28 @@ export function createMMKV({ id, recoveryStrategy }) {
   if (!phone.disk.has(id)) phone.disk.set(id, new Map())
   opened.add(id)
   const values = phone.disk.get(id)
+  // The file is a log: what is removed or replaced stays in it until it is rewritten.
+  values.leftovers ??= []
+  const leaveBehind = (key) => values.has(key) && values.leftovers.push(values.get(key))
   return {
     getString: (key) => values.get(key),
     set(key, value) {
-      if (phone.diskFull) throw new Error(`Failed to set value for key "${key}"!`)
+      if (!hasRoomFor(sizeOf(key, value) - sizeOf(key, values.get(key))))
+        throw new Error(`Failed to set value for key "${key}"!`)
+      phone.bytesWritten = (phone.bytesWritten ?? 0) + sizeOf(key, value)
+      leaveBehind(key)
       values.set(key, value)
     },
-    remove: (key) => values.delete(key),
+    remove(key) {
+      leaveBehind(key)
+      return values.delete(key)
+    },
     getAllKeys: () => [...values.keys()],
-    clearAll: () => values.clear(),
-    trim: () => {},
+    clearAll() {
+      values.clear()
+      values.leftovers = []
+    },
+    trim: () => void (values.leftovers = []),
   }
 }
 

@@ -1,14 +1,18 @@
 import { createMMKV, deleteMMKV, existsMMKV } from 'react-native-mmkv'
 import { z } from 'zod'
 import { createJsonStore, type JsonStore } from './jsonStore'
+import { migrate } from './migrate'
+import { MIGRATIONS, type FileKind } from './migrations'
 
 const opened = new Map<string, JsonStore>()
 
+/** An id is a kind of file, with `.OWNER` after it for an owner's. Opening migrates the file. */
 export function openStorage(id: string): JsonStore {
   let storage = opened.get(id)
   if (!storage) {
     // The default is to discard the whole file on finding any damage.
-    storage = createJsonStore(createMMKV({ id, recoveryStrategy: 'recover-on-error' }))
+    const file = createMMKV({ id, recoveryStrategy: 'recover-on-error' })
+    storage = createJsonStore(migrate(file, MIGRATIONS[id.split('.')[0] as FileKind]))
     opened.set(id, storage)
   }
   return storage

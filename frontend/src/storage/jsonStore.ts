@@ -6,13 +6,21 @@ export type KeyValues = Pick<
   'getString' | 'set' | 'remove' | 'getAllKeys' | 'clearAll' | 'trim'
 >
 
-/** The layout in docs/data.md. A change to it raises this number and migrates in `createJsonStore`. */
-const STORAGE_FORMAT = 1
-const FORMAT_KEY = 'format'
+/** The layout in docs/storage.md. A change to it raises this and adds a step to `migrations.ts`. */
+export const STORAGE_FORMAT = 2
+export const FORMAT_KEY = 'format'
+const UNREADABLE_PREFIX = 'unreadable:'
 
-function parseJson(text: string | undefined): unknown {
+/** A file that has lost its number counts as the oldest, since every step is safe to repeat. */
+export const formatOf = (file: KeyValues) =>
+  Number(file.getString(FORMAT_KEY)) || (file.getAllKeys().length ? 1 : STORAGE_FORMAT)
+
+export type Lookup<T> =
+  { status: 'found'; value: T } | { status: 'missing' | 'unreadable'; value?: undefined }
+
+function parseJson(text: string): unknown {
   try {
-    return text && JSON.parse(text)
+    return JSON.parse(text)
   } catch {
     return undefined
   }
@@ -20,25 +28,61 @@ function parseJson(text: string | undefined): unknown {
 
 /** Versioned JSON values in one MMKV file. Writes throw when the phone is full. */
 export function createJsonStore(file: KeyValues) {
-  let format = file.getString(FORMAT_KEY)
-  // Reading a newer layout as this one would take its runs for damage and write over them.
-  if (Number(format) > STORAGE_FORMAT) throw new Error(`Storage format ${format} needs a newer app`)
+  const isFromNewerApp = formatOf(file) > STORAGE_FORMAT
+  let hasFormat = file.getString(FORMAT_KEY) !== undefined
+  const unreadableTexts = new Map<string, string>()
+
+  function checkWritable() {
+    if (isFromNewerApp) throw new Error('This storage needs a newer app')
+  }
+
+  function lookUp<T>(key: string, schema: ZodType<T>): Lookup<T> {
+    const text = file.getString(key)
+    if (text === undefined) return { status: 'missing' }
+    const parsed = isFromNewerApp ? undefined : schema.safeParse(parseJson(text))
+    if (parsed?.success) return { status: 'found', value: parsed.data }
+    unreadableTexts.set(key, text)
+    return { status: 'unreadable' }
+  }
+
+  function setAsideIfUnreadable(key: string) {
+    const text = unreadableTexts.get(key)
+    if (text === undefined) return
+    const earlier = file.getString(UNREADABLE_PREFIX + key)
+    file.set(UNREADABLE_PREFIX + key, earlier === undefined ? text : `${earlier}\n${text}`)
+    unreadableTexts.delete(key)
+  }
+
   return {
-    /** Undefined if the value is missing or damaged. */
-    read: <T>(key: string, schema: ZodType<T>) =>
-      schema.safeParse(parseJson(file.getString(key))).data,
+    /** Such a file is left as it is: nothing in it can be read, and every change throws. */
+    isFromNewerApp,
+    lookUp,
+    /** Undefined if the value is missing or unreadable. `lookUp` tells which. */
+    read: <T>(key: string, schema: ZodType<T>) => lookUp(key, schema).value,
+    has: (key: string) => file.getString(key) !== undefined,
+    /** A value that was found unreadable is first copied to `unreadable:KEY`. */
     write(key: string, value: unknown) {
-      if (!format) file.set(FORMAT_KEY, String(STORAGE_FORMAT))
-      format = String(STORAGE_FORMAT)
+      checkWritable()
+      if (!hasFormat) file.set(FORMAT_KEY, String(STORAGE_FORMAT))
+      hasFormat = true
+      setAsideIfUnreadable(key)
       file.set(key, JSON.stringify(value))
     },
-    remove: (key: string) => file.remove(key),
+    /** Takes any unreadable copy with it. */
+    remove(key: string) {
+      checkWritable()
+      unreadableTexts.delete(key)
+      file.remove(UNREADABLE_PREFIX + key)
+      return file.remove(key)
+    },
     keys: (prefix: string) => file.getAllKeys().filter((key) => key.startsWith(prefix)),
     /** MMKV only appends, so removed values stay in the file until this rewrites it. */
     compact: () => file.trim(),
     empty() {
+      checkWritable()
       file.clearAll()
-      format = undefined
+      unreadableTexts.clear()
+      hasFormat = false
     },
   }
 }

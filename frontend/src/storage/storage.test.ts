@@ -48,13 +48,6 @@ test('format 1 opens whole: profile, run, route, zone, badge, queue and a paused
   ])
 })
 
-test('a newer format is refused, not read as damage', () => {
-  const { createJsonStore, valuesInMemory } = require('./jsonStore')
-  expect(() => createJsonStore(valuesInMemory(new Map([['format', '2']])))).toThrow(
-    'needs a newer app',
-  )
-})
-
 test('a damaged index is rebuilt from the runs', async () => {
   await openAsGuest()
   await saveARun()

@@ -11,7 +11,7 @@ export interface StoredValue<T> {
   subscribe(listener: () => void): () => void
 }
 
-/** One stored value that can be watched. `fallback` stands in when it is missing or damaged. */
+/** One stored value that can be watched. `fallback` stands in when it is missing or unreadable. */
 export function createStoredValue<T>(
   storage: () => JsonStore,
   key: string,
@@ -23,6 +23,8 @@ export function createStoredValue<T>(
 
   const read = () => (cached ??= { value: storage().read(key, schema) ?? fallback() }).value
   function write(value: T) {
+    // Looked at first, so that an unreadable value is set aside and not written over.
+    if (!cached) storage().lookUp(key, schema)
     storage().write(key, value)
     cached = { value }
     emit()
