@@ -1,7 +1,9 @@
 import { Button } from '@rneui/themed'
+import { useLayoutEffect, useRef } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { RADIUS, usePalette } from '../theme'
 import { AppText } from './AppText'
+import { guardTaps } from './DoubleTapGuard'
 import { Icon, type IconName } from './Icon'
 
 interface Props {
@@ -10,6 +12,7 @@ interface Props {
   kind?: keyof typeof LOOKS
   icon?: IconName
   busy?: boolean
+  disabled?: boolean
   /** For screen readers, when the label needs its context. */
   spokenLabel?: string
 }
@@ -21,16 +24,37 @@ const LOOKS = {
   destructive: { type: 'clear', tone: 'danger' },
 } as const
 
-export function ActionButton({ label, onPress, kind = 'main', icon, busy, spokenLabel }: Props) {
+export function ActionButton({
+  label,
+  onPress,
+  kind = 'main',
+  icon,
+  busy,
+  disabled,
+  spokenLabel,
+}: Props) {
   const palette = usePalette()
   const { type, tone } = LOOKS[kind]
+  // A button that turns into another, as Pause does into Resume, is something new under the finger.
+  const pressed = useRef(false)
+  useLayoutEffect(() => {
+    if (pressed.current) guardTaps()
+    pressed.current = false
+  }, [label])
+  function press() {
+    pressed.current = true
+    if (!busy) onPress()
+  }
   return (
     <Button
       type={type}
       radius={RADIUS}
-      onPress={() => busy || onPress()}
+      onPress={press}
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
+      disabled={disabled}
+      aria-disabled={disabled}
+      disabledStyle={styles.disabled}
       buttonStyle={[styles.button, kind === 'second' && styles.outlined]}
     >
       {busy ? (
@@ -48,5 +72,6 @@ export function ActionButton({ label, onPress, kind = 'main', icon, busy, spoken
 const styles = StyleSheet.create({
   button: { minHeight: 52, gap: 8 },
   outlined: { borderWidth: 1.5 },
+  disabled: { opacity: 0.4 },
   label: { flexShrink: 1 },
 })

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from './ActionButton'
 import { AppText } from './AppText'
@@ -12,6 +13,8 @@ export interface Question {
   cancel?: string
   destructive?: boolean
   onConfirm(): unknown
+  /** Shown between the question and its answers. */
+  children?: ReactNode
   explainFailure?(error: unknown): string | false
 }
 
@@ -24,6 +27,7 @@ export function ConfirmDialog({
   destructive,
   onConfirm,
   explainFailure,
+  children,
   onClose,
 }: Question & { onClose(): void }) {
   const { t } = useTranslation()
@@ -31,6 +35,8 @@ export function ConfirmDialog({
     await onConfirm()
     onClose()
   }, explainFailure)
+  // Work that has been sent cannot be called back, so the dialog does not pretend that it can.
+  const close = () => action.busy || onClose()
   const confirmButton = (
     <ActionButton
       label={confirm}
@@ -40,11 +46,17 @@ export function ConfirmDialog({
     />
   )
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={close}>
       <AppText centred>{body}</AppText>
+      {children}
       {action.error && <Notice attention text={action.error} />}
       {!destructive && confirmButton}
-      <ActionButton label={cancel ?? t('common.cancel')} kind="second" onPress={onClose} />
+      <ActionButton
+        label={cancel ?? t('common.cancel')}
+        kind="second"
+        disabled={action.busy}
+        onPress={close}
+      />
       {destructive && confirmButton}
     </Sheet>
   )

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { HeaderHeightContext } from '@react-navigation/elements'
-import { use, type ReactNode } from 'react'
+import { use, useLayoutEffect, type ReactNode } from 'react'
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { COLUMN, GAP } from '../theme'
+import { guardTaps } from './DoubleTapGuard'
 
 interface Props {
   children: ReactNode
@@ -17,7 +18,10 @@ interface Props {
 export function Page({ children, footer, bare }: Props) {
   const insets = useSafeAreaInsets()
   const headerHeight = use(HeaderHeightContext) ?? 0
-  const paddingBottom = GAP + (use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0)
+  const isTab = use(BottomTabBarHeightContext) !== undefined
+  const paddingBottom = GAP + (isTab ? 0 : insets.bottom)
+  // One page can replace another within a route. A tab is opened from a bar that stays put.
+  useLayoutEffect(() => void (isTab || guardTaps()), [isTab])
   return (
     // Edge-to-edge Android no longer shrinks the window for the keyboard.
     <KeyboardAvoidingView

@@ -1,8 +1,9 @@
 import { Dialog } from '@rneui/themed'
-import type { ReactNode } from 'react'
+import { useLayoutEffect, type ReactNode } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { RADIUS, usePalette } from '../theme'
 import { AppText } from './AppText'
+import { DoubleTapGuard, guardTaps, isGuardingTaps } from './DoubleTapGuard'
 
 interface Props {
   title: string
@@ -13,11 +14,15 @@ interface Props {
 /** A dialog that is open while it is mounted. `Alert` does nothing in a browser. */
 export function Sheet({ title, onClose, children }: Props) {
   const { card, scrim } = usePalette()
+  useLayoutEffect(() => {
+    guardTaps()
+    return guardTaps
+  }, [])
   return (
     <Dialog
       isVisible
       aria-label={title}
-      onBackdropPress={onClose}
+      onBackdropPress={() => isGuardingTaps() || onClose()}
       pressableProps={{ accessible: false, tabIndex: -1 }}
       overlayStyle={[styles.dialog, { backgroundColor: card }]}
       backdropStyle={{ backgroundColor: scrim }}
@@ -28,6 +33,7 @@ export function Sheet({ title, onClose, children }: Props) {
         </AppText>
         {children}
       </ScrollView>
+      <DoubleTapGuard />
     </Dialog>
   )
 }

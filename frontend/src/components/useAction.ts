@@ -2,13 +2,16 @@ import { useRef, useState } from 'react'
 import { i18n } from '../locales/i18n'
 import { ApiError } from '../services/client'
 
-function explain(error: unknown): string {
+/** What went wrong, in the runner's words. */
+export function explain(error: unknown): string {
   if (!(error instanceof ApiError)) return i18n.t('common.failed')
   switch (error.code) {
     case 'code_not_recognised':
       return i18n.t('signIn.code.notRecognised')
     case 'too_many_requests':
-      return i18n.t('common.tooManyRequests')
+      return error.retryAfterSeconds
+        ? i18n.t('common.waitMinutes', { count: Math.ceil(error.retryAfterSeconds / 60) })
+        : i18n.t('common.tooManyRequests')
     case 'not_found':
       return i18n.t('common.notFound.body')
     case 'invite_not_recognised':
@@ -16,8 +19,10 @@ function explain(error: unknown): string {
     case 'too_many_groups':
     case 'too_many_challenges':
       return i18n.t(`groups.error.${error.code}`)
-    default:
+    case 'unreachable':
       return i18n.t('common.unreachable')
+    default:
+      return i18n.t(error.status >= 500 ? 'common.serverTrouble' : 'common.refused')
   }
 }
 
@@ -42,5 +47,6 @@ export function useAction<Args extends unknown[]>(
       running.current = false
     }
   }
-  return { ...state, run }
+  const clearError = () => setState(({ busy }) => ({ busy }))
+  return { ...state, run, clearError }
 }

@@ -1,6 +1,7 @@
 import { createStaticNavigation } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { useAccount, useStage } from '../stores/session'
+import { guardTaps } from '../components/DoubleTapGuard'
+import { useAccount, useStage } from '../stores/account'
 import { FONT_FAMILY } from '../theme'
 import { headless, titled } from './screenOptions'
 import { groupScreens, inviteScreens } from './screens/Groups/screens'
@@ -28,6 +29,7 @@ const ScreenStack = createNativeStackNavigator({
     headerTintColor: colors.text,
     headerTitleStyle: { fontFamily: FONT_FAMILY, fontWeight: '600' },
   }),
+  screenListeners: { focus: guardTaps },
   groups: {
     Arriving: {
       if: useIsWelcome,

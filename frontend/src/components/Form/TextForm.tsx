@@ -12,11 +12,19 @@ interface Props {
   problemOf(text: string): string | undefined
   submitLabel: string
   onSubmit(text: string): Promise<unknown>
+  explainFailure?(error: unknown): string | false
 }
 
 /** A form of one field that goes to the server. What was typed stays if that fails. */
-export function TextForm({ field: look, initial = '', problemOf, submitLabel, onSubmit }: Props) {
-  const submit = useAction(onSubmit)
+export function TextForm({
+  field: look,
+  initial = '',
+  problemOf,
+  submitLabel,
+  onSubmit,
+  explainFailure,
+}: Props) {
+  const submit = useAction(onSubmit, explainFailure)
   const form = useForm({
     defaultValues: { text: initial },
     validationLogic: revalidateLogic(),
@@ -25,7 +33,11 @@ export function TextForm({ field: look, initial = '', problemOf, submitLabel, on
   return (
     <>
       <Card>
-        <form.Field name="text" validators={{ onDynamic: ({ value }) => problemOf(value) }}>
+        <form.Field
+          name="text"
+          listeners={{ onChange: submit.clearError }}
+          validators={{ onDynamic: ({ value }) => problemOf(value) }}
+        >
           {(field) => (
             <Field
               {...look}

@@ -12,7 +12,11 @@ export const common = {
   tooLong: 'That is over {{limit}} characters.',
   required: 'Fill this in to continue.',
   unreachable: 'The server could not be reached. Check your connection and try again.',
-  tooManyRequests: 'That was a lot of tries in a row. Wait a few minutes and try again.',
+  tooManyRequests: 'That was a lot of tries in a row. Wait a while and try again.',
+  waitMinutes_one: 'That was a lot of tries in a row. Try again in a minute.',
+  waitMinutes_other: 'That was a lot of tries in a row. Try again in {{count}} minutes.',
+  serverTrouble: 'The server is having trouble, and your runs are safe. Try again shortly.',
+  refused: 'The server did not allow that, so nothing has changed.',
   failed:
     'That did not work, and your runs are safe. If the phone is full, free some space and try again.',
   unsaved: {

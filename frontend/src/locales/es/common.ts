@@ -12,7 +12,12 @@ export const common = {
   tooLong: 'Pasa de {{limit}} caracteres.',
   required: 'Rellena este campo para continuar.',
   unreachable: 'No se pudo conectar con el servidor. Comprueba tu conexión y reinténtalo.',
-  tooManyRequests: 'Han sido muchos intentos seguidos. Espera unos minutos y reinténtalo.',
+  tooManyRequests: 'Han sido muchos intentos seguidos. Espera un rato y reinténtalo.',
+  waitMinutes_one: 'Han sido muchos intentos seguidos. Reinténtalo dentro de un minuto.',
+  waitMinutes_other: 'Han sido muchos intentos seguidos. Reinténtalo dentro de {{count}} minutos.',
+  serverTrouble:
+    'El servidor tiene problemas, y tus salidas están a salvo. Reinténtalo en un rato.',
+  refused: 'El servidor no lo ha permitido, así que no ha cambiado nada.',
   failed:
     'No ha funcionado, y tus salidas están a salvo. Si el teléfono está lleno, libera espacio y reinténtalo.',
   unsaved: {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components/ActionButton'
 import { Message } from '../../components/Message'
 import { Page } from '../../components/Page'
-import { useStage } from '../../stores/session'
+import { useStage } from '../../stores/account'
 
 const FIRST_SCREENS = { welcome: 'Welcome', onboarding: 'Onboarding', app: 'Tabs' } as const
 
@@ -13,7 +13,11 @@ export function NotFound({ body }: { body?: string }) {
   const name = FIRST_SCREENS[useStage()]
   return (
     <Page>
-      <Message title={t('common.notFound.title')} body={body ?? t('common.notFound.body')}>
+      <Message
+        picture="notFound"
+        title={t('common.notFound.title')}
+        body={body ?? t('common.notFound.body')}
+      >
         <ActionButton
           label={t('common.notFound.action')}
           onPress={() => navigation.reset({ routes: [{ name }] })}
