@@ -13,11 +13,13 @@ import {
 import { createPool } from 'mysql2'
 import * as firstRelease from './migrations/001-first-release'
 import * as overviewsAndHealth from './migrations/002-overviews-and-health'
+import * as groups from './migrations/004-groups'
 import type { Db, Tables } from './tables'
 
 const MIGRATIONS = {
   '001-first-release': firstRelease,
   '002-overviews-and-health': overviewsAndHealth,
+  '004-groups': groups,
 }
 
 /** The whole process stands still while SQLite waits for another program's lock. */

@@ -47,6 +47,7 @@ export interface GroupRow {
   creatorId: string
   inviteCode: string
   createdAt: number
+  /** Zero once the group is deleted, until its rows have been erased. */
   memberCount: number
   /** Raising it is how a transaction locks the group. */
   version: number
@@ -59,6 +60,8 @@ export interface ChallengeRow extends ChallengeDraft, Period {
   /** The sum of its contributions, kept up to date so that reading it costs nothing. */
   parts: number
   completed: number
+  /** Runs that started before this are in `parts` without a row in `contributions`. */
+  summedBefore: number
 }
 
 export interface Tables {
@@ -93,6 +96,8 @@ export interface Tables {
   challenges: ChallengeRow
   contributions: { challengeId: string; runId: string; userId: string; parts: number }
   feed_entries: { groupId: string; runId: string; userId: string; startedAt: number }
+  /** `userId` has chosen not to see the runs of `memberId`, in any group. */
+  hidden_members: { userId: string; memberId: string }
 }
 
 export type Db = Kysely<Tables>
