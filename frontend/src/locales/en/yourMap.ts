@@ -1,0 +1,20 @@
+export const yourMap = {
+  title: 'Your map',
+  describe: 'Map of your routes. The calendar below opens each of them.',
+  outings_one: '{{shown}} outing',
+  outings_other: '{{shown}} outings',
+  soFar: '{{outings}} so far',
+  since: '{{outings}} since {{month}}',
+  hint: 'Only you see this map. Tap a line to open its run.',
+  drawing: 'Drawing your earlier routes…',
+  empty: 'Your map starts here',
+  emptyHint: 'Every outing you save adds a line to it.',
+  areas: 'Places you have run in',
+  lately: 'Lately',
+  calendar: {
+    title: 'Days out',
+    earlier: 'Earlier weeks',
+    later: 'Later weeks',
+    dayOut: 'Out on {{day}}',
+  },
+}

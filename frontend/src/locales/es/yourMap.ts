@@ -1,0 +1,20 @@
+export const yourMap = {
+  title: 'Tu mapa',
+  describe: 'Mapa de tus rutas. El calendario de abajo abre cada una.',
+  outings_one: '{{shown}} salida',
+  outings_other: '{{shown}} salidas',
+  soFar: '{{outings}} hasta ahora',
+  since: '{{outings}} desde {{month}}',
+  hint: 'Solo tú lo ves. Toca una línea para abrir su salida.',
+  drawing: 'Dibujando tus rutas anteriores…',
+  empty: 'Tu mapa empieza aquí',
+  emptyHint: 'Cada salida que guardes le añade una línea.',
+  areas: 'Lugares donde has corrido',
+  lately: 'Últimamente',
+  calendar: {
+    title: 'Días que saliste',
+    earlier: 'Semanas anteriores',
+    later: 'Semanas siguientes',
+    dayOut: 'Saliste el {{day}}',
+  },
+}
