@@ -34,3 +34,13 @@ export function changesSince(db: Db, userId: string, revision: number, limit: nu
     .limit(limit)
     .execute()
 }
+
+/** What the checksum covers, for every run that the user has or had. */
+export function versionsOf(db: Db, userId: string) {
+  return db
+    .selectFrom('run_changes')
+    .leftJoin('runs', 'runs.id', 'run_changes.runId')
+    .select(['runId', 'revision', 'updatedAt', 'endedAt', 'visibility', 'note'])
+    .where('run_changes.userId', '=', userId)
+    .execute()
+}
