@@ -12,6 +12,7 @@ import { run } from './run'
 import { signIn } from './signIn'
 import { trim } from './trim'
 import { welcome } from './welcome'
+import { yourMap } from './yourMap'
 
 export const en = {
   badges,
@@ -28,4 +29,5 @@ export const en = {
   signIn,
   trim,
   welcome,
+  yourMap,
 }

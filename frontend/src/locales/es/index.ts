@@ -13,6 +13,7 @@ import { run } from './run'
 import { signIn } from './signIn'
 import { trim } from './trim'
 import { welcome } from './welcome'
+import { yourMap } from './yourMap'
 
 export const es: typeof en = {
   badges,
@@ -29,4 +30,5 @@ export const es: typeof en = {
   signIn,
   trim,
   welcome,
+  yourMap,
 }
