@@ -1,35 +1,64 @@
-import { Landscape } from '../Landscape'
+import { StyleSheet, View } from 'react-native'
+import Svg from 'react-native-svg'
+import { RADIUS } from '../../theme'
+import { Calmer, ComingBack, KeepRuns, NewToRunning, SignIn, Welcome } from './arriving'
+import { EmptyMap, Invitation, NoGroups, NoRuns } from './emptyStates'
+import { Crash, NoLocation, NotFound, Offline, OtherTab, Ready, TooShort } from './refusals'
 
-export type Picture =
-  | 'welcome'
-  | 'signIn'
-  | 'keepRuns'
-  | 'new'
-  | 'returning'
-  | 'calmer'
-  | 'morning'
-  | 'afternoon'
-  | 'evening'
-  | 'night'
-  | 'noRuns'
-  | 'emptyMap'
-  | 'noGroups'
-  | 'invitation'
-  | 'noLocation'
-  | 'ready'
-  | 'tooShort'
-  | 'notFound'
-  | 'offline'
-  | 'otherTab'
-  | 'crash'
+const PICTURES = {
+  welcome: Welcome,
+  signIn: SignIn,
+  keepRuns: KeepRuns,
+  new: NewToRunning,
+  returning: ComingBack,
+  calmer: Calmer,
+  noRuns: NoRuns,
+  emptyMap: EmptyMap,
+  noGroups: NoGroups,
+  invitation: Invitation,
+  noLocation: NoLocation,
+  ready: Ready,
+  tooShort: TooShort,
+  notFound: NotFound,
+  offline: Offline,
+  otherTab: OtherTab,
+  crash: Crash,
+}
+
+export type Picture = keyof typeof PICTURES
+
+/** A picture's subject is in this box. Its hills go on for half as far again on each side. */
+export const SCENE = { width: 360, height: 180 }
+
+/** For use inside another SVG. */
+export function Scene({ picture }: { picture: Picture }) {
+  const Drawing = PICTURES[picture]
+  return <Drawing />
+}
 
 interface Props {
   picture: Picture
   height: number
-  /** For the top of a card, which rounds it. */
+  /** For the edge of a card, which rounds it. */
   square?: boolean
 }
 
-export function Illustration({ height, square }: Props) {
-  return <Landscape height={height} square={square} />
+/** It fills the width by showing more or less of the hills, so its subject is never cut. */
+export function Illustration({ picture, height, square }: Props) {
+  return (
+    <View aria-hidden style={[!square && styles.rounded, { height }]}>
+      <Svg
+        width="100%"
+        height={height}
+        viewBox="-180 0 720 180"
+        preserveAspectRatio="xMidYMid slice"
+      >
+        <Scene picture={picture} />
+      </Svg>
+    </View>
+  )
 }
+
+const styles = StyleSheet.create({
+  rounded: { borderRadius: RADIUS, overflow: 'hidden' },
+})
