@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 import { hiddenZoneSchema } from '../schemas/run'
 import { simulateFixes } from '../testing/fixes'
+import { nearestM } from '../testing/nearest'
 import { loopPoints, PARK, seededRandom } from '../testing/routes'
 import { metresBetween } from '../track'
 import { distinctZones, zonesForRun } from './hiddenZones'
@@ -10,20 +11,6 @@ import { sharedRoute } from './sharedRoute'
 
 const pointsAlong = (legs, options) =>
   simulateFixes(legs, options).map((fix) => ({ ...fix, segment: 0 }))
-
-/** How near any part of any line comes, not just its vertices. */
-function nearestM(pieces, place) {
-  const { toOffset } = planeAround(place)
-  const gaps = pieces.flatMap((piece) =>
-    piece.slice(1).map((to, i) => {
-      const [a, b] = [toOffset(piece[i]), toOffset(to)]
-      const [dx, dy] = [b.x - a.x, b.y - a.y]
-      const share = Math.min(1, Math.max(0, -(a.x * dx + a.y * dy) / (dx * dx + dy * dy || 1)))
-      return Math.hypot(a.x + share * dx, a.y + share * dy)
-    }),
-  )
-  return Math.min(...gaps)
-}
 
 const leg = fc.record({
   seconds: fc.integer({ min: 5, max: 200 }),
