@@ -1,5 +1,6 @@
 import { badges } from './badges'
 import { common } from './common'
+import { cues } from './cues'
 import { files } from './files'
 import { groups } from './groups'
 import { home } from './home'
@@ -10,6 +11,7 @@ import { profile } from './profile'
 import { recording } from './recording'
 import { run } from './run'
 import { signIn } from './signIn'
+import { thoughts } from './thoughts'
 import { trim } from './trim'
 import { welcome } from './welcome'
 import { yourMap } from './yourMap'
@@ -17,6 +19,7 @@ import { yourMap } from './yourMap'
 export const en = {
   badges,
   common,
+  cues,
   files,
   groups,
   home,
@@ -27,6 +30,7 @@ export const en = {
   recording,
   run,
   signIn,
+  thoughts,
   trim,
   welcome,
   yourMap,

@@ -1,6 +1,7 @@
 import type { en } from '../en'
 import { badges } from './badges'
 import { common } from './common'
+import { cues } from './cues'
 import { files } from './files'
 import { groups } from './groups'
 import { home } from './home'
@@ -11,6 +12,7 @@ import { profile } from './profile'
 import { recording } from './recording'
 import { run } from './run'
 import { signIn } from './signIn'
+import { thoughts } from './thoughts'
 import { trim } from './trim'
 import { welcome } from './welcome'
 import { yourMap } from './yourMap'
@@ -18,6 +20,7 @@ import { yourMap } from './yourMap'
 export const es: typeof en = {
   badges,
   common,
+  cues,
   files,
   groups,
   home,
@@ -28,6 +31,7 @@ export const es: typeof en = {
   recording,
   run,
   signIn,
+  thoughts,
   trim,
   welcome,
   yourMap,
