@@ -115,7 +115,7 @@ function addSignedInRoutes(server: FastifyInstance, api: Api, readUpload: Upload
   )
 
   app.get('/runs', takes({ querystring: runChangesQuerySchema }, runChangesSchema), (r) =>
-    listChanges(api, r.userId, r.query.cursor),
+    listChanges(api, r.userId, r.query.cursor, r.query.checksum),
   )
   app.get(
     '/runs/:id',

@@ -1,3 +1,4 @@
+import { countEdit, type EditCounts } from '@relaxed/core/editCounts'
 import { averagePaceSecPerKm } from '@relaxed/core/figures'
 import { zonesForEnds } from '@relaxed/core/route/hiddenZones'
 import type { Pause } from '@relaxed/core/schemas/run'
@@ -13,6 +14,8 @@ import { secureRandom } from '../security/secrets'
 import { checkFigures } from '../uploads/checkUpload'
 import type { Upload } from '../uploads/readUpload'
 
+const editCountsIn = (run: RunRow): EditCounts => JSON.parse(run.editCounts ?? '{}')
+
 export function presentRun(run: RunRow) {
   return {
     ...run,
@@ -21,6 +24,7 @@ export function presentRun(run: RunRow) {
     updatedAt: isoOf(run.updatedAt),
     pauses: JSON.parse(run.pauses) as Pause[],
     zones: zonesIn(run),
+    editCounts: editCountsIn(run),
     avgPaceSecPerKm: averagePaceSecPerKm(run),
   }
 }
@@ -73,7 +77,10 @@ export async function upload({ db, now, erasures }: Api, userId: string, id: str
       overview: route.overview,
       pauses: sent.pauses ?? before?.pauses ?? '[]',
       zones: JSON.stringify(zones),
+      editCounts: sent.editCounts ? JSON.stringify(sent.editCounts) : null,
     }
+    if (before && !sent.editCounts)
+      run.editCounts = JSON.stringify(countEdit(editCountsIn(before), 'server', before, run))
     checkFigures(run, now())
     await writeRun(trx, run)
     if (sent.route) await writeTrack(trx, run, sent.route)

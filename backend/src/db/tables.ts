@@ -39,6 +39,8 @@ export interface RunRow {
   pauses: string
   /** JSON. */
   zones: string
+  /** JSON, or null for a run that has never been edited. */
+  editCounts: string | null
 }
 
 export interface GroupRow {

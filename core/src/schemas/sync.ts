@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { editCountsSchema } from '../editCounts'
 import { LIMITS } from '../limits'
 import {
   hiddenZoneSchema,
@@ -52,10 +53,16 @@ export const runUploadSchema = runSchema
       .optional(),
     /** The version that was edited, or null for a new run. If the server has another, it keeps it. */
     baseUpdatedAt: instantSchema.nullish(),
+    /** If left out, the server counts the changes that it sees. */
+    editCounts: editCountsSchema.optional(),
   })
 export type RunUpload = z.infer<typeof runUploadSchema>
 
-export const serverRunSchema = runSchema.extend({ avgPaceSecPerKm: z.number().nullable() })
+export const serverRunSchema = runSchema.extend({
+  avgPaceSecPerKm: z.number().nullable(),
+  editCounts: editCountsSchema,
+})
+export type ServerRun = z.infer<typeof serverRunSchema>
 
 export const runWithPointsSchema = serverRunSchema.extend({ points: z.array(trackPointSchema) })
 export const runWithPackedPointsSchema = serverRunSchema.extend({ points: z.string() })
