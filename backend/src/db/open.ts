@@ -15,6 +15,7 @@ import * as firstRelease from './migrations/001-first-release'
 import * as overviewsAndHealth from './migrations/002-overviews-and-health'
 import * as editCounts from './migrations/003-edit-counts'
 import * as groups from './migrations/004-groups'
+import * as accounts from './migrations/003-accounts'
 import type { Db, Tables } from './tables'
 
 const MIGRATIONS = {

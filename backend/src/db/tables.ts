@@ -3,6 +3,7 @@ import type { Membership, Period } from '@relaxed/core/challenges'
 import type { ChallengeDraft } from '@relaxed/core/schemas/group'
 import type { Visibility } from '@relaxed/core/schemas/run'
 import type { Units } from '@relaxed/core/units'
+import type { WeightUnit } from '@relaxed/core/weight'
 import type { Kysely } from 'kysely'
 
 // Instants are epoch milliseconds and booleans are 0 or 1, which both databases read alike.
@@ -14,7 +15,10 @@ export interface UserRow {
   displayName: string | null
   units: Units
   weightKg: number | null
+  weightUnit: WeightUnit | null
   messageTime: string | null
+  /** JSON: when each field of the profile was last edited. Null until any has been. */
+  editedAt: string | null
   createdAt: number
   /** Counts this user's changes. Raising it is also how a transaction locks the user. */
   revision: number
@@ -75,12 +79,15 @@ export interface Tables {
     tries: number
     sent: number
     countedUntil: number
+    pendingSeed: string
+    pendingUntil: number
   }
   sessions: {
     id: string
     userId: string
     tokenHash: string
     previousHash: string
+    generation: number
     expiresAt: number
   }
   deletion_requests: { userId: string; requestedAt: number; state: 'pending' | 'done' }
