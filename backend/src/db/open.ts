@@ -21,6 +21,7 @@ import type { Db, Tables } from './tables'
 const MIGRATIONS = {
   '001-first-release': firstRelease,
   '002-overviews-and-health': overviewsAndHealth,
+  '003-accounts': accounts,
   '003-edit-counts': editCounts,
   '004-groups': groups,
 }
