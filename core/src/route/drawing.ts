@@ -1,5 +1,5 @@
 import { SIGNAL_GAP_MS } from '../recording/gate'
-import { runningDistancesM, type Place, type TrackPoint } from '../track'
+import { metresBetween, runningDistancesM, type Place, type TrackPoint } from '../track'
 import { METRES_PER_UNIT, type Units } from '../units'
 import { simplifyLines } from './outline'
 import { placeBetween } from './plane'
@@ -75,4 +75,14 @@ function joinTouching(lines: Place[][]): Place[][] {
 
 export function placesOf({ lines, gaps, ends }: RouteDrawing): Place[] {
   return [...lines.flat(), ...gaps.flat(), ...(ends ? [ends.start, ends.finish] : [])]
+}
+
+/** The marks that stay `roomM` clear of the ends and of each other, as on an out-and-back. */
+export function spacedMarks({ marks, ends }: RouteDrawing, roomM: number): RouteDrawing['marks'] {
+  const taken = ends ? [ends.start, ends.finish] : []
+  return marks.filter(({ place }) => {
+    const isClear = taken.every((other) => metresBetween(other, place) >= roomM)
+    if (isClear) taken.push(place)
+    return isClear
+  })
 }

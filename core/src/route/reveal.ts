@@ -20,6 +20,12 @@ export function revealOf(drawing: RouteDrawing): (share: number) => RouteDrawing
       const tip = from && to ? [placeBetween(from, to, (untilM - fromM) / (toM - fromM))] : []
       return [...line.slice(0, count), ...tip]
     })
-    return { ...drawing, lines: lines.filter(({ length }) => length > 1), gaps: [], marks: [] }
+    const drawn = lines.filter(({ length }) => length > 1)
+    // The flag travels with the tip of the line.
+    const ends = drawing.ends && {
+      start: drawing.ends.start,
+      finish: drawn.at(-1)?.at(-1) ?? drawing.ends.start,
+    }
+    return { lines: drawn, gaps: [], marks: [], ends }
   }
 }

@@ -17,35 +17,45 @@ export interface Camera {
 
 export const WHOLE_ROUTE: Camera = { zoom: 1, pan: { x: 0, y: 0 } }
 
+export interface Viewport extends Size {
+  pixelsPerM: number
+  /** A fixed place, which the grid's lines go through. */
+  origin: Place
+  toPixel(place: Place): Offset
+  toPlace(pixel: Offset): Place
+  /** The fitted view, moved. It costs the same however many places were fitted. */
+  seenBy(camera: Camera): Viewport
+}
+
 /** Fits places into a picture with north up and true proportions. */
 export function viewportFor(
   places: readonly Place[],
   { width, height }: Size,
   padding: number,
-  { zoom, pan } = WHOLE_ROUTE,
-) {
+): Viewport {
   const origin = places[0] ?? { lat: 0, lon: 0 }
   const plane = planeAround(origin)
   const extent = extentOf([origin, ...places].map(plane.toOffset))
   const fit = (room: number, metres: number) =>
     Math.max(1, room - 2 * padding) / Math.max(metres, NARROWEST_VIEW_M)
-  const pixelsPerM = zoom * Math.min(fit(width, extent.width), fit(height, extent.height))
-  const centre = { x: extent.centre.x + pan.x, y: extent.centre.y + pan.y }
 
-  function toPixel(place: Place): Offset {
-    const { x, y } = plane.toOffset(place)
-    return {
-      x: width / 2 + (x - centre.x) * pixelsPerM,
-      y: height / 2 - (y - centre.y) * pixelsPerM,
+  function seenBy({ zoom, pan }: Camera): Viewport {
+    const pixelsPerM = zoom * Math.min(fit(width, extent.width), fit(height, extent.height))
+    const centre = { x: extent.centre.x + pan.x, y: extent.centre.y + pan.y }
+    function toPixel(place: Place): Offset {
+      const { x, y } = plane.toOffset(place)
+      return {
+        x: width / 2 + (x - centre.x) * pixelsPerM,
+        y: height / 2 - (y - centre.y) * pixelsPerM,
+      }
     }
+    function toPlace({ x, y }: Offset): Place {
+      return plane.toPlace({
+        x: centre.x + (x - width / 2) / pixelsPerM,
+        y: centre.y - (y - height / 2) / pixelsPerM,
+      })
+    }
+    return { width, height, pixelsPerM, origin, toPixel, toPlace, seenBy }
   }
-  function toPlace({ x, y }: Offset): Place {
-    return plane.toPlace({
-      x: centre.x + (x - width / 2) / pixelsPerM,
-      y: centre.y - (y - height / 2) / pixelsPerM,
-    })
-  }
-  return { width, height, pixelsPerM, origin, toPixel, toPlace }
+  return seenBy(WHOLE_ROUTE)
 }
-
-export type Viewport = ReturnType<typeof viewportFor>

@@ -45,6 +45,9 @@ const DATE_STYLES = {
   dated: { day: 'numeric', month: 'short', year: 'numeric' },
   long: { day: 'numeric', month: 'long', year: 'numeric' },
   month: { month: 'long', year: 'numeric' },
+  monthName: { month: 'long' },
+  shortMonth: { month: 'short', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
   datedMoment: {
     day: 'numeric',
     month: 'short',
@@ -66,8 +69,11 @@ export function formatInstant(instant: number, timeZone: string, style: DateStyl
   )
 }
 
+export const formatDayInSentence = (day: Day, style: DateStyle) =>
+  formatInstant(Date.parse(day), 'UTC', style)
+
 export function formatDay(day: Day, style: DateStyle): string {
-  const text = formatInstant(Date.parse(day), 'UTC', style)
+  const text = formatDayInSentence(day, style)
   // Spanish writes months and weekdays in lower case, but these begin a line.
   return text.charAt(0).toUpperCase() + text.slice(1)
 }

@@ -1,14 +1,18 @@
+import { spacedMarks, type RouteDrawing } from '@relaxed/core/route/drawing'
+import type { Viewport } from '@relaxed/core/route/viewport'
 import { Circle, G, Path, Text } from 'react-native-svg'
 import { FONT_FAMILY, usePalette } from '../../theme'
 
+const MARK_ROOM = 22
+
 // Each is drawn around 0,0. The flag rises clear of the ring, so both show where a loop closes.
 
-export function StartMarker() {
+function StartMarker() {
   const { green, card } = usePalette()
   return <Circle testID="start-marker" r={8} fill={card} stroke={green} strokeWidth={4} />
 }
 
-export function FinishMarker() {
+function FinishMarker() {
   const { accent, text, card } = usePalette()
   return (
     <G testID="finish-marker" strokeLinejoin="round" strokeLinecap="round">
@@ -20,10 +24,10 @@ export function FinishMarker() {
   )
 }
 
-export function DistanceMarker({ count }: { count: number }) {
+function DistanceMarker({ count }: { count: number }) {
   const { card, green, muted } = usePalette()
   return (
-    <G>
+    <G testID="distance-marker">
       <Circle r={9} fill={card} stroke={green} strokeWidth={1} />
       <Text
         y={3.5}
@@ -37,4 +41,18 @@ export function DistanceMarker({ count }: { count: number }) {
       </Text>
     </G>
   )
+}
+
+/** A route's markers and their places, for either kind of map. */
+export function pinsOf(drawing: RouteDrawing, { pixelsPerM }: Viewport) {
+  const pins = spacedMarks(drawing, MARK_ROOM / pixelsPerM).map(({ place, count }) => ({
+    place,
+    marker: <DistanceMarker count={count} />,
+  }))
+  if (!drawing.ends) return pins
+  return [
+    ...pins,
+    { place: drawing.ends.start, marker: <StartMarker /> },
+    { place: drawing.ends.finish, marker: <FinishMarker /> },
+  ]
 }

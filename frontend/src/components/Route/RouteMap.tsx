@@ -1,96 +1,51 @@
 import { placesOf, type RouteDrawing } from '@relaxed/core/route/drawing'
-import { viewportFor, type Camera } from '@relaxed/core/route/viewport'
-import { useMemo, useState, type ReactNode } from 'react'
-import { StyleSheet, View, type ViewStyle } from 'react-native'
-import Svg from 'react-native-svg'
-import { useProfile } from '../../stores/profile'
+import type { Viewport } from '@relaxed/core/route/viewport'
+import { useCallback, useMemo } from 'react'
+import type { StyleProp, ViewStyle } from 'react-native'
 import { usePalette } from '../../theme'
-import { AppText } from '../AppText'
-import { useSize } from '../useSize'
-import { GridLayer } from './GridLayer'
+import { MapSurface } from './MapSurface'
+import { pinsOf } from './Markers'
 import { RouteLayer } from './RouteLayer'
-import { TileMap } from './TileMap'
 import { useReveal } from './useReveal'
-
-const PADDING = 38
 
 interface Props {
   drawing: RouteDrawing
   /** What a screen reader says, and what shows in place of a route with nothing to draw. */
   label: string
   emptyLabel: string
-  style: ViewStyle
+  style: StyleProp<ViewStyle>
   /** The route to fit, if not the one drawn. */
   framing?: RouteDrawing
-  /** Use the phone's map where it can work. Without this, it is always the grid. */
+  /** Use the phone's map where it can work. Only for a drawing that has stopped changing. */
   tiles?: boolean
+  /** The route draws itself on the grid, before the phone's map takes over. */
   animated?: boolean
-  /** Makes the map movable. The grid shows this camera, with `gridControls` on top. */
-  camera?: Camera
-  gridControls?(pixelsPerM: number): ReactNode
+  movable?: boolean
 }
 
-/** A route on the grid, which needs no network, with the phone's map over it once that loads. */
-export function RouteMap({
-  drawing,
-  label,
-  emptyLabel,
-  style,
-  framing = drawing,
-  tiles,
-  animated,
-  camera,
-  gridControls,
-}: Props) {
-  const { units } = useProfile()
-  const [size, onLayout] = useSize()
-  const [tilesShown, setTilesShown] = useState(false)
+/** One run's route, with its start, finish and distance marks. */
+export function RouteMap({ drawing, framing = drawing, tiles, animated, ...surface }: Props) {
+  const { green } = usePalette()
   const shown = useReveal(drawing, animated)
   const places = useMemo(() => placesOf(framing), [framing])
-  const viewport = useMemo(
-    () => size && viewportFor(places, size, PADDING, camera),
-    [places, size, camera],
+  const drawNative = useCallback(
+    (fitted: Viewport) => ({
+      pins: pinsOf(drawing, fitted),
+      lines: [
+        ...drawing.lines.map((line) => ({ places: line, color: green, width: 5 })),
+        ...drawing.gaps.map((gap) => ({ places: gap, color: green, width: 3, dashed: true })),
+      ],
+    }),
+    [drawing, green],
   )
-  const isEmpty = places.length === 0
-  // A shared route gets no scale bar, since the feed shows no distance.
-  const isOwnRoute = drawing.ends !== null
   return (
-    <View
-      onLayout={onLayout}
-      style={[styles.map, style, { backgroundColor: usePalette().mapGround }]}
+    <MapSurface
+      {...surface}
+      places={places}
+      drawNative={tiles ? drawNative : undefined}
+      holdGrid={shown !== drawing}
     >
-      <View
-        accessible
-        role="img"
-        aria-label={isEmpty ? emptyLabel : label}
-        style={StyleSheet.absoluteFill}
-      >
-        {viewport && !tilesShown && (
-          <Svg width={viewport.width} height={viewport.height}>
-            <GridLayer viewport={viewport} units={isOwnRoute ? units : undefined} />
-            <RouteLayer drawing={shown} viewport={viewport} />
-          </Svg>
-        )}
-      </View>
-      {isEmpty && (
-        <AppText aria-hidden variant="small" tone="muted" centred style={styles.empty}>
-          {emptyLabel}
-        </AppText>
-      )}
-      {viewport && !tilesShown && gridControls?.(viewport.pixelsPerM)}
-      {viewport && tiles && !isEmpty && (
-        <TileMap
-          drawing={shown}
-          viewport={viewport}
-          movable={Boolean(camera)}
-          onShown={() => setTilesShown(true)}
-        />
-      )}
-    </View>
+      {(viewport) => <RouteLayer drawing={shown} viewport={viewport} />}
+    </MapSurface>
   )
 }
-
-const styles = StyleSheet.create({
-  map: { justifyContent: 'center', overflow: 'hidden' },
-  empty: { padding: 16 },
-})

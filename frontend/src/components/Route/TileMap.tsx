@@ -1,26 +1,30 @@
-import type { RouteDrawing } from '@relaxed/core/route/drawing'
+import { metresPerDegree } from '@relaxed/core/ellipsoid'
 import type { Viewport } from '@relaxed/core/route/viewport'
 import type { Place } from '@relaxed/core/track'
-import { useEffect, useState, type ReactNode } from 'react'
+import { useEffect, useMemo, useRef, useState } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
-import MapView, { Marker, Polyline } from 'react-native-maps'
+import MapView, { Marker, Polyline, type MapPressEvent } from 'react-native-maps'
 import Svg from 'react-native-svg'
 import { buildSettings } from '../../device/buildSettings'
 import { isConnected } from '../../device/connection'
-import { usePalette } from '../../theme'
-import { DistanceMarker, FinishMarker, StartMarker } from './Markers'
+import type { NativeDrawing, OnMapPress } from './nativeDrawing'
 
 interface Props {
-  drawing: RouteDrawing
-  /** The view to open on. */
+  drawing: NativeDrawing
+  /** The view to open on. The map moves to a new one. */
   viewport: Viewport
+  visible: boolean
   movable?: boolean
-  onShown(): void
+  onReadyChange(ready: boolean): void
+  onPress?: OnMapPress
 }
 
 // There is no event for tiles that fail, only one for tiles that came.
 const TILE_TIMEOUT_MS = 8000
 const PIN_SIZE = 60
+const PIN_BOX = [-PIN_SIZE / 2, -PIN_SIZE / 2, PIN_SIZE, PIN_SIZE].join(' ')
+const PIN_ANCHOR = { x: 0.5, y: 0.5 }
+const DASHES = [4, 10]
 
 const coordinateOf = ({ lat, lon }: Place) => ({ latitude: lat, longitude: lon })
 
@@ -34,101 +38,90 @@ function regionOf({ width, height, toPlace }: Viewport) {
   }
 }
 
-function Pin({ place, children }: { place: Place; children: ReactNode }) {
-  return (
-    <Marker coordinate={coordinateOf(place)} anchor={{ x: 0.5, y: 0.5 }} tappable={false}>
-      <Svg
-        width={PIN_SIZE}
-        height={PIN_SIZE}
-        viewBox={[-PIN_SIZE / 2, -PIN_SIZE / 2, PIN_SIZE, PIN_SIZE].join(' ')}
-      >
-        {children}
-      </Svg>
-    </Marker>
-  )
+// Android loses a child when another is inserted before it. So pins come first, a change in their
+// number makes a new map, and lines are only ever added or removed at the end.
+function featuresOf({ pins, lines }: NativeDrawing) {
+  return [
+    ...pins.map(({ place, marker }, i) => (
+      <Marker key={`pin${i}`} coordinate={coordinateOf(place)} anchor={PIN_ANCHOR} tappable={false}>
+        <Svg width={PIN_SIZE} height={PIN_SIZE} viewBox={PIN_BOX}>
+          {marker}
+        </Svg>
+      </Marker>
+    )),
+    ...lines.map(({ places, color, width, dashed }, i) => (
+      <Polyline
+        key={`line${i}`}
+        coordinates={places.map(coordinateOf)}
+        strokeColor={color}
+        strokeWidth={width}
+        lineDashPattern={dashed ? DASHES : undefined}
+        zIndex={i}
+      />
+    )),
+  ]
 }
 
-/** The phone's own map. It stays unseen, over the grid, until it has something to show. */
-export function TileMap({
-  drawing: { lines, gaps, marks, ends },
-  viewport,
-  movable = false,
-  onShown,
-}: Props) {
-  const { green } = usePalette()
-  const [state, setState] = useState<'off' | 'loading' | 'shown'>('off')
-  const region = regionOf(viewport)
-  // Android crashes without a key, and across longitude 180 a map may join the line the long way.
-  const possible =
-    (Platform.OS === 'ios' || buildSettings().hasAndroidMapsKey) && region.longitudeDelta > 0
+function LoadingMap({ drawing, viewport, visible, movable, onReadyChange, onPress }: Props) {
+  const [state, setState] = useState<'off' | 'loading' | 'ready'>('off')
+  const map = useRef<MapView>(null)
+  const region = useMemo(() => regionOf(viewport), [viewport])
+  const regionInView = useRef(region)
+  const features = useMemo(() => featuresOf(drawing), [drawing])
 
-  useEffect(() => {
-    if (possible) void isConnected().then((online) => online && setState('loading'))
-  }, [possible])
+  useEffect(() => void isConnected().then((online) => online && setState('loading')), [])
 
   useEffect(() => {
     if (state !== 'loading') return
-    const timer = setTimeout(
-      () => setState((now) => (now === 'loading' ? 'off' : now)),
-      TILE_TIMEOUT_MS,
-    )
+    const timer = setTimeout(() => setState('off'), TILE_TIMEOUT_MS)
     return () => clearTimeout(timer)
   }, [state])
 
-  function show() {
-    setState('shown')
-    onShown()
+  useEffect(() => {
+    if (state !== 'ready') return
+    onReadyChange(true)
+    return () => onReadyChange(false)
+  }, [state, onReadyChange])
+
+  useEffect(() => {
+    if (state === 'ready') map.current?.animateToRegion(region)
+  }, [state, region])
+
+  function press({ nativeEvent: { coordinate } }: MapPressEvent) {
+    const heightM = regionInView.current.latitudeDelta * metresPerDegree(coordinate.latitude).north
+    onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude }, heightM / viewport.height)
   }
 
   if (state === 'off') return null
   return (
     <View
-      style={[StyleSheet.absoluteFill, state !== 'shown' && styles.unseen]}
-      pointerEvents={movable && state === 'shown' ? 'auto' : 'none'}
+      style={[StyleSheet.absoluteFill, !visible && styles.unseen]}
+      pointerEvents={movable && visible ? 'auto' : 'none'}
     >
       <MapView
+        ref={map}
         style={StyleSheet.absoluteFill}
         initialRegion={region}
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
-        {...(Platform.OS === 'ios' ? { onMapReady: show } : { onMapLoaded: show })}
+        onRegionChangeComplete={(moved) => (regionInView.current = moved)}
+        onPress={press}
+        {...{ [Platform.OS === 'ios' ? 'onMapReady' : 'onMapLoaded']: () => setState('ready') }}
       >
-        {lines.map((line, i) => (
-          <Polyline
-            key={i}
-            coordinates={line.map(coordinateOf)}
-            strokeColor={green}
-            strokeWidth={5}
-          />
-        ))}
-        {gaps.map((gap, i) => (
-          <Polyline
-            key={`gap${i}`}
-            coordinates={gap.map(coordinateOf)}
-            strokeColor={green}
-            strokeWidth={3}
-            lineDashPattern={[4, 10]}
-          />
-        ))}
-        {marks.map(({ place, count }) => (
-          <Pin key={`mark${count}`} place={place}>
-            <DistanceMarker count={count} />
-          </Pin>
-        ))}
-        {ends && (
-          <Pin place={ends.start}>
-            <StartMarker />
-          </Pin>
-        )}
-        {ends && (
-          <Pin place={ends.finish}>
-            <FinishMarker />
-          </Pin>
-        )}
+        {features}
       </MapView>
     </View>
   )
+}
+
+/** The phone's own map. It loads unseen, over the grid, and says when it has something to show. */
+export function TileMap(props: Props) {
+  // Android crashes without a key, and across longitude 180 a map may join the line the long way.
+  const possible =
+    (Platform.OS === 'ios' || buildSettings().hasAndroidMapsKey) &&
+    regionOf(props.viewport).longitudeDelta > 0
+  return possible && <LoadingMap key={props.drawing.pins.length} {...props} />
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import { titled } from '../../screenOptions'
+import { YourMap } from '../YourMap/YourMap'
 import { FullMap } from './FullMap'
 import { RunDetail } from './RunDetail'
 import { ShareRun } from './ShareRun'
@@ -10,6 +11,11 @@ export const historyScreens = {
     screen: FullMap,
     options: titled('run.map.title', { gestureEnabled: false }),
     linking: 'run/:id/map',
+  },
+  YourMap: {
+    screen: YourMap,
+    options: titled('yourMap.title', { gestureEnabled: false }),
+    linking: 'map',
   },
   ShareRun: { screen: ShareRun, options: titled('run.share.title'), linking: 'run/:id/share' },
 }

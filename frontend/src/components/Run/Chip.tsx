@@ -1,0 +1,51 @@
+import { Pressable, StyleSheet, View } from 'react-native'
+import { TOUCH_TARGET, usePalette } from '../../theme'
+import { AppText } from '../AppText'
+import { Icon, type IconName } from '../Icon'
+
+interface Props {
+  label: string
+  checked: boolean
+  onPress(): void
+  role?: 'checkbox' | 'radio'
+  icon?: IconName
+}
+
+/** A small pill to tick, inside a full-sized target. */
+export function Chip({ label, checked, onPress, role = 'checkbox', icon }: Props) {
+  const { green, card, divider } = usePalette()
+  const tone = checked ? 'onGreen' : 'text'
+  const look = { backgroundColor: checked ? green : card, borderColor: checked ? green : divider }
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      aria-checked={checked}
+      onPress={onPress}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+    >
+      <View style={[styles.pill, look]}>
+        {icon && <Icon name={icon} tone={tone} size={16} />}
+        <AppText variant="small" tone={tone} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    paddingVertical: 7,
+    paddingHorizontal: 13,
+    borderWidth: 1,
+    borderRadius: 100,
+  },
+  label: { fontWeight: '600' },
+  pressed: { opacity: 0.6 },
+})

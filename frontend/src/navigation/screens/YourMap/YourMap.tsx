@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { AppText } from '../../../components/AppText'
+import { Message } from '../../../components/Message'
+import { Page } from '../../../components/Page'
+import { useRunIndex } from '../../../stores/runs'
+import { useToday } from '../../../stores/today'
+import { COLUMN, GAP, usePalette } from '../../../theme'
+import { RunRow } from '../History/RunRow'
+import { AreaChoice } from './AreaChoice'
+import { DaysOutCalendar } from './DaysOutCalendar'
+import { RoutesMap } from './RoutesMap'
+import { useAllRoutes } from './useAllRoutes'
+import { useMapFocus } from './useMapFocus'
+import { useOutingsSentence } from './useOutingsSentence'
+
+/** Every route on one map, which is drawn on the phone and shown to nobody else. */
+export function YourMap() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { card } = usePalette()
+  const { bottom } = useSafeAreaInsets()
+  const today = useToday()
+  const index = useRunIndex()
+  const sentence = useOutingsSentence()
+  const { routes, areas, isWhole } = useAllRoutes(index)
+  const focus = useMapFocus(index, areas)
+
+  if (!index.length)
+    return (
+      <Page>
+        <Message picture="emptyMap" title={t('yourMap.empty')} body={t('yourMap.emptyHint')} />
+      </Page>
+    )
+  return (
+    <View style={styles.screen}>
+      <RoutesMap
+        routes={routes}
+        highlighted={focus.highlighted}
+        places={focus.places}
+        isWhole={isWhole}
+        onOpenRun={(id) => navigation.navigate('RunDetail', { id })}
+      />
+      <ScrollView
+        style={[styles.panel, { backgroundColor: card }]}
+        contentContainerStyle={[COLUMN, { paddingBottom: bottom + 8 }]}
+      >
+        {focus.runsOfDay.map((entry) => (
+          <RunRow key={entry.id} entry={entry} />
+        ))}
+        {!focus.day && (
+          <View style={styles.words}>
+            <AppText variant="subtitle" heading={2}>
+              {sentence}
+            </AppText>
+            <AppText variant="small" tone="muted">
+              {t(isWhole ? 'yourMap.hint' : 'yourMap.drawing')}
+            </AppText>
+          </View>
+        )}
+        {areas.length > 1 && (
+          <AreaChoice areas={areas} index={index} chosen={focus.area} onChoose={focus.chooseArea} />
+        )}
+        <DaysOutCalendar
+          index={index}
+          today={today}
+          chosen={focus.day}
+          onChoose={focus.toggleDay}
+        />
+      </ScrollView>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  panel: { flexGrow: 0, flexShrink: 1 },
+  // As high as the row that takes its place, so that the calendar stays under the finger.
+  words: {
+    minHeight: 77,
+    justifyContent: 'center',
+    paddingHorizontal: GAP,
+    paddingVertical: 8,
+    gap: 2,
+  },
+})

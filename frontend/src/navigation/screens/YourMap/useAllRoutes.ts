@@ -1,0 +1,52 @@
+import {
+  drawAllRoutes,
+  drawAllRoutesNow,
+  RECENT_RUNS,
+  type AllRoutes,
+} from '@relaxed/core/route/allRoutes'
+import { useEffect, useMemo, useState } from 'react'
+import { readRun, type RunEntry } from '../../../storage/runs'
+
+/** Short enough that dragging the map stays smooth meanwhile. */
+const SLICE_MS = 12
+
+const idsOf = (entries: readonly RunEntry[]) => entries.map(({ id }) => id)
+const readRunOverview = (id: string) => readRun(id)?.overview ?? ''
+
+export const drawRuns = (ids: string[]) => drawAllRoutesNow(ids, readRunOverview)
+
+/** The routes of the newest few runs. */
+export const useRecentRoutes = (index: readonly RunEntry[], count: number) =>
+  useMemo(() => drawRuns(idsOf(index.slice(0, count))), [index, count])
+
+/** The recent routes at once, and all of them a moment later, when `isWhole` turns true. */
+export function useAllRoutes(index: readonly RunEntry[]) {
+  const recent = useRecentRoutes(index, RECENT_RUNS)
+  const hasOlder = index.length > RECENT_RUNS
+  const [drawn, setDrawn] = useState<{ index: typeof index; all: AllRoutes }>()
+
+  useEffect(() => {
+    if (!hasOlder) return
+    const steps = drawAllRoutes(idsOf(index), readRunOverview)
+    // The first wait lets the recent routes reach the screen.
+    let timer = setTimeout(function work() {
+      const until = performance.now() + SLICE_MS
+      let step = steps.next()
+      while (!step.done && performance.now() < until) step = steps.next()
+      if (step.done) setDrawn({ index, all: step.value })
+      else timer = setTimeout(work)
+    }, 100)
+    return () => clearTimeout(timer)
+  }, [index, hasOlder])
+
+  const all = drawn?.index === index ? drawn.all : undefined
+  const areas = useMemo(
+    // The first area keeps the places it opened on, so that the map stays where it was dragged.
+    () =>
+      all?.areas.map((area, i) =>
+        i === 0 && recent.areas[0] ? { ...area, recentPlaces: recent.areas[0].recentPlaces } : area,
+      ) ?? recent.areas.slice(0, hasOlder ? 1 : undefined),
+    [all, recent, hasOlder],
+  )
+  return { routes: (all ?? recent).routes, areas, isWhole: !hasOlder || Boolean(all) }
+}
