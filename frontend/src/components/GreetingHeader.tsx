@@ -7,6 +7,7 @@ import { useProfile } from '../stores/profile'
 import { useCalendar } from '../stores/today'
 import { COLUMN, GAP, TOUCH_TARGET, useLargeText, usePalette } from '../theme'
 import { AppText } from './AppText'
+import { Icon } from './Icon'
 
 function initialsOf(name: string): string {
   const initials = name.split(/\s+/, 2).map((word) => [...word][0])
@@ -27,9 +28,7 @@ export function GreetingHeader({
   const { t } = useTranslation()
   const { header, accent, onAccent } = usePalette()
   const { displayName } = useProfile()
-  const greeting = t(`home.greeting.${useCalendar(({ hour }) => partOfDay(hour))}`, {
-    name: displayName,
-  })
+  const greeting = t(`home.greeting.${useCalendar(({ hour }) => partOfDay(hour))}`)
   const variant = useLargeText() ? 'small' : 'subtitle'
   return (
     <View style={{ backgroundColor: header, paddingTop: useSafeAreaInsets().top }}>
@@ -42,7 +41,7 @@ export function GreetingHeader({
           numberOfLines={2}
           style={styles.title}
         >
-          {title ?? greeting}
+          {title ?? (displayName ? `${greeting}, ${displayName}` : greeting)}
         </AppText>
         <Pressable
           role="button"
@@ -53,9 +52,17 @@ export function GreetingHeader({
             { backgroundColor: accent, opacity: pressed ? 0.7 : 1 },
           ]}
         >
-          <Text aria-hidden allowFontScaling={false} style={[styles.initials, { color: onAccent }]}>
-            {initialsOf(displayName)}
-          </Text>
+          {displayName ? (
+            <Text
+              aria-hidden
+              allowFontScaling={false}
+              style={[styles.initials, { color: onAccent }]}
+            >
+              {initialsOf(displayName)}
+            </Text>
+          ) : (
+            <Icon name="person" tone="onAccent" />
+          )}
         </Pressable>
       </View>
     </View>

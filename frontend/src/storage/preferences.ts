@@ -1,3 +1,4 @@
+import { cueSettingsSchema, NO_CUES } from '@relaxed/core/cues/settings'
 import { z } from 'zod'
 import { deviceStorage } from './files'
 import { createStoredValue } from './storedValue'
@@ -8,4 +9,11 @@ export const storedQuietFigures = createStoredValue(
   'quietFigures',
   z.boolean(),
   () => false,
+)
+
+export const storedCueSettings = createStoredValue(
+  deviceStorage,
+  'cues',
+  cueSettingsSchema,
+  () => NO_CUES,
 )

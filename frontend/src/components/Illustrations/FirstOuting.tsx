@@ -1,3 +1,4 @@
+import { View } from 'react-native'
 import Svg, { Text } from 'react-native-svg'
 import type { StartingPoint } from '../../storage/profile'
 import { FONT_FAMILY, usePalette } from '../../theme'
@@ -26,41 +27,43 @@ const STEPS = [
 export function FirstOuting({ startingPoint }: { startingPoint: StartingPoint }) {
   const { onGreen } = usePalette()
   return (
-    <Svg aria-hidden width="100%" height="100%" viewBox="0 0 360 126">
-      <Fill tone="sky" d="M0 0H360V126H0Z" />
-      <Sun x={284} y={30} size={0.7} />
-      <Cloud x={110} y={18} size={0.6} />
-      <Fill tone="farHill" d="M0 40C60 24 120 30 180 40S300 46 360 32V126H0Z" />
-      <Line tone="path" width={13} d={OUT + ROUND_AND_BACK} />
-      <Line tone="ink" width={3} dotted d={OUT + ROUND_AND_BACK} />
-      <Line tone="accent" width={6} d={JOGS[startingPoint]} />
-      <House x={52} y={86} size={0.62} />
-      <Tree x={16} y={84} size={0.7} />
-      <Tree x={262} y={96} size={0.6} />
-      <Tree x={338} y={66} size={0.7} />
-      <Person
-        pose={startingPoint === 'calmer' ? 'jog' : 'walk'}
-        x={startingPoint === 'calmer' ? 226 : 138}
-        y={70}
-        size={0.7}
-      />
-      {STEPS.map(([x, y]) => (
-        <Dot key={x} x={x} y={y} r={9} tone="green" />
-      ))}
-      {STEPS.map(([x, y], i) => (
-        <Text
-          key={x}
-          x={x}
-          y={y + 4}
-          fill={onGreen}
-          fontFamily={FONT_FAMILY}
-          fontSize={12}
-          fontWeight="700"
-          textAnchor="middle"
-        >
-          {i + 1}
-        </Text>
-      ))}
-    </Svg>
+    <View aria-hidden style={{ aspectRatio: 360 / 126 }}>
+      <Svg width="100%" height="100%" viewBox="0 0 360 126">
+        <Fill tone="sky" d="M0 0H360V126H0Z" />
+        <Sun x={284} y={30} size={0.7} />
+        <Cloud x={110} y={18} size={0.6} />
+        <Fill tone="farHill" d="M0 40C60 24 120 30 180 40S300 46 360 32V126H0Z" />
+        <Line tone="path" width={13} d={OUT + ROUND_AND_BACK} />
+        <Line tone="ink" width={3} dotted d={OUT + ROUND_AND_BACK} />
+        <Line tone="accent" width={6} d={JOGS[startingPoint]} />
+        <House x={52} y={86} size={0.62} />
+        <Tree x={16} y={84} size={0.7} />
+        <Tree x={262} y={96} size={0.6} />
+        <Tree x={338} y={66} size={0.7} />
+        <Person
+          pose={startingPoint === 'calmer' ? 'jog' : 'walk'}
+          x={startingPoint === 'calmer' ? 226 : 138}
+          y={70}
+          size={0.7}
+        />
+        {STEPS.map(([x, y]) => (
+          <Dot key={x} x={x} y={y} r={9} tone="green" />
+        ))}
+        {STEPS.map(([x, y], i) => (
+          <Text
+            key={x}
+            x={x}
+            y={y + 4}
+            fill={onGreen}
+            fontFamily={FONT_FAMILY}
+            fontSize={12}
+            fontWeight="700"
+            textAnchor="middle"
+          >
+            {i + 1}
+          </Text>
+        ))}
+      </Svg>
+    </View>
   )
 }

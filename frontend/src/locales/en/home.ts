@@ -1,9 +1,5 @@
 export const home = {
-  greeting: {
-    morning: 'Good morning, {{name}}',
-    afternoon: 'Good afternoon, {{name}}',
-    evening: 'Good evening, {{name}}',
-  },
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
   openProfile: 'Open your profile',
   today: 'A thought for today',
   runsThisWeek_one: '{{count}} run this week',
@@ -22,21 +18,8 @@ export const home = {
   sample: 'Try a sample run',
   locationFailed: 'Location could not be started, so no run began. Try again.',
   storageFull: 'There is no room on this phone for a run. Free some space and try again.',
-  welcomeBack: 'Good to see you. Whenever you feel like it, a short, easy outing is plenty.',
-  firstRun: {
-    title: {
-      new: 'Your first time out',
-      returning: 'Easing back in',
-      calmer: 'Just you and the route',
-    },
-    intro: {
-      new: 'Head outdoors and begin with a walk.',
-      returning: 'Head outdoors, begin with a walk, and keep it short.',
-      calmer: 'Head outdoors, begin with a walk, and go by feel.',
-    },
-    talk: 'Jog only while you could still talk.',
-    rest: 'Walking counts, and rest days are part of it.',
-    safety: 'If anything hurts or feels wrong, stop and ask a health professional.',
-    dismiss: 'Put this away',
-  },
+  freshWeek: 'A fresh week, whenever you like',
+  welcomeBack: 'Good to see you',
+  stillYours_one: 'Your outing is still here, and still counts.',
+  stillYours_other: 'Your {{count}} outings are all still yours.',
 }

@@ -2,13 +2,43 @@ export const onboarding = {
   progress: 'Step {{step}} of {{steps}}',
   startingPoint: {
     title: 'Where are you starting from?',
-    body: 'This only changes a few words, and stays on your phone. It is fine to skip it.',
+    body: 'Choose one to see a first outing that suits it. Your answer stays on this phone.',
     new: { title: 'New to running', body: 'Or it has been so long that it feels new.' },
     returning: { title: 'Coming back', body: 'After a break, an injury or a long winter.' },
     calmer: {
       title: 'Looking for something calmer',
       body: 'You already run, and would like less noise.',
     },
+  },
+  firstOuting: {
+    new: {
+      title: 'A first time out',
+      steps: [
+        'Walk for a few minutes.',
+        'Jog a few steps, if you like.',
+        'Turn for home while it feels good.',
+        'See your route on a map.',
+      ],
+    },
+    returning: {
+      title: 'An easy way back',
+      steps: [
+        'Walk until you feel warm.',
+        'Jog a little, then walk again.',
+        'Turn for home sooner than you could.',
+        'See your route on a map.',
+      ],
+    },
+    calmer: {
+      title: 'A quieter run',
+      steps: [
+        'Walk a little, and look around.',
+        'Jog by feel, with no pace to hold.',
+        'Turn for home when you like.',
+        'See your route on a map.',
+      ],
+    },
+    cues: 'Cues for when to jog and walk',
   },
   about: { title: 'A little about you', body: 'You can change any of this later.' },
   ready: {

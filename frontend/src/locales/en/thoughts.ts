@@ -1,5 +1,7 @@
 export const thoughts = {
   title: 'For the first weeks',
+  screen: 'First weeks',
+  onProfile: 'Short thoughts, to read again',
   intro: 'Home offers one of these after each of your first outings. Take what is useful.',
   dismiss: 'Put this away',
   safety: 'If anything hurts or feels wrong, stop and ask a health professional.',

@@ -1,9 +1,5 @@
 export const home = {
-  greeting: {
-    morning: 'Buenos días, {{name}}',
-    afternoon: 'Buenas tardes, {{name}}',
-    evening: 'Buenas noches, {{name}}',
-  },
+  greeting: { morning: 'Buenos días', afternoon: 'Buenas tardes', evening: 'Buenas noches' },
   openProfile: 'Abrir tu perfil',
   today: 'Una idea para hoy',
   runsThisWeek_one: '{{count}} salida esta semana',
@@ -22,18 +18,8 @@ export const home = {
   sample: 'Probar una salida de ejemplo',
   locationFailed: 'No se pudo activar la ubicación, así que la salida no ha empezado. Reinténtalo.',
   storageFull: 'No queda sitio en el teléfono para una salida. Libera espacio y reinténtalo.',
-  welcomeBack:
-    'Qué alegría verte. Cuando te apetezca, una vuelta corta y tranquila es más que suficiente.',
-  firstRun: {
-    title: { new: 'Tu primera vez', returning: 'Volver poco a poco', calmer: 'Solo tú y la ruta' },
-    intro: {
-      new: 'Sal al aire libre y empieza caminando.',
-      returning: 'Sal al aire libre, empieza caminando y hazlo corto.',
-      calmer: 'Sal al aire libre, empieza caminando y déjate llevar.',
-    },
-    talk: 'Trota solo mientras puedas hablar.',
-    rest: 'Caminar cuenta, y descansar también forma parte.',
-    safety: 'Si algo te duele o no va bien, para y consulta a un profesional de la salud.',
-    dismiss: 'Cerrar este consejo',
-  },
+  freshWeek: 'Semana nueva, cuando quieras',
+  welcomeBack: 'Qué alegría verte',
+  stillYours_one: 'Tu salida sigue aquí, y sigue contando.',
+  stillYours_other: 'Tus {{count}} salidas siguen siendo tuyas.',
 }

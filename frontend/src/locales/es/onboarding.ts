@@ -2,13 +2,43 @@ export const onboarding = {
   progress: 'Paso {{step}} de {{steps}}',
   startingPoint: {
     title: '¿Desde dónde empiezas?',
-    body: 'Esto solo cambia algunas palabras y se queda en tu teléfono. Puedes saltártelo.',
+    body: 'Elige y verás una primera salida a tu medida. Tu respuesta se queda en el teléfono.',
     new: { title: 'Empiezo a correr', body: 'O hace tanto que parece la primera vez.' },
     returning: {
       title: 'Estoy volviendo',
       body: 'Tras un descanso, una lesión o un invierno largo.',
     },
     calmer: { title: 'Busco algo más tranquilo', body: 'Ya corres y te gustaría menos ruido.' },
+  },
+  firstOuting: {
+    new: {
+      title: 'Una primera salida',
+      steps: [
+        'Camina unos minutos.',
+        'Trota unos pasos, si quieres.',
+        'Vuelve a casa aún con ganas.',
+        'Mira tu ruta en un mapa.',
+      ],
+    },
+    returning: {
+      title: 'Una vuelta suave',
+      steps: [
+        'Camina hasta entrar en calor.',
+        'Trota un poco y vuelve a caminar.',
+        'Vuelve a casa antes de cansarte.',
+        'Mira tu ruta en un mapa.',
+      ],
+    },
+    calmer: {
+      title: 'Correr sin ruido',
+      steps: [
+        'Camina un poco y mira alrededor.',
+        'Trota a tu aire, sin ritmo que seguir.',
+        'Vuelve a casa cuando quieras.',
+        'Mira tu ruta en un mapa.',
+      ],
+    },
+    cues: 'Avisos para trotar y caminar',
   },
   about: { title: 'Un poco sobre ti', body: 'Puedes cambiar todo esto más adelante.' },
   ready: {

@@ -1,5 +1,7 @@
 export const thoughts = {
   title: 'Para las primeras semanas',
+  screen: 'Primeras semanas',
+  onProfile: 'Ideas breves, para releer',
   intro:
     'Tras cada una de tus primeras salidas verás una de estas ideas. Quédate con lo que te sirva.',
   dismiss: 'Cerrar este consejo',

@@ -7,8 +7,13 @@ import { usePhase } from '../../../stores/liveRun'
 import { RADIUS, usePalette } from '../../../theme'
 import { useStart } from './useStart'
 
-/** `roomy` is false on a short screen or with large text, where the card must leave space. */
-export function StartCard({ roomy }: { roomy: boolean }) {
+interface Props {
+  /** False on a short screen or with large text, where the card must leave space. */
+  roomy: boolean
+  isFirst: boolean
+}
+
+export function StartCard({ roomy, isFirst }: Props) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { green, accent, shadow } = usePalette()
@@ -30,7 +35,11 @@ export function StartCard({ roomy }: { roomy: boolean }) {
         <AppText variant={roomy && !phase ? 'figure' : 'subtitle'} tone="onGreen">
           {label}
         </AppText>
-        {roomy && <AppText tone="onGreen">{t(`home.${phase ?? 'startHint'}`)}</AppText>}
+        {roomy && (
+          <AppText tone="onGreen">
+            {t(`home.${phase ?? (isFirst ? 'empty' : 'startHint')}`)}
+          </AppText>
+        )}
       </View>
       <View style={[styles.disc, { backgroundColor: accent, width: roomy ? 72 : 52 }]}>
         <Icon name={phase ? 'arrow-forward' : 'walk'} tone="onAccent" size={roomy ? 40 : 30} />
@@ -48,7 +57,7 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     borderRadius: RADIUS,
   },
-  roomy: { minHeight: 124 },
+  roomy: { minHeight: 108 },
   words: { flex: 1, gap: 2 },
   disc: { aspectRatio: 1, borderRadius: 36, alignItems: 'center', justifyContent: 'center' },
 })

@@ -2,7 +2,6 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
 import { ProfileForm } from '../../../components/Form/ProfileForm'
-import { Landscape } from '../../../components/Landscape'
 import { Notice } from '../../../components/Notice'
 import { PermissionList } from '../../../components/PermissionList'
 import { Section } from '../../../components/Section'
@@ -14,11 +13,13 @@ import {
   useProfile,
 } from '../../../stores/profile'
 import { backToWelcome } from '../../../stores/session'
+import { FirstOutingStep } from './FirstOutingStep'
 import { StartingPoints } from './StartingPoints'
 import { StepFrame } from './StepFrame'
 
 function StartingPointStep() {
   const { t } = useTranslation()
+  const { startingPoint } = useOnboarding()
   return (
     <StepFrame
       step={1}
@@ -27,13 +28,13 @@ function StartingPointStep() {
       onBack={backToWelcome}
       footer={
         <ActionButton
+          kind="second"
           label={t('common.continue')}
-          onPress={() => updateOnboarding({ step: 'about' })}
+          onPress={() => updateOnboarding({ step: startingPoint ? 'firstOuting' : 'about' })}
         />
       }
     >
       <StartingPoints />
-      <Landscape height={150} />
     </StepFrame>
   )
 }
@@ -47,7 +48,9 @@ function AboutStep() {
       step={2}
       title={t('onboarding.about.title')}
       body={t('onboarding.about.body')}
-      onBack={() => updateOnboarding({ step: 'startingPoint' })}
+      onBack={() =>
+        updateOnboarding({ step: onboarding.startingPoint ? 'firstOuting' : 'startingPoint' })
+      }
     >
       <ProfileForm
         initial={initial}
@@ -88,5 +91,6 @@ function ReadyStep({ alone }: { alone: boolean }) {
 export function Onboarding() {
   const { step } = useOnboarding()
   if (step === 'startingPoint') return <StartingPointStep />
+  if (step === 'firstOuting') return <FirstOutingStep />
   return step === 'about' ? <AboutStep /> : <ReadyStep alone={step === 'permissionsOnly'} />
 }

@@ -2,52 +2,42 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { Card } from '../../../components/Card'
-import { Icon } from '../../../components/Icon'
+import { Illustration } from '../../../components/Illustrations/Illustration'
 import { STARTING_POINTS } from '../../../storage/profile'
-import { updateOnboarding, useOnboarding } from '../../../stores/profile'
-import { usePalette } from '../../../theme'
+import { updateOnboarding } from '../../../stores/profile'
+import { useLargeText } from '../../../theme'
 
-const ICONS = {
-  new: 'footsteps-outline',
-  returning: 'partly-sunny-outline',
-  calmer: 'leaf-outline',
-} as const
+const PICTURE_SIZE = 132
 
+/** One tap both chooses and goes on. */
 export function StartingPoints() {
   const { t } = useTranslation()
-  const { green, card } = usePalette()
-  const { startingPoint } = useOnboarding()
-  return (
-    <View role="radiogroup" aria-label={t('onboarding.startingPoint.title')} style={styles.options}>
-      {STARTING_POINTS.map((point) => {
-        const chosen = point === startingPoint
-        return (
-          <Pressable
-            key={point}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => updateOnboarding({ startingPoint: chosen ? null : point })}
-            style={({ pressed }) => pressed && styles.pressed}
-          >
-            <Card style={[styles.option, { borderColor: chosen ? green : card }]}>
-              <Icon name={chosen ? 'checkmark-circle' : ICONS[point]} size={28} />
-              <View style={styles.words}>
-                <AppText variant="strong">{t(`onboarding.startingPoint.${point}.title`)}</AppText>
-                <AppText variant="small" tone="muted">
-                  {t(`onboarding.startingPoint.${point}.body`)}
-                </AppText>
-              </View>
-            </Card>
-          </Pressable>
-        )
-      })}
-    </View>
-  )
+  const stacked = useLargeText()
+  return STARTING_POINTS.map((startingPoint) => (
+    <Card flush key={startingPoint}>
+      <Pressable
+        role="button"
+        onPress={() => updateOnboarding({ startingPoint, step: 'firstOuting' })}
+        style={({ pressed }) => [!stacked && styles.row, pressed && styles.pressed]}
+      >
+        <View style={!stacked && styles.picture}>
+          <Illustration square picture={startingPoint} height={PICTURE_SIZE} />
+        </View>
+        <View style={[styles.words, !stacked && styles.beside]}>
+          <AppText variant="strong">{t(`onboarding.startingPoint.${startingPoint}.title`)}</AppText>
+          <AppText variant="small" tone="muted">
+            {t(`onboarding.startingPoint.${startingPoint}.body`)}
+          </AppText>
+        </View>
+      </Pressable>
+    </Card>
+  ))
 }
 
 const styles = StyleSheet.create({
-  options: { gap: 12 },
-  option: { flexDirection: 'row', alignItems: 'center', borderWidth: 2 },
-  words: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  picture: { width: '40%' },
+  words: { gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
+  beside: { flex: 1 },
   pressed: { opacity: 0.7 },
 })

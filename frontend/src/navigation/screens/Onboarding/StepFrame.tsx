@@ -12,7 +12,7 @@ interface Props {
   /** Left out when this is the only step. */
   step?: number
   title: string
-  body: string
+  body?: string
   onBack?(): void
   footer?: ReactNode
   children: ReactNode
@@ -52,7 +52,7 @@ export function StepFrame({ step, title, body, onBack, footer, children }: Props
         <AppText variant="title" heading={1}>
           {title}
         </AppText>
-        <AppText tone="muted">{body}</AppText>
+        {body && <AppText tone="muted">{body}</AppText>}
       </View>
       {children}
     </Page>

@@ -1,23 +1,22 @@
 import { useIsFocused } from '@react-navigation/native'
 import { estimateCalories } from '@relaxed/core/figures'
+import type { Readout } from '@relaxed/core/recording/readout'
 import { formatDuration } from '@relaxed/core/units'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
-import { Card } from '../../../components/Card'
-import { Icon } from '../../../components/Icon'
-import { Landscape } from '../../../components/Landscape'
 import { Page } from '../../../components/Page'
-import { RouteSketch } from '../../../components/Route/RouteSketch'
 import { FigureGrid } from '../../../components/Run/FigureGrid'
-import { pauseRun, resumeRun, setTimeOnly, usePhase, useTimeOnly } from '../../../stores/liveRun'
+import { pauseRun, resumeRun, usePhase } from '../../../stores/liveRun'
+import { setQuietFigures, useQuietFigures } from '../../../stores/preferences'
 import { useProfile } from '../../../stores/profile'
 import { useReadout } from '../../../stores/readout'
 import { HoldToFinish } from './HoldToFinish'
 import { LiveHints, LiveProblem } from './LiveNotices'
-
-const SIGNAL_ICONS = { good: 'navigate', weak: 'navigate-outline', searching: 'search' } as const
+import { LiveRoute } from './LiveRoute'
+import { LiveSignal } from './LiveSignal'
+import { LiveTurn } from './LiveTurn'
 
 function Controls() {
   const { t } = useTranslation()
@@ -34,27 +33,38 @@ function Controls() {
   )
 }
 
-function Figures() {
+function Figures({ readout }: { readout: Readout }) {
   const { t } = useTranslation()
-  const { readout, sketch } = useReadout(useIsFocused())
   const { weightKg } = useProfile()
+  const quiet = useQuietFigures()
+  const { distanceM, steps } = readout
+  const paceAndCalories = {
+    currentPace: readout.currentPaceSecPerKm,
+    averagePace: readout.averagePaceSecPerKm,
+    calories: estimateCalories(distanceM, weightKg),
+  }
+  return (
+    <View style={styles.figures}>
+      <FigureGrid figures={{ distance: distanceM, ...(!quiet && paceAndCalories), steps }} />
+      <ActionButton
+        kind="quiet"
+        icon={quiet ? 'eye-outline' : 'eye-off-outline'}
+        label={t(quiet ? 'live.showAll' : 'live.showQuiet')}
+        onPress={() => setQuietFigures(!quiet)}
+      />
+    </View>
+  )
+}
+
+function Readings() {
+  const { readout } = useReadout(useIsFocused())
   const paused = usePhase() === 'paused'
-  const timeOnly = useTimeOnly()
   if (!readout) return null
-  const { activeSeconds, distanceM, signal, steps } = readout
+  const { activeSeconds } = readout
   return (
     <>
       <View style={styles.top}>
-        <View style={styles.signal}>
-          <Icon
-            name={paused ? 'pause' : SIGNAL_ICONS[signal]}
-            tone={signal === 'good' ? 'green' : 'muted'}
-            size={16}
-          />
-          <AppText variant="small" tone="muted" aria-live="polite" style={styles.shrink}>
-            {paused ? t('live.paused') : t(`live.signal.${signal}`)}
-          </AppText>
-        </View>
+        <LiveSignal readout={readout} paused={paused} />
         <AppText
           variant="clock"
           role="timer"
@@ -66,58 +76,24 @@ function Figures() {
         </AppText>
       </View>
       <LiveProblem readout={readout} />
-      {timeOnly ? (
-        <Landscape height={200} />
-      ) : (
-        <FigureGrid
-          figures={{
-            distance: distanceM,
-            currentPace: readout.currentPaceSecPerKm,
-            averagePace: readout.averagePaceSecPerKm,
-            calories: estimateCalories(distanceM, weightKg),
-            steps,
-          }}
-        >
-          <Card accessible role="img" aria-label={t('live.routeSoFar')} style={styles.sketch}>
-            {sketch ? (
-              <RouteSketch path={sketch} size={88} />
-            ) : (
-              <AppText variant="small" tone="muted" centred>
-                {t('live.routeComing')}
-              </AppText>
-            )}
-          </Card>
-        </FigureGrid>
-      )}
+      {!paused && <LiveTurn activeSeconds={activeSeconds} />}
+      <LiveRoute />
       <LiveHints minute={Math.floor(activeSeconds / 60)} />
-      <ActionButton
-        kind="quiet"
-        icon={timeOnly ? 'eye-outline' : 'eye-off-outline'}
-        label={t(timeOnly ? 'live.showAll' : 'live.timeOnly')}
-        onPress={() => setTimeOnly(!timeOnly)}
-      />
+      <Figures readout={readout} />
     </>
   )
 }
 
-/** The controls sit apart from the figures, so that the tick never redraws them mid-hold. */
+/** The controls sit apart from the readings, so that the tick never redraws them mid-hold. */
 export function LiveRun() {
   return (
     <Page footer={<Controls />}>
-      <Figures />
+      <Readings />
     </Page>
   )
 }
 
 const styles = StyleSheet.create({
-  top: { alignItems: 'center' },
-  signal: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  shrink: { flexShrink: 1 },
-  sketch: {
-    flexGrow: 1,
-    minHeight: 88,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: 0,
-  },
+  top: { alignItems: 'center', marginTop: -12, marginBottom: -8 },
+  figures: { marginBottom: -16 },
 })

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import Svg from 'react-native-svg'
 import { Person } from './Person'
 import { At, Birds, Cloud, Dot, Fill, House, Line, Sun, Tree } from './scenery'
 
@@ -26,7 +27,7 @@ function Lane({ sky, children }: { sky: ReactNode; children: ReactNode }) {
   )
 }
 
-export const Morning = () => (
+const Morning = () => (
   <Lane
     sky={
       <>
@@ -39,7 +40,7 @@ export const Morning = () => (
   </Lane>
 )
 
-export const Afternoon = () => (
+const Afternoon = () => (
   <Lane
     sky={
       <>
@@ -53,7 +54,7 @@ export const Afternoon = () => (
   </Lane>
 )
 
-export const Evening = () => (
+const Evening = () => (
   <Lane
     sky={
       <>
@@ -76,7 +77,7 @@ const STARS = [
   [20, 104],
 ] as const
 
-export const Night = () => (
+const Night = () => (
   <Lane
     sky={
       <>
@@ -94,3 +95,27 @@ export const Night = () => (
     <Dot x={172} y={134} r={4.5} tone="accent" />
   </Lane>
 )
+
+function sceneAt(hour: number) {
+  if (hour < 5 || hour >= 21) return { sky: 'nightSky', Drawing: Night } as const
+  if (hour < 12) return { sky: 'sky', Drawing: Morning } as const
+  if (hour < 18) return { sky: 'daySky', Drawing: Afternoon } as const
+  return { sky: 'eveningSky', Drawing: Evening } as const
+}
+
+export const skyAt = (hour: number) => sceneAt(hour).sky
+
+export function TimeOfDay({ hour }: { hour: number }) {
+  const { Drawing } = sceneAt(hour)
+  return (
+    <Svg
+      aria-hidden
+      width="100%"
+      height={86}
+      viewBox="-180 90 720 90"
+      preserveAspectRatio="xMidYMax slice"
+    >
+      <Drawing />
+    </Svg>
+  )
+}

@@ -1,0 +1,3 @@
+// A page cannot change the volume of other apps.
+export const lowerOtherAudio = async () => {}
+export const restoreOtherAudio = async () => {}

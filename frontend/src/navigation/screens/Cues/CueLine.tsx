@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native'
+import { hasCues } from '@relaxed/core/cues/settings'
+import { Pressable, StyleSheet } from 'react-native'
+import { AppText } from '../../../components/AppText'
+import { Icon } from '../../../components/Icon'
+import { useCueSettings } from '../../../stores/cues'
+import { TOUCH_TARGET } from '../../../theme'
+import { describeCues } from './words'
+
+/** The quiet line beside Start, which says what is chosen and leads to changing it. */
+export function CueLine() {
+  const navigation = useNavigation()
+  const settings = useCueSettings()
+  const tone = hasCues(settings) ? 'green' : 'muted'
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Cues')}
+      style={({ pressed }) => [styles.line, pressed && styles.pressed]}
+    >
+      <Icon name="chatbubble-ellipses-outline" tone={tone} size={18} />
+      <AppText variant="small" tone={tone} style={styles.words}>
+        {describeCues(settings)}
+      </AppText>
+      <Icon name="chevron-forward" tone={tone} size={16} />
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    minHeight: TOUCH_TARGET,
+  },
+  words: { flexShrink: 1, fontWeight: '600' },
+  pressed: { opacity: 0.6 },
+})

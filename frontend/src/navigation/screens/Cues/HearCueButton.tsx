@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../../components/ActionButton'
+import { Notice } from '../../../components/Notice'
+import { stopSpeaking } from '../../../device/speech'
+import { previewCue, useCueSettings } from '../../../stores/cues'
+
+export function HearCueButton({ kind }: { kind: 'second' | 'quiet' }) {
+  const { t } = useTranslation()
+  const silent = useCueSettings().output === 'vibration'
+  const [spoke, setSpoke] = useState(true)
+  useEffect(() => stopSpeaking, [])
+  return (
+    <>
+      {!spoke && !silent && <Notice attention text={t('cues.noVoice')} />}
+      <ActionButton
+        kind={kind}
+        icon={silent ? 'phone-portrait-outline' : 'volume-medium-outline'}
+        label={t(silent ? 'cues.feel' : 'cues.hear')}
+        onPress={() => previewCue().then(setSpoke)}
+      />
+    </>
+  )
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Card } from '../../../components/Card'
+import { Row } from '../../../components/Row'
+import { Section } from '../../../components/Section'
+import { useCueSettings } from '../../../stores/cues'
+import { GAP } from '../../../theme'
+import { FiguresChoice } from './FiguresChoice'
+import { describeCues } from './words'
+
+/** Profile's part for cues, the first weeks' thoughts and quiet figures. */
+export function RunPreferences() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const settings = useCueSettings()
+  return (
+    <Section title={t('cues.onProfile')}>
+      <Card flush>
+        <Row
+          title={t('cues.title')}
+          details={[describeCues(settings)]}
+          onPress={() => navigation.navigate('Cues')}
+        />
+        <Row
+          title={t('thoughts.title')}
+          details={[t('thoughts.onProfile')]}
+          onPress={() => navigation.navigate('Thoughts')}
+        />
+        <View style={styles.figures}>
+          <FiguresChoice />
+        </View>
+      </Card>
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  figures: { padding: GAP },
+})

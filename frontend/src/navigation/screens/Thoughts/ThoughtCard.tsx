@@ -1,0 +1,70 @@
+import type { Thought } from '@relaxed/core/thoughts'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '../../../components/AppText'
+import { Card } from '../../../components/Card'
+import { guardTaps } from '../../../components/DoubleTapGuard'
+import { Icon, type IconName } from '../../../components/Icon'
+import { IconButton } from '../../../components/IconButton'
+import type { StartingPoint } from '../../../storage/profile'
+import { TOUCH_TARGET, useLargeText } from '../../../theme'
+
+type Name = Thought | `easingIn.${StartingPoint}`
+
+const ICONS: Record<Name, IconName> = {
+  'easingIn.new': 'footsteps-outline',
+  'easingIn.returning': 'partly-sunny-outline',
+  'easingIn.calmer': 'leaf-outline',
+  soreLegs: 'body-outline',
+  easyPace: 'chatbubbles-outline',
+  restDays: 'cafe-outline',
+  walking: 'walk-outline',
+  beingSeen: 'flashlight-outline',
+  heavyDays: 'rainy-outline',
+  shoes: 'shirt-outline',
+  yourOwnWay: 'heart-outline',
+}
+
+export function ThoughtCard({ name, dismiss }: { name: Name; dismiss?(): void }) {
+  const { t } = useTranslation()
+  const largeText = useLargeText()
+  return (
+    <Card style={styles.card}>
+      <View style={styles.top}>
+        {!largeText && <Icon name={ICONS[name]} size={20} />}
+        <AppText variant="strong" heading={2} style={styles.title}>
+          {t(`thoughts.${name}.title`)}
+        </AppText>
+        {dismiss && (
+          <IconButton
+            icon="close"
+            label={t('thoughts.dismiss')}
+            onPress={() => {
+              guardTaps()
+              dismiss()
+            }}
+          />
+        )}
+      </View>
+      <AppText>{t(`thoughts.${name}.body`)}</AppText>
+      {(name.startsWith('easingIn') || name === 'soreLegs') && (
+        <AppText variant="small" tone="muted">
+          {t('thoughts.safety')}
+        </AppText>
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 4, paddingTop: 2, paddingBottom: 12 },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: TOUCH_TARGET,
+    marginRight: -12,
+    marginBottom: -8,
+  },
+  title: { flex: 1, paddingVertical: 8 },
+})
