@@ -12,6 +12,7 @@ import { useToday } from '../../../stores/today'
 import { useLargeText } from '../../../theme'
 import { CueLine } from '../Cues/CueLine'
 import { ThoughtCard } from '../Thoughts/ThoughtCard'
+import { YourMapCard } from '../YourMap/YourMapCard'
 import { SampleRunButton } from './SampleRunButton'
 import { StartCard } from './StartCard'
 import { ThisWeek } from './ThisWeek'
@@ -47,6 +48,7 @@ export function Home() {
           <AppText tone="muted">{t('home.stillYours', { count: runs.length })}</AppText>
         </View>
       )}
+      {isBack && <YourMapCard />}
       <TodayCard roomy={roomy} />
       {isFirst && !roomy && (
         <AppText variant="strong" centred>
@@ -55,7 +57,7 @@ export function Home() {
       )}
       {!isBack && week}
       {thought && !phase && <ThoughtCard {...thought} />}
-      {isBack && week}
+      {isBack ? week : <YourMapCard />}
       <SampleRunButton />
       {largeText && <CueLine />}
     </Page>
