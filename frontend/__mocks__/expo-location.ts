@@ -25,6 +25,7 @@ export async function requestForegroundPermissionsAsync() {
 export const getBackgroundPermissionsAsync = async () => permissionOf(phone, 'background')
 
 export async function requestBackgroundPermissionsAsync() {
+  if (phone.os === 'ios') throw new Error('Info.plist has no purpose string for "Always"')
   promptFor(phone, 'background')
   return getBackgroundPermissionsAsync()
 }
@@ -52,4 +53,5 @@ export const hasStartedLocationUpdatesAsync = async (name) => phone.locationTask
 export async function stopLocationUpdatesAsync(name) {
   if (phone.locationTask?.name !== name) throw new Error(`Task '${name}' not found`)
   phone.locationTask = null
+  phone.process.deferredFixes = []
 }

@@ -3,13 +3,11 @@ import {
   figure,
   holdToFinish,
   jog,
-  kill,
-  openApp,
   openAsGuest,
   recorder,
   screen,
+  setAppState,
   shows,
-  startProcess,
   tap,
 } from '../testing/app'
 import { currentPhone as phone } from '../testing/phone'
@@ -25,20 +23,20 @@ async function start() {
   await tap('Start')
 }
 
-test('acceptance 1: start from nothing', async () => {
+test('a new runner sees an empty Home, with location off until Start, which works', async () => {
   await openAsGuest()
   expect(shows('Your first run starts with one tap.')).toBe(true)
   expect(shows('0 runs this week')).toBe(true)
-  expect(button('Start').props.accessibilityState.disabled).toBeFalsy()
   expect(phone().locationTask).toBeNull()
+  await tap('Start')
+  expect([recorder().status().phase, phone().locationTask.delivering]).toEqual(['recording', true])
 })
 
-test('acceptance 2: locked-screen tracking', async () => {
+test('500 m with the screen locked are measured, as one unbroken line', async () => {
   await start()
-  await startProcess()
+  await setAppState('background')
   await jog(500)
-  await kill()
-  await openApp()
+  await setAppState('active')
   expect(Number(figure('distance'))).toBeCloseTo(0.5, 1)
   await holdToFinish()
   expect(['route-line', 'route-gap', 'start-marker', 'finish-marker'].map(count)).toEqual([
@@ -46,7 +44,7 @@ test('acceptance 2: locked-screen tracking', async () => {
   ])
 })
 
-test('acceptance 3: missing permission', async () => {
+test('without location, Start explains, offers Settings and makes no run', async () => {
   phone().permissions.location = 'blocked'
   await start()
   expect(shows(/Location is not allowed/)).toBe(true)
@@ -55,7 +53,7 @@ test('acceptance 3: missing permission', async () => {
   expect([recorder().status(), phone().locationTask]).toEqual([null, null])
 })
 
-test('acceptance 4: pause', async () => {
+test('ground covered while paused is not counted, and the map shows two lines', async () => {
   await start()
   await jog(150)
   await tap('Pause')
@@ -67,7 +65,7 @@ test('acceptance 4: pause', async () => {
   expect(count('route-line')).toBe(2)
 })
 
-test('acceptance 5: short run', async () => {
+test('a run of 30 seconds can only be discarded', async () => {
   await start()
   await jog(75)
   await holdToFinish()
@@ -76,7 +74,7 @@ test('acceptance 5: short run', async () => {
   expect([recorder().status(), shows('0 runs this week')]).toEqual([null, true])
 })
 
-test('acceptance 6: location stops', async () => {
+test('location stops at Finish, and a stray fix after Save stores nothing', async () => {
   await start()
   await jog(200)
   const { process, locationTask } = phone()

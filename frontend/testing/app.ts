@@ -1,14 +1,14 @@
-import { planeAround } from '@relaxed/core/route/plane'
-import { MONDAY_MORNING, PARK } from '@relaxed/core/testing/routes'
+import { MONDAY_MORNING } from '@relaxed/core/testing/routes'
+import { moveFor, reportSteps, sendDeferredFixes } from './sensors'
 import { currentPhone, newProcess } from './phone'
 
+export { callTask } from './sensors'
+
 let screens
-let here
 let complaints
 
 beforeEach(() => {
   jest.useFakeTimers({ now: MONDAY_MORNING })
-  here = PARK
   complaints = ['error', 'warn'].map((level) => jest.spyOn(console, level).mockClear())
 })
 
@@ -58,20 +58,37 @@ function layOut() {
   return settle(() => waiting.forEach(({ props }) => props.onLayout({ nativeEvent })))
 }
 
-/** Opens the app. `prepare` runs in the new process, before the screens mount. */
-export async function openApp(prepare = () => {}) {
-  await startProcess()
-  currentPhone().appState = 'active'
-  // Loading the library restarts Jest's fake clock.
-  const now = Date.now()
-  const library = require('@testing-library/react-native/pure')
-  jest.setSystemTime(now)
-  await prepare()
+async function mountScreens(library) {
   screens = library
   globalThis.IS_REACT_ACT_ENVIRONMENT = true
   screens.render(require('react').createElement(require('../src/App').App))
   await settle(undefined, 200)
   await layOut()
+}
+
+/** Opens the app. `prepare` runs in the new process, before the app is in front or has screens. */
+export async function openApp(prepare = () => {}) {
+  await startProcess()
+  // Loading the library restarts Jest's fake clock.
+  const now = Date.now()
+  const library = require('@testing-library/react-native/pure')
+  jest.setSystemTime(now)
+  await prepare()
+  await setAppState('active')
+  await mountScreens(library)
+}
+
+/** Android alone: the screens and the step sensor go, and the service keeps the process alive. */
+export async function swipeAway() {
+  await setAppState('background')
+  screens.cleanup()
+  currentPhone().process.steps.clear()
+}
+
+/** Opens the app again after `swipeAway`, in the same process. */
+export async function openSwipedApp() {
+  await setAppState('active')
+  await mountScreens(screens)
 }
 
 /** Opens the app as someone who has been through onboarding without an account. */
@@ -112,45 +129,41 @@ export async function holdToFinish() {
   await settle(undefined, 2000)
 }
 
-function reportSteps(phone) {
-  // Android's sensor is unregistered in the background, though most phones go on counting.
-  if (phone.appState === 'active')
-    phone.process.steps.forEach((listener) => listener(phone.stepTimes.length))
-}
-
 export function setAppState(state) {
   const phone = currentPhone()
   phone.appState = state
-  return settle(() => {
+  phone.process.wasInFront ||= state === 'active'
+  return settle(async () => {
     phone.process.appState.forEach((listener) => listener(state))
-    reportSteps(phone)
+    if (state === 'active') await sendDeferredFixes()
+    reportSteps()
   })
 }
 
-/** Calls the location task as the system would. */
-export async function callTask(data) {
+export function setOnline(online) {
   const phone = currentPhone()
-  if (!phone.locationTask?.delivering) return
-  const task = phone.process.tasks.get(phone.locationTask.name)
-  // An event for a task that is not defined unregisters it.
-  if (!task) phone.locationTask = null
-  await task?.({ data, error: data ? null : { message: 'kCLErrorDomain' } })
+  phone.online = online
+  return settle(() => phone.process.network.forEach((tell) => tell({ isConnected: online })), 100)
 }
 
-/** Due east at 2.5 m/s, with three steps and one fix a second unless `silent`. */
-export async function jog(metres, { silent = false } = {}) {
-  const phone = currentPhone()
-  await settle(async () => {
-    for (let gone = 0; gone < metres; gone += 2.5) {
-      jest.setSystemTime(Date.now() + 1000)
-      here = planeAround(here).toPlace({ x: 2.5, y: 0 })
-      phone.stepTimes.push(Date.now() - 600, Date.now() - 300, Date.now())
-      const coords = { latitude: here.lat, longitude: here.lon, accuracy: 5, speed: 2.5 }
-      if (!silent && phone.process.tasks.size)
-        await callTask({ locations: [{ timestamp: Date.now() - 0.4, coords }] })
-      reportSteps(phone)
-    }
-  }, 1000)
+/** A link is tapped elsewhere while the app is running. */
+export async function openLink(url) {
+  await settle(() => currentPhone().process.links.forEach((listener) => listener({ url })), 200)
+  await layOut()
 }
+
+/** The user moves the phone's clock, and no time passes. */
+export function setClock(byMs) {
+  currentPhone().clockSetByMs += byMs
+  jest.setSystemTime(Date.now() + byMs)
+}
+
+/** See `moveFor` for the ways to move. */
+export const move = (seconds, how) => settle(() => moveFor(seconds, how), 1000)
+
+/** Due east at 2.5 m/s, with three steps and one fix a second unless `silent`. */
+export const jog = (metres, how) => move(metres / 2.5, how)
+
+export const standStill = (seconds, how) => move(seconds, { speedMps: 0, steps: 0, ...how })
 
 export const recorder = () => require('../src/recording/phoneRecorder').phoneRecorder()

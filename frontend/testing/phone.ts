@@ -11,6 +11,8 @@ export function newPhone(os = 'ios') {
     battery: 0.8,
     settings: { apiUrl: 'https://api.example.org' },
     launchUrl: null,
+    /** How far the user has set the clock from the true time. */
+    clockSetByMs: 0,
 
     disk: new Map(),
     diskFull: false,
@@ -26,7 +28,7 @@ export function newPhone(os = 'ios') {
       notifications: 'granted',
       camera: 'undetermined',
     },
-    /** What the user will choose at the next prompts. */
+    /** What the user will do at the next prompts: granted, denied or, on Android, dismissed. */
     answer: 'granted',
     prompts: [],
     precise: true,
@@ -34,6 +36,10 @@ export function newPhone(os = 'ios') {
     /** The registered location task, which the system keeps across restarts. */
     locationTask: null,
     locationStarts: 0,
+    /** Android schedules a job for each delivery. While `jobsHeld`, they wait in `queuedJobs`. */
+    jobsScheduled: 0,
+    jobsHeld: false,
+    queuedJobs: [],
 
     stepTimes: [],
     hasPedometer: true,
@@ -56,6 +62,9 @@ export const newProcess = () => ({
   appState: new Set(),
   network: new Set(),
   steps: new Set(),
+  links: new Set(),
+  deferredFixes: [],
+  splashShowing: true,
   notificationHandler: null,
 })
 
@@ -72,14 +81,14 @@ export function listen(listeners, listener) {
 export function permissionOf(phone, kind) {
   const state = phone.permissions[kind]
   return {
-    status: state === 'blocked' ? 'denied' : state,
+    status: state === 'blocked' || state === 'dismissed' ? 'denied' : state,
     granted: state === 'granted',
-    canAskAgain: state !== 'blocked',
+    canAskAgain: state !== 'blocked' && state !== 'dismissed',
     expires: 'never',
   }
 }
 
-/** iOS prompts once. Android prompts twice. */
+/** iOS prompts once, and Android twice. A dismissed prompt reads as blocked, but shows again. */
 export function promptFor(phone, kind) {
   const state = phone.permissions[kind]
   if (state === 'granted' || state === 'blocked') return

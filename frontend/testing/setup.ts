@@ -25,6 +25,27 @@ jest.mock('react-native/Libraries/AppState/AppState', () => {
   }
 })
 
+jest.mock('react-native/Libraries/Linking/Linking', () => {
+  const { currentPhone, listen } = require('./phone')
+  const phone = currentPhone()
+  return {
+    default: {
+      openURL: jest.fn(async () => {}),
+      openSettings: jest.fn(async () => {}),
+      getInitialURL: async () => phone.launchUrl,
+      addEventListener: (_event, listener) => listen(phone.process.links, listener),
+    },
+  }
+})
+
+// So `jest.setSystemTime` means that time has passed, and `setClock` that the user changed it.
+jest.mock('../src/device/clock', () => {
+  const phone = require('./phone').currentPhone()
+  const trueTime = () => Date.now() - phone.clockSetByMs
+  const startedAt = trueTime()
+  return { monotonicNow: () => trueTime() - startedAt }
+})
+
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),

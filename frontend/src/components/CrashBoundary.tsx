@@ -1,3 +1,4 @@
+import { hideAsync } from 'expo-splash-screen'
 import { Component, type ReactNode } from 'react'
 import { reportCrash } from '../device/crashReports'
 import { i18n } from '../locales/i18n'
@@ -11,7 +12,11 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
 
   static getDerivedStateFromError = () => ({ crashed: true })
 
-  componentDidCatch = reportCrash
+  componentDidCatch(error: unknown) {
+    reportCrash(error)
+    // In a first render, the navigator that would hide the splash screen never gets ready.
+    void hideAsync()
+  }
 
   render() {
     if (!this.state.crashed) return this.props.children
@@ -19,6 +24,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
       <Page bare>
         <Message
           heading={1}
+          picture="crash"
           title={i18n.t('common.crash.title')}
           body={i18n.t('common.crash.body')}
         >

@@ -21,8 +21,10 @@ function PermissionCard({ kind }: { kind: PermissionKind }) {
   const { [kind]: state, location } = usePermissions()
   const title = t(`permissions.${kind}.title`)
   const granted = state === 'granted'
-  // Both systems offer background location only once "while using" has been given.
-  const waiting = kind === 'backgroundLocation' && location !== 'granted'
+  const needed = state !== 'notNeeded'
+  // Android offers background location only once "while using" has been given.
+  const waiting = needed && kind === 'backgroundLocation' && location !== 'granted'
+  const reason = needed ? t(`permissions.${kind}.reason`) : t('permissions.notNeeded')
   return (
     <Card testID={`permission-${kind}`}>
       <View style={styles.top}>
@@ -33,7 +35,7 @@ function PermissionCard({ kind }: { kind: PermissionKind }) {
             {waiting ? t('permissions.locationFirst') : state && t(`permissions.state.${state}`)}
           </AppText>
           <AppText variant="small" tone="muted">
-            {t(`permissions.${kind}.reason`)} {!granted && t(`permissions.${kind}.skipped`)}
+            {reason} {needed && !granted && t(`permissions.${kind}.skipped`)}
           </AppText>
         </View>
       </View>

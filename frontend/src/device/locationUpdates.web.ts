@@ -1,6 +1,8 @@
 import type { RawFix } from '@relaxed/core/recording/fix'
 
 export const TRACKS_WHILE_LOCKED = false
+export const REVIVES_IN_BACKGROUND = false
+export const QUEUE_WAIT_MS = 0
 
 let receiver: (fixes: RawFix[]) => unknown = () => {}
 let watch: number | undefined
@@ -21,6 +23,7 @@ export async function startLocationUpdates() {
           lon: coords.longitude,
           accuracyM: coords.accuracy,
           speedMps: coords.speed,
+          headingDeg: coords.heading,
         },
       ]),
     null,

@@ -10,6 +10,8 @@ export type PermissionState =
   | 'servicesOff'
   /** A browser can only ask by using location, so it waits for Start. */
   | 'askedAtStart'
+  /** The app never asks for it on this system. */
+  | 'notNeeded'
   | 'unavailable'
 
 /** The app cannot ask its way out of these. */

@@ -34,7 +34,9 @@ async function readLocation(): Promise<PermissionState> {
 
 const READ: Record<PermissionKind, () => Promise<PermissionState>> = {
   location: readLocation,
-  backgroundLocation: async () => stateOf(await Location.getBackgroundPermissionsAsync()),
+  // With "Always", iOS could restart GPS in the background with no JavaScript there to stop it.
+  backgroundLocation: async () =>
+    Platform.OS === 'ios' ? 'notNeeded' : stateOf(await Location.getBackgroundPermissionsAsync()),
   motion: async () =>
     (await Pedometer.isAvailableAsync())
       ? stateOf(await Pedometer.getPermissionsAsync())

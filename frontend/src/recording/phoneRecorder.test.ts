@@ -37,7 +37,7 @@ test('updates are asked for with the options that a run needs, and only "while u
     showsBackgroundLocationIndicator: true,
     distanceInterval: 0,
     timeInterval: 1000,
-    deferredUpdatesInterval: 0,
+    deferredUpdatesInterval: isIos() ? 0 : 5000,
     foregroundService: { notificationTitle: 'Your run is going', killServiceOnDestroy: false },
   })
   expect(phone().prompts).toEqual([])
@@ -87,21 +87,27 @@ test('two taps on Start make one run, and location waits for a prompt to close',
   expect(await startRun()).toBe('alreadyRunning')
 })
 
-test('revived by the system after ten minutes, it goes on without the dead time', async () => {
-  await startAndJog(250)
-  await kill()
-  await jog(1500)
-  await startProcess()
-  await jog(250)
-  await openApp()
-  await holdToFinish()
-  const { activeSeconds, distanceM, points } = recorder().finishedRun()
-  expect([activeSeconds, distanceM, points.at(-1).segment]).toEqual([
-    expect.closeTo(200, -1),
-    expect.closeTo(495, -1),
-    1,
-  ])
-})
+// iOS starts no JavaScript in the background.
+const testOnAndroid = isIos() ? () => {} : test
+
+testOnAndroid(
+  'revived by the system after ten minutes, it goes on without the dead time',
+  async () => {
+    await startAndJog(250)
+    await kill()
+    await jog(1500)
+    await startProcess()
+    await jog(250)
+    await openApp()
+    await holdToFinish()
+    const { activeSeconds, distanceM, points } = recorder().finishedRun()
+    expect([activeSeconds, distanceM, points.at(-1).segment]).toEqual([
+      expect.closeTo(200, -1),
+      expect.closeTo(495, -1),
+      1,
+    ])
+  },
+)
 
 test('opened to a run that is still dead, it is paused at its last fix with location off', async () => {
   await startAndJog(250)
@@ -211,7 +217,7 @@ test('moving on after a forgotten Resume brings one reminder, and the screen res
   await jog(400)
   expect(readout).not.toHaveBeenCalled()
   expect(require('react-native').Vibration.vibrate).toHaveBeenCalledTimes(1)
-  expect(phone().presented.get('resume-reminder').title).toBe('Moving again?')
+  expect(phone().presented.get('run-reminder').title).toBe('Moving again?')
 })
 
 test('steps catch up after the screen was locked, and leave out a pause', async () => {

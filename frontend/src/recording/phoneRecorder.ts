@@ -1,14 +1,17 @@
+import { monotonicNow } from '../device/clock'
 import { deviceTimeZone } from '../device/locale'
 import {
   deliverFixesTo,
+  QUEUE_WAIT_MS,
   startLocationUpdates,
   stopLocationUpdates,
 } from '../device/locationUpdates'
 import { newId } from '../device/random'
-import { clearRunNotices, remindToResume, showRunNotice } from '../device/runCues'
+import { dismissRunNotification, showRunNotification } from '../device/runFeedback'
 import { liveRunStorage } from '../storage/files'
 import { journalOn } from '../storage/journal'
 import { createRecorder, type Recorder } from './recorder'
+import { superviseRun } from './superviseRun'
 
 let recorder: Recorder | undefined
 
@@ -17,18 +20,19 @@ export function phoneRecorder(): Recorder {
   return (recorder ??= createRecorder({
     journal: journalOn(liveRunStorage()),
     location: {
-      start: () => startLocationUpdates().then(showRunNotice),
-      stop: () => stopLocationUpdates().then(clearRunNotices),
+      start: () => startLocationUpdates().then(showRunNotification),
+      stop: () => stopLocationUpdates().then(dismissRunNotification),
+      queueWaitMs: QUEUE_WAIT_MS,
     },
     now: () => Date.now(),
+    monotonicNow,
     newId,
     timeZone: deviceTimeZone,
-    remindToResume,
   }))
 }
 
 /** Runs as the bundle loads, since the system may start it for a fix with no screen at all. */
 export function registerRecorder() {
-  deliverFixesTo((fixes) => phoneRecorder().receive(fixes))
-  void phoneRecorder().wake()
+  deliverFixesTo((fixes) => phoneRecorder().addFixes(fixes))
+  superviseRun(phoneRecorder())
 }

@@ -1,19 +1,31 @@
-import { visibilitySchema } from '@relaxed/core/schemas/run'
+import { hiddenZoneSchema, visibilitySchema } from '@relaxed/core/schemas/run'
 import { z } from 'zod'
 import { liveRunStorage } from './files'
 import { createStoredValue } from './storedValue'
 
+const KEY = 'draft'
+
 const draftSchema = z.object({
-  note: z.string(),
-  visibility: visibilitySchema,
-  trimAt: z.number().nullable(),
+  note: z.string().default(''),
+  visibility: visibilitySchema.default('private'),
+  /** Where Trim has put the start and the end, in epoch milliseconds. */
+  trimFrom: z.number().nullable().default(null),
+  trimAt: z.number().nullable().default(null),
+  /** The runner wants the rest or ride at the end, which the summary left out. */
+  keepWhole: z.boolean().default(false),
+  /** The zones in the preview of sharing. The saved run is hidden by these very ones. */
+  previewedZones: z.array(hiddenZoneSchema).default([]),
 })
 
 export type RunDraft = z.infer<typeof draftSchema>
 
-/** What has been chosen on Run summary so far. It is cleared with the run. */
-export const storedRunDraft = createStoredValue(liveRunStorage, 'draft', draftSchema, () => ({
-  note: '',
-  visibility: 'private' as const,
-  trimAt: null,
-}))
+/** What has been chosen on Run summary so far. */
+export const storedRunDraft = createStoredValue(liveRunStorage, KEY, draftSchema, () =>
+  draftSchema.parse({}),
+)
+
+/** A draft must never carry over, least of all its "Shared", to the next run. */
+export function clearRunDraft() {
+  liveRunStorage().remove(KEY)
+  storedRunDraft.reload()
+}

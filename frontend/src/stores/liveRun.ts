@@ -1,16 +1,16 @@
 import type { FinishedRun } from '@relaxed/core/recording/readout'
 import { create } from 'zustand'
-import { whenInFront } from '../device/foreground'
-import { finishFeedback, tapFeedback } from '../device/runCues'
+import { isInFront, whenInFront } from '../device/foreground'
+import { finishFeedback, tapFeedback } from '../device/runFeedback'
 import { phoneRecorder } from '../recording/phoneRecorder'
 import type { Recorder, StartOutcome } from '../recording/recorder'
 import { createSampleRun } from '../recording/sampleRun'
-import { countSteps } from '../recording/stepCounting'
+import { restartStepCounting } from '../recording/stepCounting'
+import { forgetRun, previewAgain, recoverFinishedRun } from '../services/finishedRun'
 import { storedTimeOnly } from '../storage/device'
-import { liveRunStorage } from '../storage/files'
 import { storedRunDraft } from '../storage/runDraft'
 import { useStoredValue } from './useStoredValue'
-import { checkPermission, requestPermission } from './permissions'
+import { checkPermission, requestPermission, usePermissions } from './permissions'
 
 let sample: Recorder | undefined
 
@@ -38,32 +38,43 @@ export const setTimeOnly = storedTimeOnly.write
 function publish() {
   const status = activeRecorder().status()
   const finished = activeRecorder().finishedRun()
+  if (finished) previewAgain(finished)
   const unchanged = JSON.stringify(status) === JSON.stringify(useLiveRun.getState().status)
   if (finished || !unchanged) useLiveRun.setState({ status, finished, isSample: Boolean(sample) })
 }
 
+/** Ties the run to newly mounted screens. Gives the way to undo it. */
 export function connectLiveRun() {
+  const recorder = phoneRecorder()
+  recoverFinishedRun(recorder)
+  void restartStepCounting(recorder)
   publish()
-  return phoneRecorder().subscribe(publish)
+  const stops = [
+    recorder.subscribe(publish),
+    // Android delivers nothing after location is switched back on, until it is asked again.
+    usePermissions.subscribe((now, before) => {
+      if (now.location === 'granted' && before.location === 'servicesOff' && isInFront())
+        void recorder.setInFront(true)
+    }),
+  ]
+  return () => stops.forEach((stop) => stop())
 }
 
-/** The runner is looking at the app. */
-export async function attendRun() {
-  await phoneRecorder().attend()
-  await countSteps(phoneRecorder())
-}
+export const attendRun = async () => {}
+export const resetDraft = () => {}
 
 let starting: Promise<StartOutcome | 'needsLocation'> | undefined
 
 async function askAndStart() {
   const before = await checkPermission('location')
-  const canAsk = before === 'askable' || before === 'askedAtStart'
-  if ((canAsk ? await requestPermission('location') : before) !== 'granted') return 'needsLocation'
+  // Even if it reads as blocked: so does a prompt that was only dismissed, on Android.
+  const shouldAsk = before !== 'granted' && before !== 'servicesOff'
+  if ((shouldAsk ? await requestPermission('location') : before) !== 'granted')
+    return 'needsLocation'
   // Android refuses to start the service until its permission prompt has fully gone.
   await whenInFront()
   const outcome = await phoneRecorder().start()
   if (outcome === 'started') tapFeedback()
-  void countSteps(phoneRecorder())
   return outcome
 }
 
@@ -92,20 +103,11 @@ export function resumeRun() {
 export function finishRun() {
   void activeRecorder().finish()
   finishFeedback()
-  void countSteps(phoneRecorder())
 }
 
 /** Forgets the run in progress, once it is saved or discarded. */
 export function clearRun() {
   const recorder = activeRecorder()
   sample = undefined
-  void recorder.clear()
-  resetDraft()
-  void countSteps(phoneRecorder())
-}
-
-/** A draft must never carry over, least of all its "Shared", to the next run. */
-export function resetDraft() {
-  if (!phoneRecorder().status()) liveRunStorage().empty()
-  storedRunDraft.reload()
+  forgetRun(recorder)
 }

@@ -5,12 +5,16 @@ import { TOUCH_TARGET, usePalette } from '../../theme'
 export interface SliderProps {
   label: string
   spokenValue: string
-  /** It runs from 0 to this, in whole steps, and starts here. */
+  /** It runs from 0 to this, in whole steps. */
   max: number
+  value: number
+  /** The thumb stops at these. */
+  lowerLimit?: number
+  upperLimit?: number
   onChange(value: number): void
 }
 
-export function Slider({ label, spokenValue, max, onChange }: SliderProps) {
+export function Slider({ label, spokenValue, max, onChange, ...position }: SliderProps) {
   const { green, outline } = usePalette()
   return (
     <NativeSlider
@@ -18,7 +22,7 @@ export function Slider({ label, spokenValue, max, onChange }: SliderProps) {
       accessibilityValue={{ text: spokenValue }}
       maximumValue={max}
       step={1}
-      value={max}
+      {...position}
       onValueChange={onChange}
       minimumTrackTintColor={green}
       maximumTrackTintColor={outline}
@@ -29,5 +33,5 @@ export function Slider({ label, spokenValue, max, onChange }: SliderProps) {
 }
 
 const styles = StyleSheet.create({
-  slider: { height: TOUCH_TARGET },
+  slider: { flex: 1, height: TOUCH_TARGET },
 })

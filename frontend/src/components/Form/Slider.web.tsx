@@ -2,16 +2,32 @@ import { TOUCH_TARGET, usePalette } from '../../theme'
 import type { SliderProps } from './Slider'
 
 // The library's web slider cannot be worked from a keyboard.
-export function Slider({ label, spokenValue, max, onChange }: SliderProps) {
+export function Slider({
+  label,
+  spokenValue,
+  max,
+  value,
+  lowerLimit = 0,
+  upperLimit = max,
+  onChange,
+}: SliderProps) {
   return (
     <input
       type="range"
       aria-label={label}
       aria-valuetext={spokenValue}
       max={max}
-      defaultValue={max}
-      onChange={({ target }) => onChange(target.valueAsNumber)}
-      style={{ height: TOUCH_TARGET, margin: 0, accentColor: usePalette().green }}
+      value={value}
+      onChange={({ target }) =>
+        onChange(Math.min(upperLimit, Math.max(lowerLimit, target.valueAsNumber)))
+      }
+      style={{
+        flex: 1,
+        minWidth: 0,
+        height: TOUCH_TARGET,
+        margin: 0,
+        accentColor: usePalette().green,
+      }}
     />
   )
 }

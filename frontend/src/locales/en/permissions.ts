@@ -27,8 +27,11 @@ export const permissions = {
     approximate: 'Approximate only',
     servicesOff: 'Switched off on this phone',
     askedAtStart: 'Your browser will ask when you tap Start',
+    notNeeded: 'Not needed on iPhone',
     unavailable: 'Not available on this phone',
   },
+  notNeeded:
+    'Runs track with the screen locked without it. We do not ask for “Always”, so that GPS can never run once the app is closed.',
   locationFirst: 'Comes after location',
   setUp: 'Set up',
   help: {
@@ -40,6 +43,7 @@ export const permissions = {
       'Location is set to approximate, which cannot draw a route. Turn on precise location in Settings.',
     servicesOff:
       'Location is switched off on this phone. Switch it on in Settings, then come back here.',
+    stillOff: 'Location is still not available. Settings has the switch.',
     readyTitle: 'Location is ready',
     ready: 'Start whenever you like.',
   },

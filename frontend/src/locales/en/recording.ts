@@ -1,18 +1,23 @@
 export const recording = {
-  notice: { title: 'Your run is going', body: 'Location stays on until you finish.' },
+  notification: { title: 'Your run is going', body: 'Location stays on until you finish.' },
   reminder: {
-    channel: 'Reminder to resume',
-    title: 'Moving again?',
-    body: 'Your run is paused. Resume it if you would like this part to count.',
+    channel: 'Reminders during a run',
+    resume: {
+      title: 'Moving again?',
+      body: 'Your run is paused. Resume it if you would like this part to count.',
+    },
+    stillOut: {
+      title: 'Still out?',
+      body: 'Your run is still going. If you are done, finish it, and it will end where you did.',
+    },
   },
   hint: {
-    pocket: 'You can lock your phone and put it away. When you are done, hold the finish button.',
+    pocket: 'You can lock your phone and put it away. GPS uses extra battery until you finish.',
     browser: 'A browser cannot track while the screen is locked, so keep this page open.',
-    battery: 'GPS uses extra battery until you finish.',
     lowBattery: 'Your battery is low, and GPS uses extra. Your run is kept as you go.',
     indoors: 'This app measures outdoor runs by GPS, so a treadmill shows no distance.',
     silent:
-      'No location has come for a minute, so we have asked for it again. Your run so far is safe.',
+      'No location has come for a minute, so distance is not being counted. We have asked for it again, and your run is safe.',
     interrupted:
       'The app was closed for a while, so your run is paused where it stopped. It is safe: resume or finish it.',
     storageFull:
@@ -20,16 +25,37 @@ export const recording = {
     runIsSafe: 'Your run so far is safe.',
     sample: 'This is a sample run on a made-up route, sped up.',
   },
+  notCounting: {
+    poorSignal:
+      'The signal is too weak here, so distance is not being counted. Your time is, and open sky helps.',
+    ride: 'This looks like a ride, so distance is not being counted until you are on foot again.',
+  },
+  length: {
+    km_one: '{{count}} metre',
+    km_other: '{{count}} metres',
+    mi_one: '{{count}} yard',
+    mi_other: '{{count}} yards',
+  },
   tooShort: {
     title: 'That was a short one',
-    body: 'A run needs one minute and 50 metres to be saved. Nothing is wrong: start again whenever you like.',
+    body: 'A run needs one minute and {{least}} to be saved, and this was {{distance}} in {{time}}. Nothing is wrong: start again whenever you like.',
   },
   noDistance: {
     title: 'Your time still mattered',
-    body: 'GPS saw under 50 metres, so there is no route to save. That happens indoors and on a treadmill: this app measures outdoor runs.',
+    body: 'GPS measured under {{least}} on foot, so there is no route to save.',
   },
+  endedEarly: {
+    rest: 'It ends where you stopped, without the long rest after.',
+    ride: 'It ends where you stopped, without the ride after.',
+    kept: 'It runs until you pressed Finish. Rides and rests add time, but no distance.',
+    keepWhole: 'Keep it whole',
+    endEarly: 'End where I stopped',
+  },
+  leftOutRide: 'Part of this looked like a ride, so that part adds no distance.',
+  missedDistance:
+    'The signal was too weak for part of this, so some distance may not have been counted.',
   abandoned:
     'This run was left going for six hours, so we turned location off and ended it where you last moved.',
   wentSilent:
-    'No location came for some minutes, so part of the route may be dashed or absent. Power saving can cause this.',
+    'No location came for some minutes, so part of the route may be dashed or not counted. Power saving can cause this.',
 }

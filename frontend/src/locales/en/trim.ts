@@ -1,12 +1,24 @@
 export const trim = {
-  keepAll: 'Keep it whole',
-  title: 'Trim the end',
-  hint: 'For when the run went on after you had stopped.',
-  body: 'Slide back to where you really finished.',
-  slider: 'Where the run ends',
+  keepAll: 'Leave it untrimmed',
+  title: 'Trim the run',
+  hint: 'For when it started before you did, or went on after.',
+  body: 'Slide to where you really started and finished. The arrows move a few steps at a time.',
+  position: '{{time}}, at {{distance}}',
+  start: {
+    title: 'Start',
+    slider: 'Where the run starts',
+    earlier: 'Start a little earlier',
+    later: 'Start a little later',
+  },
+  end: {
+    title: 'End',
+    slider: 'Where the run ends',
+    earlier: 'End a little earlier',
+    later: 'End a little later',
+  },
   action: 'Trim',
   confirm: {
     title: 'Trim this run?',
-    body: 'It will be {{distance}} in {{time}}, and steps will show a dash. Once saved, the rest cannot be brought back.',
+    body: 'It will be {{distance}} in {{time}}, and steps will show a dash. The rest cannot be brought back.',
   },
 }

@@ -27,8 +27,11 @@ export const permissions = {
     approximate: 'Solo aproximada',
     servicesOff: 'Apagada en este teléfono',
     askedAtStart: 'El navegador preguntará al pulsar Empezar',
+    notNeeded: 'No hace falta en iPhone',
     unavailable: 'No disponible en este teléfono',
   },
+  notNeeded:
+    'Las salidas se registran con la pantalla bloqueada sin este permiso. No pedimos «Siempre», para que el GPS nunca funcione con la app cerrada.',
   locationFirst: 'Va después de la ubicación',
   setUp: 'Configurar',
   help: {
@@ -40,6 +43,7 @@ export const permissions = {
     approximate:
       'La ubicación es aproximada y así no se puede dibujar una ruta. Activa la ubicación precisa en Ajustes.',
     servicesOff: 'La ubicación está apagada en este teléfono. Enciéndela en Ajustes y vuelve aquí.',
+    stillOff: 'La ubicación sigue sin estar disponible. Puedes activarla en Ajustes.',
     readyTitle: 'La ubicación está lista',
     ready: 'Empieza cuando quieras.',
   },

@@ -1,23 +1,28 @@
 export const recording = {
-  notice: {
+  notification: {
     title: 'Tu salida está en curso',
     body: 'La ubicación sigue activa hasta que termines.',
   },
   reminder: {
-    channel: 'Aviso para reanudar',
-    title: '¿En marcha otra vez?',
-    body: 'Tu salida está en pausa. Reanúdala si quieres que esta parte cuente.',
+    channel: 'Avisos durante una salida',
+    resume: {
+      title: '¿En marcha otra vez?',
+      body: 'Tu salida está en pausa. Reanúdala si quieres que esta parte cuente.',
+    },
+    stillOut: {
+      title: '¿Sigues fuera?',
+      body: 'Tu salida sigue en curso. Si ya has acabado, termínala y acabará donde tú paraste.',
+    },
   },
   hint: {
     pocket:
-      'Puedes bloquear el teléfono y guardarlo. Al acabar, mantén pulsado el botón de terminar.',
+      'Puedes bloquear el teléfono y guardarlo. El GPS gasta batería extra hasta que termines.',
     browser:
       'Un navegador no puede seguir tu ruta con la pantalla bloqueada: deja esta página abierta.',
-    battery: 'El GPS gasta batería extra hasta que termines.',
     lowBattery: 'Queda poca batería y el GPS gasta extra. Tu salida se guarda sobre la marcha.',
     indoors: 'Esta app mide salidas al aire libre por GPS, así que una cinta no muestra distancia.',
     silent:
-      'Hace un minuto que no llega la ubicación y la hemos vuelto a pedir. Tu salida está a salvo.',
+      'Hace un minuto que no llega la ubicación, así que no se cuenta la distancia. La hemos vuelto a pedir y tu salida está a salvo.',
     interrupted:
       'La app estuvo cerrada un rato y tu salida está en pausa donde se quedó. Está a salvo: reanúdala o termínala.',
     storageFull:
@@ -25,16 +30,37 @@ export const recording = {
     runIsSafe: 'Tu salida está a salvo.',
     sample: 'Es una salida de ejemplo, acelerada y con una ruta inventada.',
   },
+  notCounting: {
+    poorSignal:
+      'Aquí la señal es muy débil, así que no se cuenta la distancia. El tiempo sí, y el cielo abierto ayuda.',
+    ride: 'Parece que vas en un vehículo, así que no se cuenta la distancia hasta que vuelvas a ir a pie.',
+  },
+  length: {
+    km_one: '{{count}} metro',
+    km_other: '{{count}} metros',
+    mi_one: '{{count}} yarda',
+    mi_other: '{{count}} yardas',
+  },
   tooShort: {
     title: 'Ha sido cortita',
-    body: 'Para guardar una salida hacen falta un minuto y 50 metros. No pasa nada: vuelve a empezar cuando quieras.',
+    body: 'Para guardar una salida hacen falta un minuto y {{least}}, y esta ha sido de {{distance}} en {{time}}. No pasa nada: vuelve a empezar cuando quieras.',
   },
   noDistance: {
     title: 'Tu rato ha valido igual',
-    body: 'El GPS ha visto menos de 50 metros, así que no hay ruta que guardar. Pasa bajo techo y en la cinta: esta app mide salidas al aire libre.',
+    body: 'El GPS ha medido menos de {{least}} a pie, así que no hay ruta que guardar.',
   },
+  endedEarly: {
+    rest: 'Termina donde paraste, sin el descanso largo de después.',
+    ride: 'Termina donde paraste, sin el viaje de después.',
+    kept: 'Llega hasta que pulsaste Terminar. Los viajes y descansos suman tiempo, pero no distancia.',
+    keepWhole: 'Dejarla entera',
+    endEarly: 'Terminar donde paré',
+  },
+  leftOutRide: 'Una parte parecía un viaje en vehículo, así que no suma distancia.',
+  missedDistance:
+    'La señal fue muy débil en una parte, así que puede que no se contara toda la distancia.',
   abandoned:
     'Esta salida llevaba seis horas abierta, así que apagamos la ubicación y la terminamos donde te moviste por última vez.',
   wentSilent:
-    'No llegó la ubicación durante unos minutos, así que parte de la ruta puede salir discontinua o faltar. El ahorro de energía puede causarlo.',
+    'No llegó la ubicación durante unos minutos, así que parte de la ruta puede salir discontinua o no contar. El ahorro de energía puede causarlo.',
 }

@@ -15,11 +15,19 @@ export function LocationHelp() {
   return (
     <Page>
       {state === 'granted' ? (
-        <Message title={t('permissions.help.readyTitle')} body={t('permissions.help.ready')}>
+        <Message
+          picture="ready"
+          title={t('permissions.help.readyTitle')}
+          body={t('permissions.help.ready')}
+        >
           <ActionButton label={t('home.start')} onPress={start} />
         </Message>
       ) : (
-        <Message title={t('permissions.help.title')} body={locationProblem(state)}>
+        <Message
+          picture="noLocation"
+          title={t('permissions.help.title')}
+          body={locationProblem(state)}
+        >
           <SettingsButton state={state} />
           <ActionButton kind="second" label={t('common.retry')} onPress={start} />
         </Message>

@@ -10,7 +10,8 @@ export function useStart() {
   const isHelp = useRoute().name === 'LocationHelp'
   return async () => {
     const outcome = await startRun().catch(() => 'locationFailed' as const)
-    if (outcome === 'needsLocation') navigation.navigate('LocationHelp')
+    if (outcome === 'needsLocation' && isHelp) toast(t('permissions.help.stillOff'))
+    else if (outcome === 'needsLocation') navigation.navigate('LocationHelp')
     else if (outcome === 'storageFull' || outcome === 'locationFailed') toast(t(`home.${outcome}`))
     else if (!isHelp) navigation.navigate('CurrentRun')
     else if (navigation.isFocused()) navigation.dispatch(StackActions.replace('CurrentRun'))

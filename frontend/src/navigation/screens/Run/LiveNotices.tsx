@@ -7,14 +7,14 @@ import { SettingsButton } from '../../../components/SettingsButton'
 import { isBatteryLow } from '../../../device/battery'
 import { TRACKS_WHILE_LOCKED } from '../../../device/locationUpdates'
 import { useLiveRun } from '../../../stores/liveRun'
-import { usePermissions } from '../../../stores/permissions'
+import { useLocationState } from '../../../stores/permissions'
 import { useRunIndex } from '../../../stores/runs'
 
 /** The one thing, if any, that the runner needs to know right now. */
 export function LiveProblem({ readout }: { readout: Readout }) {
   const { t } = useTranslation()
   const { status, isSample } = useLiveRun()
-  const location = usePermissions((states) => states.location) ?? 'granted'
+  const location = useLocationState(!isSample && readout.signal !== 'good')
   if (isSample) return <Notice attention text={t('recording.hint.sample')} />
   if (location !== 'granted' && readout.signal !== 'good')
     return (
@@ -25,13 +25,16 @@ export function LiveProblem({ readout }: { readout: Readout }) {
   const problem = [
     status?.storageFull && t('recording.hint.storageFull'),
     status?.interrupted && t('recording.hint.interrupted'),
-    status?.phase === 'paused' && status.reminded && t('recording.reminder.body'),
+    status?.reminder &&
+      `${t(`recording.reminder.${status.reminder}.title`)} ${t(`recording.reminder.${status.reminder}.body`)}`,
     readout.silent && t('recording.hint.silent'),
+    readout.notCounting && t(`recording.notCounting.${readout.notCounting}`),
     readout.seemsIndoors && t('recording.hint.indoors'),
   ].find(Boolean)
   return problem ? <Notice attention text={problem} /> : null
 }
 
+/** One piece of advice at most, since Live run is read at a glance. */
 export function LiveHints({ minute }: { minute: number }) {
   const { t } = useTranslation()
   const isFirstRun = useRunIndex().length === 0
@@ -39,18 +42,9 @@ export function LiveHints({ minute }: { minute: number }) {
   const [batteryLow, setBatteryLow] = useState(false)
   useEffect(() => void isBatteryLow().then(setBatteryLow, () => {}), [minute])
   if (isSample) return null
-  return (
-    <>
-      {!TRACKS_WHILE_LOCKED && <Notice icon="globe-outline" text={t('recording.hint.browser')} />}
-      {TRACKS_WHILE_LOCKED && isFirstRun && (
-        <Notice icon="lock-closed-outline" text={t('recording.hint.pocket')} />
-      )}
-      {(batteryLow || isFirstRun) && (
-        <Notice
-          icon="battery-half-outline"
-          text={t(batteryLow ? 'recording.hint.lowBattery' : 'recording.hint.battery')}
-        />
-      )}
-    </>
-  )
+  if (batteryLow)
+    return <Notice icon="battery-half-outline" text={t('recording.hint.lowBattery')} />
+  if (!TRACKS_WHILE_LOCKED)
+    return <Notice icon="globe-outline" text={t('recording.hint.browser')} />
+  return isFirstRun ? <Notice icon="lock-closed-outline" text={t('recording.hint.pocket')} /> : null
 }

@@ -1,18 +1,43 @@
 import type { FinishedRun } from '@relaxed/core/recording/readout'
 import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../../components/ActionButton'
 import { BatteryAdvice } from '../../../components/BatteryAdvice'
 import { Notice } from '../../../components/Notice'
+import { useAction } from '../../../components/useAction'
 import { useLiveRun } from '../../../stores/liveRun'
+import { updateDraft, useRunDraft } from '../../../stores/summary'
 
-export function SummaryNotices({ run: { abandoned, wentSilent } }: { run: FinishedRun }) {
+/** Says where the run was ended for the runner, with one tap to have it the other way. */
+function EndedEarly({ reason }: { reason: 'ride' | 'rest' }) {
+  const { t } = useTranslation()
+  const { keepWhole, trimAt } = useRunDraft()
+  const toggle = useAction(() => updateDraft({ keepWhole: !keepWhole }))
+  // An end that they chose in Trim needs no explaining.
+  if (trimAt !== null) return null
+  const text = t(`recording.endedEarly.${keepWhole ? 'kept' : reason}`)
+  return (
+    <Notice icon="flag-outline" text={toggle.error ?? text}>
+      <ActionButton
+        kind="quiet"
+        label={t(`recording.endedEarly.${keepWhole ? 'endEarly' : 'keepWhole'}`)}
+        onPress={toggle.run}
+      />
+    </Notice>
+  )
+}
+
+export function SummaryNotices({ run }: { run: FinishedRun }) {
   const { t } = useTranslation()
   const isSample = useLiveRun((state) => state.isSample)
   return (
     <>
       {isSample && <Notice attention text={t('live.sampleNote')} />}
-      {abandoned && <Notice text={t('recording.abandoned')} />}
-      {wentSilent && <Notice text={t('recording.wentSilent')} />}
-      {wentSilent && <BatteryAdvice />}
+      {run.abandoned && <Notice text={t('recording.abandoned')} />}
+      {run.endedEarly && <EndedEarly reason={run.endedEarly.reason} />}
+      {run.leftOutRide && <Notice icon="bus-outline" text={t('recording.leftOutRide')} />}
+      {run.wentSilent && <Notice text={t('recording.wentSilent')} />}
+      {run.wentSilent && <BatteryAdvice />}
+      {run.missedDistance && !run.wentSilent && <Notice text={t('recording.missedDistance')} />}
     </>
   )
 }

@@ -1,19 +1,38 @@
+import { MIN_RUN_M } from '@relaxed/core/figures'
 import type { FinishedRun } from '@relaxed/core/recording/readout'
+import { formatDuration, type Units } from '@relaxed/core/units'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
 import { Message } from '../../../components/Message'
+import { Notice } from '../../../components/Notice'
 import { Page } from '../../../components/Page'
+import { useProfile } from '../../../stores/profile'
 import { SummaryNotices } from './SummaryNotices'
 
 /** Someone out for this long has not just tapped the wrong button. */
 const REAL_EFFORT_SECONDS = 180
+/** Short lengths are in metres, or in yards for those who use miles. */
+const SHORT_UNIT_M: Record<Units, number> = { km: 1, mi: 0.9144 }
 
 export function TooShort({ run, onDiscard }: { run: FinishedRun; onDiscard(): void }) {
   const { t } = useTranslation()
+  const { units } = useProfile()
+  const length = (metres: number, round: (value: number) => number) =>
+    t(`recording.length.${units}`, { count: round(metres / SHORT_UNIT_M[units]) })
+  const figures = {
+    least: length(MIN_RUN_M, Math.ceil),
+    distance: length(run.distanceM, Math.floor),
+    time: formatDuration(run.activeSeconds),
+  }
   const reason = run.activeSeconds < REAL_EFFORT_SECONDS ? 'tooShort' : 'noDistance'
   return (
     <Page footer={<ActionButton label={t('run.summary.discard')} onPress={onDiscard} />}>
-      <Message title={t(`recording.${reason}.title`)} body={t(`recording.${reason}.body`)} />
+      <Message
+        picture="tooShort"
+        title={t(`recording.${reason}.title`)}
+        body={t(`recording.${reason}.body`, figures)}
+      />
+      {run.seemsIndoors && <Notice text={t('recording.hint.indoors')} />}
       <SummaryNotices run={run} />
     </Page>
   )

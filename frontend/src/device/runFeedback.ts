@@ -5,7 +5,7 @@ import { i18n } from '../locales/i18n'
 import { CHANNELS, createChannels } from './notificationChannels'
 
 const RUNNING = 'run-in-progress'
-const REMINDER = 'resume-reminder'
+const REMINDER = 'run-reminder'
 
 // Without a handler, a notification posted while the app is in front is dropped.
 Notifications.setNotificationHandler({
@@ -17,14 +17,14 @@ Notifications.setNotificationHandler({
   }),
 })
 
-// A cue that fails, say for want of permission, must never get in the way of the run.
-const quietly = (cue: Promise<unknown>) =>
-  cue.then(
+// Feedback that fails, say for want of permission, must never get in the way of the run.
+const quietly = (feedback: Promise<unknown>) =>
+  feedback.then(
     () => {},
     () => {},
   )
 
-const post = (identifier: string, text: 'notice' | 'reminder') =>
+const post = (identifier: string, text: 'notification' | `reminder.${'resume' | 'stillOut'}`) =>
   Notifications.scheduleNotificationAsync({
     identifier,
     content: {
@@ -36,20 +36,19 @@ const post = (identifier: string, text: 'notice' | 'reminder') =>
   })
 
 /** On Android the location service shows its own. */
-export async function showRunNotice() {
-  if (Platform.OS === 'ios') await quietly(post(RUNNING, 'notice'))
+export async function showRunNotification() {
+  if (Platform.OS === 'ios') await quietly(post(RUNNING, 'notification'))
 }
 
-export async function clearRunNotices() {
-  await Promise.all(
-    [RUNNING, REMINDER].map((id) => quietly(Notifications.dismissNotificationAsync(id))),
-  )
-}
+export const dismissRunNotification = () => quietly(Notifications.dismissNotificationAsync(RUNNING))
 
-export function remindToResume() {
+/** One vibration, and a notification that replaces any earlier reminder. */
+export function showReminder(reminder: 'resume' | 'stillOut') {
   Vibration.vibrate()
-  void quietly(createChannels().then(() => post(REMINDER, 'reminder')))
+  return quietly(createChannels().then(() => post(REMINDER, `reminder.${reminder}`)))
 }
+
+export const dismissReminder = () => quietly(Notifications.dismissNotificationAsync(REMINDER))
 
 export const tapFeedback = () =>
   void quietly(Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium))

@@ -1,0 +1,64 @@
+import { isInFront, onAppStateChange } from '../device/foreground'
+import { REVIVES_IN_BACKGROUND } from '../device/locationUpdates'
+import { dismissReminder, showReminder } from '../device/runFeedback'
+import type { Recorder } from './recorder'
+import { countStepsIfDue } from './stepCounting'
+
+// Android runs no timers in the background, so there its deliveries of fixes are the only clock.
+const CHECK_EVERY_MS = { inFront: 1000, behind: 30_000 }
+
+/**
+ * The one subscriber that looks after a run, with or without a screen: it drives the step count,
+ * the reminders, and the checks for silent updates and the six-hour stop.
+ */
+export function superviseRun(recorder: Recorder) {
+  let timer: ReturnType<typeof setInterval> | undefined
+  let timerMs: number | null = null
+  // An earlier process may have left one showing.
+  let mayShowReminder = true
+  let reminders = Promise.resolve()
+
+  function scheduleChecks() {
+    const isOpen = (recorder.status()?.phase ?? 'finished') !== 'finished'
+    const everyMs = isOpen ? CHECK_EVERY_MS[isInFront() ? 'inFront' : 'behind'] : null
+    if (everyMs === timerMs) return
+    clearInterval(timer)
+    timerMs = everyMs
+    if (everyMs) timer = setInterval(check, everyMs)
+  }
+
+  // In turn, so that a dismissal cannot overtake the notification that it is meant for.
+  function updateReminder() {
+    const due = recorder.takeReminder()
+    if (due) {
+      mayShowReminder = true
+      reminders = reminders.then(() => showReminder(due))
+    } else if (mayShowReminder && !recorder.status()?.reminder) {
+      mayShowReminder = false
+      reminders = reminders.then(dismissReminder)
+    }
+  }
+
+  function update() {
+    scheduleChecks()
+    updateReminder()
+    void countStepsIfDue(recorder)
+  }
+
+  function check() {
+    void recorder.check()
+    update()
+  }
+
+  function followAppState() {
+    void recorder.setInFront(isInFront())
+    check()
+  }
+
+  // Fixes queued during the launch arrive before the app counts as in front. They must not
+  // resume a run that has long been dead, when it is the runner who has opened the app.
+  if (!REVIVES_IN_BACKGROUND) void recorder.setInFront(true)
+  recorder.subscribe(update)
+  onAppStateChange(followAppState)
+  followAppState()
+}

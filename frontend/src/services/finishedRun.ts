@@ -1,0 +1,66 @@
+import type { FinishedRun } from '@relaxed/core/recording/readout'
+import { zonesForRun } from '@relaxed/core/route/hiddenZones'
+import { trimRun } from '@relaxed/core/route/trim'
+import type { Recording } from '@relaxed/core/schemas/run'
+import { secureRandom } from '../device/random'
+import type { Recorder } from '../recording/recorder'
+import { storedAccount } from '../storage/device'
+import { clearRunDraft, storedRunDraft, type RunDraft } from '../storage/runDraft'
+import { accountZones, readRun, writeRuns } from '../storage/runs'
+import { leaveOwner } from './account'
+import { addRun } from './runLibrary'
+
+// A run between Finish and Save or Discard.
+
+type Cuts = Pick<RunDraft, 'keepWhole' | 'trimFrom' | 'trimAt'>
+
+/** The run as it would be saved. */
+export function draftedRun(finished: FinishedRun, { keepWhole, trimFrom, trimAt }: Cuts) {
+  const run = keepWhole ? { ...finished, ...finished.endedEarly?.whole } : finished
+  return trimRun(run, { from: trimFrom ?? -Infinity, to: trimAt ?? Infinity })
+}
+
+/** Stores the changes together with the zones that the preview of sharing will then need. */
+export function changeDraft(finished: FinishedRun | null, changes: Partial<RunDraft>) {
+  const draft = { ...storedRunDraft.read(), ...changes }
+  const isTyping = Object.keys(changes).join() === 'note'
+  if (finished && draft.visibility === 'groups' && !isTyping) {
+    const known = [...accountZones(), ...draft.previewedZones]
+    draft.previewedZones = zonesForRun(draftedRun(finished, draft), known, secureRandom)
+  }
+  storedRunDraft.write(draft)
+}
+
+/** Late fixes can move the end of a run that is being previewed. */
+export function previewAgain(finished: FinishedRun) {
+  try {
+    if (storedRunDraft.read().visibility === 'groups') changeDraft(finished, {})
+  } catch {
+    // On a full phone the earlier zones stay, and Save adds any that the run lacks.
+  }
+}
+
+/** Forgets the run and its draft, once it is saved or discarded. */
+export function forgetRun(recorder: Recorder) {
+  void recorder.clear()
+  clearRunDraft()
+}
+
+/** Throws if the phone is full, and the run is then still waiting. */
+export function addDraftedRun(run: Recording) {
+  // The account was deleted from another phone mid-run. This run outlives it, without an account.
+  if (storedAccount.read()?.ending === 'deleted') leaveOwner(true)
+  const { note, visibility, previewedZones } = storedRunDraft.read()
+  addRun(run, { note: note.trim() || null, visibility }, previewedZones)
+}
+
+/** Completes a Save that the app died in, and drops a draft that has lost its run. */
+export function recoverFinishedRun(recorder: Recorder) {
+  const id = recorder.status()?.id
+  const saved = id && readRun(id)
+  if (saved) {
+    writeRuns([saved])
+    forgetRun(recorder)
+  }
+  if (!id) clearRunDraft()
+}
