@@ -28,11 +28,17 @@ async function reachPermissions() {
 test('each prompt waits for its own tap, and background location for location', async () => {
   await reachPermissions()
   expect([phone().prompts, card('backgroundLocation').queryByRole('button')]).toEqual([[], null])
-  for (const kind of ['location', 'backgroundLocation', 'motion', 'notifications']) {
+  const background = isIos() ? [] : ['backgroundLocation']
+  for (const kind of ['location', ...background, 'motion', 'notifications']) {
     await setUp(kind)
     expect(says(kind, 'On')).toBe(true)
   }
-  expect(phone().prompts).toEqual(['location', 'background', 'motion', 'notifications'])
+  expect(phone().prompts).toEqual([
+    'location',
+    ...(isIos() ? [] : ['background']),
+    'motion',
+    'notifications',
+  ])
   expect(phone().locationStarts).toBe(0)
 })
 
