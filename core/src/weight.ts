@@ -3,6 +3,9 @@ import { readTypedNumber } from './typedNumber'
 export const WEIGHT_UNITS = ['kg', 'lb'] as const
 export type WeightUnit = (typeof WEIGHT_UNITS)[number]
 
+export const weightUnitForRegion = (region: string | null): WeightUnit =>
+  region === 'US' ? 'lb' : 'kg'
+
 const KG_PER_UNIT: Record<WeightUnit, number> = { kg: 1, lb: 0.45359237 }
 
 /** Kilograms, unrounded so that pounds come back as typed. Null if blank, NaN if unreadable. */

@@ -15,6 +15,7 @@ import { toast, Toaster } from 'sonner-native'
 import { ActionButton } from './components/ActionButton'
 import { BadgeCelebration } from './components/BadgeCelebration'
 import { CrashBoundary } from './components/CrashBoundary'
+import { DoubleTapGuard } from './components/DoubleTapGuard'
 import { ICON_FONT } from './components/Icon'
 import { Message } from './components/Message'
 import { Page } from './components/Page'
@@ -46,7 +47,12 @@ function OpenElsewhere() {
   const { t } = useTranslation()
   return (
     <Page bare>
-      <Message heading={1} title={t('common.elsewhere.title')} body={t('common.elsewhere.body')}>
+      <Message
+        picture="otherTab"
+        heading={1}
+        title={t('common.elsewhere.title')}
+        body={t('common.elsewhere.body')}
+      >
         <ActionButton label={t('common.elsewhere.action')} onPress={takePageBack} />
       </Message>
     </Page>
@@ -73,6 +79,7 @@ export function App() {
           <View role="main" style={[styles.fill, { backgroundColor: palette.ground }]}>
             <CrashBoundary>{isOpenElsewhere() ? <OpenElsewhere /> : <Connected />}</CrashBoundary>
             <Toaster theme={mode} position="top-center" animation={TOAST_MOTION} />
+            <DoubleTapGuard />
           </View>
         </ThemeProvider>
       </SafeAreaProvider>

@@ -1,27 +1,42 @@
 import { missingBadges } from '@relaxed/core/badges'
+import { dateEdits, fieldsIn, laterEdits, withEdits } from '@relaxed/core/profileEdits'
 import type { EarnedBadges, User } from '@relaxed/core/schemas/account'
-import type { Profile } from '@relaxed/core/schemas/profile'
+import type { ProfilePatch } from '@relaxed/core/schemas/profile'
 import { isoOf, type Api } from '../api'
-import { withdraw } from '../db/contributions'
-import { addDeletionRequest } from '../db/deletions'
-import { endMembership, groupsOf, lockGroupsOfUser, removeGroup } from '../db/groups'
 import type { UserRow } from '../db/tables'
-import { addBadges, asUser, nameOf, readBadges, readUser, updateProfile } from '../db/users'
+import {
+  addBadges,
+  asUser,
+  editTimesOf,
+  nameOf,
+  readBadges,
+  readUser,
+  updateProfile,
+} from '../db/users'
 
 export function presentUser(user: UserRow): User {
   return {
     ...user,
     email: user.email ?? '',
     displayName: nameOf(user),
+    hasName: user.displayName !== null,
+    weightUnit: user.weightUnit ?? undefined,
+    editedAt: editTimesOf(user),
     createdAt: isoOf(user.createdAt),
-    onboarded: user.displayName !== null,
+    onboarded: user.editedAt !== null,
   }
 }
 
 export const show = async ({ db }: Api, userId: string) => presentUser(await readUser(db, userId))
 
-export async function edit(api: Api, userId: string, changes: Partial<Profile>) {
-  await asUser(api.db, userId, (trx) => updateProfile(trx, userId, changes))
+export async function edit(api: Api, userId: string, { editedAt, ...changes }: ProfilePatch) {
+  await asUser(api.db, userId, async (trx) => {
+    const known = editTimesOf(await readUser(trx, userId))
+    const dated = withEdits(dateEdits(changes, known, api.now()), { editedAt: editedAt ?? {} })
+    const edits = laterEdits(dated, known)
+    if (fieldsIn(edits).length)
+      await updateProfile(trx, userId, withEdits({ editedAt: known }, edits))
+  })
   return show(api, userId)
 }
 
@@ -40,14 +55,4 @@ export async function mergeBadges({ db }: Api, userId: string, offered: EarnedBa
   }
 }
 
-/** Takes the user out of everyone's view at once. The job erases the rest. */
-export async function requestDeletion({ db, now }: Api, userId: string) {
-  await asUser(db, userId, async (trx) => {
-    await lockGroupsOfUser(trx, userId)
-    await withdraw(trx, 'userId', userId)
-    for (const { id, creatorId } of await groupsOf(trx, userId).execute())
-      await (creatorId === userId ? removeGroup(trx, id) : endMembership(trx, id, userId, now()))
-    await addDeletionRequest(trx, userId, now())
-  })
-  return { state: 'pending' as const }
-}
+export { requestDeletion } from './deletion'

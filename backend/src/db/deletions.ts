@@ -4,6 +4,7 @@ import type { Db } from './tables'
 export async function addDeletionRequest(db: Db, userId: string, now: number) {
   await db
     .insertInto('deletion_requests')
+    .ignore()
     .values({ userId, requestedAt: now, state: 'pending' })
     .execute()
   await db

@@ -1,23 +1,26 @@
-import type { Bearer } from '../security/tokens'
-import type { Db } from './tables'
+import type { ExpressionBuilder } from 'kysely'
+import type { Bearer, RefreshToken } from '../security/tokens'
+import type { Db, Tables } from './tables'
 
 /** Long enough to sit out a winter or an injury and still be signed in. */
 const IDLE_LIFE_MS = 400 * 24 * 3600_000
 
-export async function addSession(
-  db: Db,
-  { userId, sessionId }: Bearer,
-  tokenHash: string,
-  now: number,
-) {
-  const session = {
-    id: sessionId,
-    userId,
-    tokenHash,
-    previousHash: '',
-    expiresAt: now + IDLE_LIFE_MS,
-  }
-  await db.insertInto('sessions').values(session).execute()
+const columnsFor = ({ hash, generation }: RefreshToken, now: number) => ({
+  tokenHash: hash,
+  generation,
+  expiresAt: now + IDLE_LIFE_MS,
+})
+
+export async function addSession(db: Db, token: RefreshToken, now: number) {
+  await db
+    .insertInto('sessions')
+    .values({
+      id: token.sessionId,
+      userId: token.userId,
+      previousHash: '',
+      ...columnsFor(token, now),
+    })
+    .execute()
 }
 
 export async function sessionExists(db: Db, { sessionId }: Bearer) {
@@ -26,30 +29,29 @@ export async function sessionExists(db: Db, { sessionId }: Bearer) {
   )
 }
 
-/** The token before the current one works until the current one is used. */
-export async function rotateSession(
-  db: Db,
-  { sessionId }: Bearer,
-  usedHash: string,
-  nextHash: string,
-  now: number,
-) {
+/**
+ * The token before the current one works until the current one is used. So does a later one, which
+ * can only mean that the database was restored from a backup.
+ */
+const isOpenedBy =
+  ({ sessionId, hash, generation }: RefreshToken) =>
+  (eb: ExpressionBuilder<Tables, 'sessions'>) =>
+    eb('id', '=', sessionId).and(
+      eb('tokenHash', '=', hash).or('previousHash', '=', hash).or('generation', '<', generation),
+    )
+
+export async function rotateSession(db: Db, used: RefreshToken, next: RefreshToken, now: number) {
   const { numUpdatedRows } = await db
     .updateTable('sessions')
-    .set({ tokenHash: nextHash, previousHash: usedHash, expiresAt: now + IDLE_LIFE_MS })
-    .where('id', '=', sessionId)
+    .set({ previousHash: used.hash, ...columnsFor(next, now) })
+    .where(isOpenedBy(used))
     .where('expiresAt', '>', now)
-    .where((eb) => eb.or({ tokenHash: usedHash, previousHash: usedHash }))
     .executeTakeFirstOrThrow()
   return numUpdatedRows > 0
 }
 
-export async function removeSession(db: Db, { sessionId }: Bearer, usedHash: string) {
-  await db
-    .deleteFrom('sessions')
-    .where('id', '=', sessionId)
-    .where((eb) => eb.or({ tokenHash: usedHash, previousHash: usedHash }))
-    .execute()
+export async function removeSession(db: Db, used: RefreshToken) {
+  await db.deleteFrom('sessions').where(isOpenedBy(used)).execute()
 }
 
 export async function removeStaleSessions(db: Db, now: number) {

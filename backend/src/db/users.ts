@@ -1,10 +1,14 @@
-import { DEFAULT_MESSAGE_TIME, DEFAULT_NAME, type Profile } from '@relaxed/core/schemas/profile'
+import type { ProfileEdits } from '@relaxed/core/profileEdits'
+import { DEFAULT_MESSAGE_TIME, type EditTimes } from '@relaxed/core/schemas/profile'
 import { randomUUID } from 'node:crypto'
 import { accountDeleted } from '../api'
 import type { Db, Tables, UserRow } from './tables'
 import { inTransaction } from './transaction'
 
-export const nameOf = ({ displayName }: Pick<UserRow, 'displayName'>) => displayName ?? DEFAULT_NAME
+/** The API always gives a name, even for someone who has chosen none. */
+export const nameOf = ({ displayName }: Pick<UserRow, 'displayName'>) => displayName ?? 'Runner'
+
+export const editTimesOf = ({ editedAt }: UserRow): EditTimes => JSON.parse(editedAt ?? '{}')
 
 export async function findOrAddUser(db: Db, email: string, now: number): Promise<UserRow> {
   const known = await db
@@ -17,7 +21,9 @@ export async function findOrAddUser(db: Db, email: string, now: number): Promise
     displayName: null,
     units: 'km',
     weightKg: null,
+    weightUnit: null,
     messageTime: DEFAULT_MESSAGE_TIME,
+    editedAt: null,
   } as const
   const user = { id: randomUUID(), email, createdAt: now, revision: 0, ...profile }
   await db.insertInto('users').values(user).execute()
@@ -50,9 +56,13 @@ export function asUser<T>(db: Db, userId: string, work: (trx: Db) => Promise<T>)
   })
 }
 
-export async function updateProfile(db: Db, id: string, changes: Partial<Profile>) {
-  if (Object.keys(changes).length)
-    await db.updateTable('users').set(changes).where('id', '=', id).execute()
+/** `editedAt` holds the times of every field, not only of those that change. */
+export async function updateProfile(db: Db, id: string, { editedAt, ...changes }: ProfileEdits) {
+  await db
+    .updateTable('users')
+    .set({ ...changes, editedAt: JSON.stringify(editedAt) })
+    .where('id', '=', id)
+    .execute()
 }
 
 export function readBadges(db: Db, userId: string) {

@@ -30,19 +30,39 @@ export async function readAccessToken({ secret, now }: Api, token: string): Prom
   }
 }
 
-// It names its user, so a phone can be told of a deletion after the session's row is gone.
-export const newRefreshToken = ({ userId, sessionId }: Bearer, unguessable = randomToken()) =>
-  `${userId}.${sessionId}.${unguessable}`
+/** What a refresh token says. Only its hash is ever stored. */
+export interface RefreshToken extends Bearer {
+  hash: string
+  /** How many refreshes came before it. 0 unless the signature holds. */
+  generation: number
+}
 
-export function bearerOf(refreshToken: string): Bearer {
-  const [userId = '', sessionId = ''] = refreshToken.split('.')
-  return { userId, sessionId }
+const signatureOf = ({ secret }: Api, parts: unknown[]) =>
+  keyedHash(secret, 'generation', parts.join('.'))
+
+// It names its user, so a phone can be told of a deletion after the session's row is gone.
+export function newRefreshToken(
+  api: Api,
+  { userId, sessionId }: Bearer,
+  unguessable = randomToken(),
+  generation = 0,
+) {
+  const parts = [userId, sessionId, unguessable, generation]
+  return [...parts, signatureOf(api, parts)].join('.')
+}
+
+export function readRefreshToken(api: Api, token: string): RefreshToken {
+  const hashOf = (text: string) => keyedHash(api.secret, 'refresh', text)
+  const parts = token.split('.').slice(0, 4)
+  const [userId = '', sessionId = '', , generation] = parts
+  const hash = hashOf(token)
+  // Hashes are compared, so that timing tells nothing of the signature.
+  const isSigned = hash === hashOf([...parts, signatureOf(api, parts)].join('.'))
+  return { userId, sessionId, hash, generation: isSigned ? Number(generation) : 0 }
 }
 
 /** Always the same for one token, so a refresh that is repeated after a lost reply is harmless. */
-export function successorOf({ secret }: Api, refreshToken: string): string {
-  return newRefreshToken(bearerOf(refreshToken), keyedHash(secret, 'successor', refreshToken))
+export function successorOf(api: Api, token: string): string {
+  const used = readRefreshToken(api, token)
+  return newRefreshToken(api, used, keyedHash(api.secret, 'successor', token), used.generation + 1)
 }
-
-export const hashRefreshToken = ({ secret }: Api, token: string) =>
-  keyedHash(secret, 'refresh', token)

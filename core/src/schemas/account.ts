@@ -1,9 +1,12 @@
 import { z } from 'zod'
 import { BADGES } from '../badges'
-import { profileSchema } from './profile'
+import { editTimesSchema, profileSchema } from './profile'
 import { instantSchema } from './run'
 
 export const CODE_LENGTH = 6
+export const CODE_LIFE_MS = 10 * 60_000
+
+export const isWholeCode = (code: string) => new RegExp(`^\\d{${CODE_LENGTH}}$`).test(code)
 
 export const emailSchema = z
   .string()
@@ -36,7 +39,13 @@ export const userSchema = profileSchema.extend({
   id: z.uuid(),
   email: z.string(),
   createdAt: instantSchema,
-  /** False until the user has chosen a display name. */
+  /** A stand-in while `hasName` is false. */
+  displayName: z.string(),
+  hasName: z.boolean().default(true),
+  /** Absent until a phone has chosen one. */
+  weightUnit: profileSchema.shape.weightUnit.optional(),
+  editedAt: editTimesSchema.default({}),
+  /** False until any of the profile has been filled in. */
   onboarded: z.boolean(),
 })
 export type User = z.infer<typeof userSchema>
@@ -51,3 +60,13 @@ export type EarnedBadges = z.infer<typeof earnedBadgesSchema>
 export const badgeListSchema = z.object({ badges: earnedBadgesSchema })
 
 export const deletionSchema = z.object({ state: z.enum(['pending', 'done']) })
+
+export const MOST_PER_DELETION_CHECK = 20
+
+const checkList = z.array(z.string().max(512)).max(MOST_PER_DELETION_CHECK).default([])
+
+/** `receipts` prove deletions that the server may have forgotten. `userIds` are asked about. */
+export const deletionCheckSchema = z.object({ receipts: checkList, userIds: checkList })
+export type DeletionCheck = z.infer<typeof deletionCheckSchema>
+
+export const deletedUsersSchema = z.object({ deleted: z.array(z.string()) })

@@ -1,20 +1,36 @@
 import { z } from 'zod'
 import { LIMITS } from '../limits'
 import { UNITS } from '../units'
-import { boundedText } from './text'
+import { WEIGHT_UNITS } from '../weight'
+import { LATEST_INSTANT } from './run'
+import { visibleText } from './text'
 
 export const DEFAULT_MESSAGE_TIME = '08:00'
-/** Shown until a name is chosen. The address is never used for one, since groups see names. */
-export const DEFAULT_NAME = 'Runner'
+
+export const displayNameSchema = visibleText(LIMITS.displayName)
 
 export const profileSchema = z.object({
-  displayName: boundedText(1, LIMITS.displayName),
+  /** Null until one is chosen. The address is never used for one, since groups see names. */
+  displayName: displayNameSchema.nullable(),
   units: z.enum(UNITS),
   weightKg: z.number().min(LIMITS.minWeightKg).max(LIMITS.maxWeightKg).nullable(),
+  weightUnit: z.enum(WEIGHT_UNITS),
   messageTime: z
     .string()
     .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Must be a time as HH:mm')
     .nullable(),
 })
-
 export type Profile = z.infer<typeof profileSchema>
+
+/** When each field was last edited, in epoch milliseconds. */
+export const editTimesSchema = z.partialRecord(
+  profileSchema.keyof(),
+  z.int().min(0).max(LATEST_INSTANT),
+)
+export type EditTimes = z.infer<typeof editTimesSchema>
+
+/** A field with no time is edited now. */
+export const profilePatchSchema = profileSchema
+  .partial()
+  .extend({ editedAt: editTimesSchema.optional() })
+export type ProfilePatch = z.infer<typeof profilePatchSchema>

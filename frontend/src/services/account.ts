@@ -1,26 +1,18 @@
 import { missingBadges } from '@relaxed/core/badges'
-import { profileSchema, type Profile } from '@relaxed/core/schemas/profile'
+import { profileSchema } from '@relaxed/core/schemas/profile'
 import { removeSharedFiles } from '../device/files'
 import { storedAccount, storedAsGuest } from '../storage/device'
 import { setPendingChange } from '../storage/outbox'
 import { currentOwner, eraseOwner, guestOwner } from '../storage/owner'
-import {
-  storedBadges,
-  storedOnboarding,
-  storedProfileEdits,
-  storedProfile,
-  storedWeightUnit,
-} from '../storage/profile'
+import { storedBadges, storedOnboarding, storedProfile } from '../storage/profile'
 import { readAllRuns, readPoints, readRun, writePoints, writeRuns } from '../storage/runs'
 import { revokeSession, type SignIn } from './authService'
+import { editProfile } from './profile'
 import { sync } from './sync/queue'
+import { acceptProfile } from './sync/syncProfile'
 import { readTokens, removeTokens, writeTokens } from './tokens'
 
-export function editProfile(changes: Partial<Profile>) {
-  if (storedAccount.read()) storedProfileEdits.update((edits) => ({ ...edits, ...changes }))
-  storedProfile.update((profile) => ({ ...profile, ...changes }))
-  void sync()
-}
+export { editProfile }
 
 /** The guest's copy is erased only once all of it has been written to the account. */
 function adoptGuestRuns() {
@@ -41,7 +33,6 @@ export async function enterAccount({ user, ...tokens }: SignIn, keepGuestData: b
     profile: storedProfile.read(),
     onboarding: storedOnboarding.read(),
     badges: storedBadges.read(),
-    weightUnit: storedWeightUnit.read(),
   }
   const guestWasReady = guest.onboarding.step === 'done'
   await writeTokens(tokens)
@@ -49,15 +40,14 @@ export async function enterAccount({ user, ...tokens }: SignIn, keepGuestData: b
 
   const isNewHere = storedOnboarding.read().step === 'startingPoint'
   if (isNewHere && user.onboarded) {
-    storedProfile.write(profileSchema.parse(user))
+    acceptProfile(user)
     storedOnboarding.update((onboarding) => ({
       ...onboarding,
       step: guestWasReady ? 'done' : 'permissionsOnly',
     }))
   } else if (isNewHere && guestWasReady && keepGuestData) {
     storedOnboarding.write(guest.onboarding)
-    storedWeightUnit.write(guest.weightUnit)
-    editProfile(guest.profile)
+    editProfile(profileSchema.parse(guest.profile))
   }
   if (keepGuestData) {
     storedBadges.update((own) => [...own, ...missingBadges(own, guest.badges)])

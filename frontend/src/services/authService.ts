@@ -1,4 +1,4 @@
-import { signInSchema } from '@relaxed/core/schemas/account'
+import { deletedUsersSchema, signInSchema, type DeletionCheck } from '@relaxed/core/schemas/account'
 import { z } from 'zod'
 import { deviceLanguage } from '../device/locale'
 import { send } from './client'
@@ -16,6 +16,9 @@ export const verifyCode = (email: string, code: string) =>
 
 export const revokeSession = (refreshToken: string) =>
   send({ method: 'POST', url: '/auth/sign-out', data: { refreshToken } }, z.object({}))
+
+export const postDeletionCheck = (data: DeletionCheck) =>
+  send({ method: 'POST', url: '/auth/deletions', data }, deletedUsersSchema)
 
 export async function isLocalServer(): Promise<boolean> {
   return (await send({ url: '/health' }, z.object({ mode: z.string() }))).mode === 'local'

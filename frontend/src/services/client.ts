@@ -13,6 +13,8 @@ export class ApiError extends Error {
     readonly code: ErrorCode | 'unreachable' = 'unreachable',
     /** How long the server asked to be left alone. */
     readonly retryAfterSeconds?: number,
+    /** With `account_deleted`, the proof of it. */
+    readonly receipt?: string,
   ) {
     super(`API call failed: ${code}`)
   }
@@ -37,7 +39,12 @@ function apiErrorOf(error: unknown): ApiError {
   const body = errorSchema.safeParse(data).data
   // A hotel's sign-in page or a proxy can send any status. Only "too large" is worth believing.
   if (!body) return status === 413 ? new ApiError(status, 'too_large') : new ApiError()
-  return new ApiError(status, body.code as ErrorCode, Number(headers?.['retry-after']) || undefined)
+  return new ApiError(
+    status,
+    body.code as ErrorCode,
+    Number(headers?.['retry-after']) || undefined,
+    body.receipt,
+  )
 }
 
 /** One call with no token. Throws an ApiError, which holds nothing of the request. */

@@ -4,12 +4,12 @@ import {
   userSchema,
   type EarnedBadges,
 } from '@relaxed/core/schemas/account'
-import type { Profile } from '@relaxed/core/schemas/profile'
+import type { ProfilePatch } from '@relaxed/core/schemas/profile'
 import { sendSignedIn } from './signedIn'
 
 export const getMe = () => sendSignedIn({ url: '/me' }, userSchema)
 
-export const patchMe = (data: Partial<Profile>) =>
+export const patchMe = (data: ProfilePatch) =>
   sendSignedIn({ method: 'PATCH', url: '/me', data }, userSchema)
 
 export const putBadges = (badges: EarnedBadges) =>

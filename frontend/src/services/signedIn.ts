@@ -1,19 +1,44 @@
 import { tokensSchema, type Tokens } from '@relaxed/core/schemas/account'
 import type { AxiosRequestConfig } from 'axios'
 import type { ZodType } from 'zod'
-import { storedAccount, type Account } from '../storage/device'
+import { storedAccount, storedReceipts, type Ending } from '../storage/device'
+import { createOwnerCache } from '../storage/owner'
 import { ApiError, failedWith, send } from './client'
 import { readTokens, writeTokens } from './tokens'
 
+/** Three times as long as a backup may be kept. */
+const RECEIPT_LIFE_MS = 90 * 24 * 3600_000
+
+// A later one overrules an earlier. After "expired", nobody can say what the server has.
+const ENDINGS = [null, 'signOut', 'expired', 'deleted']
+
 /** Asks for the account to be left. That waits for any run in progress. */
-export function endAccount(ending: Account['ending']) {
-  storedAccount.update(
-    (account) =>
-      account && { ...account, ending: account.ending === 'deleted' ? 'deleted' : ending },
-  )
+export function endAccount(ending: Ending) {
+  const account = storedAccount.read()
+  if (account && ENDINGS.indexOf(ending) > ENDINGS.indexOf(account.ending))
+    storedAccount.write({ ...account, ending })
 }
 
-const isUnauthorised = (error: unknown) => error instanceof ApiError && error.status === 401
+/** One for each time that someone signs in, even to the same account. */
+const currentSignIn = createOwnerCache(() => ({ hasReceipt: false }))
+
+function keepReceipt({ receipt }: ApiError) {
+  if (!receipt || currentSignIn().hasReceipt) return
+  storedReceipts.update((kept) => [...kept, { receipt, keepUntil: Date.now() + RECEIPT_LIFE_MS }])
+  currentSignIn().hasReceipt = true
+}
+
+function endRefusedAccount(refusal: ApiError) {
+  try {
+    keepReceipt(refusal)
+    endAccount(refusal.code === 'account_deleted' ? 'deleted' : 'expired')
+  } catch {
+    // The phone is full. The caller still gets the refusal, and the next call brings it again.
+  }
+}
+
+const isUnauthorised = (error: unknown): error is ApiError =>
+  error instanceof ApiError && error.status === 401
 
 let refreshing: Promise<Tokens> | undefined
 
@@ -39,9 +64,9 @@ async function refresh(stale: Tokens, checkAccount: () => void): Promise<Tokens>
  * account. A reply that comes after a change of account is dropped.
  */
 export async function sendSignedIn<T>(request: AxiosRequestConfig, reply: ZodType<T>): Promise<T> {
-  const accountId = storedAccount.read()?.id
+  const signIn = currentSignIn()
   function checkAccount() {
-    if (!accountId || storedAccount.read()?.id !== accountId) throw new ApiError()
+    if (!storedAccount.read() || currentSignIn() !== signIn) throw new ApiError()
   }
   function sendWith({ accessToken }: Tokens) {
     checkAccount()
@@ -61,8 +86,7 @@ export async function sendSignedIn<T>(request: AxiosRequestConfig, reply: ZodTyp
     return result
   } catch (error) {
     checkAccount()
-    if (isUnauthorised(error))
-      endAccount(failedWith(error, 'account_deleted') ? 'deleted' : 'expired')
+    if (isUnauthorised(error)) endRefusedAccount(error)
     throw error
   }
 }

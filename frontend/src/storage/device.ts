@@ -7,9 +7,12 @@ const accountSchema = z.object({
   email: z.string(),
   /** Set when the account is to be left as soon as no run is in progress. */
   ending: z.enum(['signOut', 'expired', 'deleted']).nullable(),
+  /** Set from asking for deletion until the outcome is known, with the runs not yet sent by then. */
+  deletionAsked: z.object({ unsentRunIds: z.array(z.string()) }).optional(),
 })
 
 export type Account = z.infer<typeof accountSchema>
+export type Ending = NonNullable<Account['ending']>
 
 export const storedAccount = createStoredValue(
   deviceStorage,
@@ -30,5 +33,40 @@ export const storedPendingInvite = createStoredValue(
   deviceStorage,
   'pendingInvite',
   z.string().nullable(),
+  () => null,
+)
+
+/** The address that a code was last asked for, so that it outlasts a trip to the mail app. */
+export const storedCodeRequest = createStoredValue(
+  deviceStorage,
+  'codeRequest',
+  z.object({ email: z.string(), askedAt: z.number() }).nullable(),
+  () => null,
+)
+
+/** Accounts that are signed out but still have files here. */
+export const storedFormerAccounts = createStoredValue(
+  deviceStorage,
+  'formerAccounts',
+  z.array(accountSchema.pick({ id: true, email: true })),
+  () => [],
+)
+
+/** The server's sealed proof of each deletion. Nothing on the phone can tell whose it was. */
+export const storedReceipts = createStoredValue(
+  deviceStorage,
+  'deletionReceipts',
+  z.array(z.object({ receipt: z.string(), keepUntil: z.number() })),
+  () => [],
+)
+
+const accountNewsSchema = z.enum(['expired', 'deleted', 'deletedRunKept', 'notDeleted'])
+export type AccountNews = z.infer<typeof accountNewsSchema>
+
+/** What became of the account, for the screens to explain. */
+export const storedAccountNews = createStoredValue(
+  deviceStorage,
+  'accountNews',
+  accountNewsSchema.nullable(),
   () => null,
 )

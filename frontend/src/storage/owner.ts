@@ -20,7 +20,7 @@ const caches = new Map<object, unknown>()
 let cachedOwner: string | undefined
 const ownerChanged = createEmitter()
 
-/** Fires when another owner takes over, or one is erased. By then every owner cache is empty. */
+/** Fires when another owner takes over, or the current one is erased. By then every owner cache is empty. */
 export const onOwnerChange = ownerChanged.subscribe
 
 /** The one place where state is reset, so that nothing of one owner's can reach the next. */
@@ -64,9 +64,10 @@ export function createOwnerValue<T>(
 }
 
 export function eraseOwner(owner: string) {
+  const isCurrent = owner === currentOwner()
   // The files go first, which makes room on a full phone for whatever is written next.
   eraseStorage(`routes.${owner}`)
   eraseStorage(`owner.${owner}`)
   if (owner === guestOwner()) storedGuest.update((count) => count + 1)
-  resetOwnerState()
+  if (isCurrent) resetOwnerState()
 }

@@ -1,28 +1,38 @@
 import { earnedBadgesSchema } from '@relaxed/core/schemas/account'
-import { DEFAULT_MESSAGE_TIME, DEFAULT_NAME, profileSchema } from '@relaxed/core/schemas/profile'
+import { DEFAULT_MESSAGE_TIME, editTimesSchema, profileSchema } from '@relaxed/core/schemas/profile'
 import { UNITS, unitsForRegion } from '@relaxed/core/units'
-import { WEIGHT_UNITS } from '@relaxed/core/weight'
+import { WEIGHT_UNITS, weightUnitForRegion } from '@relaxed/core/weight'
 import { z } from 'zod'
 import { deviceRegion } from '../device/locale'
-import { createOwnerValue } from './owner'
+import { createOwnerValue, ownerStorage } from './owner'
 
-export const storedProfile = createOwnerValue('profile', profileSchema, () => ({
-  displayName: DEFAULT_NAME,
+const storedProfileSchema = profileSchema.extend({
+  weightUnit: profileSchema.shape.weightUnit.default(() => weightUnitForRegion(deviceRegion())),
+  editedAt: editTimesSchema,
+  /** It has edits that the server has yet to confirm. */
+  isUnsent: z.boolean(),
+  /** The time that switching the daily message back on returns to. */
+  lastMessageTime: profileSchema.shape.messageTime.unwrap(),
+})
+export type StoredProfile = z.infer<typeof storedProfileSchema>
+
+export const storedProfile = createOwnerValue('profile', storedProfileSchema, () => ({
+  displayName: null,
   units: unitsForRegion(deviceRegion()),
   weightKg: null,
+  weightUnit: weightUnitForRegion(deviceRegion()),
   messageTime: DEFAULT_MESSAGE_TIME,
+  editedAt: {},
+  isUnsent: false,
+  lastMessageTime: DEFAULT_MESSAGE_TIME,
 }))
 
-/** Changes that the server has yet to confirm. */
-export const storedProfileEdits = createOwnerValue(
-  'profileEdits',
-  profileSchema.partial(),
-  () => ({}),
-)
-
-export const storedWeightUnit = createOwnerValue('weightUnit', z.enum(WEIGHT_UNITS), () =>
-  deviceRegion() === 'US' ? 'lb' : 'kg',
-)
+export function writeProfile(profile: StoredProfile) {
+  storedProfile.write({
+    ...profile,
+    lastMessageTime: profile.messageTime ?? profile.lastMessageTime,
+  })
+}
 
 export const storedBadges = createOwnerValue('badges', earnedBadgesSchema, () => [])
 
@@ -53,3 +63,15 @@ export const storedOnboarding = createOwnerValue('onboarding', onboardingSchema,
   typed: null,
   firstRunCardDismissed: false,
 }))
+
+/** The same values of an owner who is not the current one. */
+export function readProfileOf(owner: string) {
+  const storage = ownerStorage(owner)
+  return {
+    profile: storage.read('profile', storedProfileSchema),
+    onboarding: storage.read('onboarding', onboardingSchema),
+    badges: storage.read('badges', earnedBadgesSchema) ?? [],
+  }
+}
+
+export const storedProfileEdits = { read: () => ({}) }

@@ -1,55 +1,60 @@
-import { LIMITS } from '@relaxed/core/limits'
-import { DEFAULT_NAME, profileSchema } from '@relaxed/core/schemas/profile'
 import { UNITS } from '@relaxed/core/units'
-import { readWeightKg, WEIGHT_UNITS, weightIn } from '@relaxed/core/weight'
+import { readWeightKg, WEIGHT_UNITS, weightIn, type WeightUnit } from '@relaxed/core/weight'
 import { revalidateLogic, useForm } from '@tanstack/react-form'
+import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { i18n } from '../../locales/i18n'
 import type { ProfileText } from '../../storage/profile'
 import { ActionButton } from '../ActionButton'
+import { AppText } from '../AppText'
 import { Card } from '../Card'
 import { Notice } from '../Notice'
 import { useAction } from '../useAction'
 import { Choice } from './Choice'
 import { Field } from './Field'
-import { bind, textProblem } from './fieldRules'
+import { bind } from './fieldRules'
+import { profileProblems } from './profileRules'
 
 interface Props {
+  /** If it changes, as after an edit on another phone, whatever was not retyped follows it. */
   initial: ProfileText
   submitLabel: string
   onSubmit(typed: ProfileText): void
   onType?(typed: ProfileText): void
+  /** Saves a choice at once. The form then shows it only when it comes back in `initial`. */
+  onChoose?(choice: Partial<Pick<ProfileText, 'units' | 'weightUnit'>>): void
 }
 
-function weightProblem({ weight, weightUnit: unit }: ProfileText) {
-  if (profileSchema.shape.weightKg.safeParse(readWeightKg(weight, unit)).success) return undefined
-  const [min, max] = [
-    Math.ceil(weightIn(unit, LIMITS.minWeightKg)),
-    Math.floor(weightIn(unit, LIMITS.maxWeightKg)),
-  ]
-  return i18n.t('profile.weight.invalid', { min, max, unit })
-}
+const FIELDS = ['name', 'units', 'weight', 'weightUnit'] as const
 
-function problemsOf({ value }: { value: ProfileText }) {
-  const name = textProblem(
-    profileSchema.shape.displayName,
-    LIMITS.displayName,
-    value.name.trim() || DEFAULT_NAME,
-  )
-  const weight = weightProblem(value)
-  return name || weight ? { fields: { name, weight } } : undefined
-}
-
-export function ProfileForm({ initial, submitLabel, onSubmit, onType }: Props) {
+export function ProfileForm({ initial, submitLabel, onSubmit, onType, onChoose }: Props) {
   const { t } = useTranslation()
-  const submit = useAction(onSubmit)
+  const save = useAction((write: () => void) => write())
   const form = useForm({
     defaultValues: initial,
     validationLogic: revalidateLogic(),
-    validators: { onDynamic: problemsOf },
+    validators: { onDynamic: profileProblems },
     listeners: { onChange: ({ formApi }) => onType?.(formApi.state.values) },
-    onSubmit: ({ value }) => submit.run(value),
+    onSubmit: ({ value }) => save.run(() => onSubmit(value)),
   })
+
+  const before = useRef(initial)
+  useEffect(() => {
+    for (const name of FIELDS) {
+      const was = before.current[name]
+      if (was !== initial[name] && was === form.getFieldValue(name))
+        form.setFieldValue(name, initial[name], { dontUpdateMeta: true })
+    }
+    before.current = initial
+  }, [form, initial])
+
+  function changeWeightUnit(unit: WeightUnit) {
+    // A saved weight is the same weight in another unit. One just typed is as meant.
+    const isRetyped = form.getFieldMeta('weight')?.isDirty
+    const kg = isRetyped ? null : readWeightKg(initial.weight, initial.weightUnit)
+    if (kg) form.setFieldValue('weight', String(weightIn(unit, kg)), { dontUpdateMeta: true })
+    form.setFieldValue('weightUnit', unit)
+  }
+
   return (
     <>
       <Card>
@@ -59,7 +64,6 @@ export function ProfileForm({ initial, submitLabel, onSubmit, onType }: Props) {
               {...bind(field)}
               label={t('profile.name.label')}
               hint={t('profile.name.hint')}
-              placeholder={DEFAULT_NAME}
               autoComplete="given-name"
             />
           )}
@@ -71,7 +75,9 @@ export function ProfileForm({ initial, submitLabel, onSubmit, onType }: Props) {
               options={UNITS}
               labelOf={(units) => t(`common.units.${units}`)}
               value={state.value}
-              onChange={handleChange}
+              onChange={(units) =>
+                onChoose ? save.run(() => onChoose({ units })) : handleChange(units)
+              }
             />
           )}
         </form.Field>
@@ -86,26 +92,32 @@ export function ProfileForm({ initial, submitLabel, onSubmit, onType }: Props) {
           )}
         </form.Field>
         <form.Field name="weightUnit">
-          {({ state, handleChange }) => (
+          {({ state }) => (
             <Choice
               label={t('profile.weight.unit')}
               options={WEIGHT_UNITS}
               labelOf={String}
               value={state.value}
-              onChange={(unit) => {
-                // A saved weight is the same weight in another unit. One just typed is as meant.
-                const kg = form.getFieldMeta('weight')?.isDirty
-                  ? null
-                  : readWeightKg(initial.weight, initial.weightUnit)
-                if (kg)
-                  form.setFieldValue('weight', String(weightIn(unit, kg)), { dontUpdateMeta: true })
-                handleChange(unit)
-              }}
+              onChange={(weightUnit) =>
+                onChoose ? save.run(() => onChoose({ weightUnit })) : changeWeightUnit(weightUnit)
+              }
             />
           )}
         </form.Field>
       </Card>
-      {submit.error && <Notice attention text={submit.error} />}
+      {save.error && <Notice attention text={save.error} />}
+      <form.Subscribe
+        selector={({ values }) => values.name !== initial.name || values.weight !== initial.weight}
+      >
+        {(isRetyped) =>
+          onChoose &&
+          isRetyped && (
+            <AppText variant="small" tone="muted" centred>
+              {t('profile.unsaved')}
+            </AppText>
+          )
+        }
+      </form.Subscribe>
       <ActionButton label={submitLabel} onPress={form.handleSubmit} />
     </>
   )

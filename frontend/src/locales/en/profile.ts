@@ -1,5 +1,10 @@
 export const profile = {
-  name: { label: 'Display name', hint: 'Seen only by groups that you join.' },
+  name: {
+    label: 'Display name',
+    hint: 'Seen only by groups that you join.',
+    invisible: 'Use at least one character that can be seen.',
+  },
+  unsaved: 'What you typed is not saved yet.',
   units: 'Distance in',
   weight: {
     label: 'Weight (optional)',

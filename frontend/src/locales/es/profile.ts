@@ -1,5 +1,10 @@
 export const profile = {
-  name: { label: 'Nombre visible', hint: 'Solo lo ven los grupos a los que te unas.' },
+  name: {
+    label: 'Nombre visible',
+    hint: 'Solo lo ven los grupos a los que te unas.',
+    invisible: 'Usa al menos un carácter que se vea.',
+  },
+  unsaved: 'Lo que has escrito aún no se ha guardado.',
   units: 'Distancia en',
   weight: {
     label: 'Peso (opcional)',

@@ -1,15 +1,20 @@
-import { DEFAULT_MESSAGE_TIME } from '@relaxed/core/schemas/profile'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { Card } from '../../../components/Card'
 import { Choice } from '../../../components/Form/Choice'
+import { FieldError } from '../../../components/Form/FieldError'
 import { WhenField } from '../../../components/Form/WhenField'
-import { setMessageTime, useProfile } from '../../../stores/profile'
+import { useAction } from '../../../components/useAction'
+import { editProfile } from '../../../services/profile'
+import { useProfile } from '../../../stores/profile'
 
 export function DailyMessageSetting() {
   const { t } = useTranslation()
-  const { messageTime } = useProfile()
+  const { messageTime, lastMessageTime } = useProfile()
+  const change = useAction((time: string | null) => {
+    if (time !== messageTime) editProfile({ messageTime: time })
+  })
   return (
     <Card>
       <Choice
@@ -17,18 +22,17 @@ export function DailyMessageSetting() {
         options={['on', 'off'] as const}
         labelOf={(option) => t(`profile.message.${option}`)}
         value={messageTime ? 'on' : 'off'}
-        onChange={(option) =>
-          setMessageTime(option === 'on' ? (messageTime ?? DEFAULT_MESSAGE_TIME) : null)
-        }
+        onChange={(option) => change.run(option === 'on' ? lastMessageTime : null)}
       />
       {messageTime && (
         <WhenField
           mode="time"
           label={t('profile.message.time')}
           value={messageTime}
-          onChange={(time) => time && setMessageTime(time)}
+          onChange={(time) => time && change.run(time)}
         />
       )}
+      <FieldError error={change.error} />
       {Platform.OS === 'web' && (
         <AppText variant="small" tone="muted">
           {t('profile.message.browser')}

@@ -1,0 +1,13 @@
+import { dateEdits, fieldsIn, withEdits } from '@relaxed/core/profileEdits'
+import type { Profile } from '@relaxed/core/schemas/profile'
+import { storedProfile, writeProfile } from '../storage/profile'
+import { sync } from './sync/queue'
+
+/** Give only the fields that were edited: the others may have changed on another phone. */
+export function editProfile(changes: Partial<Profile>) {
+  if (!fieldsIn(changes).length) return
+  const profile = storedProfile.read()
+  const edits = dateEdits(changes, profile.editedAt, Date.now())
+  writeProfile({ ...withEdits(profile, edits), isUnsent: true })
+  void sync()
+}
