@@ -1,6 +1,6 @@
-import { addDays, instantAt } from './calendar'
+import { addDays, dayIn, instantAt, type Day } from './calendar'
 import type { Effort } from './figures'
-import type { Challenge, ChallengeDraft } from './schemas/group'
+import type { Challenge, ChallengeDraft, Group } from './schemas/group'
 import type { Visibility } from './schemas/run'
 
 type Metric = Challenge['metric']
@@ -15,11 +15,22 @@ export function partsContributed(metric: Metric, { distanceM, activeSeconds }: E
 /** Kilometres, runs or minutes. */
 export const totalOf = (metric: Metric, parts: number) => parts / PARTS_PER_UNIT[metric]
 
+/** To the nearest tenth of a distance or whole run or minute, but never the target before it is reached. */
+export function roundTotal(metric: Metric, total: number, target: number): number {
+  const steps = metric === 'distance' ? 10 : 1
+  const nearest = Math.round(total * steps)
+  const flatters = total < target && nearest / steps >= target
+  return (flatters ? nearest - 1 : nearest) / steps
+}
+
 /** From `opensAt` up to but not including `closesAt`, in epoch milliseconds. */
 export interface Period {
   opensAt: number
   closesAt: number
 }
+
+const isInside = (instant: number, { opensAt, closesAt }: Period) =>
+  instant >= opensAt && instant < closesAt
 
 /** A challenge's dates are inclusive, in its creator's time zone. */
 export function periodOf({
@@ -54,11 +65,30 @@ export function countsToward(
   challenge: Period,
   memberships: readonly Membership[],
 ): boolean {
-  const inDates = run.startedAt >= challenge.opensAt && run.startedAt < challenge.closesAt
-  return inDates && memberships.some((membership) => isSharedDuring(run, membership))
+  return (
+    isInside(run.startedAt, challenge) &&
+    memberships.some((membership) => isSharedDuring(run, membership))
+  )
 }
 
-/** Completed is final, even if the total later falls. */
+type Closing = Period & Pick<ChallengeDraft, 'endsOn' | 'timeZone'>
+
+/** The day on which the creator ended it, if they did. Left alone, it closes after its last day. */
+export function endedEarlyOn({ closesAt, endsOn, timeZone }: Closing): Day | undefined {
+  const day = dayIn(closesAt, timeZone)
+  return day <= endsOn ? day : undefined
+}
+
+/** Completed is final, even if the total later falls. So is an early end, even if it rises. */
+export function isCompleted(
+  challenge: Closing & Pick<ChallengeDraft, 'metric' | 'target'>,
+  wasCompleted: boolean,
+  parts: number,
+): boolean {
+  const reached = totalOf(challenge.metric, parts) >= challenge.target
+  return wasCompleted || (reached && !endedEarlyOn(challenge))
+}
+
 export function challengeState(
   { opensAt, closesAt }: Period,
   completed: boolean,
@@ -67,4 +97,23 @@ export function challengeState(
   if (completed) return 'completed'
   if (now >= closesAt) return 'ended'
   return now < opensAt ? 'upcoming' : 'active'
+}
+
+export const isOpen = ({ state }: Pick<Challenge, 'state'>) =>
+  state === 'active' || state === 'upcoming'
+
+/** Which of a runner's groups would see a run once shared, and which open challenges it would add to. */
+export function sharingEffect(groups: readonly Group[], startedAt: number) {
+  const run = { startedAt, visibility: 'groups' } as const
+  const seeing = groups.filter(({ joinedAt }) =>
+    isSharedDuring(run, { joinedAt: Date.parse(joinedAt), leftAt: null }),
+  )
+  return {
+    inAnyGroup: groups.length > 0,
+    groups: seeing.map(({ name }) => name),
+    challenges: seeing
+      .flatMap(({ challenges }) => challenges)
+      .filter((challenge) => isOpen(challenge) && isInside(startedAt, periodOf(challenge)))
+      .map(({ title }) => title),
+  }
 }

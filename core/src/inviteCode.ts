@@ -2,8 +2,20 @@
 export const INVITE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789'
 export const INVITE_LENGTH = 8
 
+// A link that was shared, or the web app's own address, to which the server's page leads.
+const INVITE_LINK = /\/join(?:\/|\?code=)([^/?#&\s]+)/i
+
+export const isInviteLink = (url: string) => INVITE_LINK.test(url)
+
+export const inviteLink = (server: string, code: string) =>
+  `${server.replace(/\/$/, '')}/join/${code}`
+
 /** The code in what someone typed, pasted or scanned: any case, spaced out, or inside a link. */
 export function readInviteCode(input: string): string {
-  const code = /\/join\/([^/?#\s]+)/i.exec(input)?.[1] ?? input
+  const code = INVITE_LINK.exec(input)?.[1] ?? input
   return code.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase()
 }
+
+/** Whether it has the form of a code. Only the server knows whether it is one. */
+export const looksLikeInviteCode = (code: string) =>
+  code.length === INVITE_LENGTH && /^[A-Z\d]+$/.test(code)

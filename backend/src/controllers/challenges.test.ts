@@ -1,3 +1,4 @@
+import { totalOf } from '@relaxed/core/challenges'
 import { loopPoints, seededRandom } from '@relaxed/core/testing/routes'
 import { startApi } from '../testing/harness'
 import { editOf, uploadOf } from '../testing/uploads'
@@ -18,8 +19,8 @@ test('the total follows a run that is shared, shortened, made private and delete
   }
   const half = upload.points.slice(0, 100)
   expect((await first()).total).toBe(0)
-  expect(await totalAfter({ visibility: 'groups' })).toBeCloseTo(5, 2)
-  expect(await totalAfter({ points: half })).toBeCloseTo(uploadOf(half).distanceM / 1000, 5)
+  expect(await totalAfter({ visibility: 'groups' })).toBe(5)
+  expect(await totalAfter({ points: half })).toBe(Math.round(uploadOf(half).distanceM / 100) / 10)
   expect(await totalAfter({ visibility: 'private' })).toBe(0)
   await totalAfter({ visibility: 'groups' })
   await member.ok(`DELETE /runs/${id}`)
@@ -94,7 +95,7 @@ test('simultaneous uploads and new challenges leave every total right', async ()
 test.each([1, 2, 3, 4])(
   'random comings, goings and edits match a plain recount (seed %d)',
   async (seed) => {
-    const { creator, member, signIn, group, path, challenge, detail, clock } = await start()
+    const { creator, member, signIn, group, path, challenge, clock, dump } = await start()
     const random = seededRandom(seed)
     const pick = (list) => list[Math.floor(random() * list.length)]
     const others = [member, await signIn(), await signIn()]
@@ -156,9 +157,9 @@ test.each([1, 2, 3, 4])(
       await pick([joinOrLeave, upload, upload, upload, edit, edit, remove, addChallenge])()
     }
 
-    const { challenges } = await detail()
-    expect(challenges.filter(({ total }) => total > 0).length).toBeGreaterThan(3)
-    for (const { metric, startsOn, endsOn, total } of challenges) {
+    const { challenges } = await dump()
+    expect(challenges.filter(({ parts }) => parts > 0).length).toBeGreaterThan(3)
+    for (const { metric, startsOn, endsOn, parts } of challenges) {
       const counted = [...runs].filter(({ user, upload: { startedAt, visibility } }) => {
         const wasMember = stays.some(
           (stay) =>
@@ -177,7 +178,7 @@ test.each([1, 2, 3, 4])(
         ({ upload: run }) =>
           ({ distance: run.distanceM / 1000, runs: 1, minutes: run.activeSeconds / 60 })[metric],
       )
-      expect(total).toBeCloseTo(
+      expect(totalOf(metric, parts)).toBeCloseTo(
         amounts.reduce((sum, amount) => sum + amount, 0),
         4,
       )

@@ -6,20 +6,26 @@ import { decodeTrack } from '@relaxed/core/trackCodec'
 import { notFound, type Api } from '../api'
 import { closedChallenges, openChallenges } from '../db/challenges'
 import { membersOf } from '../db/groups'
+import { hiddenBy } from '../db/hiddenMembers'
 import { feedPage, findFeedEntry } from '../db/sharing'
 import type { Db } from '../db/tables'
 import { nameOf } from '../db/users'
 import { zonesOfUsers } from '../db/zones'
-import { presentChallenge } from './challenges'
-import { alphabetically, presentGroup, requireMember } from './groups'
+import { requireMember } from './groupsAccess'
+import { alphabetically, presentGroup } from './groupsReplies'
 
 const RUNS_PER_PAGE = 20
 
 // The cursor is a run's id, not its start, because the feed gives away no time of day.
-async function readFeed(db: Db, groupId: string, members: GroupDetail['members'], cursor?: string) {
+async function readFeed(
+  db: Db,
+  groupId: string,
+  { members, hiddenUserIds }: Pick<GroupDetail, 'members' | 'hiddenUserIds'>,
+  cursor?: string,
+) {
   const olderThan = cursor ? await findFeedEntry(db, groupId, cursor) : undefined
   if (cursor && !olderThan) throw notFound('run in the feed')
-  const rows = await feedPage(db, groupId, RUNS_PER_PAGE + 1, olderThan)
+  const rows = await feedPage(db, groupId, hiddenUserIds, RUNS_PER_PAGE + 1, olderThan)
   const page = rows.slice(0, RUNS_PER_PAGE)
   // Cut on reading, so that a zone made later hides earlier routes too.
   const zones = await zonesOfUsers(
@@ -53,13 +59,16 @@ export async function showGroup(
     )
   const at = now()
   const challenges = [
-    ...(await openChallenges(db, groupId, at)),
+    ...(await openChallenges(db, [groupId], at)),
     ...(await closedChallenges(db, groupId, at)),
   ]
+  const hiddenUserIds = (await hiddenBy(db, userId)).filter((id) =>
+    members.some((member) => member.userId === id),
+  )
   return {
-    ...presentGroup(group, userId),
+    ...presentGroup(group, challenges, userId, at),
     members,
-    challenges: challenges.map((challenge) => presentChallenge(challenge, at)),
-    ...(await readFeed(db, groupId, members, cursor)),
+    hiddenUserIds,
+    ...(await readFeed(db, groupId, { members, hiddenUserIds }, cursor)),
   }
 }

@@ -1,44 +1,31 @@
 import { INVITE_ALPHABET, INVITE_LENGTH } from '@relaxed/core/inviteCode'
 import { LIMITS } from '@relaxed/core/limits'
-import type { Group } from '@relaxed/core/schemas/group'
+import type { GroupDraft } from '@relaxed/core/schemas/group'
 import { randomUUID } from 'node:crypto'
-import { isoOf, notFound, Refusal, type Api } from '../api'
+import { notFound, Refusal, type Api } from '../api'
+import { openChallenges } from '../db/challenges'
 import * as groups from '../db/groups'
 import { sharedRunsBetween } from '../db/runs'
 import { updateFeedsAndTotals } from '../db/sharing'
-import type { Db, GroupRow } from '../db/tables'
+import type { Db } from '../db/tables'
 import { asUser } from '../db/users'
 import { randomText } from '../security/secrets'
-
-export const alphabetically = new Intl.Collator('en', { sensitivity: 'accent' }).compare
+import { showGroup } from './groupDetail'
+import { asCreator, asMember } from './groupsAccess'
+import { alphabetically, presentGroup } from './groupsReplies'
 
 const newInviteCode = () => randomText(INVITE_ALPHABET, INVITE_LENGTH)
 
-export function presentGroup(group: GroupRow, readerId: string): Group {
-  const inviteCode = group.creatorId === readerId ? group.inviteCode : undefined
-  return { ...group, createdAt: isoOf(group.createdAt), inviteCode }
+async function replaceInviteCode(db: Db, groupId: string) {
+  const inviteCode = newInviteCode()
+  await groups.setInviteCode(db, groupId, inviteCode)
+  return { inviteCode }
 }
 
-export async function requireMember(db: Db, userId: string, groupId: string): Promise<GroupRow> {
-  const group = await groups.findGroupOfMember(db, userId, groupId)
-  if (!group) throw notFound('group')
+async function requireInvited(db: Db, code: string) {
+  const group = await groups.findGroupByInvite(db, code)
+  if (!group) throw new Refusal('invite_not_recognised', 'Code not recognised')
   return group
-}
-
-/** A transaction on a locked group, for its creator alone. */
-export function asCreator<T>(
-  db: Db,
-  userId: string,
-  groupId: string,
-  work: (trx: Db) => Promise<T>,
-) {
-  return asUser(db, userId, async (trx) => {
-    await groups.lockGroups(trx, [groupId])
-    const { creatorId } = await requireMember(trx, userId, groupId)
-    if (creatorId !== userId)
-      throw new Refusal('creator_only', 'Only the creator of the group can do this')
-    return work(trx)
-  })
 }
 
 async function admitMember(db: Db, groupId: string, userId: string, now: number) {
@@ -49,19 +36,34 @@ async function admitMember(db: Db, groupId: string, userId: string, now: number)
   // A phone whose clock is ahead may already have sent a run that starts after this moment.
   for (const run of await sharedRunsBetween(db, [userId], now, Number.MAX_SAFE_INTEGER))
     await updateFeedsAndTotals(db, run, run)
-  return presentGroup(await requireMember(db, userId, groupId), userId)
 }
 
-export async function list({ db }: Api, userId: string) {
+export async function list({ db, now }: Api, userId: string) {
   const rows = await groups.groupsOf(db, userId).execute()
+  const at = now()
+  const open = await openChallenges(
+    db,
+    rows.map(({ id }) => id),
+    at,
+  )
   return rows
     .sort((a, b) => alphabetically(a.name, b.name))
-    .map((group) => presentGroup(group, userId))
+    .map((group) =>
+      presentGroup(
+        group,
+        open.filter(({ groupId }) => groupId === group.id),
+        userId,
+        at,
+      ),
+    )
 }
 
-export function create({ db, now }: Api, userId: string, name: string) {
-  return asUser(db, userId, async (trx) => {
-    const [id, createdAt] = [randomUUID(), now()]
+export async function create(api: Api, userId: string, { id = randomUUID(), name }: GroupDraft) {
+  await asUser(api.db, userId, async (trx) => {
+    const existing = await groups.findGroup(trx, id)
+    if (existing && existing.creatorId !== userId) throw notFound('group')
+    if (existing) return
+    const createdAt = api.now()
     await groups.addGroup(trx, {
       id,
       name,
@@ -71,20 +73,25 @@ export function create({ db, now }: Api, userId: string, name: string) {
       memberCount: 0,
       version: 0,
     })
-    return admitMember(trx, id, userId, createdAt)
+    await admitMember(trx, id, userId, createdAt)
   })
+  return showGroup(api, userId, id)
 }
 
-export function join({ db, now }: Api, userId: string, code: string) {
-  return asUser(db, userId, async (trx) => {
-    const invited = await groups.findGroupByInvite(trx, code)
-    if (invited) await groups.lockGroups(trx, [invited.id])
+export async function previewInvite({ db }: Api, code: string) {
+  return { name: (await requireInvited(db, code)).name }
+}
+
+export async function join(api: Api, userId: string, code: string) {
+  const groupId = await asUser(api.db, userId, async (trx) => {
+    await groups.lockGroups(trx, [(await requireInvited(trx, code)).id])
     // Looked up again, since the code may have been replaced while waiting for the lock.
-    if (!invited || !(await groups.findGroupByInvite(trx, code)))
-      throw new Refusal('invite_not_recognised', 'Code not recognised')
-    const joined = await groups.findGroupOfMember(trx, userId, invited.id)
-    return joined ? presentGroup(joined, userId) : admitMember(trx, invited.id, userId, now())
+    const { id } = await requireInvited(trx, code)
+    if (!(await groups.findGroupOfMember(trx, userId, id)))
+      await admitMember(trx, id, userId, api.now())
+    return id
   })
+  return showGroup(api, userId, groupId)
 }
 
 export async function remove({ db }: Api, userId: string, groupId: string) {
@@ -92,31 +99,24 @@ export async function remove({ db }: Api, userId: string, groupId: string) {
   return {}
 }
 
-export function renewInvite({ db }: Api, userId: string, groupId: string) {
-  return asCreator(db, userId, groupId, async (trx) => {
-    const inviteCode = newInviteCode()
-    await groups.setInviteCode(trx, groupId, inviteCode)
-    return { inviteCode }
-  })
-}
+export const renewInvite = ({ db }: Api, userId: string, groupId: string) =>
+  asCreator(db, userId, groupId, (trx) => replaceInviteCode(trx, groupId))
 
 function leave({ db, now }: Api, userId: string, groupId: string) {
-  return asUser(db, userId, async (trx) => {
-    await groups.lockGroups(trx, [groupId])
-    const { creatorId } = await requireMember(trx, userId, groupId)
+  return asMember(db, userId, groupId, async (trx, { creatorId }) => {
     if (creatorId === userId)
       throw new Refusal('creator_cannot_leave', 'A creator deletes the group instead')
     await groups.endMembership(trx, groupId, userId, now())
+    return {}
   })
 }
 
-export async function removeMember(api: Api, userId: string, groupId: string, memberId: string) {
-  if (memberId === userId) await leave(api, userId, groupId)
-  else
-    await asCreator(api.db, userId, groupId, async (trx) => {
-      if (!(await groups.endMembership(trx, groupId, memberId, api.now()))) throw notFound('member')
-      // Otherwise they could walk straight back in.
-      await groups.setInviteCode(trx, groupId, newInviteCode())
-    })
-  return {}
+export function removeMember(api: Api, userId: string, groupId: string, memberId: string) {
+  if (memberId === userId) return leave(api, userId, groupId)
+  return asCreator(api.db, userId, groupId, async (trx) => {
+    if (!(await groups.wasEverMember(trx, groupId, memberId))) throw notFound('member')
+    await groups.endMembership(trx, groupId, memberId, api.now())
+    // Otherwise they could walk straight back in, even if they had just left by themselves.
+    return replaceInviteCode(trx, groupId)
+  })
 }

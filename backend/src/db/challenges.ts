@@ -2,15 +2,19 @@ import type { ChallengeRow, Db } from './tables'
 
 const CLOSED_CHALLENGES_SHOWN = 30
 
-const challengesOf = (db: Db, groupId: string) =>
-  db.selectFrom('challenges').selectAll().where('groupId', '=', groupId)
+/** The challenges of these groups. The empty id keeps an empty list valid SQL. */
+export const challengesOf = (db: Db, groupIds: string[]) =>
+  db
+    .selectFrom('challenges')
+    .selectAll()
+    .where('groupId', 'in', ['', ...groupIds])
 
-export function findChallenge(db: Db, groupId: string, id: string) {
-  return challengesOf(db, groupId).where('id', '=', id).executeTakeFirst()
+export function findChallenge(db: Db, id: string) {
+  return db.selectFrom('challenges').selectAll().where('id', '=', id).executeTakeFirst()
 }
 
-export function openChallenges(db: Db, groupId: string, now: number) {
-  return challengesOf(db, groupId)
+export function openChallenges(db: Db, groupIds: string[], now: number) {
+  return challengesOf(db, groupIds)
     .where('completed', '=', 0)
     .where('closesAt', '>', now)
     .orderBy('opensAt')
@@ -19,7 +23,7 @@ export function openChallenges(db: Db, groupId: string, now: number) {
 }
 
 export function closedChallenges(db: Db, groupId: string, now: number) {
-  return challengesOf(db, groupId)
+  return challengesOf(db, [groupId])
     .where((eb) => eb('completed', '=', 1).or('closesAt', '<=', now))
     .orderBy('createdAt', 'desc')
     .limit(CLOSED_CHALLENGES_SHOWN)

@@ -1,98 +1,166 @@
-import { countsToward, partsContributed, totalOf, type Membership } from '@relaxed/core/challenges'
-import { membershipsOfGroup } from './groups'
-import { sharedRunsBetween } from './runs'
+import {
+  countsToward,
+  isCompleted,
+  partsContributed,
+  type Membership,
+} from '@relaxed/core/challenges'
+import { sql } from 'kysely'
+import { challengesOf } from './challenges'
 import type { ChallengeRow, Db, RunRow } from './tables'
 
 // Everything here needs the challenge's group locked, since totals are read and written back.
+//
+// A run that started before `summedBefore` is in the total without a row in `contributions`: nobody
+// can join, leave or end the challenge that far back, so the rule alone says whether it counts.
+// That is what lets a new challenge take in any number of past runs with one sum.
 
 export type CountedRun = Pick<
   RunRow,
   'id' | 'userId' | 'startedAt' | 'visibility' | 'distanceM' | 'activeSeconds'
 >
+type Stay = Membership & { groupId: string }
 
-const ROWS_PER_INSERT = 1000
+/** `partsContributed` in SQL. MariaDB's own rounding takes halves to the even side. */
+const PARTS = {
+  distance: sql<number>`floor(runs.distanceM * 1000 + 0.5)`,
+  runs: sql<number>`1`,
+  minutes: sql<number>`runs.activeSeconds`,
+}
 
-async function contribute(
+/** `countsToward` in SQL: the shared runs of a challenge's group from `from` up to `before`. */
+function runsCounting(
   db: Db,
-  challenge: ChallengeRow,
-  runs: CountedRun[],
-): Promise<ChallengeRow> {
-  const { id, metric, target } = challenge
-  const rows = runs.map((run) => ({
-    challengeId: id,
-    runId: run.id,
-    userId: run.userId,
-    parts: partsContributed(metric, run),
-  }))
-  for (let from = 0; from < rows.length; from += ROWS_PER_INSERT)
-    await db
-      .insertInto('contributions')
-      .values(rows.slice(from, from + ROWS_PER_INSERT))
-      .execute()
-  const parts = rows.reduce((sum, row) => sum + row.parts, challenge.parts)
-  const completed = challenge.completed || Number(totalOf(metric, parts) >= target)
-  await db.updateTable('challenges').set({ parts, completed }).where('id', '=', id).execute()
+  { groupId, opensAt, closesAt }: ChallengeRow,
+  from: number,
+  before: number,
+) {
+  return (
+    db
+      .selectFrom('memberships')
+      .innerJoin('runs', 'runs.userId', 'memberships.userId')
+      .where('groupId', '=', groupId)
+      .where('visibility', '=', 'groups')
+      .where('startedAt', '>=', Math.max(opensAt, from))
+      .where('startedAt', '<', Math.min(closesAt, before))
+      .whereRef('startedAt', '>=', 'joinedAt')
+      .where((eb) => eb('leftAt', 'is', null).or('startedAt', '<', eb.ref('leftAt')))
+      // A deleted account's runs wait for the job, but must not reach a total meanwhile.
+      .where(
+        'memberships.userId',
+        'not in',
+        db.selectFrom('deletion_requests').select('userId').where('state', '=', 'pending'),
+      )
+  )
+}
+
+async function summedParts(db: Db, challenge: ChallengeRow, userId?: string) {
+  const runs = runsCounting(db, challenge, 0, challenge.summedBefore)
+  const { parts } = await (userId ? runs.where('memberships.userId', '=', userId) : runs)
+    .select((eb) => eb.fn.sum<number | null>(PARTS[challenge.metric]).as('parts'))
+    .executeTakeFirstOrThrow()
+  return parts ?? 0
+}
+
+async function addParts(db: Db, challenge: ChallengeRow, added: number): Promise<ChallengeRow> {
+  const parts = challenge.parts + added
+  const completed = Number(isCompleted(challenge, Boolean(challenge.completed), parts))
+  await db
+    .updateTable('challenges')
+    .set({ parts, completed })
+    .where('id', '=', challenge.id)
+    .execute()
   return { ...challenge, parts, completed }
 }
 
-/** Takes a run's or a user's contributions out of the totals, and gives the challenges' ids. */
-export async function withdraw(db: Db, column: 'runId' | 'userId', id: string): Promise<string[]> {
+async function subtractParts(db: Db, challengeId: string, parts: number) {
+  await db
+    .updateTable('challenges')
+    .set((eb) => ({ parts: eb('parts', '-', parts) }))
+    .where('id', '=', challengeId)
+    .execute()
+}
+
+/** Takes a run's or a user's rows out of the totals, and gives the challenges' ids. */
+async function withdrawRows(db: Db, column: 'runId' | 'userId', id: string): Promise<string[]> {
   const sums = await db
     .selectFrom('contributions')
     .select((eb) => ['challengeId', eb.fn.sum<number>('parts').as('parts')])
     .where(column, '=', id)
     .groupBy('challengeId')
     .execute()
-  for (const { challengeId, parts } of sums)
-    await db
-      .updateTable('challenges')
-      .set((eb) => ({ parts: eb('parts', '-', parts) }))
-      .where('id', '=', challengeId)
-      .execute()
+  for (const { challengeId, parts } of sums) await subtractParts(db, challengeId, parts)
   if (sums.length) await db.deleteFrom('contributions').where(column, '=', id).execute()
   return sums.map(({ challengeId }) => challengeId)
 }
 
-/** Adds a run to each challenge that it counts toward, and to those in `alreadyCountedIn`. */
-export async function countRun(
-  db: Db,
-  run: CountedRun,
-  memberships: (Membership & { groupId: string })[],
-  alreadyCountedIn: string[],
-) {
-  if (!memberships.length) return
-  const challenges = await db
-    .selectFrom('challenges')
-    .selectAll()
-    .where(
-      'groupId',
-      'in',
-      memberships.map(({ groupId }) => groupId),
-    )
-    .where((eb) => eb('closesAt', '>', run.startedAt).or('id', 'in', ['', ...alreadyCountedIn]))
+const groupIdsOf = (stays: Stay[]) => stays.map(({ groupId }) => groupId)
+
+/** The challenges that a run counts toward, and those in `also`. */
+async function challengesCounting(db: Db, run: CountedRun, stays: Stay[], also: string[] = []) {
+  if (!stays.length) return []
+  const candidates = await challengesOf(db, groupIdsOf(stays))
+    .where((eb) => eb('closesAt', '>', run.startedAt).or('id', 'in', ['', ...also]))
     .execute()
-  for (const challenge of challenges) {
-    const inThatGroup = memberships.filter(({ groupId }) => groupId === challenge.groupId)
-    if (alreadyCountedIn.includes(challenge.id) || countsToward(run, challenge, inThatGroup))
-      await contribute(db, challenge, [run])
+  return candidates.filter((challenge) => {
+    const inThatGroup = stays.filter(({ groupId }) => groupId === challenge.groupId)
+    return also.includes(challenge.id) || countsToward(run, challenge, inThatGroup)
+  })
+}
+
+/** Takes a run out of the totals. Gives the challenges in which it had a row. */
+export async function withdrawRun(db: Db, run: CountedRun, stays: Stay[]) {
+  for (const { id, metric, summedBefore } of await challengesCounting(db, run, stays))
+    if (run.startedAt < summedBefore) await subtractParts(db, id, partsContributed(metric, run))
+  return withdrawRows(db, 'runId', run.id)
+}
+
+export async function withdrawUser(db: Db, userId: string, stays: Stay[]) {
+  const withSums = challengesOf(db, groupIdsOf(stays)).whereRef('summedBefore', '>', 'opensAt')
+  for (const challenge of await withSums.execute())
+    await subtractParts(db, challenge.id, await summedParts(db, challenge, userId))
+  await withdrawRows(db, 'userId', userId)
+}
+
+export const withdraw = async (db: Db, _: 'userId', id: string) =>
+  withdrawUser(
+    db,
+    id,
+    await db.selectFrom('memberships').selectAll().where('userId', '=', id).execute(),
+  )
+
+/** Adds a run to each challenge that it counts toward, and to those in `alreadyCountedIn`. */
+export async function countRun(db: Db, run: CountedRun, stays: Stay[], alreadyCountedIn: string[]) {
+  for (const challenge of await challengesCounting(db, run, stays, alreadyCountedIn)) {
+    const parts = partsContributed(challenge.metric, run)
+    if (run.startedAt >= challenge.summedBefore)
+      await db
+        .insertInto('contributions')
+        .values({ challengeId: challenge.id, runId: run.id, userId: run.userId, parts })
+        .execute()
+    await addParts(db, challenge, parts)
   }
 }
 
 /** Gives a new challenge the runs that were shared inside its dates before it was made. */
 export async function countEarlierRuns(db: Db, challenge: ChallengeRow): Promise<ChallengeRow> {
-  const memberships = await membershipsOfGroup(db, challenge.groupId)
-  const runs = await sharedRunsBetween(
-    db,
-    memberships.map(({ userId }) => userId),
-    challenge.opensAt,
-    challenge.closesAt,
-  )
-  const counted = runs.filter((run) =>
-    countsToward(
-      run,
-      challenge,
-      memberships.filter(({ userId }) => userId === run.userId),
-    ),
-  )
-  return contribute(db, challenge, counted)
+  const { id, metric, summedBefore, closesAt } = challenge
+  const recent = runsCounting(db, challenge, summedBefore, closesAt)
+  await db
+    .insertInto('contributions')
+    .columns(['challengeId', 'runId', 'userId', 'parts'])
+    .expression(
+      recent.select((eb) => [
+        eb.val(id).as('challengeId'),
+        'runs.id',
+        'runs.userId',
+        PARTS[metric].as('parts'),
+      ]),
+    )
+    .execute()
+  const { parts } = await db
+    .selectFrom('contributions')
+    .select((eb) => eb.fn.sum<number | null>('parts').as('parts'))
+    .where('challengeId', '=', id)
+    .executeTakeFirstOrThrow()
+  return addParts(db, challenge, (parts ?? 0) + (await summedParts(db, challenge)))
 }

@@ -1,5 +1,6 @@
 import { LIMITS } from '@relaxed/core/limits'
 import { randomUUID } from 'node:crypto'
+import { eraseSomeOfGroup } from './groupsErasure'
 import type { Db, GroupRow } from './tables'
 
 /** The groups that a user is in now. */
@@ -8,12 +9,17 @@ export function groupsOf(db: Db, userId: string) {
     .selectFrom('memberships')
     .innerJoin('groups', 'groups.id', 'memberships.groupId')
     .selectAll('groups')
+    .select('joinedAt')
     .where('userId', '=', userId)
     .where('leftAt', 'is', null)
 }
 
 export function findGroupOfMember(db: Db, userId: string, groupId: string) {
   return groupsOf(db, userId).where('groupId', '=', groupId).executeTakeFirst()
+}
+
+export function findGroup(db: Db, id: string) {
+  return db.selectFrom('groups').selectAll().where('id', '=', id).executeTakeFirst()
 }
 
 export function findGroupByInvite(db: Db, inviteCode: string) {
@@ -38,8 +44,13 @@ export async function lockGroupsOfUser(db: Db, userId: string) {
   return groupIds.length ? memberships.execute() : []
 }
 
-export function membershipsOfGroup(db: Db, groupId: string) {
-  return db.selectFrom('memberships').selectAll().where('groupId', '=', groupId).execute()
+export async function wasEverMember(db: Db, groupId: string, userId: string) {
+  const stay = await db
+    .selectFrom('memberships')
+    .select('id')
+    .where((eb) => eb.and({ groupId, userId }))
+    .executeTakeFirst()
+  return Boolean(stay)
 }
 
 export function membersOf(db: Db, groupId: string) {
@@ -79,7 +90,7 @@ export async function addMember(db: Db, groupId: string, userId: string, now: nu
   return true
 }
 
-/** False if they were not a member. Their runs leave the feed, but not the totals. */
+/** Their runs leave the feed, but not the totals. */
 export async function endMembership(db: Db, groupId: string, userId: string, now: number) {
   const { numUpdatedRows } = await db
     .updateTable('memberships')
@@ -87,24 +98,22 @@ export async function endMembership(db: Db, groupId: string, userId: string, now
     .where((eb) => eb.and({ groupId, userId }))
     .where('leftAt', 'is', null)
     .executeTakeFirstOrThrow()
-  if (!numUpdatedRows) return false
+  if (!numUpdatedRows) return
   await changeMemberCount(db, groupId, -1).execute()
   await db
     .deleteFrom('feed_entries')
     .where((eb) => eb.and({ groupId, userId }))
     .execute()
-  return true
 }
 
+/** Puts the group out of everyone's reach. A large one's rows are left for the job to erase. */
 export async function removeGroup(db: Db, groupId: string) {
-  const challenges = await db
-    .selectFrom('challenges')
-    .select('id')
-    .where('groupId', '=', groupId)
+  await db.deleteFrom('memberships').where('groupId', '=', groupId).execute()
+  // No typed code can match the id, which has hyphens.
+  await db
+    .updateTable('groups')
+    .set({ name: '', inviteCode: groupId, memberCount: 0 })
+    .where('id', '=', groupId)
     .execute()
-  for (const { id } of challenges)
-    await db.deleteFrom('contributions').where('challengeId', '=', id).execute()
-  for (const table of ['challenges', 'feed_entries', 'memberships'] as const)
-    await db.deleteFrom(table).where('groupId', '=', groupId).execute()
-  await db.deleteFrom('groups').where('id', '=', groupId).execute()
+  await eraseSomeOfGroup(db, groupId)
 }

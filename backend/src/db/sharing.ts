@@ -1,6 +1,7 @@
 import { isSharedDuring } from '@relaxed/core/challenges'
-import { countRun, withdraw, type CountedRun } from './contributions'
-import { lockGroupsOfUser } from './groups'
+import { countRun, withdrawRun, withdrawUser, type CountedRun } from './contributions'
+import { endMembership, groupsOf, lockGroupsOfUser, removeGroup } from './groups'
+import { removeHidingsOf } from './hiddenMembers'
 import type { Db } from './tables'
 
 /** Brings feeds and totals in line with a run that was added, changed or deleted. */
@@ -14,7 +15,7 @@ export async function updateFeedsAndTotals(
   if (!userId) return
   const memberships = await lockGroupsOfUser(db, userId)
 
-  const countedIn = was ? await withdraw(db, 'runId', was.id) : []
+  const countedIn = was ? await withdrawRun(db, was, memberships) : []
   if (was) await db.deleteFrom('feed_entries').where('runId', '=', was.id).execute()
   if (!is) return
 
@@ -24,6 +25,14 @@ export async function updateFeedsAndTotals(
     .filter((membership) => membership.leftAt === null && isSharedDuring(is, membership))
     .map(({ groupId }) => ({ groupId, runId: is.id, userId, startedAt: is.startedAt }))
   if (entries.length) await db.insertInto('feed_entries').values(entries).execute()
+}
+
+/** For a deleted account: its runs leave every total and feed, and the groups it created go. */
+export async function removeFromAllGroups(db: Db, userId: string, now: number) {
+  await withdrawUser(db, userId, await lockGroupsOfUser(db, userId))
+  for (const { id, creatorId } of await groupsOf(db, userId).execute())
+    await (creatorId === userId ? removeGroup(db, id) : endMembership(db, id, userId, now))
+  await removeHidingsOf(db, userId)
 }
 
 export function findFeedEntry(db: Db, groupId: string, runId: string) {
@@ -38,6 +47,7 @@ export function findFeedEntry(db: Db, groupId: string, runId: string) {
 export function feedPage(
   db: Db,
   groupId: string,
+  hiddenUserIds: string[],
   limit: number,
   olderThan?: { startedAt: number; runId: string },
 ) {
@@ -45,6 +55,7 @@ export function feedPage(
     .selectFrom('feed_entries')
     .select(['runId', 'startedAt'])
     .where('groupId', '=', groupId)
+  if (hiddenUserIds.length) entries = entries.where('userId', 'not in', hiddenUserIds)
   if (olderThan)
     entries = entries
       .where('startedAt', '<=', olderThan.startedAt)

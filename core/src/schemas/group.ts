@@ -8,9 +8,23 @@ import { boundedText } from './text'
 export const METRICS = ['distance', 'runs', 'minutes'] as const
 export const LARGEST_TARGET = 1_000_000
 
-export const groupDraftSchema = z.object({ name: boundedText(1, LIMITS.groupName) })
+const idSchema = z.uuid().toLowerCase()
+/** Chosen by the sender, so that a create repeated after a lost reply makes only one. */
+const draftId = idSchema.optional()
+
+export const groupDraftSchema = z.object({ id: draftId, name: boundedText(1, LIMITS.groupName) })
+export type GroupDraft = z.infer<typeof groupDraftSchema>
+
 export const joinRequestSchema = z.object({ code: z.string().max(300).overwrite(readInviteCode) })
 export const inviteSchema = z.object({ inviteCode: z.string() })
+export const invitePreviewSchema = z.object({ name: z.string() })
+/** Removing a member gives the code that replaced the old one. Leaving gives nothing. */
+export const removalSchema = inviteSchema.partial()
+
+export const hiddenMemberSchema = z.object({ userId: idSchema })
+/** The feed does not say whose a run is, so its runner can be named by the run. */
+export const hideRequestSchema = z.union([hiddenMemberSchema, z.object({ runId: idSchema })])
+export type HideRequest = z.infer<typeof hideRequestSchema>
 
 const daySchema = z.iso.date().regex(/^2/, 'Must be a date from the year 2000 on')
 
@@ -24,20 +38,26 @@ const challengeFields = z.object({
   timeZone: timeZoneSchema.default('UTC'),
 })
 
-export const challengeDraftSchema = challengeFields.refine(
-  ({ startsOn, endsOn }) => endsOn >= startsOn,
-  {
+export const isCountable = ({ metric, target }: z.infer<typeof challengeFields>) =>
+  metric === 'distance' || Number.isInteger(target)
+
+export const challengeDraftSchema = challengeFields
+  .extend({ id: draftId })
+  .refine(({ startsOn, endsOn }) => endsOn >= startsOn, {
     path: ['endsOn'],
     message: 'Must not be before startsOn',
-  },
-)
+  })
+  .refine(isCountable, { path: ['target'], message: 'Must be a whole number of runs or minutes' })
 export type ChallengeDraft = z.infer<typeof challengeDraftSchema>
 
 export const challengeSchema = challengeFields.extend({
   id: z.uuid(),
   groupId: z.uuid(),
+  /** Rounded, so that a change in it does not give away one run's exact amount. */
   total: z.number(),
   state: z.enum(['upcoming', 'active', 'completed', 'ended']),
+  /** Only if the creator ended it early. */
+  endedOn: daySchema.optional(),
 })
 export type Challenge = z.infer<typeof challengeSchema>
 
@@ -45,7 +65,11 @@ export const groupSchema = groupDraftSchema.extend({
   id: z.uuid(),
   creatorId: z.uuid(),
   createdAt: instantSchema,
+  /** When the reader joined. */
+  joinedAt: instantSchema,
   memberCount: z.int(),
+  /** A list of groups holds only the open ones. */
+  challenges: z.array(challengeSchema),
   /** Only the creator gets this. */
   inviteCode: z.string().optional(),
 })
@@ -69,7 +93,8 @@ export const groupDetailQuerySchema = z.object({ cursor: z.string().max(200).opt
 
 export const groupDetailSchema = groupSchema.extend({
   members: z.array(z.object({ userId: z.uuid(), displayName: z.string() })),
-  challenges: z.array(challengeSchema),
+  /** The members whose runs the reader has hidden. */
+  hiddenUserIds: z.array(z.uuid()),
   runs: z.array(sharedRunSchema),
   /** Pass it as `cursor` for older runs. */
   nextCursor: z.string().nullable(),

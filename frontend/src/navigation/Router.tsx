@@ -4,18 +4,21 @@ import {
   useNavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native'
+import { isInviteLink } from '@relaxed/core/inviteCode'
 import { createURL } from 'expo-linking'
 import { hideAsync } from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
 import { Navigator } from '.'
 import { usePendingInvite } from '../stores/groups'
 import { useLiveRun } from '../stores/liveRun'
-import { useAccount, useStage } from '../stores/session'
+import { useAccount, useStage } from '../stores/account'
 import { DARK, usePalette } from '../theme'
 
 const LINKING = {
   enabled: true,
   prefixes: [createURL('/')],
+  // An invitation may have to wait for sign-in, so it goes by way of the pending invite below.
+  filter: (url: string) => !isInviteLink(url),
   config: { initialRouteName: 'Tabs' as const },
 }
 

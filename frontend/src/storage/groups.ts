@@ -1,33 +1,43 @@
-import { groupDetailSchema, groupListSchema, type GroupDetail } from '@relaxed/core/schemas/group'
+import { groupDetailSchema, groupListSchema } from '@relaxed/core/schemas/group'
 import { z } from 'zod'
-import { ownerStorage, createOwnerValue } from './owner'
+import { ownerStorage } from './owner'
 
+const LIST_KEY = 'groups'
 const GROUP_PREFIX = 'group:'
 
-export interface Cached<T> {
-  value: T
-  fetchedAt: number
-}
+const cachedListSchema = z.object({
+  value: groupListSchema,
+  fetchedAt: z.number(),
+  /** It holds only what was created, joined or opened here, since no list has arrived yet. */
+  isPartial: z.boolean().optional(),
+})
+export type CachedList = z.infer<typeof cachedListSchema>
 
-const cached = <T extends z.ZodType>(value: T) => z.object({ value, fetchedAt: z.number() })
+const cachedGroupSchema = z.object({ value: groupDetailSchema, fetchedAt: z.number() })
+export type CachedGroup = z.infer<typeof cachedGroupSchema>
 
-export const storedGroupList = createOwnerValue(
-  'groups',
-  cached(groupListSchema).nullable(),
-  () => null,
-)
+export const readGroupList = () => ownerStorage().read(LIST_KEY, cachedListSchema)
 
-export const readGroup = (id: string) =>
-  ownerStorage().read(GROUP_PREFIX + id, cached(groupDetailSchema))
+export const readGroup = (id: string) => ownerStorage().read(GROUP_PREFIX + id, cachedGroupSchema)
 
-export const writeGroup = (group: Cached<GroupDetail>) =>
+export const writeGroup = (group: CachedGroup) =>
   ownerStorage().write(GROUP_PREFIX + group.value.id, group)
 
-/** Forgets every group that the user is no longer in. */
-export function keepOnlyGroups(ids: string[]) {
+function keepOnlyGroups(ids: string[]) {
   const storage = ownerStorage()
   storage
     .keys(GROUP_PREFIX)
     .filter((key) => !ids.includes(key.slice(GROUP_PREFIX.length)))
     .forEach(storage.remove)
+}
+
+/** Also forgets every group that is not in the list. */
+export function writeGroupList(list: CachedList) {
+  keepOnlyGroups(list.value.map(({ id }) => id))
+  ownerStorage().write(LIST_KEY, list)
+}
+
+export function clearGroupCache() {
+  keepOnlyGroups([])
+  ownerStorage().remove(LIST_KEY)
 }

@@ -1,64 +1,70 @@
-import type { GroupDetail } from '@relaxed/core/schemas/group'
-import { create } from 'zustand'
+import { isInviteLink, looksLikeInviteCode, readInviteCode } from '@relaxed/core/inviteCode'
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import * as Linking from 'expo-linking'
+import { getAbout } from '../services/aboutService'
 import { failedWith } from '../services/client'
-import { getGroup, getGroups } from '../services/groupService'
+import { previewInvite } from '../services/groupService'
+import { onSynced } from '../services/sync/queue'
 import { storedPendingInvite } from '../storage/device'
-import {
-  storedGroupList,
-  keepOnlyGroups,
-  readGroup,
-  writeGroup,
-  type Cached,
-} from '../storage/groups'
-import { onOwnerChange } from '../storage/owner'
+import { groupQuery, listQuery, queryClient, refreshGroups } from './groupsCache'
 import { useStoredValue } from './useStoredValue'
 
-export const useGroupList = () => useStoredValue(storedGroupList)
 export const usePendingInvite = () => useStoredValue(storedPendingInvite)
 export const setPendingInvite = storedPendingInvite.write
 
-/** Null for a group that is gone, or that the user is no longer in. */
-const useGroupDetails = create<Record<string, Cached<GroupDetail> | null | undefined>>(() => ({}))
-onOwnerChange(() => useGroupDetails.setState({}, true))
+export const useGroupList = () => useQuery(listQuery(), queryClient)
 
-export const useGroup = (id: string) => useGroupDetails((groups) => groups[id])
+export function useGroup(id: string) {
+  const { data, error, isFetchNextPageError, isFetching, refetch, fetchNextPage } =
+    useInfiniteQuery(groupQuery(id), queryClient)
 
-export async function refreshGroups() {
-  const groups = await getGroups()
-  keepOnlyGroups(groups.map(({ id }) => id))
-  storedGroupList.write({ value: groups, fetchedAt: Date.now() })
-}
+  async function loadOlderRuns() {
+    await fetchNextPage({ throwOnError: true }).catch(async (failure: unknown) => {
+      if (!failedWith(failure, 'not_found')) throw failure
+      // The run that the last page ended on has been withdrawn, so the pages are cut afresh.
+      await refetch({ throwOnError: true })
+      await fetchNextPage({ throwOnError: true })
+    })
+  }
 
-export function forgetGroup(id: string) {
-  useGroupDetails.setState({ [id]: null })
-  storedGroupList.update(
-    (list) => list && { ...list, value: list.value.filter((group) => group.id !== id) },
-  )
-  keepOnlyGroups(storedGroupList.read()?.value.map((group) => group.id) ?? [])
-}
-
-/** Shows the cached copy at once, and then the server's. */
-export async function refreshGroup(id: string) {
-  useGroupDetails.setState((groups) => ({ [id]: groups[id] ?? readGroup(id) }))
-  try {
-    const group = { value: await getGroup(id), fetchedAt: Date.now() }
-    useGroupDetails.setState({ [id]: group })
-    writeGroup(group)
-  } catch (error) {
-    if (!failedWith(error, 'not_found') && !failedWith(error, 'invalid_request')) throw error
-    forgetGroup(id)
+  const pages = data?.pages ?? []
+  return {
+    /** Undefined until there is a first copy, and null once the group is gone. */
+    cached: pages[0],
+    runs: pages.flatMap((page) => page?.value.runs ?? []),
+    hasOlderRuns: Boolean(pages.at(-1)?.value.nextCursor),
+    loadOlderRuns,
+    error: isFetchNextPageError ? null : error,
+    isFetching,
+    refetch,
   }
 }
 
-export async function loadOlderRuns({ value, fetchedAt }: Cached<GroupDetail>) {
-  try {
-    const { runs, nextCursor } = await getGroup(value.id, value.nextCursor ?? undefined)
-    useGroupDetails.setState({
-      [value.id]: { value: { ...value, runs: [...value.runs, ...runs], nextCursor }, fetchedAt },
-    })
-  } catch (error) {
-    // The run that the page ended on has been withdrawn, so start from the top.
-    if (!failedWith(error, 'not_found')) throw error
-    await refreshGroup(value.id)
+/** The name of the group that a code leads to. A wrong code counts toward the server's limit. */
+export const useInvitePreview = (code: string) =>
+  useQuery(
+    {
+      queryKey: ['invite', code],
+      queryFn: () => previewInvite(code),
+      enabled: looksLikeInviteCode(code),
+      gcTime: 0,
+    },
+    queryClient,
+  )
+
+export const useOperator = () => useQuery({ queryKey: ['about'], queryFn: getAbout }, queryClient)
+
+function noteInvite(url: string | null) {
+  if (url && isInviteLink(url)) setPendingInvite(readInviteCode(url))
+}
+
+/** Listens for invite links, and keeps the groups in step with each sync. */
+export function connectGroups() {
+  const links = Linking.addEventListener('url', ({ url }) => noteInvite(url))
+  noteInvite(Linking.getLinkingURL())
+  const stopRefreshing = onSynced(refreshGroups)
+  return () => {
+    links.remove()
+    stopRefreshing()
   }
 }

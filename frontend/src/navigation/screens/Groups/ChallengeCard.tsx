@@ -1,3 +1,5 @@
+import { progressIn } from '@relaxed/core/challengeProgress'
+import { isOpen } from '@relaxed/core/challenges'
 import type { Challenge } from '@relaxed/core/schemas/group'
 import { useTranslation } from 'react-i18next'
 import { Bar } from 'react-native-progress'
@@ -5,18 +7,17 @@ import { AppText } from '../../../components/AppText'
 import { Card } from '../../../components/Card'
 import { ConfirmButton } from '../../../components/ConfirmButton'
 import { formatDay, formatNumber } from '../../../locales/format'
-import { endChallenge } from '../../../services/groupService'
-import { refreshGroup } from '../../../stores/groups'
+import { endChallenge } from '../../../stores/groupsActions'
+import { useProfile } from '../../../stores/profile'
 import { usePalette } from '../../../theme'
-import { useMetricUnit } from './useMetricUnit'
 
 export function ChallengeCard({ challenge, canEnd }: { challenge: Challenge; canEnd: boolean }) {
   const { t } = useTranslation()
   const { green, divider } = usePalette()
-  const { id, groupId, title, metric, total, target, state, startsOn, endsOn } = challenge
-  const { unit, perUnit } = useMetricUnit()(metric)
-  const write = (value: number) => formatNumber(value / perUnit, metric === 'distance' ? 1 : 0, 0)
-  const isOpen = state === 'active' || state === 'upcoming'
+  const { units } = useProfile()
+  const { id, groupId, title, metric, state, startsOn, endsOn, endedOn } = challenge
+  const { total, target } = progressIn(units, challenge)
+  const dates = `${formatDay(startsOn, 'dated')} – ${formatDay(endsOn, 'dated')}`
   return (
     <Card>
       <AppText variant="strong">{title}</AppText>
@@ -32,17 +33,24 @@ export function ChallengeCard({ challenge, canEnd }: { challenge: Challenge; can
         unfilledColor={divider}
       />
       <AppText>
-        {t('groups.challenge.total', { total: write(total), target: write(target), unit })}
+        {t(`groups.challenge.total.${metric}`, {
+          count: target,
+          total: formatNumber(total, 3, 0),
+          target: formatNumber(target, 3, 0),
+          unit: units,
+        })}
       </AppText>
       <AppText variant="small" tone="muted">
-        {t(`groups.challenge.state.${state}`)} · {formatDay(startsOn, 'dated')} –{' '}
-        {formatDay(endsOn, 'dated')}
+        {state === 'ended' && endedOn
+          ? t('groups.challenge.endedOn', { day: formatDay(endedOn, 'dated') })
+          : `${t(`groups.challenge.state.${state}`)} · ${dates}`}
       </AppText>
-      {canEnd && isOpen && (
+      {canEnd && isOpen(challenge) && (
         <ConfirmButton
           label={t('groups.challenge.end')}
+          title={t('groups.challenge.endNamed', { title })}
           body={t('groups.challenge.endBody')}
-          onConfirm={() => endChallenge(groupId, id).then(() => refreshGroup(groupId))}
+          onConfirm={() => endChallenge(groupId, id)}
         />
       )}
     </Card>

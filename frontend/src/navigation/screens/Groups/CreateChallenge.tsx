@@ -1,68 +1,43 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
+import type { StaticScreenProps } from '@react-navigation/native'
 import { addDays } from '@relaxed/core/calendar'
-import { LIMITS } from '@relaxed/core/limits'
-import {
-  challengeDraftSchema,
-  LARGEST_TARGET,
-  METRICS,
-  type ChallengeDraft,
-} from '@relaxed/core/schemas/group'
-import { readTypedNumber } from '@relaxed/core/typedNumber'
+import { METRICS } from '@relaxed/core/schemas/group'
 import { revalidateLogic, useForm } from '@tanstack/react-form'
+import { randomUUID } from 'expo-crypto'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { toast } from 'sonner-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { Card } from '../../../components/Card'
 import { Choice } from '../../../components/Form/Choice'
 import { Field } from '../../../components/Form/Field'
-import { bind, errorOf, textProblem } from '../../../components/Form/fieldRules'
+import { bind, errorOf } from '../../../components/Form/fieldRules'
 import { WhenField } from '../../../components/Form/WhenField'
 import { Notice } from '../../../components/Notice'
 import { Page } from '../../../components/Page'
 import { useAction } from '../../../components/useAction'
-import { deviceTimeZone } from '../../../device/locale'
-import { createChallenge } from '../../../services/groupService'
+import { createChallenge } from '../../../stores/groupsActions'
+import { useProfile } from '../../../stores/profile'
 import { useToday } from '../../../stores/today'
-import { useMetricUnit } from './useMetricUnit'
-
-type Typed = Omit<ChallengeDraft, 'target' | 'timeZone'> & { target: string }
+import { challengeProblems, draftOf, isSameChallenge, type TypedChallenge } from './typedChallenge'
+import { useGroupNavigation } from './useGroupNavigation'
 
 const FOUR_WEEKS = 27
 
-export function CreateChallenge({ route }: StaticScreenProps<{ id: string }>) {
+export function CreateChallenge({ route: { params } }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
+  const { backToGroup } = useGroupNavigation()
   const today = useToday()
-  const unitOf = useMetricUnit()
-  const draftOf = (typed: Typed) => ({
-    ...typed,
-    target: readTypedNumber(typed.target) * unitOf(typed.metric).perUnit,
-    timeZone: deviceTimeZone(),
+  const { units } = useProfile()
+  // One id for every try, so that a lost reply cannot make two challenges.
+  const [id] = useState(randomUUID)
+  const submit = useAction(async (typed: TypedChallenge) => {
+    const draft = draftOf(typed, units)
+    const challenge = await createChallenge(params.id, { id, ...draft })
+    if (challenge && !isSameChallenge(challenge, draft)) toast(t('groups.firstTryArrived'))
+    backToGroup(params.id)
   })
-  const submit = useAction((typed: Typed) =>
-    createChallenge(route.params.id, draftOf(typed)).then(navigation.goBack),
-  )
 
-  function problemsOf({ value }: { value: Typed }) {
-    const draft = draftOf(value)
-    const rules = challengeDraftSchema.shape
-    const breaks = (name: keyof Typed) => !rules[name].safeParse(draft[name]).success
-    const max = Math.floor(LARGEST_TARGET / unitOf(draft.metric).perUnit)
-    const fields = {
-      title: textProblem(rules.title, LIMITS.challengeTitle, draft.title),
-      target:
-        (breaks('target') && t('groups.challenge.targetInvalid', { max })) ||
-        (draft.metric === 'runs' && draft.target % 1 > 0 && t('groups.challenge.targetWhole')),
-      startsOn: breaks('startsOn') && t('groups.challenge.dateInvalid'),
-      endsOn:
-        (breaks('endsOn') && t('groups.challenge.dateInvalid')) ||
-        (draft.endsOn < draft.startsOn && t('groups.challenge.endsTooSoon')) ||
-        (draft.endsOn < today && t('groups.challenge.endsInPast')),
-    }
-    const found = Object.entries(fields).filter(([, problem]) => problem)
-    return found.length ? { fields: Object.fromEntries(found) } : undefined
-  }
-
-  const defaultValues: Typed = {
+  const defaultValues: TypedChallenge = {
     title: '',
     metric: 'distance',
     target: '',
@@ -72,7 +47,7 @@ export function CreateChallenge({ route }: StaticScreenProps<{ id: string }>) {
   const form = useForm({
     defaultValues,
     validationLogic: revalidateLogic(),
-    validators: { onDynamic: problemsOf },
+    validators: { onDynamic: ({ value }) => challengeProblems(value, units, today) },
     onSubmit: ({ value }) => submit.run(value),
   })
 
@@ -96,8 +71,8 @@ export function CreateChallenge({ route }: StaticScreenProps<{ id: string }>) {
                 {(field) => (
                   <Field
                     {...bind(field)}
-                    label={t('groups.challenge.target', unitOf(state.value))}
-                    inputMode="decimal"
+                    label={t(`groups.challenge.target.${state.value}`, { unit: units })}
+                    inputMode={state.value === 'distance' ? 'decimal' : 'numeric'}
                   />
                 )}
               </form.Field>

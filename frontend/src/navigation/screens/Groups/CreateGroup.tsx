@@ -1,27 +1,40 @@
-import { StackActions, useNavigation } from '@react-navigation/native'
 import { LIMITS } from '@relaxed/core/limits'
 import { groupDraftSchema } from '@relaxed/core/schemas/group'
+import { randomUUID } from 'expo-crypto'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { toast } from 'sonner-native'
 import { textProblem } from '../../../components/Form/fieldRules'
 import { TextForm } from '../../../components/Form/TextForm'
 import { Page } from '../../../components/Page'
-import { createGroup } from '../../../services/groupService'
+import { createGroup } from '../../../stores/groupsActions'
+import { useGroupNavigation } from './useGroupNavigation'
+import { useNameQuestion } from './useNameQuestion'
 
 export function CreateGroup() {
   const { t } = useTranslation()
-  const navigation = useNavigation()
+  const { openGroup } = useGroupNavigation()
+  const nameQuestion = useNameQuestion()
+  // One id for every try, so that a lost reply cannot make two groups.
+  const [id] = useState(randomUUID)
+
+  async function create(name: string) {
+    if (!(await nameQuestion.save())) return
+    const group = await createGroup({ id, name })
+    if (group.name !== name.trim()) toast(t('groups.firstTryArrived'))
+    openGroup(id)
+  }
+
   return (
     <Page>
       <TextForm
         field={{ label: t('groups.create.name') }}
         problemOf={(name) => textProblem(groupDraftSchema.shape.name, LIMITS.groupName, name)}
         submitLabel={t('groups.create.title')}
-        onSubmit={async (name) =>
-          navigation.dispatch(
-            StackActions.replace('GroupDetail', { id: (await createGroup(name)).id }),
-          )
-        }
-      />
+        onSubmit={create}
+      >
+        {nameQuestion.field}
+      </TextForm>
     </Page>
   )
 }

@@ -1,44 +1,52 @@
-import type { GroupDetail } from '@relaxed/core/schemas/group'
+import type { GroupDetail, SharedRun } from '@relaxed/core/schemas/group'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
-import { Card } from '../../../components/Card'
 import { Notice } from '../../../components/Notice'
-import { SharedRouteMap } from '../../../components/Route/SharedRouteMap'
 import { Section } from '../../../components/Section'
 import { useAction } from '../../../components/useAction'
-import { formatDay } from '../../../locales/format'
-import type { Cached } from '../../../storage/groups'
-import { loadOlderRuns } from '../../../stores/groups'
+import { hideMember } from '../../../stores/groupsActions'
+import { ChoiceSheet } from './ChoiceSheet'
+import { ReportRun } from './ReportRun'
+import { SharedRunCard } from './SharedRunCard'
+import type { LoadedGroup } from './WithGroup'
 
-export function Feed({ group }: { group: Cached<GroupDetail> }) {
+type Props = LoadedGroup['feed'] & { group: GroupDetail }
+
+export function Feed({ group, runs, hasOlderRuns, loadOlderRuns }: Props) {
   const { t } = useTranslation()
-  const older = useAction(() => loadOlderRuns(group))
-  const { runs, nextCursor } = group.value
+  const older = useAction(loadOlderRuns)
+  const [chosen, setChosen] = useState<SharedRun>()
   return (
     <Section title={t('groups.feed.title')}>
-      {!runs.length && <AppText tone="muted">{t('groups.feed.empty')}</AppText>}
-      {runs.map(({ id, displayName, day, note, shape }) => (
-        <Card key={id} testID="shared-run">
-          <View>
-            <AppText variant="strong">{displayName}</AppText>
-            <AppText variant="small" tone="muted">
-              {formatDay(day, 'short')}
-            </AppText>
-          </View>
-          {note && <AppText>{note}</AppText>}
-          <SharedRouteMap shape={shape} label={t('groups.feed.route', { name: displayName })} />
-        </Card>
+      {!runs.length && !hasOlderRuns && <AppText tone="muted">{t('groups.feed.empty')}</AppText>}
+      {runs.map((run) => (
+        <SharedRunCard key={run.id} run={run} onMore={setChosen} />
       ))}
       {older.error && <Notice attention text={older.error} />}
-      {nextCursor && (
+      {hasOlderRuns && (
         <ActionButton
           kind="second"
           label={t('groups.feed.older')}
           busy={older.busy}
           onPress={older.run}
         />
+      )}
+      {chosen && (
+        <ChoiceSheet
+          title={chosen.displayName}
+          onClose={() => setChosen(undefined)}
+          choices={[
+            {
+              label: t('groups.hide.action'),
+              explanation: t('groups.hide.body'),
+              onChoose: () => hideMember(group.id, { runId: chosen.id }),
+            },
+          ]}
+        >
+          <ReportRun group={group} run={chosen} />
+        </ChoiceSheet>
       )}
     </Section>
   )

@@ -1,41 +1,62 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
 import { IconButton } from '../../../components/IconButton'
 import { Loading } from '../../../components/Loading'
-import { Notice } from '../../../components/Notice'
+import { Message } from '../../../components/Message'
+import { explain } from '../../../components/useAction'
 import { deviceTimeZone } from '../../../device/locale'
 import { formatInstant } from '../../../locales/format'
+import { TOUCH_TARGET, usePalette } from '../../../theme'
 
 interface Props {
   /** Missing until a first copy has been fetched. */
   fetchedAt: number | undefined
-  failed: boolean
-  refresh(): void
+  query: {
+    error: Error | null
+    isFetching: boolean
+    refetch(options?: { cancelRefetch: boolean }): unknown
+  }
 }
 
-export function Freshness({ fetchedAt, failed, refresh }: Props) {
+/** Says how old the copy on screen is, and fetches a new one whenever the screen comes into view. */
+export function Freshness({ fetchedAt, query: { error, isFetching, refetch } }: Props) {
   const { t } = useTranslation()
+  const { green } = usePalette()
+  const refresh = useCallback(() => void refetch({ cancelRefetch: false }), [refetch])
+  useFocusEffect(refresh)
+
   if (fetchedAt)
     return (
       <View style={styles.line}>
-        <AppText variant="small" tone="muted" style={styles.words}>
+        <AppText variant="small" tone="muted" style={styles.words} aria-live="polite">
           {t('groups.lastUpdated', { time: formatInstant(fetchedAt, deviceTimeZone(), 'moment') })}
-          {failed && `\n${t('groups.offline')}`}
+          {error && `\n${explain(error)}`}
         </AppText>
-        <IconButton icon="refresh" label={t('groups.refresh')} onPress={refresh} />
+        {isFetching ? (
+          <ActivityIndicator
+            color={green}
+            aria-label={t('groups.refreshing')}
+            style={styles.busy}
+          />
+        ) : (
+          <IconButton icon="refresh" label={t('groups.refresh')} onPress={refresh} />
+        )}
       </View>
     )
-  if (!failed) return <Loading />
+  if (isFetching || !error) return <Loading />
   return (
-    <Notice attention icon="cloud-offline-outline" text={t('common.unreachable')}>
+    <Message picture="offline" title={t('groups.notLoaded')} body={explain(error)}>
       <ActionButton kind="second" label={t('common.retry')} onPress={refresh} />
-    </Notice>
+    </Message>
   )
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', marginVertical: -10 },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: 10 },
+  busy: { width: TOUCH_TARGET, height: TOUCH_TARGET },
 })

@@ -1,69 +1,57 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
-import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
-import { ConfirmButton } from '../../../components/ConfirmButton'
+import { Card } from '../../../components/Card'
+import { Icon } from '../../../components/Icon'
 import { Page } from '../../../components/Page'
+import { Row } from '../../../components/Row'
 import { Section } from '../../../components/Section'
-import { deleteGroup, removeMember } from '../../../services/groupService'
-import { forgetGroup, refreshGroup, useGroup } from '../../../stores/groups'
-import { useAccount } from '../../../stores/session'
-import { NotFound } from '../NotFound'
-import { ChallengeCard } from './ChallengeCard'
+import { Challenges } from './Challenges'
 import { Feed } from './Feed'
-import { Freshness } from './Freshness'
-import { Invite } from './Invite'
-import { Members } from './Members'
-import { useRefresh } from './useRefresh'
+import { useMemberMarks } from './useMemberMarks'
+import { WithGroup, type LoadedGroup } from './WithGroup'
 
-export function GroupDetail({ route }: StaticScreenProps<{ id: string }>) {
+function Overview({ group, isCreator, feed, freshness }: LoadedGroup) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { id } = route.params
-  const userId = useAccount()?.id ?? ''
-  const cached = useGroup(id)
-  const fetching = useRefresh(useCallback(() => refreshGroup(id), [id]))
-  const freshness = <Freshness fetchedAt={cached?.fetchedAt} {...fetching} />
-  if (cached === null) return <NotFound body={t('groups.detail.gone')} />
-  if (!cached) return <Page>{freshness}</Page>
-
-  const group = cached.value
-  const isCreator = group.creatorId === userId
-  const exit = isCreator ? 'delete' : 'leave'
-  async function leaveOrDelete() {
-    await (isCreator ? deleteGroup(id) : removeMember(id, userId))
-    navigation.goBack()
-    forgetGroup(id)
-  }
-
+  const marksOf = useMemberMarks(group)
+  const { id } = group
+  const names = group.members.map(({ userId, displayName }) => {
+    const marks = marksOf(userId)
+    return marks ? `${displayName} (${marks})` : displayName
+  })
   return (
     <Page>
       <AppText variant="title" heading={2}>
         {group.name}
       </AppText>
       {freshness}
-      <Section title={t('groups.challenge.heading')}>
-        {!group.challenges.length && <AppText tone="muted">{t('groups.challenge.empty')}</AppText>}
-        {group.challenges.map((challenge) => (
-          <ChallengeCard key={challenge.id} challenge={challenge} canEnd={isCreator} />
-        ))}
+      <Card flush>
         {isCreator && (
-          <ActionButton
-            kind="second"
-            label={t('groups.challenge.create')}
-            onPress={() => navigation.navigate('CreateChallenge', { id })}
+          <Row
+            leading={<Icon name="person-add-outline" tone="green" />}
+            title={t('groups.invite.title')}
+            onPress={() => navigation.navigate('Invite', { id })}
           />
         )}
+        <Row
+          leading={<Icon name="people-outline" tone="green" />}
+          title={t('groups.members.manage')}
+          details={[t(isCreator ? 'groups.members.creatorCan' : 'groups.members.memberCan')]}
+          onPress={() => navigation.navigate('Members', { id })}
+        />
+      </Card>
+      <Challenges group={group} isCreator={isCreator} />
+      <Section title={t('groups.memberCount', { count: names.length })}>
+        <Card>
+          <AppText testID="members">{names.join(' · ')}</AppText>
+        </Card>
       </Section>
-      <Members group={group} canRemove={isCreator} />
-      {group.inviteCode && <Invite group={group} code={group.inviteCode} />}
-      <Feed group={cached} />
-      <ConfirmButton
-        label={t(`groups.${exit}.action`)}
-        body={t(`groups.${exit}.body`)}
-        onConfirm={leaveOrDelete}
-      />
+      <Feed group={group} {...feed} />
     </Page>
   )
+}
+
+export function GroupDetail({ route }: StaticScreenProps<{ id: string }>) {
+  return <WithGroup id={route.params.id}>{(loaded) => <Overview {...loaded} />}</WithGroup>
 }

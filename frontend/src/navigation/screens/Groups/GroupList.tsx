@@ -5,26 +5,25 @@ import { Card } from '../../../components/Card'
 import { Message } from '../../../components/Message'
 import { Page } from '../../../components/Page'
 import { Row } from '../../../components/Row'
-import { refreshGroups, useGroupList } from '../../../stores/groups'
-import { useAccount } from '../../../stores/session'
+import { useGroupList } from '../../../stores/groups'
+import { useAccount } from '../../../stores/account'
 import { Freshness } from './Freshness'
 import { NeedsAccount } from './NeedsAccount'
-import { useRefresh } from './useRefresh'
 
 function OwnGroups() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const list = useGroupList()
-  const fetching = useRefresh(refreshGroups)
+  const query = useGroupList()
+  const groups = query.data && [...query.data.value].sort((a, b) => a.name.localeCompare(b.name))
   return (
     <Page>
-      <Freshness fetchedAt={list?.fetchedAt} {...fetching} />
-      {list?.value.length === 0 && (
-        <Message title={t('groups.empty')} body={t('groups.emptyHint')} />
+      <Freshness fetchedAt={query.data?.fetchedAt} query={query} />
+      {groups?.length === 0 && (
+        <Message picture="noGroups" title={t('groups.empty')} body={t('groups.emptyHint')} />
       )}
-      {Boolean(list?.value.length) && (
+      {Boolean(groups?.length) && (
         <Card flush>
-          {list?.value.map(({ id, name, memberCount }) => (
+          {groups?.map(({ id, name, memberCount }) => (
             <Row
               key={id}
               title={name}

@@ -1,52 +1,73 @@
-import type { Group } from '@relaxed/core/schemas/group'
-import { createURL } from 'expo-linking'
+import type { StaticScreenProps } from '@react-navigation/native'
+import { inviteLink } from '@relaxed/core/inviteCode'
+import { setStringAsync } from 'expo-clipboard'
 import { useTranslation } from 'react-i18next'
 import { Platform, Share, StyleSheet, View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
+import { toast } from 'sonner-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
 import { Card } from '../../../components/Card'
 import { ConfirmButton } from '../../../components/ConfirmButton'
-import { Section } from '../../../components/Section'
-import { renewInvite } from '../../../services/groupService'
-import { refreshGroup } from '../../../stores/groups'
+import { Page } from '../../../components/Page'
+import { useAction } from '../../../components/useAction'
+import { buildSettings } from '../../../device/buildSettings'
+import { renewInvite } from '../../../stores/groupsActions'
 import { usePalette } from '../../../theme'
+import { NotFound } from '../NotFound'
+import { WithGroup, type LoadedGroup } from './WithGroup'
 
-export function Invite({ group: { id, name }, code }: { group: Group; code: string }) {
+// Desktop browsers often have no share sheet.
+const CAN_SHARE = Platform.OS !== 'web' || 'share' in navigator
+
+function Invitation({ group: { id, name, inviteCode: code }, freshness }: LoadedGroup) {
   const { t } = useTranslation()
   const { qrInk, qrPaper } = usePalette()
-  const link = createURL(`join/${code}`)
+  const link = inviteLink(buildSettings().apiUrl ?? '', code ?? '')
+  // A browser rejects when its sheet is dismissed, so a failure here is not shown.
+  const share = useAction(() =>
+    Share.share({ message: t('groups.invite.message', { name, code, link }) }),
+  )
+  const copy = async () =>
+    toast(t((await setStringAsync(link)) ? 'groups.invite.copied' : 'groups.invite.notCopied'))
+
+  if (!code) return <NotFound body={t('groups.invite.creatorOnly')} />
   return (
-    <Section title={t('groups.invite.title')}>
+    <Page>
+      {freshness}
       <Card>
+        <AppText centred>{t('groups.invite.body', { name })}</AppText>
         <View accessible role="img" aria-label={t('groups.invite.qr')} style={styles.qr}>
-          <QRCode value={link} size={180} quietZone={16} color={qrInk} backgroundColor={qrPaper} />
+          <QRCode value={link} size={200} quietZone={16} color={qrInk} backgroundColor={qrPaper} />
         </View>
         <AppText variant="subtitle" centred selectable testID="invite-code" style={styles.code}>
           {code}
         </AppText>
         <AppText variant="small" tone="muted" centred selectable>
-          {t('groups.invite.body')} {Platform.OS === 'web' && link}
+          {link}
         </AppText>
-        {Platform.OS !== 'web' && (
-          <ActionButton
-            kind="second"
-            icon="share-outline"
-            label={t('groups.invite.share')}
-            onPress={() =>
-              Share.share({ message: t('groups.invite.message', { name, code, link }) })
-            }
-          />
-        )}
-        <ConfirmButton
-          kind="quiet"
-          label={t('groups.invite.renew')}
-          body={t('groups.invite.renewBody')}
-          onConfirm={() => renewInvite(id).then(() => refreshGroup(id))}
-        />
       </Card>
-    </Section>
+      {CAN_SHARE && (
+        <ActionButton icon="share-outline" label={t('groups.invite.share')} onPress={share.run} />
+      )}
+      <ActionButton
+        kind={CAN_SHARE ? 'second' : 'main'}
+        icon="copy-outline"
+        label={t('groups.invite.copy')}
+        onPress={copy}
+      />
+      <ConfirmButton
+        kind="quiet"
+        label={t('groups.invite.renew')}
+        body={t('groups.invite.renewBody')}
+        onConfirm={() => renewInvite(id)}
+      />
+    </Page>
   )
+}
+
+export function Invite({ route }: StaticScreenProps<{ id: string }>) {
+  return <WithGroup id={route.params.id}>{(loaded) => <Invitation {...loaded} />}</WithGroup>
 }
 
 const styles = StyleSheet.create({

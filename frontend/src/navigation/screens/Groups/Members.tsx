@@ -1,37 +1,57 @@
-import type { GroupDetail } from '@relaxed/core/schemas/group'
+import type { StaticScreenProps } from '@react-navigation/native'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '../../../components/Card'
 import { ConfirmButton } from '../../../components/ConfirmButton'
+import { Page } from '../../../components/Page'
 import { Row } from '../../../components/Row'
-import { Section } from '../../../components/Section'
-import { removeMember } from '../../../services/groupService'
-import { refreshGroup } from '../../../stores/groups'
+import { useAccount } from '../../../stores/account'
+import { deleteGroup, leaveGroup } from '../../../stores/groupsActions'
+import { MemberSheet } from './MemberSheet'
+import { useGroupNavigation } from './useGroupNavigation'
+import { useMemberMarks } from './useMemberMarks'
+import { WithGroup, type LoadedGroup } from './WithGroup'
 
-export function Members({ group, canRemove }: { group: GroupDetail; canRemove: boolean }) {
+function MemberList({ group, isCreator, freshness }: LoadedGroup) {
   const { t } = useTranslation()
-  const removeButton = (userId: string, name: string) => (
+  const { backToList } = useGroupNavigation()
+  const ownId = useAccount()?.id
+  const marksOf = useMemberMarks(group)
+  const [chosenId, setChosenId] = useState<string>()
+  const chosen = group.members.find(({ userId }) => userId === chosenId)
+  const exit = isCreator ? 'delete' : 'leave'
+  const exitButton = (
     <ConfirmButton
-      label={t('groups.members.remove')}
-      spokenLabel={t('groups.members.removeNamed', { name })}
-      body={t('groups.members.removeBody')}
-      onConfirm={() => removeMember(group.id, userId).then(() => refreshGroup(group.id))}
+      label={t(`groups.${exit}.action`)}
+      body={t(`groups.${exit}.body`)}
+      onConfirm={() => (isCreator ? deleteGroup : leaveGroup)(group.id).then(backToList)}
     />
   )
   return (
-    <Section title={t('groups.members.title')}>
-      <Card flush testID="members">
+    <Page footer={exitButton}>
+      {freshness}
+      <Card flush>
         {group.members.map(({ userId, displayName }) => (
           <Row
             key={userId}
             title={displayName}
-            trailing={
-              canRemove && userId !== group.creatorId
-                ? removeButton(userId, displayName)
-                : undefined
-            }
+            details={[marksOf(userId)]}
+            onPress={userId === ownId ? undefined : () => setChosenId(userId)}
           />
         ))}
       </Card>
-    </Section>
+      {chosen && (
+        <MemberSheet
+          group={group}
+          member={chosen}
+          canRemove={isCreator}
+          onClose={() => setChosenId(undefined)}
+        />
+      )}
+    </Page>
   )
+}
+
+export function Members({ route }: StaticScreenProps<{ id: string }>) {
+  return <WithGroup id={route.params.id}>{(loaded) => <MemberList {...loaded} />}</WithGroup>
 }

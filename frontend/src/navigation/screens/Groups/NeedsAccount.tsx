@@ -4,12 +4,16 @@ import { ActionButton } from '../../../components/ActionButton'
 import { Message } from '../../../components/Message'
 import { Page } from '../../../components/Page'
 
-export function NeedsAccount() {
+export function NeedsAccount({ isInvited }: { isInvited?: boolean }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
     <Page>
-      <Message title={t('groups.empty')} body={t('groups.needsAccount')}>
+      <Message
+        picture="invitation"
+        title={t(isInvited ? 'groups.invited' : 'groups.empty')}
+        body={t('groups.needsAccount')}
+      >
         <ActionButton label={t('signIn.title')} onPress={() => navigation.navigate('SignIn')} />
       </Message>
     </Page>

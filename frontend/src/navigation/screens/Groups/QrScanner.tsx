@@ -1,3 +1,4 @@
+import { looksLikeInviteCode, readInviteCode } from '@relaxed/core/inviteCode'
 import { Camera, CameraView } from 'expo-camera'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -7,22 +8,30 @@ import { Card } from '../../../components/Card'
 import { Notice } from '../../../components/Notice'
 import { SettingsButton } from '../../../components/SettingsButton'
 
-export function QrScanner({ onScan }: { onScan(text: string): void }) {
+export function QrScanner({ onScan }: { onScan(code: string): void }) {
   const { t } = useTranslation()
-  const [state, setState] = useState<'closed' | 'open' | 'refused'>('closed')
+  const [state, setState] = useState<'closed' | 'open' | 'sawOther' | 'refused' | 'failed'>(
+    'closed',
+  )
   const open = async () =>
     setState((await Camera.requestCameraPermissionsAsync()).granted ? 'open' : 'refused')
 
-  if (state === 'open')
+  function read({ data }: { data: string }) {
+    const code = readInviteCode(data)
+    if (!looksLikeInviteCode(code)) return setState('sawOther')
+    setState('closed')
+    onScan(code)
+  }
+
+  if (state === 'open' || state === 'sawOther')
     return (
       <Card flush>
+        {state === 'sawOther' && <Notice attention text={t('groups.join.notAnInvite')} />}
         <CameraView
           style={styles.camera}
           barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-          onBarcodeScanned={({ data }) => {
-            setState('closed')
-            onScan(data)
-          }}
+          onBarcodeScanned={read}
+          onMountError={() => setState('failed')}
         />
         <ActionButton kind="quiet" label={t('common.cancel')} onPress={() => setState('closed')} />
       </Card>
@@ -35,6 +44,7 @@ export function QrScanner({ onScan }: { onScan(text: string): void }) {
         label={t('groups.join.scan')}
         onPress={open}
       />
+      {state === 'failed' && <Notice attention text={t('groups.join.cameraFailed')} />}
       {state === 'refused' && (
         <Notice attention text={t('groups.join.cameraOff')}>
           <SettingsButton kind="second" state="blocked" />

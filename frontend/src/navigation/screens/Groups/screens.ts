@@ -2,10 +2,13 @@ import { titled } from '../../screenOptions'
 import { CreateChallenge } from './CreateChallenge'
 import { CreateGroup } from './CreateGroup'
 import { GroupDetail } from './GroupDetail'
+import { Invite } from './Invite'
 import { JoinGroup } from './JoinGroup'
+import { Members } from './Members'
 
+// The server answers /join/CODE with a page of its own, so here the code is a query parameter.
 export const inviteScreens = {
-  JoinGroup: { screen: JoinGroup, options: titled('groups.join.title'), linking: 'join/:code?' },
+  JoinGroup: { screen: JoinGroup, options: titled('groups.join.title'), linking: 'join' },
 }
 
 export const groupScreens = {
@@ -19,6 +22,12 @@ export const groupScreens = {
     options: titled('groups.detail.title'),
     linking: 'group/:id',
   },
+  Members: {
+    screen: Members,
+    options: titled('groups.members.title'),
+    linking: 'group/:id/members',
+  },
+  Invite: { screen: Invite, options: titled('groups.invite.title'), linking: 'group/:id/invite' },
   CreateChallenge: {
     screen: CreateChallenge,
     options: titled('groups.challenge.create'),

@@ -1,0 +1,62 @@
+import { looksLikeInviteCode, readInviteCode } from '@relaxed/core/inviteCode'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText } from '../../../components/AppText'
+import { TextForm } from '../../../components/Form/TextForm'
+import { explain } from '../../../components/useAction'
+import { useInvitePreview } from '../../../stores/groups'
+import { joinGroup } from '../../../stores/groupsActions'
+import { QrScanner } from './QrScanner'
+import { useGroupNavigation } from './useGroupNavigation'
+import { useNameQuestion } from './useNameQuestion'
+
+/** A link or a scan only fills in the code. Joining always takes a tap. */
+export function JoinForm({ invitedWith = '' }: { invitedWith?: string }) {
+  const { t } = useTranslation()
+  const { openGroup } = useGroupNavigation()
+  const nameQuestion = useNameQuestion()
+  const [typed, setTyped] = useState(invitedWith)
+  const [scans, setScans] = useState(0)
+  const preview = useInvitePreview(readInviteCode(typed))
+
+  async function join(text: string) {
+    if (await nameQuestion.save()) openGroup((await joinGroup(readInviteCode(text))).id)
+  }
+
+  return (
+    <>
+      <AppText variant="subtitle" heading={2} aria-live="polite">
+        {preview.data
+          ? t('groups.join.invitedTo', preview.data)
+          : t(preview.isFetching ? 'groups.join.lookingUp' : 'groups.join.prompt')}
+      </AppText>
+      <TextForm
+        key={scans}
+        initial={typed}
+        field={{
+          label: t('groups.join.code'),
+          hint: t('groups.join.hint'),
+          error: preview.error ? explain(preview.error) : undefined,
+          autoCapitalize: 'characters',
+          autoCorrect: false,
+        }}
+        onChange={setTyped}
+        problemOf={(text) =>
+          looksLikeInviteCode(readInviteCode(text))
+            ? undefined
+            : t('groups.error.invite_not_recognised')
+        }
+        submitLabel={t('groups.join.action')}
+        onSubmit={join}
+      >
+        {nameQuestion.field}
+      </TextForm>
+      <QrScanner
+        onScan={(code) => {
+          setTyped(code)
+          setScans(scans + 1)
+        }}
+      />
+    </>
+  )
+}

@@ -1,0 +1,49 @@
+import type { SharedRun } from '@relaxed/core/schemas/group'
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '../../../components/AppText'
+import { Card } from '../../../components/Card'
+import { IconButton } from '../../../components/IconButton'
+import { SharedRouteMap } from '../../../components/Route/SharedRouteMap'
+import { formatDay } from '../../../locales/format'
+import { useRun } from '../../../stores/runs'
+
+interface Props {
+  run: SharedRun
+  onMore(run: SharedRun): void
+}
+
+export const SharedRunCard = memo(function SharedRunCard({ run, onMore }: Props) {
+  const { t } = useTranslation()
+  const { id, displayName: name, day, note, shape } = run
+  const isOwn = Boolean(useRun(id))
+  return (
+    <Card testID="shared-run">
+      <View style={styles.top}>
+        <View style={styles.words}>
+          <AppText variant="strong">
+            {isOwn ? `${name} (${t('groups.members.you')})` : name}
+          </AppText>
+          <AppText variant="small" tone="muted">
+            {formatDay(day, 'short')}
+          </AppText>
+        </View>
+        {!isOwn && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('groups.feed.more', { name })}
+            onPress={() => onMore(run)}
+          />
+        )}
+      </View>
+      {note && <AppText>{note}</AppText>}
+      <SharedRouteMap shape={shape} label={t('groups.feed.route', { name })} />
+    </Card>
+  )
+})
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row' },
+  words: { flex: 1 },
+})
