@@ -10,7 +10,9 @@ export async function callTask(data) {
   const task = phone.process.tasks.get(phone.locationTask.name)
   // An event for a task that is not defined unregisters it.
   if (!task) phone.locationTask = null
-  await task?.({ data, error: data ? null : { message: 'kCLErrorDomain' } })
+  task?.({ data, error: data ? null : { message: 'kCLErrorDomain' } }).catch(console.error)
+  // The system does not wait for one event to end before the next, but quick work gets done.
+  for (let turn = 0; turn < 20; turn++) await null
 }
 
 export async function sendDeferredFixes() {

@@ -253,10 +253,10 @@ test('without motion permission, steps show a dash and nothing prompts', async (
 test('the first run has hints, a low battery is mentioned, and hidden figures stay hidden', async () => {
   await startAndJog(0)
   expect([shows(/lock your phone/), shows(/GPS uses extra battery/)]).toEqual([true, true])
-  await tap('Show only time')
+  await tap('Hide pace and calories')
   phone().battery = 0.1
   await openApp()
-  expect([screen().queryByTestId('figure-distance'), shows(/battery is low/)]).toEqual([null, true])
+  expect([screen().queryByTestId('figure-calories'), shows(/battery is low/)]).toEqual([null, true])
   await tap('Hold to finish')
   await tap('Finish')
   expect(shows('That was a short one')).toBe(true)

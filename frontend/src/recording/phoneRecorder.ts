@@ -10,6 +10,7 @@ import { newId } from '../device/random'
 import { dismissRunNotification, showRunNotification } from '../device/runFeedback'
 import { liveRunStorage } from '../storage/files'
 import { journalOn } from '../storage/journal'
+import { connectCues, whenCueEnds } from './cuePlayer'
 import { createRecorder, type Recorder } from './recorder'
 import { superviseRun } from './superviseRun'
 
@@ -33,6 +34,7 @@ export function phoneRecorder(): Recorder {
 
 /** Runs as the bundle loads, since the system may start it for a fix with no screen at all. */
 export function registerRecorder() {
-  deliverFixesTo((fixes) => phoneRecorder().addFixes(fixes))
+  deliverFixesTo((fixes) => Promise.all([phoneRecorder().addFixes(fixes), whenCueEnds()]))
   superviseRun(phoneRecorder())
+  connectCues(phoneRecorder())
 }

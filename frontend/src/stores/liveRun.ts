@@ -7,9 +7,7 @@ import type { Recorder, StartOutcome } from '../recording/recorder'
 import { createSampleRun } from '../recording/sampleRun'
 import { restartStepCounting } from '../recording/stepCounting'
 import { forgetRun, previewAgain, recoverFinishedRun } from '../services/finishedRun'
-import { storedTimeOnly } from '../storage/device'
 import { storedRunDraft } from '../storage/runDraft'
-import { useStoredValue } from './useStoredValue'
 import { checkPermission, requestPermission, usePermissions } from './permissions'
 
 let sample: Recorder | undefined
@@ -31,9 +29,6 @@ export const useLiveRun = create<LiveRunState>(() => ({
 }))
 
 export const usePhase = () => useLiveRun(({ status }) => status?.phase)
-
-export const useTimeOnly = () => useStoredValue(storedTimeOnly)
-export const setTimeOnly = storedTimeOnly.write
 
 function publish() {
   const status = activeRecorder().status()

@@ -1,14 +1,10 @@
-import { thumbnailOf } from '@relaxed/core/route/thumbnail'
 import { useEffect, useState, useSyncExternalStore } from 'react'
 import { isInFront, onAppStateChange } from '../device/foreground'
 import { activeRecorder, usePhase } from './liveRun'
 
 const TICK_MS = 1000
 
-const read = () => ({
-  readout: activeRecorder().readout(),
-  sketch: thumbnailOf(activeRecorder().points()),
-})
+const read = () => ({ readout: activeRecorder().readout() })
 
 /** The live figures, once a second while they are `shown` and the app is in front. */
 export function useReadout(shown: boolean) {

@@ -27,8 +27,8 @@ export const recording = {
   },
   notCounting: {
     poorSignal:
-      'The signal is too weak here, so distance is not being counted. Your time is, and open sky helps.',
-    ride: 'This looks like a ride, so distance is not being counted until you are on foot again.',
+      'Distance is not being counted while the signal is this weak. Your time is. Open sky helps.',
+    ride: 'Distance is not being counted until you are on foot again.',
   },
   length: {
     km_one: '{{count}} metre',

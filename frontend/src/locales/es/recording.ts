@@ -32,8 +32,8 @@ export const recording = {
   },
   notCounting: {
     poorSignal:
-      'Aquí la señal es muy débil, así que no se cuenta la distancia. El tiempo sí, y el cielo abierto ayuda.',
-    ride: 'Parece que vas en un vehículo, así que no se cuenta la distancia hasta que vuelvas a ir a pie.',
+      'Con una señal tan débil no se cuenta la distancia, pero sí el tiempo. El cielo abierto ayuda.',
+    ride: 'No se cuenta la distancia hasta que vuelvas a ir a pie.',
   },
   length: {
     km_one: '{{count}} metro',
