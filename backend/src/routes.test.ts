@@ -15,7 +15,10 @@ async function start() {
         .replace('{id}', pattern.startsWith('/runs') ? run.id : group.group.id)
         .replace('{userId}', group.creator.id)
         .replace('{challengeId}', challenge.id)
-      const body = { put: editOf(run.upload, { note: 'Mine now' }), post: group.draft }[method]
+      const body = {
+        put: editOf(run.upload, { note: 'Mine now' }),
+        post: { ...group.draft, userId: group.creator.id },
+      }[method]
       return {
         pattern,
         route: `${method.toUpperCase()} ${path}`,
@@ -60,7 +63,8 @@ test("another user can neither read nor change someone's run or group", async ()
 test("only the creator can do the creator's actions", async () => {
   const { routes, member } = await start()
   const actions = routes.filter(
-    ({ pattern, route }) => pattern.startsWith('/groups/{id}') && !route.startsWith('GET'),
+    ({ pattern, route }) =>
+      /^\/groups\/\{id\}(?!\/hidden-members)/.test(pattern) && !route.startsWith('GET'),
   )
   expect(actions).toHaveLength(5)
   for (const { route, body } of actions)

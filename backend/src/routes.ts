@@ -16,6 +16,7 @@ import * as challenges from './controllers/challenges'
 import { showGroup } from './controllers/groupDetail'
 import * as groups from './controllers/groups'
 import { healthCheck } from './controllers/health'
+import * as hiddenMembers from './controllers/hiddenMembers'
 import * as me from './controllers/me'
 import { listChanges } from './controllers/runChanges'
 import * as runs from './controllers/runs'
@@ -128,12 +129,18 @@ function addSignedInRoutes(server: FastifyInstance, api: Api, readUpload: Upload
   )
 
   app.get('/groups', takes({}, group.groupListSchema), (r) => groups.list(api, r.userId))
-  app.post('/groups', takes({ body: group.groupDraftSchema }, group.groupSchema), (r) =>
-    groups.create(api, r.userId, r.body.name),
+  app.post('/groups', takes({ body: group.groupDraftSchema }, group.groupDetailSchema), (r) =>
+    groups.create(api, r.userId, r.body),
+  )
+  const guessLimit = limitWrongGuesses(app)
+  app.post(
+    '/groups/preview',
+    { ...takes({ body: group.joinRequestSchema }, group.invitePreviewSchema), ...guessLimit },
+    (r) => groups.previewInvite(api, r.body.code),
   )
   app.post(
     '/groups/join',
-    { ...takes({ body: group.joinRequestSchema }, group.groupSchema), ...limitWrongGuesses(app) },
+    { ...takes({ body: group.joinRequestSchema }, group.groupDetailSchema), ...guessLimit },
     (r) => groups.join(api, r.userId, r.body.code),
   )
   app.get(
@@ -149,8 +156,18 @@ function addSignedInRoutes(server: FastifyInstance, api: Api, readUpload: Upload
   )
   app.delete(
     '/groups/:id/members/:userId',
-    takes({ params: byId.extend({ userId: id }) }, done),
+    takes({ params: byId.extend({ userId: id }) }, group.removalSchema),
     (r) => groups.removeMember(api, r.userId, r.params.id, r.params.userId),
+  )
+  app.post(
+    '/groups/:id/hidden-members',
+    takes({ params: byId, body: group.hideRequestSchema }, group.hiddenMemberSchema),
+    (r) => hiddenMembers.hide(api, r.userId, r.params.id, r.body),
+  )
+  app.delete(
+    '/groups/:id/hidden-members/:userId',
+    takes({ params: byId.extend({ userId: id }) }, done),
+    (r) => hiddenMembers.unhide(api, r.userId, r.params.id, r.params.userId),
   )
   app.post(
     '/groups/:id/challenges',

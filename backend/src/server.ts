@@ -6,6 +6,7 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 import { compile, type ZodType } from 'zod'
 import { notFound, type Api } from './api'
 import { errorHandler } from './errors'
+import { addInvitePages } from './pages/invitePages'
 import { addRoutes } from './routes'
 import { refusalOfJson } from './security/jsonBody'
 import { guardTransport, tlsOptions } from './security/transport'
@@ -69,6 +70,7 @@ export async function buildServer(api: Api, { webRoot, uploadWorker }: BuiltFile
     )
 
   await addRoutes(app, api, uploadReader(uploadWorker))
+  addInvitePages(app, api.config, Boolean(webRoot))
   const sendPage = webRoot && (await serveWebApp(app, webRoot))
   app.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html')

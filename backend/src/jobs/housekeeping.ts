@@ -1,5 +1,6 @@
 import type { Api } from '../api'
 import { eraseUser, pendingDeletions } from '../db/deletions'
+import { eraseDeletedGroups } from '../db/groupsErasure'
 import { flushErasedRows } from '../db/open'
 import { removeStaleSessions } from '../db/sessions'
 import { removeStaleCodes } from '../db/signInCodes'
@@ -13,6 +14,7 @@ const EVERY_MS = 10 * 60_000
 export async function keepHouse(api: Api) {
   const { db, now } = api
   await repeatErasures(api)
+  await eraseDeletedGroups(db)
   for (const userId of await pendingDeletions(db))
     await inTransaction(db, (trx) => eraseUser(trx, userId))
   await inTransaction(db, async (trx) => {

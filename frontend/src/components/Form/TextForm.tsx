@@ -1,5 +1,5 @@
 import { revalidateLogic, useForm } from '@tanstack/react-form'
-import type { ComponentProps } from 'react'
+import type { ComponentProps, ReactNode } from 'react'
 import { ActionButton } from '../ActionButton'
 import { Card } from '../Card'
 import { useAction } from '../useAction'
@@ -12,6 +12,9 @@ interface Props {
   problemOf(text: string): string | undefined
   submitLabel: string
   onSubmit(text: string): Promise<unknown>
+  onChange?(text: string): void
+  /** More for the card, under the field. */
+  children?: ReactNode
   explainFailure?(error: unknown): string | false
 }
 
@@ -22,6 +25,8 @@ export function TextForm({
   problemOf,
   submitLabel,
   onSubmit,
+  onChange,
+  children,
   explainFailure,
 }: Props) {
   const submit = useAction(onSubmit, explainFailure)
@@ -35,19 +40,25 @@ export function TextForm({
       <Card>
         <form.Field
           name="text"
-          listeners={{ onChange: submit.clearError }}
+          listeners={{
+            onChange: ({ value }) => {
+              submit.clearError()
+              onChange?.(value)
+            },
+          }}
           validators={{ onDynamic: ({ value }) => problemOf(value) }}
         >
           {(field) => (
             <Field
               {...look}
               {...bind(field)}
-              error={bind(field).error ?? submit.error}
+              error={bind(field).error ?? submit.error ?? look.error}
               returnKeyType="go"
               onSubmitEditing={() => form.handleSubmit()}
             />
           )}
         </form.Field>
+        {children}
       </Card>
       <ActionButton label={submitLabel} busy={submit.busy} onPress={form.handleSubmit} />
     </>
