@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url'
 import { parseArgs } from 'node:util'
 import type { Api } from './api'
 import { isStandIn, readConfig } from './config'
+import { logIfMailIsDown } from './controllers/signIn'
 import { erasureLog } from './db/erasureLog'
 import { openDatabase } from './db/open'
 import { loggable } from './errors'
@@ -46,6 +47,7 @@ async function serve() {
   })
   const address = await app.listen({ host: config.HOST, port: config.PORT })
   const stopHousekeeping = scheduleHousekeeping(api)
+  void logIfMailIsDown(api)
 
   console.log(`Relaxed Running Tracker is at ${address}`)
   if (isStandIn(config))

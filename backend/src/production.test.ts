@@ -1,4 +1,5 @@
 import { loopPoints } from '@relaxed/core/testing/routes'
+import { randomBytes } from 'node:crypto'
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { request as httpsRequest } from 'node:https'
 import { tmpdir } from 'node:os'
@@ -31,9 +32,10 @@ test('production says everything that it lacks', () => {
 
 test('local mode leaves loopback only with a certificate, and then codes are random', () => {
   expect(() => readConfig({ HOST: '0.0.0.0' })).toThrow('TLS_CERT_FILE')
-  const { newCode } = codeSenderFor(
+  const { codeFor } = codeSenderFor(
     readConfig({ HOST: '0.0.0.0', TLS_CERT_FILE: 'cert', TLS_KEY_FILE: 'key' }),
   )
+  const newCode = () => codeFor('runner@example.org', randomBytes(32))
   expect(new Set([newCode(), newCode(), newCode()]).size).toBeGreaterThan(1)
 })
 

@@ -3,7 +3,7 @@ import { aboutSchema } from '@relaxed/core/schemas/about'
 import * as account from '@relaxed/core/schemas/account'
 import { errorSchema } from '@relaxed/core/schemas/errors'
 import * as group from '@relaxed/core/schemas/group'
-import { profileSchema } from '@relaxed/core/schemas/profile'
+import { profilePatchSchema } from '@relaxed/core/schemas/profile'
 import { runChangesQuerySchema, runChangesSchema } from '@relaxed/core/schemas/runChanges'
 import * as sync from '@relaxed/core/schemas/sync'
 import type { FastifyInstance } from 'fastify'
@@ -13,6 +13,7 @@ import type { Api } from './api'
 import { contactOf } from './config'
 import * as auth from './controllers/auth'
 import * as challenges from './controllers/challenges'
+import * as deletion from './controllers/deletion'
 import { showGroup } from './controllers/groupDetail'
 import * as groups from './controllers/groups'
 import { healthCheck } from './controllers/health'
@@ -20,7 +21,9 @@ import * as hiddenMembers from './controllers/hiddenMembers'
 import * as me from './controllers/me'
 import { listChanges } from './controllers/runChanges'
 import * as runs from './controllers/runs'
-import { DELETION_PAGE } from './deletionPage'
+import * as signIn from './controllers/signIn'
+import { deletionPage } from './pages/deletion'
+import { privacyPage } from './pages/privacy'
 import { limitWrongGuesses, perNetwork } from './security/rateLimits'
 import type { UploadReader } from './uploads/uploadReader'
 
@@ -52,17 +55,20 @@ function addOpenRoutes(server: FastifyInstance, api: Api) {
     contactEmail: contactOf(api.config),
   }))
   app.get('/openapi.json', hidden, () => app.swagger())
-  app.get('/delete-my-data', hidden, (_, reply) => reply.type('text/html').send(DELETION_PAGE))
+  app.get('/delete-my-data', hidden, (_, reply) =>
+    reply.type('text/html').send(deletionPage(api.config)),
+  )
+  app.get('/privacy', hidden, (_, reply) => reply.type('text/html').send(privacyPage(api.config)))
 
   app.post(
     '/auth/request-code',
     { ...takes({ body: account.codeRequestSchema }, done), config: perNetwork },
-    (r) => auth.requestCode(api, r.body),
+    (r) => signIn.requestCode(api, r.body),
   )
   app.post(
     '/auth/verify',
     { ...takes({ body: account.verifyRequestSchema }, account.signInSchema), config: perNetwork },
-    (r) => auth.verify(api, r.body),
+    (r) => signIn.verify(api, r.body),
   )
   app.post(
     '/auth/refresh',
@@ -71,6 +77,14 @@ function addOpenRoutes(server: FastifyInstance, api: Api) {
   )
   app.post('/auth/sign-out', takes({ body: account.refreshRequestSchema }, done), (r) =>
     auth.signOut(api, r.body.refreshToken),
+  )
+  app.post(
+    '/auth/deletions',
+    {
+      ...takes({ body: account.deletionCheckSchema }, account.deletedUsersSchema),
+      config: perNetwork,
+    },
+    (r) => deletion.checkDeletions(api, r.body),
   )
 }
 
@@ -105,14 +119,14 @@ function addSignedInRoutes(server: FastifyInstance, api: Api, readUpload: Upload
   })
 
   app.get('/me', takes({}, account.userSchema), (r) => me.show(api, r.userId))
-  app.patch('/me', takes({ body: profileSchema.partial() }, account.userSchema), (r) =>
+  app.patch('/me', takes({ body: profilePatchSchema }, account.userSchema), (r) =>
     me.edit(api, r.userId, r.body),
   )
   app.put('/me/badges', takes({ body: account.badgeListSchema }, account.badgeListSchema), (r) =>
     me.mergeBadges(api, r.userId, r.body.badges),
   )
   app.post('/me/deletion', takes({}, account.deletionSchema), (r) =>
-    me.requestDeletion(api, r.userId),
+    deletion.requestDeletion(api, r.userId),
   )
 
   app.get('/runs', takes({ querystring: runChangesQuerySchema }, runChangesSchema), (r) =>

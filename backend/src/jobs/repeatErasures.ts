@@ -1,5 +1,5 @@
 import type { Api } from '../api'
-import { requestDeletion } from '../controllers/me'
+import { applyDeletion } from '../controllers/deletion'
 import { eraseRun } from '../controllers/runs'
 import type { Erasure } from '../db/erasureLog'
 import { logChange } from '../db/runChanges'
@@ -50,7 +50,7 @@ export async function repeatErasures(api: Api) {
   const erasures = await api.erasures.read()
   for (let from = 0; from < erasures.length; from += ERASURES_PER_QUERY)
     for (const erasure of await undone(db, erasures.slice(from, from + ERASURES_PER_QUERY))) {
-      if (erasure.kind === 'account') await requestDeletion(api, erasure.userId)
+      if (erasure.kind === 'account') await applyDeletion(api, erasure.userId)
       else if (erasure.kind === 'run') await eraseRun(db, erasure.userId, erasure.runId)
       else await unshare(db, erasure.userId, erasure.runId, erasure.until)
     }

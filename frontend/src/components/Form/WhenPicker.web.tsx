@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useColorScheme } from 'react-native'
 import { fontSize } from '../../device/textScale'
 import { FONT_FAMILY, TOUCH_TARGET, usePalette } from '../../theme'
@@ -5,6 +6,8 @@ import type { WhenPickerProps } from './WhenPicker'
 
 export function WhenPicker({ label, mode, value, onChange }: WhenPickerProps) {
   const { text, card, outline } = usePalette()
+  // Half-typed, the input has no value, and must not be put back to the last whole one.
+  const [typed, setTyped] = useState<string>()
   const look = {
     color: text,
     background: card,
@@ -15,8 +18,12 @@ export function WhenPicker({ label, mode, value, onChange }: WhenPickerProps) {
     <input
       type={mode}
       aria-label={label}
-      defaultValue={value}
-      onChange={({ target }) => onChange(target.value)}
+      value={typed ?? value}
+      onBlur={() => setTyped(undefined)}
+      onChange={({ target }) => {
+        setTyped(target.value ? undefined : '')
+        onChange(target.value)
+      }}
       style={{ ...box, ...look }}
     />
   )
