@@ -12,6 +12,7 @@ import { recording } from './recording'
 import { run } from './run'
 import { signIn } from './signIn'
 import { thoughts } from './thoughts'
+import { sync } from './sync'
 import { trim } from './trim'
 import { welcome } from './welcome'
 import { yourMap } from './yourMap'
@@ -31,6 +32,7 @@ export const en = {
   run,
   signIn,
   thoughts,
+  sync,
   trim,
   welcome,
   yourMap,

@@ -13,6 +13,7 @@ import { recording } from './recording'
 import { run } from './run'
 import { signIn } from './signIn'
 import { thoughts } from './thoughts'
+import { sync } from './sync'
 import { trim } from './trim'
 import { welcome } from './welcome'
 import { yourMap } from './yourMap'
@@ -32,6 +33,7 @@ export const es: typeof en = {
   run,
   signIn,
   thoughts,
+  sync,
   trim,
   welcome,
   yourMap,
