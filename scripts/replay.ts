@@ -1,30 +1,17 @@
-import { checkGpxSize, importGpx } from '@relaxed/core/gpx/importGpx'
+import type { ImportedRun } from '@relaxed/core/files/activity'
+import { blobSource } from '@relaxed/core/files/bytes/byteSource'
+import { FILE_PROBLEMS } from '@relaxed/core/files/fileError'
+import { importFiles } from '@relaxed/core/files/importFiles'
+import type { ImportReport } from '@relaxed/core/files/importReport'
+import { traceSchema } from '@relaxed/core/recording/trace'
 import type { Recording } from '@relaxed/core/schemas/run'
 import { splitSegments } from '@relaxed/core/track'
-import { readFileSync, statSync } from 'node:fs'
-import { resolve } from 'node:path'
+import { openAsBlob, readFileSync, statSync } from 'node:fs'
+import { basename, resolve } from 'node:path'
 import { z } from 'zod'
 import { playTrace } from '../frontend/src/recording/playback'
 
 type Measured = Pick<Recording, 'distanceM' | 'activeSeconds' | 'points'>
-
-const unknownable = z.number().nullable().default(null)
-const traceSchema = z.object({
-  startedAt: z.number(),
-  finishedAt: z.number(),
-  events: z.array(z.object({ t: z.number(), type: z.enum(['pause', 'resume']) })).optional(),
-  fixes: z.array(
-    z.object({
-      t: z.number(),
-      receivedAt: z.number().optional(),
-      lat: z.number(),
-      lon: z.number(),
-      accuracyM: unknownable,
-      speedMps: unknownable,
-      headingDeg: unknownable,
-    }),
-  ),
-})
 
 // A file with several runs still gets one line: their totals, with each in segments of its own.
 function together(runs: Measured[]) {
@@ -37,27 +24,48 @@ function together(runs: Measured[]) {
   }
 }
 
-async function runsIn(path: string): Promise<Measured[]> {
-  const isTrace = /\.json$/i.test(path)
-  if (!isTrace) checkGpxSize(statSync(path).size)
-  const text = new TextDecoder().decode(readFileSync(path))
-  if (isTrace) {
-    const run = await playTrace(traceSchema.parse(JSON.parse(text)))
-    return run ? [run] : []
-  }
-  const { runs, skippedPoints } = importGpx(text, Date.now())
-  if (skippedPoints)
-    console.error(`${path}: left out ${skippedPoints} points with no time or position`)
+function leftOut({ alreadyHere, notOnFoot, skippedPoints, problems }: ImportReport, file: string) {
+  return [
+    alreadyHere && `Outings that it holds twice, counted once: ${alreadyHere}.`,
+    notOnFoot && `Not on foot, such as a bike ride or a swim, so left out: ${notOnFoot}.`,
+    skippedPoints && `Points left out for having no time or position: ${skippedPoints}.`,
+    ...problems.map(({ problem, count, names }) => {
+      const inArchive = names.some((name) => name !== file)
+      return FILE_PROBLEMS[problem] + (inArchive ? ` (${count}: ${names.join(', ')})` : '')
+    }),
+  ].filter(Boolean)
+}
+
+async function imported(path: string): Promise<Measured[]> {
+  if (!statSync(path).isFile()) throw new Error('This is not a file.')
+  const file = blobSource(basename(path), await openAsBlob(path))
+  const runs: ImportedRun[] = []
+  const report = await importFiles([file], {
+    now: Date.now(),
+    checkpoint: async () => {},
+    runsAround: () => runs,
+    add: (run) => void runs.push(run),
+  })
+  const message = leftOut(report, file.name).join(' ')
+  if (!runs.length) throw new Error(message)
+  if (message) console.error(`${path}: ${message}`)
   return runs
+}
+
+async function recorded(path: string): Promise<Measured[]> {
+  const text = new TextDecoder().decode(readFileSync(path))
+  const run = await playTrace(traceSchema.parse(JSON.parse(text)))
+  return run ? [run] : []
 }
 
 async function replay(files: string[]) {
   if (!files.length) {
-    console.error('Usage: npm run -s replay -- FILE...  (traces as .json, or GPX files)')
+    console.error('Usage: npm run -s replay -- FILE...  (traces as .json, or GPX, TCX, FIT or zip)')
     process.exitCode = 2
   }
   for (const file of files) {
     try {
+      const runsIn = /\.json$/i.test(file) ? recorded : imported
       console.log(JSON.stringify(together(await runsIn(resolve(process.env.INIT_CWD ?? '', file)))))
     } catch (error) {
       const message =

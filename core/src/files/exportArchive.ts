@@ -1,0 +1,74 @@
+import { strToU8, Zip, ZipDeflate } from 'fflate'
+import Papa from 'papaparse'
+import { dayOfRun, wallClock } from '../calendar'
+import type { Run } from '../schemas/run'
+import type { TrackPoint } from '../track'
+import type { Checkpoint } from './checkpoint'
+import { gpxParts } from './exportGpx'
+
+const HEADINGS = [
+  ...['Date', 'Start', 'Time zone', 'Distance (m)', 'Active time (s)', 'Calories', 'Steps'],
+  ...['Visibility', 'Note', 'File'],
+]
+/** Without it, Excel does not read the file as UTF-8. */
+const BYTE_ORDER_MARK = '\uFEFF'
+/** What a spreadsheet would run as a formula, or turn into a number or a date. */
+const NOT_TAKEN_AS_TEXT = /^\s*[=+\-@]|^[\d\s.,/:%-]+$/
+
+export interface ExportPorts {
+  /** Null leaves the run's GPX out. It is still listed in the CSV. */
+  pointsOf(run: Run): Promise<TrackPoint[] | null>
+  write(bytes: Uint8Array): void
+  checkpoint: Checkpoint
+}
+
+export const fileNameOf = (run: Pick<Run, 'startedAt' | 'timeZone'>, extension: string) =>
+  `run-${dayOfRun(run)}.${extension}`
+
+const csvLine = (cells: unknown[]) => `${Papa.unparse([cells])}\r\n`
+
+function rowOf(run: Run, file: string) {
+  const { timeZone, distanceM, activeSeconds, calories, steps, visibility, note } = run
+  const start = wallClock(Date.parse(run.startedAt), timeZone).format('HH:mm')
+  const text = note && NOT_TAKEN_AS_TEXT.test(note) ? `'${note}` : note
+  // Whole numbers read the same in every language's spreadsheet.
+  const figures = [Math.round(distanceM), activeSeconds, calories, steps]
+  return [dayOfRun(run), start, timeZone, ...figures, visibility, text, file]
+}
+
+/** Writes a zip of a GPX for each run, runs.csv, and each of `documents` as JSON. */
+export async function exportArchive(
+  runs: readonly Run[],
+  documents: Record<string, unknown>,
+  { pointsOf, write, checkpoint }: ExportPorts,
+) {
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error
+    write(bytes)
+  })
+  async function addFile(path: string, parts: Iterable<string>) {
+    const file = new ZipDeflate(path, { level: 1 })
+    zip.add(file)
+    for (const part of parts) {
+      file.push(strToU8(part))
+      await checkpoint()
+    }
+    file.push(new Uint8Array(), true)
+  }
+
+  const lines = [BYTE_ORDER_MARK + csvLine(HEADINGS)]
+  const runsOnDay = new Map<string, number>()
+  for (const [i, run] of runs.entries()) {
+    await checkpoint(i / runs.length)
+    const points = await pointsOf(run)
+    const nth = (runsOnDay.get(dayOfRun(run)) ?? 0) + 1
+    runsOnDay.set(dayOfRun(run), nth)
+    const path = `runs/${fileNameOf(run, nth > 1 ? `${nth}.gpx` : 'gpx')}`
+    if (points) await addFile(path, gpxParts(run, points))
+    lines.push(csvLine(rowOf(run, points ? path : '')))
+  }
+  await addFile('runs.csv', lines)
+  for (const [name, content] of Object.entries(documents))
+    await addFile(`${name}.json`, [JSON.stringify(content, null, 2)])
+  zip.end()
+}

@@ -1,0 +1,72 @@
+import { ASSUMED_ACCURACY_M, hasPosition, type Activity, type Sample } from '../activity'
+import { FileError } from '../fileError'
+import { sportListed, sportNamed } from '../sport'
+import { OWN_CREATOR, parseOwnFigures } from './ownFigures'
+import type { XmlReader } from './readXml'
+import { numberOf, timeOf } from './values'
+
+/** Strava's older exports number the sports. These are hike, run and walk. */
+const STRAVA_ON_FOOT = ['4', '9', '10']
+/** Runkeeper gives the sport only in a name such as "Cycling 9/4/15 12:52 pm". */
+const RUNKEEPER_NAME = /^(\D+) \d+\/\d+\/\d+ /
+
+function sportOf(creator: string, { type = '', name = '' }: Record<string, string>) {
+  if (/strava/i.test(creator) && /^\d+$/.test(type))
+    return STRAVA_ON_FOOT.includes(type) ? 'onFoot' : 'other'
+  if (/runkeeper/i.test(creator) && !type) return sportListed(RUNKEEPER_NAME.exec(name)?.[1] ?? '')
+  return sportNamed(type)
+}
+
+export function gpxReader(): XmlReader {
+  const activities: Activity[] = []
+  const aboutFile: Record<string, string> = {}
+  let about: Record<string, string> = {}
+  let stretches: Sample[][] = []
+  let sample: Sample | undefined
+  let [creator, skippedPoints, hasRoute] = ['', 0, false]
+
+  function endPoint(point: Sample) {
+    if (!(point.t > 0 && hasPosition(point))) skippedPoints++
+    if (!stretches.length) stretches.push([])
+    stretches[stretches.length - 1]?.push(point)
+    sample = undefined
+  }
+
+  function endTrack() {
+    const isOwn = creator === OWN_CREATOR
+    const figures = isOwn ? parseOwnFigures(about.figures ?? '') : undefined
+    activities.push({
+      stretches,
+      skippedPoints,
+      sport: sportOf(creator, about),
+      note: about.desc || about.name || aboutFile.desc || aboutFile.name,
+      timeZone: figures?.timeZone,
+      own: isOwn ? { figures } : undefined,
+    })
+    ;[about, stretches, skippedPoints] = [{}, [], 0]
+  }
+
+  return {
+    open(name, attributes) {
+      if (name === 'trkpt') {
+        const [lat, lon] = [numberOf(attributes.lat), numberOf(attributes.lon)]
+        sample = { t: NaN, lat, lon, accuracyM: ASSUMED_ACCURACY_M }
+      } else if (name === 'trkseg') stretches.push([])
+      else if (name === 'gpx') creator = attributes.creator ?? ''
+      else if (name === 'rte') hasRoute = true
+    },
+    close(name, parent, text) {
+      if (sample) {
+        if (name === 'trkpt') endPoint(sample)
+        else if (name === 'time' && parent === 'trkpt') sample.t = timeOf(text)
+        else if (name === 'hAcc' && numberOf(text) > 0) sample.accuracyM = numberOf(text)
+      } else if (name === 'trk') endTrack()
+      else if (parent === 'trk' || name === 'figures') about[name] = text.trim()
+      else if (parent === 'metadata') aboutFile[name] = text.trim()
+    },
+    end() {
+      if (hasRoute && !activities.length) throw new FileError('noTimes')
+      return activities
+    },
+  }
+}

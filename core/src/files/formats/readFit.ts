@@ -1,0 +1,57 @@
+import FitParser from 'fit-file-parser'
+import { countLeading } from '../../search'
+import { ASSUMED_ACCURACY_M, type Activity, type Sample } from '../activity'
+import type { ByteSource } from '../bytes/byteSource'
+import type { Checkpoint } from '../checkpoint'
+import { FileError } from '../fileError'
+import { sportListed } from '../sport'
+import { fitPieces } from './fitPieces'
+import { pausesBetween, type TimerEvent } from './timerEvents'
+
+/** Earlier times count from when the device was switched on. */
+const EARLIEST_TIME = Date.UTC(1998, 6, 4)
+
+// The parser gives dates, though its types say text.
+function timeOf(timestamp?: string | Date): number {
+  const t = new Date(timestamp ?? NaN).getTime()
+  return t >= EARLIEST_TIME ? t : NaN
+}
+
+async function readMessages(source: ByteSource, checkpoint: Checkpoint) {
+  const parser = new FitParser()
+  const samples: Sample[] = []
+  const timer: TimerEvent[] = []
+  const sessions: { from: number; sport: string }[] = []
+  let sport = ''
+  for await (const piece of fitPieces(source, checkpoint)) {
+    const fit = await parser.parseAsync(piece)
+    const kind = fit.file_ids?.[0]?.type ?? 'activity'
+    if (kind !== 'activity' && samples.length) break
+    if (kind !== 'activity') throw new FileError(kind === 'course' ? 'noTimes' : 'notActivity')
+    for (const { timestamp, position_lat: lat = NaN, position_long: lon = NaN } of fit.records ??
+      [])
+      samples.push({ t: timeOf(timestamp), lat, lon, accuracyM: ASSUMED_ACCURACY_M })
+    for (const { event, event_type: type, timestamp } of fit.events ?? [])
+      if (event === 'timer' && /^(start|stop)/.test(String(type)))
+        timer.push({ t: timeOf(timestamp), running: type === 'start' })
+    for (const session of fit.sessions ?? [])
+      sessions.push({ from: timeOf(session.start_time), sport: String(session.sport ?? '') })
+    sport ||= String(fit.sports?.[0]?.sport ?? '')
+  }
+  // A watch that died on the way wrote no session.
+  if (!sessions.length) sessions.push({ from: 0, sport })
+  return { samples, pauses: pausesBetween(timer), sessions }
+}
+
+/** An activity for each session, so that a triathlon's run stands alone. */
+export async function readFit(source: ByteSource, checkpoint: Checkpoint): Promise<Activity[]> {
+  const { samples, pauses, sessions } = await readMessages(source, checkpoint)
+  const starts = sessions
+    .sort((a, b) => a.from - b.from)
+    .map(({ from }, i) => (i ? countLeading(samples, ({ t }) => !(t >= from)) : 0))
+  return sessions.flatMap(({ sport }, i) =>
+    sport === 'transition'
+      ? []
+      : { sport: sportListed(sport), pauses, stretches: [samples.slice(starts[i], starts[i + 1])] },
+  )
+}

@@ -1,0 +1,46 @@
+import { metresBetween } from '../../track'
+import { hasPosition, type Sample } from '../activity'
+import { forEachInTurns, type Checkpoint } from '../checkpoint'
+import { RIDING_MPS, STANDING_MPS } from './movement'
+
+const LONGEST_GAP_MS = 5 * 60_000
+const ON_THE_SPOT_M = 50
+/** A silence is a gap, or makes an end stale, if it is this long and this many usual steps. */
+const GAP = { ms: 15_000, steps: 3 }
+const STALE = { ms: 60_000, steps: 10 }
+
+const shortest = ({ ms, steps }: typeof GAP, usualStepMs: number) =>
+  Math.max(ms, steps * usualStepMs)
+
+/** Cuts a stretch at the pauses that only its gaps show. A gap crossed on foot is lost signal. */
+export async function cutAtGaps(samples: Sample[], usualStepMs: number, checkpoint: Checkpoint) {
+  const gapMs = shortest(GAP, usualStepMs)
+  const starts = [0]
+  let lastPlace: Sample | undefined
+  let unjudged: number[] = []
+  await forEachInTurns(samples, checkpoint, (sample, index) => {
+    const ms = sample.t - (samples[index - 1] ?? sample).t
+    if (ms > LONGEST_GAP_MS) starts.push(index)
+    else if (ms >= gapMs) unjudged.push(index)
+    if (!hasPosition(sample)) return
+    if (lastPlace && unjudged.length) {
+      const metres = metresBetween(lastPlace, sample)
+      const mps = (1000 * metres) / (sample.t - lastPlace.t)
+      if ((metres < ON_THE_SPOT_M && mps < STANDING_MPS) || mps > RIDING_MPS)
+        for (const gap of unjudged) starts.push(gap)
+    }
+    if (unjudged.length) unjudged = []
+    lastPlace = sample
+  })
+  return starts.sort((a, b) => a - b).map((start, i) => samples.slice(start, starts[i + 1]))
+}
+
+/** Devices begin with the last position they had, and some add one when the run is saved. */
+export function withoutStaleEnds(samples: Sample[], usualStepMs: number): Sample[] {
+  const isStale = (end?: Sample, neighbour?: Sample) =>
+    end && neighbour && Math.abs(end.t - neighbour.t) > shortest(STALE, usualStepMs)
+  return samples.slice(
+    isStale(samples[0], samples[1]) ? 1 : 0,
+    isStale(samples.at(-1), samples.at(-2)) ? -1 : undefined,
+  )
+}

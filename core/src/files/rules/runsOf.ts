@@ -1,0 +1,73 @@
+import { isTimeZone } from '../../calendar'
+import { isLongEnough } from '../../figures'
+import { LIMITS } from '../../limits'
+import { hasPosition, type Activity, type ImportedRun } from '../activity'
+import type { Checkpoint } from '../checkpoint'
+import type { FileProblem } from '../fileError'
+import { cutAtGaps, withoutStaleEnds } from './gaps'
+import { measure } from './measure'
+import { movementOf } from './movement'
+import { outingsOf, type Stretch } from './outings'
+import { ownRun } from './ownRun'
+import { orderedStretches } from './timeOrder'
+
+export type Outcome = ImportedRun | 'notOnFoot' | FileProblem
+
+type Measured = Omit<ImportedRun, 'note'>
+
+const noteOf = (text = '') =>
+  [...text.trim().slice(0, 2 * LIMITS.note)].slice(0, LIMITS.note).join('').trim() || null
+
+function outcomeOf(run: Measured, { note, timeZone }: Activity, now: number): Outcome {
+  if (!isLongEnough(run)) return 'tooShort'
+  if (run.points.length > LIMITS.pointsPerRun) return 'tooManyPoints'
+  if (Date.parse(run.startedAt) > now + LIMITS.futureStartMs) return 'inFuture'
+  const knownZone = timeZone && isTimeZone(timeZone) ? timeZone : undefined
+  return { ...run, note: noteOf(note), timeZone: knownZone }
+}
+
+/** The stretches between an activity's pauses. Null if its speed shows that it was not on foot. */
+async function stretchesOnFoot(activity: Activity, checkpoint: Checkpoint) {
+  const marked = await orderedStretches(activity, checkpoint)
+  const { usualStepMs, isRide } = await movementOf(marked, activity.sport, checkpoint)
+  if (isRide) return null
+  // This app stores no points while the runner stands, and only Pause stops its clock.
+  if (activity.own) return marked
+  const cut = []
+  for (const samples of marked)
+    cut.push(await cutAtGaps(withoutStaleEnds(samples, usualStepMs), usualStepMs, checkpoint))
+  return cut.flat()
+}
+
+function whyNothingIn(activities: Activity[]): FileProblem {
+  const placed = activities.flatMap(({ stretches }) => stretches.flat().filter(hasPosition))
+  const times = placed.map(({ t }) => t).filter((t) => t > 0)
+  if (!placed.length) return 'noTrack'
+  if (!times.length) return 'noTimes'
+  return times.length > 2 && times.every((t) => t === times[0]) ? 'sameTime' : 'tooShort'
+}
+
+/** What becomes of a file's activities, by the rules that every format meets. It is never empty. */
+export async function runsOf(activities: Activity[], now: number, checkpoint: Checkpoint) {
+  const outcomes: Outcome[] = []
+  const stretches: Stretch[] = []
+  for (const activity of activities) {
+    const own = await ownRun(activity, checkpoint)
+    if (own) {
+      outcomes.push(outcomeOf(own, activity, now))
+      continue
+    }
+    const onFoot = activity.sport !== 'other' && (await stretchesOnFoot(activity, checkpoint))
+    if (!onFoot) outcomes.push('notOnFoot')
+    else for (const samples of onFoot) stretches.push({ samples, activity })
+  }
+  for (const outing of outingsOf(stretches)) {
+    const run = await measure(
+      outing.map(({ samples }) => samples),
+      checkpoint,
+    )
+    const described = outing.find(({ activity }) => activity.note) ?? outing[0]
+    if (run && described) outcomes.push(outcomeOf(run, described.activity, now))
+  }
+  return outcomes.length ? outcomes : [whyNothingIn(activities)]
+}
