@@ -2,9 +2,16 @@ import { currentPhone } from '../testing/phone'
 
 const phone = currentPhone()
 
-export async function getDocumentAsync() {
-  if (phone.pickedFile === null) return { canceled: true, assets: null }
-  const uri = 'file:///cache/DocumentPicker/copy.gpx'
-  phone.files.set(uri, Buffer.from(phone.pickedFile))
-  return { canceled: false, assets: [{ uri }] }
+/** The user picks `phone.pickedFiles`, which has each file's content by its name, or cancels. */
+export async function getDocumentAsync({ multiple, copyToCacheDirectory }) {
+  if (!phone.pickedFiles) return { canceled: true, assets: null }
+  const assets = Object.entries(phone.pickedFiles).map(([name, content], i) => {
+    const size = Buffer.byteLength(content)
+    if (phone.os === 'android' && !copyToCacheDirectory)
+      return { name, size, uri: `content://documents/${encodeURIComponent(name)}` }
+    const uri = `file:///${copyToCacheDirectory ? 'cache/DocumentPicker' : 'tmp/Inbox'}/${i}`
+    phone.files.set(uri, Buffer.from(content))
+    return { name, size, uri }
+  })
+  return { canceled: false, assets: multiple ? assets : assets.slice(0, 1) }
 }

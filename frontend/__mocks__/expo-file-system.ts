@@ -4,20 +4,62 @@ const phone = currentPhone()
 
 const uriOf = (parts) => parts.map((part) => part.uri ?? part).join('/')
 
+function store(uri, bytes) {
+  if (phone.diskFull && bytes.length) throw new Error('No space left on device')
+  phone.files.set(uri, bytes)
+}
+
+function contentOf(uri) {
+  const bytes = uri.startsWith('content://')
+    ? phone.pickedFiles[decodeURIComponent(uri.split('/').at(-1))]
+    : phone.files.get(uri)
+  if (!bytes) throw new Error('The file does not exist')
+  return Buffer.from(bytes)
+}
+
 export const Paths = { cache: { uri: 'file:///cache' } }
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' }
 
 export class Directory {
   constructor(...parts) {
     this.uri = uriOf(parts)
   }
-  contents = () => [...phone.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`))
+  list = () =>
+    [...phone.files.keys()]
+      .filter((uri) => uri.startsWith(`${this.uri}/`))
+      .map((uri) => new File(uri))
   get exists() {
-    return this.contents().length > 0
+    return this.list().length > 0
+  }
+  create({ idempotent }) {
+    if (this.exists && !idempotent) throw new Error('The directory already exists')
   }
   delete() {
     if (!this.exists) throw new Error('The directory does not exist')
-    for (const uri of this.contents()) phone.files.delete(uri)
+    for (const file of this.list()) file.delete()
   }
+}
+
+function handleOf(uri, mode) {
+  // A cloud provider hands over a pipe.
+  if (uri.startsWith('content://')) throw new Error('Illegal seek')
+  const bytes = contentOf(uri)
+  const check = (wanted) => {
+    if (handle.offset === null || mode !== wanted) throw new Error('Bad file descriptor')
+  }
+  const handle = {
+    offset: 0,
+    readBytes(length) {
+      check(FileMode.ReadOnly)
+      return new Uint8Array(bytes.subarray(handle.offset, (handle.offset += length)))
+    },
+    writeBytes(more) {
+      check(FileMode.WriteOnly)
+      if (phone.files.has(uri)) store(uri, Buffer.concat([contentOf(uri), more]))
+    },
+    close: () => void (handle.offset = null),
+  }
+  return handle
 }
 
 export class File {
@@ -25,13 +67,18 @@ export class File {
     this.uri = uriOf(parts)
   }
   get size() {
-    return phone.files.get(this.uri)?.length ?? 0
+    return contentOf(this.uri).length
   }
   create() {
     if (phone.files.has(this.uri)) throw new Error('The file already exists')
-    phone.files.set(this.uri, Buffer.alloc(0))
+    store(this.uri, Buffer.alloc(0))
   }
-  write = (content, { encoding }) => void phone.files.set(this.uri, Buffer.from(content, encoding))
-  text = async () => String(phone.files.get(this.uri))
-  delete = () => void phone.files.delete(this.uri)
+  open = (mode) => handleOf(this.uri, mode)
+  async copy({ uri }, { overwrite }) {
+    if (phone.files.has(uri) && !overwrite) throw new Error('The destination already exists')
+    store(uri, contentOf(this.uri))
+  }
+  delete() {
+    if (!phone.files.delete(this.uri)) throw new Error('The file does not exist')
+  }
 }

@@ -33,6 +33,8 @@ export interface Description {
 export interface Activity extends Description {
   /** In the file's order. The file marks a pause between one and the next. */
   stretches: Sample[][]
+  /** How long the device's own timer ran, if the file says. */
+  timerSeconds?: number
   /** Points that should have had a time and a position, and did not. */
   skippedPoints?: number
   /** Set if this app wrote the file. Release 1.0.0 wrote no figures. */

@@ -9,6 +9,8 @@ import { FileError } from '../fileError'
 /** The first is small because it tells the kind of file, and most of Garmin's hold no activity. */
 const PIECE_BYTES = { first: 1024, later: 12 * 1024 }
 const [HEADER_BYTES, CHECKSUM_BYTES] = [12, 2]
+/** Some apps declare a little more than they write, and a device that dies leaves half a message. */
+const RAGGED_END_BYTES = 128
 const FLAG = { compressedTime: 0x80, definition: 0x40, developerFields: 0x20 }
 const TIMESTAMP_FIELD = 253
 /** Defines message 0xFF00, which means nothing, with a timestamp alone, and begins one. */
@@ -58,7 +60,7 @@ function passMessages(block: Uint8Array, context: Context): number {
       continue
     }
     const definition = context.definitions.get(compressed ? (header >> 5) & 3 : header & 15)
-    if (!definition) throw new FileError('damaged')
+    if (!definition) break
     const { bytes, messageBytes, timestampAt } = definition
     const length = messageBytes - (compressed && timestampAt === 1 ? 4 : 0)
     if (at + length > block.length) break
@@ -93,17 +95,19 @@ export async function* fitPieces(source: ByteSource, checkpoint: Checkpoint) {
     const header = await readUpTo(source, at, HEADER_BYTES)
     if (!isFit(header)) return
     at += Math.max(HEADER_BYTES, header[0] ?? 0)
-    const end = at + viewOf(header).getUint32(4, true)
-    if (end > source.size) throw new FileError('damaged')
+    const declaredEnd = at + viewOf(header).getUint32(4, true)
+    const end = Math.min(declaredEnd, source.size)
     const context: Context = { definitions: new Map(), timestamp: 0 }
     for (let size = PIECE_BYTES.first; at < end; size = PIECE_BYTES.later) {
       const block = await source.read(at, Math.min(size, end - at))
       const preamble = preambleOf(context)
       const length = passMessages(block, context)
-      if (!length) throw new FileError('damaged')
+      if (!length) break
       yield fileOf(header, preamble, block.subarray(0, length))
       at += length
       await checkpoint(at / source.size)
     }
+    if (declaredEnd - at > RAGGED_END_BYTES) throw new FileError('damaged')
+    at = declaredEnd
   }
 }

@@ -21,7 +21,7 @@ async function readMessages(source: ByteSource, checkpoint: Checkpoint) {
   const parser = new FitParser()
   const samples: Sample[] = []
   const timer: TimerEvent[] = []
-  const sessions: { from: number; sport: string }[] = []
+  const sessions: { from: number; sport: string; timerSeconds?: number }[] = []
   let sport = ''
   for await (const piece of fitPieces(source, checkpoint)) {
     const fit = await parser.parseAsync(piece)
@@ -35,7 +35,11 @@ async function readMessages(source: ByteSource, checkpoint: Checkpoint) {
       if (event === 'timer' && /^(start|stop)/.test(String(type)))
         timer.push({ t: timeOf(timestamp), running: type === 'start' })
     for (const session of fit.sessions ?? [])
-      sessions.push({ from: timeOf(session.start_time), sport: String(session.sport ?? '') })
+      sessions.push({
+        from: timeOf(session.start_time),
+        sport: String(session.sport ?? ''),
+        timerSeconds: session.total_timer_time,
+      })
     sport ||= String(fit.sports?.[0]?.sport ?? '')
   }
   // A watch that died on the way wrote no session.
@@ -49,9 +53,14 @@ export async function readFit(source: ByteSource, checkpoint: Checkpoint): Promi
   const starts = sessions
     .sort((a, b) => a.from - b.from)
     .map(({ from }, i) => (i ? countLeading(samples, ({ t }) => !(t >= from)) : 0))
-  return sessions.flatMap(({ sport }, i) =>
+  return sessions.flatMap(({ sport, timerSeconds }, i) =>
     sport === 'transition'
       ? []
-      : { sport: sportListed(sport), pauses, stretches: [samples.slice(starts[i], starts[i + 1])] },
+      : {
+          sport: sportListed(sport),
+          timerSeconds,
+          pauses,
+          stretches: [samples.slice(starts[i], starts[i + 1])],
+        },
   )
 }

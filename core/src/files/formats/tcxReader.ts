@@ -38,6 +38,8 @@ export function tcxReader(): XmlReader {
         else if (name === 'LatitudeDegrees') sample.lat = numberOf(text)
         else if (name === 'LongitudeDegrees') sample.lon = numberOf(text)
       } else if (name === 'Notes' && parent === 'Activity') activity.note = text
+      else if (name === 'TotalTimeSeconds')
+        activity.timerSeconds = (activity.timerSeconds ?? 0) + numberOf(text)
       else if (name === 'Activity') {
         activities.push(activity)
         activity = undefined

@@ -7,14 +7,24 @@ const LONGEST_GAP_MS = 5 * 60_000
 const ON_THE_SPOT_M = 50
 /** A silence is a gap, or makes an end stale, if it is this long and this many usual steps. */
 const GAP = { ms: 15_000, steps: 3 }
+const GAP_WITH_TIMER_RUNNING = { ...GAP, ms: 60_000 }
 const STALE = { ms: 60_000, steps: 10 }
 
 const shortest = ({ ms, steps }: typeof GAP, usualStepMs: number) =>
   Math.max(ms, steps * usualStepMs)
 
+/**
+ * Watches write nothing while the runner stands at a crossing. If the timer ran for as long as the
+ * stretches last, the file has marked its pauses, and such short silences are not among them.
+ */
+export function shortestGapMs(stretches: Sample[][], usualStepMs: number, timerSeconds = 0) {
+  const spannedMs = stretches.reduce((sum, all) => sum + (all.at(-1)?.t ?? 0) - (all[0]?.t ?? 0), 0)
+  const timerAgrees = spannedMs - 1000 * timerSeconds < GAP.ms
+  return shortest(timerAgrees ? GAP_WITH_TIMER_RUNNING : GAP, usualStepMs)
+}
+
 /** Cuts a stretch at the pauses that only its gaps show. A gap crossed on foot is lost signal. */
-export async function cutAtGaps(samples: Sample[], usualStepMs: number, checkpoint: Checkpoint) {
-  const gapMs = shortest(GAP, usualStepMs)
+export async function cutAtGaps(samples: Sample[], gapMs: number, checkpoint: Checkpoint) {
   const starts = [0]
   let lastPlace: Sample | undefined
   let unjudged: number[] = []

@@ -4,7 +4,7 @@ import { LIMITS } from '../../limits'
 import { hasPosition, type Activity, type ImportedRun } from '../activity'
 import type { Checkpoint } from '../checkpoint'
 import type { FileProblem } from '../fileError'
-import { cutAtGaps, withoutStaleEnds } from './gaps'
+import { cutAtGaps, shortestGapMs, withoutStaleEnds } from './gaps'
 import { measure } from './measure'
 import { movementOf } from './movement'
 import { outingsOf, type Stretch } from './outings'
@@ -33,9 +33,10 @@ async function stretchesOnFoot(activity: Activity, checkpoint: Checkpoint) {
   if (isRide) return null
   // This app stores no points while the runner stands, and only Pause stops its clock.
   if (activity.own) return marked
+  const gapMs = shortestGapMs(marked, usualStepMs, activity.timerSeconds)
   const cut = []
   for (const samples of marked)
-    cut.push(await cutAtGaps(withoutStaleEnds(samples, usualStepMs), usualStepMs, checkpoint))
+    cut.push(await cutAtGaps(withoutStaleEnds(samples, usualStepMs), gapMs, checkpoint))
   return cut.flat()
 }
 

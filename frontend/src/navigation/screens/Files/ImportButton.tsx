@@ -1,39 +1,21 @@
-import { GpxError } from '@relaxed/core/gpx/gpxError'
-import { useState } from 'react'
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
-import { Notice } from '../../../components/Notice'
-import { useAction } from '../../../components/useAction'
-import { importRuns } from '../../../stores/runs'
+import { useImport } from '../../../stores/files'
 
-const OUTCOMES = ['added', 'alreadySaved', 'skippedPoints', 'shortRuns'] as const
-
+/** Also the way back to an import that is under way, or whose report has not been seen. */
 export function ImportButton() {
   const { t } = useTranslation()
-  const [report, setReport] = useState('')
-  const importing = useAction(
-    async () => {
-      setReport('')
-      const counts = await importRuns()
-      setReport(
-        OUTCOMES.flatMap((outcome) =>
-          counts?.[outcome] ? t(`files.${outcome}`, { count: counts[outcome] }) : [],
-        ).join(' '),
-      )
-    },
-    (error) => error instanceof GpxError && t(`files.problem.${error.problem}`),
+  const navigation = useNavigation()
+  const label = useImport(({ progress, result }) =>
+    progress ? 'files.importing' : result ? 'files.seeReport' : 'files.import',
   )
-  const message = importing.error ?? report
   return (
-    <>
-      <ActionButton
-        kind="quiet"
-        icon="download-outline"
-        label={t('files.import')}
-        busy={importing.busy}
-        onPress={importing.run}
-      />
-      {message ? <Notice attention text={message} /> : null}
-    </>
+    <ActionButton
+      kind="quiet"
+      icon="download-outline"
+      label={t(label)}
+      onPress={() => navigation.navigate('ImportRuns')}
+    />
   )
 }

@@ -1,0 +1,2 @@
+export { withPickedFiles } from './pick'
+export { removeSharedFiles, shareFile, sharePicture } from './share'

@@ -1,0 +1,65 @@
+import type { BadgeCode } from '@relaxed/core/badges'
+import { countProblems, type ImportReport } from '@relaxed/core/files/importReport'
+import { useTranslation } from 'react-i18next'
+import { AppText } from '../../../components/AppText'
+import { Card } from '../../../components/Card'
+import { Notice } from '../../../components/Notice'
+import { Row } from '../../../components/Row'
+import { Section } from '../../../components/Section'
+
+const LEFT_OUT = ['alreadyHere', 'notOnFoot', 'skippedPoints'] as const
+
+interface Props {
+  report: ImportReport
+  badges: BadgeCode[]
+}
+
+export function ImportReportRows({ report, badges }: Props) {
+  const { t } = useTranslation()
+  const { added, stopped, problems } = report
+  const leftOut = LEFT_OUT.filter((outcome) => report[outcome])
+  return (
+    <>
+      <AppText variant="subtitle" heading={2} aria-live="polite">
+        {added ? t('files.report.added', { count: added }) : t('files.report.noneAdded')}
+      </AppText>
+      {stopped && <Notice attention text={t(`files.report.${stopped}`)} />}
+      {badges.length > 0 && (
+        <Notice
+          icon="ribbon-outline"
+          text={t('files.report.badges', {
+            count: badges.length,
+            titles: badges.map((code) => t(`badges.title.${code}`)).join(', '),
+          })}
+        />
+      )}
+      {leftOut.length > 0 && (
+        <Card flush>
+          {leftOut.map((outcome) => (
+            <Row
+              key={outcome}
+              title={t(`files.report.${outcome}`, { count: report[outcome] })}
+              details={[t(`files.report.why.${outcome}`)]}
+            />
+          ))}
+        </Card>
+      )}
+      {problems.length > 0 && (
+        <Section title={t('files.report.notAdded', { count: countProblems(report) })}>
+          <Card flush>
+            {problems.map(({ problem, count, names }) => (
+              <Row
+                key={problem}
+                title={t(`files.problem.${problem}`)}
+                details={[
+                  ...names,
+                  count > names.length && t('files.report.more', { count: count - names.length }),
+                ]}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native'
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../../components/ActionButton'
+import { Card } from '../../../components/Card'
+import { Message } from '../../../components/Message'
+import { Notice } from '../../../components/Notice'
+import { Page } from '../../../components/Page'
+import { Row } from '../../../components/Row'
+import { useAction } from '../../../components/useAction'
+import {
+  cancelImport,
+  clearImportReport,
+  importPickedFiles,
+  useImport,
+} from '../../../stores/files'
+import { ImportReportRows } from './ImportReportRows'
+import { JobProgress } from './JobProgress'
+
+const SOURCES = ['archive', 'single'] as const
+
+export function ImportRuns() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { progress, result } = useImport()
+  const choosing = useAction(importPickedFiles)
+  useEffect(() => clearImportReport, [])
+
+  if (progress)
+    return (
+      <Page>
+        <Message
+          picture="keepRuns"
+          title={t('files.working.title')}
+          body={t('files.working.body')}
+        />
+        <Card>
+          <JobProgress label={t('files.importing')} progress={progress} onCancel={cancelImport} />
+        </Card>
+      </Page>
+    )
+
+  const footer = (
+    <>
+      {choosing.error && <Notice attention text={choosing.error} />}
+      {result && <ActionButton label={t('common.done')} onPress={navigation.goBack} />}
+      <ActionButton
+        kind={result ? 'quiet' : 'main'}
+        label={t(result ? 'files.chooseMore' : 'files.choose')}
+        busy={choosing.busy}
+        onPress={choosing.run}
+      />
+    </>
+  )
+  return (
+    <Page footer={footer}>
+      {result ? (
+        <ImportReportRows {...result} />
+      ) : (
+        <>
+          <Message picture="keepRuns" title={t('files.intro.title')} body={t('files.intro.body')} />
+          <Card flush>
+            {SOURCES.map((source) => (
+              <Row
+                key={source}
+                title={t(`files.sources.${source}.title`)}
+                details={[t(`files.sources.${source}.body`)]}
+              />
+            ))}
+          </Card>
+        </>
+      )}
+    </Page>
+  )
+}

@@ -1,0 +1,17 @@
+import { fileNameOf } from '@relaxed/core/files/exportArchive'
+import { gpxParts } from '@relaxed/core/files/exportGpx'
+import type { Run } from '@relaxed/core/schemas/run'
+import type { TrackPoint } from '@relaxed/core/track'
+import { shareFile } from '../../device/files'
+import { checkpointFor } from './checkpoints'
+
+export { fileNameOf }
+
+export const exportRun = (run: Run, points: TrackPoint[]) =>
+  shareFile(fileNameOf(run, 'gpx'), 'gpx', async (write) => {
+    const checkpoint = checkpointFor({ isCancelled: () => false, onProgress() {} })
+    for (const part of gpxParts(run, points)) {
+      write(new TextEncoder().encode(part))
+      await checkpoint()
+    }
+  })

@@ -1,0 +1,86 @@
+import type { BadgeCode } from '@relaxed/core/badges'
+import { Stopped } from '@relaxed/core/files/checkpoint'
+import type { ImportReport } from '@relaxed/core/files/importReport'
+import { create } from 'zustand'
+import { withPickedFiles } from '../device/files'
+import type { Watcher } from '../services/files/checkpoints'
+import { downloadData, IncompleteData } from '../services/files/downloadData'
+import { importRuns } from '../services/files/importRuns'
+import { currentOwner, onOwnerChange } from '../storage/owner'
+import { awardBadges } from './badges'
+
+// Both jobs live here and not in a screen, so that they carry on, once, wherever the runner goes.
+
+export interface Progress {
+  percent: number
+  cancelled: boolean
+}
+
+interface Job<Result> {
+  progress: Progress | null
+  result: Result | null
+}
+
+function createJob<Result>() {
+  const useJob = create<Job<Result>>(() => ({ progress: null, result: null }))
+  const update = (change: Partial<Progress>) =>
+    useJob.setState(({ progress }) => ({ progress: progress && { ...progress, ...change } }))
+  const clear = () => useJob.setState({ result: null })
+  onOwnerChange(clear)
+
+  /** What one account began never adds to, or is shown to, the next. */
+  async function run(work: (watcher: Watcher, isOwners: () => boolean) => Promise<Result | null>) {
+    if (useJob.getState().progress) return
+    const owner = currentOwner()
+    const isOwners = () => currentOwner() === owner
+    useJob.setState({ progress: { percent: 0, cancelled: false }, result: null })
+    try {
+      const watcher: Watcher = {
+        isCancelled: () => !isOwners() || Boolean(useJob.getState().progress?.cancelled),
+        onProgress(share) {
+          const percent = Math.floor(share * 100)
+          if (percent !== useJob.getState().progress?.percent) update({ percent })
+        },
+      }
+      const result = await work(watcher, isOwners)
+      if (isOwners()) useJob.setState({ result })
+    } finally {
+      useJob.setState({ progress: null })
+    }
+  }
+  return { useJob, run, clear, cancel: () => update({ cancelled: true }) }
+}
+
+const importing = createJob<{ report: ImportReport; badges: BadgeCode[] }>()
+export const { useJob: useImport, cancel: cancelImport, clear: clearImportReport } = importing
+
+function badgesEarned(): BadgeCode[] {
+  try {
+    return awardBadges()
+  } catch {
+    // A full phone still gets its report, and the badges come with the next run.
+    return []
+  }
+}
+
+export const importPickedFiles = () =>
+  withPickedFiles((files) =>
+    importing.run(async (watcher, isOwners) => {
+      const report = await importRuns(files, watcher)
+      return { report, badges: report.added && isOwners() ? badgesEarned() : [] }
+    }),
+  )
+
+const downloading = createJob<'incomplete' | 'failed'>()
+export const { useJob: useDownload, cancel: cancelDownload, clear: clearDownload } = downloading
+
+export const downloadMyData = (phoneOnly: boolean) =>
+  downloading.run((watcher) =>
+    downloadData({ phoneOnly }, watcher).then(
+      () => null,
+      (error) => {
+        if (error instanceof Stopped || watcher.isCancelled()) return null
+        return error instanceof IncompleteData ? 'incomplete' : 'failed'
+      },
+    ),
+  )
