@@ -4,6 +4,7 @@ import { guardTaps } from '../components/DoubleTapGuard'
 import { useAccount, useStage } from '../stores/account'
 import { FONT_FAMILY } from '../theme'
 import { headless, titled } from './screenOptions'
+import { fileScreens } from './screens/Files/screens'
 import { groupScreens, inviteScreens } from './screens/Groups/screens'
 import { historyScreens } from './screens/History/screens'
 import { homeScreens } from './screens/Home/screens'
@@ -46,6 +47,7 @@ const ScreenStack = createNativeStackNavigator({
         ...homeScreens,
         ...runScreens,
         ...historyScreens,
+        ...fileScreens,
         ...inviteScreens,
       },
     },
