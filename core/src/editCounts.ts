@@ -19,15 +19,19 @@ export const editCountsSchema = z.partialRecord(z.enum(EDITABLE_FIELDS), countsS
 export type EditCounts = z.infer<typeof editCountsSchema>
 
 interface Editable {
-  visibility: Visibility
-  note: string | null
+  visibility?: Visibility
+  note?: string | null
   startedAt: string | number
   endedAt: string | number
 }
 
+export const isWithin = (inner: Editable, outer: Editable) =>
+  new Date(inner.startedAt) >= new Date(outer.startedAt) &&
+  new Date(inner.endedAt) <= new Date(outer.endedAt)
+
 /** Trimming is the only change to a route, so its two times stand for it. */
 export const sameField = (field: EditableField, a: Editable, b: Editable) =>
-  field === 'route' ? a.startedAt === b.startedAt && a.endedAt === b.endedAt : a[field] === b[field]
+  field === 'route' ? isWithin(a, b) && isWithin(b, a) : a[field] === b[field]
 
 /** The counts once `editor` has changed a run from `before` to `after`. */
 export function countEdit(counts: EditCounts, editor: string, before: Editable, after: Editable) {

@@ -17,12 +17,16 @@ export function syncingPhone(app, network = (deliver) => deliver()) {
         'services/client',
         'services/runLibrary',
         'services/sync/queue',
-        'services/sync/pullRuns',
+        'services/sync/fetchPoints',
+        'services/sync/notices',
         'services/sync/reconcile',
         'storage/device',
         'storage/outbox',
         'storage/profile',
         'storage/runs',
+        'storage/moveRuns',
+        'storage/owner',
+        'storage/points',
       ])
         Object.assign(handle, require(`../src/${path}`))
       handle.http.defaults.adapter = async ({ method, url, params, data, headers }) => {

@@ -1,92 +1,93 @@
-import { estimateCalories } from '@relaxed/core/figures'
+import { isWithin, sameField } from '@relaxed/core/editCounts'
 import { zonesForRun } from '@relaxed/core/route/hiddenZones'
-import { overviewOf } from '@relaxed/core/route/overview'
-import { thumbnailOf } from '@relaxed/core/route/thumbnail'
 import { scaleCalories } from '@relaxed/core/route/trim'
 import type { Recording, Run } from '@relaxed/core/schemas/run'
 import { removeSharedFiles } from '../device/files'
 import { secureRandom } from '../device/random'
+import { writeDeletion } from '../storage/deletions'
 import { storedAccount } from '../storage/device'
-import { setPendingChange } from '../storage/outbox'
-import { storedProfile } from '../storage/profile'
-import {
-  accountZones,
-  readRun,
-  removePoints,
-  removeRuns,
-  writePoints,
-  writeRuns,
-  type StoredRun,
-} from '../storage/runs'
+import { createEmitter } from '../storage/emitter'
+import { replacePoints } from '../storage/points'
+import { changeRuns, readRun, runIndex, writeRuns } from '../storage/runs'
+import { accountZones } from '../storage/zones'
+import { forgetRuns } from './sync/forgetRuns'
+import { prepareRun, storeNewRun, type PreparedRun } from './sync/newRuns'
 import { sync } from './sync/queue'
-import { editedAfter, mayBeShared } from './sync/reconcile'
+import { mayBeShared } from './sync/reconcile'
+import { routeOf, withEdit } from './sync/versions'
+
+export { prepareRun, type PreparedRun }
 
 // Every change lands on the phone first, and throws if the phone has no room for it.
 
 type RunChoices = Pick<Run, 'note' | 'visibility'>
+export type LibraryChange = 'save' | 'import' | 'edit' | 'delete'
 
-function measuredPart(recording: Recording, zones: Run['zones']) {
-  const { id, startedAt, endedAt, timeZone, activeSeconds, pauses, distanceM, steps, points } =
-    recording
-  return {
-    ...{ id, startedAt, endedAt, timeZone, activeSeconds, pauses, distanceM, steps },
-    zones: zonesForRun(recording, accountZones(), secureRandom, zones),
-    thumbnail: thumbnailOf(points),
-    overview: overviewOf(points),
+const libraryChanged = createEmitter<LibraryChange>()
+/** Fires for what the runner does on this phone, and not for what a sync brings. */
+export const onLibraryChange = libraryChanged.subscribe
+
+function change(kind: LibraryChange, work: () => void) {
+  try {
+    changeRuns(work)
+  } finally {
+    libraryChanged.emit(kind)
+    void sync()
   }
-}
-
-function keep(run: StoredRun, points?: Recording['points']) {
-  if (points) writePoints(run.id, points)
-  if (storedAccount.read()) setPendingChange([run.id], 'put')
-  writeRuns([{ ...run, syncState: 'local', refused: false }])
-  void sync()
 }
 
 /** `previewedZones` are those the runner was shown, so that others see the same. */
-export function addRun(
-  recording: Recording,
-  choices: RunChoices,
-  previewedZones: Run['zones'] = [],
-) {
-  const run: StoredRun = {
-    ...measuredPart(recording, previewedZones),
-    ...choices,
-    calories: estimateCalories(recording.distanceM, storedProfile.read().weightKg),
-    updatedAt: new Date().toISOString(),
-    syncState: 'local',
-    refused: false,
-    confirmed: null,
-    sent: [],
-  }
-  try {
-    keep(run, recording.points)
-  } catch (error) {
-    // Half a run would be uploaded even after a Discard.
-    removeRuns([run.id])
-    throw error
-  }
+export function addRun(recording: Recording, choices: RunChoices, previewedZones?: Run['zones']) {
+  if (readRun(recording.id)) return
+  change('save', () => storeNewRun(prepareRun(recording, { ...choices, zones: previewedZones })))
 }
 
-export function editRun(id: string, changes: Partial<Run>, points?: Recording['points']) {
+/** If the phone fills up midway, each run is either whole or absent. */
+export const addRuns = (runs: PreparedRun[]) => change('import', () => runs.forEach(storeNewRun))
+
+export function editRun(id: string, changes: Partial<RunChoices>) {
   const run = readRun(id)
-  if (run) keep({ ...run, ...changes, updatedAt: editedAfter(run, Date.now()) }, points)
+  if (run) change('edit', () => writeRuns([withEdit(run, changes)]))
+}
+
+/** `startedFrom` is the note as it was when typing began. One that has come since is kept too. */
+export function saveNote(id: string, note: Run['note'], startedFrom: Run['note']) {
+  const run = readRun(id)
+  if (!run) return
+  const arrived = run.note && run.note !== startedFrom && run.note !== note ? [run.note] : []
+  const otherNotes = [...new Set([...(run.otherNotes ?? []), ...arrived])]
+  change('edit', () => writeRuns([withEdit(run, { note, otherNotes })]))
+}
+
+/** Settles a note that two phones changed: `other` becomes the note, or is let go. */
+export function settleOtherNote(id: string, other: string, use: boolean) {
+  const run = readRun(id)
+  if (!run?.otherNotes?.includes(other)) return
+  const settled = { ...run, otherNotes: run.otherNotes.filter((text) => text !== other) }
+  change('edit', () => writeRuns([use ? withEdit(settled, { note: other }) : settled]))
 }
 
 export function replaceWithTrimmed(trimmed: Recording) {
   const run = readRun(trimmed.id)
-  if (!run || trimmed.endedAt >= run.endedAt) return
-  const calories = scaleCalories(run, trimmed.distanceM)
-  editRun(run.id, { ...measuredPart(trimmed, run.zones), calories }, trimmed.points)
+  if (!run || sameField('route', trimmed, run) || !isWithin(trimmed, run)) return
+  const changes = {
+    ...routeOf(trimmed),
+    calories: scaleCalories(run, trimmed.distanceM),
+    zones: zonesForRun(trimmed, accountZones(), secureRandom, run.zones),
+  }
+  change('edit', () => {
+    writeRuns([withEdit(run, changes)])
+    replacePoints(run.id, trimmed.points)
+  })
 }
 
 export function removeRun(id: string) {
-  const run = readRun(id)
-  // First, to make room for the writes below on a full phone.
-  removePoints([id])
-  if (run && storedAccount.read())
-    setPendingChange([id], mayBeShared(run) ? 'deleteShared' : 'delete')
-  removeRuns([id])
+  const [run, entry] = [readRun(id), runIndex().entries.get(id)]
+  if (!entry) return
+  change('delete', () => {
+    const pending = !run || mayBeShared(run) ? 'deleteShared' : 'delete'
+    if (storedAccount.read()) writeDeletion(id, { pending, checksum: entry.checksum })
+    forgetRuns([id])
+  })
   removeSharedFiles()
-  void sync()
 }

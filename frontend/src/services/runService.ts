@@ -1,5 +1,9 @@
 import { runChangesSchema } from '@relaxed/core/schemas/runChanges'
-import { runWithPointsSchema, serverRunSchema, type RunUpload } from '@relaxed/core/schemas/sync'
+import {
+  runWithPackedPointsSchema,
+  serverRunSchema,
+  type RunUpload,
+} from '@relaxed/core/schemas/sync'
 import { z } from 'zod'
 import { sendSignedIn } from './signedIn'
 
@@ -16,7 +20,10 @@ export const deleteRun = (id: string) =>
   sendSignedIn({ method: 'DELETE', url: `/runs/${id}` }, z.object({}))
 
 export const getRun = (id: string) =>
-  sendSignedIn({ url: `/runs/${id}`, ...WITH_POINTS }, runWithPointsSchema)
+  sendSignedIn(
+    { url: `/runs/${id}`, params: { points: 'packed' }, ...WITH_POINTS },
+    runWithPackedPointsSchema,
+  )
 
 export const getRunChanges = (cursor: number) =>
-  sendSignedIn({ url: '/runs', params: { cursor } }, runChangesSchema)
+  sendSignedIn({ url: '/runs', params: { cursor, checksum: true } }, runChangesSchema)

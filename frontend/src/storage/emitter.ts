@@ -1,8 +1,8 @@
-export function createEmitter() {
-  const listeners = new Set<() => void>()
+export function createEmitter<Event = void>() {
+  const listeners = new Set<(event: Event) => void>()
   return {
-    emit: () => listeners.forEach((listener) => listener()),
-    subscribe(listener: () => void) {
+    emit: (event: Event) => listeners.forEach((listener) => listener(event)),
+    subscribe(listener: (event: Event) => void) {
       listeners.add(listener)
       return () => void listeners.delete(listener)
     },

@@ -1,5 +1,6 @@
 import { createMMKV, deleteMMKV, existsMMKV } from 'react-native-mmkv'
 import { z } from 'zod'
+import { ifThereIsRoom } from './ifThereIsRoom'
 import { createJsonStore, type JsonStore } from './jsonStore'
 import { migrate } from './migrate'
 import { MIGRATIONS, type FileKind } from './migrations'
@@ -12,7 +13,8 @@ export function openStorage(id: string): JsonStore {
   if (!storage) {
     // The default is to discard the whole file on finding any damage.
     const file = createMMKV({ id, recoveryStrategy: 'recover-on-error' })
-    storage = createJsonStore(migrate(file, MIGRATIONS[id.split('.')[0] as FileKind]))
+    const steps = MIGRATIONS[id.split('.')[0] as FileKind]
+    storage = createJsonStore(migrate(file, steps), () => unmarkEmptied([id]))
     opened.set(id, storage)
   }
   return storage
@@ -26,18 +28,25 @@ export const liveRunStorage = () => openStorage('live-run')
 
 const emptiedIds = () => deviceStorage().read('emptied', z.array(z.string())) ?? []
 
+function unmarkEmptied(ids: string[]) {
+  const marked = emptiedIds()
+  const left = marked.filter((id) => !ids.includes(id))
+  if (left.length === marked.length) return
+  if (left.length) deviceStorage().write('emptied', left)
+  else deviceStorage().remove('emptied')
+}
+
 /**
- * Empties a file that will never be used again, and marks it for the next launch to delete.
+ * Empties a file, and marks it for the next launch to delete unless it is written to again.
  * Deleting an open one frees memory that MMKV's own foreground listener still reads.
  */
 export function eraseStorage(id: string) {
   openStorage(id).empty()
-  if (existsMMKV(id)) deviceStorage().write('emptied', [...emptiedIds(), id])
+  if (existsMMKV(id)) ifThereIsRoom(() => deviceStorage().write('emptied', [...emptiedIds(), id]))
 }
 
 export function deleteEmptiedFiles() {
-  const ids = emptiedIds()
-  if (ids.some((id) => opened.has(id))) return
-  for (const id of ids) deleteMMKV(id)
-  deviceStorage().remove('emptied')
+  const closed = emptiedIds().filter((id) => !opened.has(id))
+  for (const id of closed) deleteMMKV(id)
+  ifThereIsRoom(() => unmarkEmptied(closed))
 }

@@ -27,7 +27,7 @@ function parseJson(text: string): unknown {
 }
 
 /** Versioned JSON values in one MMKV file. Writes throw when the phone is full. */
-export function createJsonStore(file: KeyValues) {
+export function createJsonStore(file: KeyValues, beforeFirstWrite?: () => void) {
   const isFromNewerApp = formatOf(file) > STORAGE_FORMAT
   let hasFormat = file.getString(FORMAT_KEY) !== undefined
   const unreadableTexts = new Map<string, string>()
@@ -63,8 +63,11 @@ export function createJsonStore(file: KeyValues) {
     /** A value that was found unreadable is first copied to `unreadable:KEY`. */
     write(key: string, value: unknown) {
       checkWritable()
-      if (!hasFormat) file.set(FORMAT_KEY, String(STORAGE_FORMAT))
-      hasFormat = true
+      if (!hasFormat) {
+        beforeFirstWrite?.()
+        file.set(FORMAT_KEY, String(STORAGE_FORMAT))
+        hasFormat = true
+      }
       setAsideIfUnreadable(key)
       file.set(key, JSON.stringify(value))
     },

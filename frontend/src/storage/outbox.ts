@@ -1,32 +1,33 @@
 import { z } from 'zod'
+import { deletions } from './deletions'
 import { storedAccount } from './device'
-import { createOwnerValue } from './owner'
-import { isWaiting, readAllRuns } from './runs'
+import { createOwnerCache, createOwnerValue } from './owner'
+import { onRunsChange, runIndex } from './runs'
 
-/** `deleteShared` is a delete of a run that groups can see until the server hears of it. */
-const pendingChangeSchema = z.enum(['put', 'delete', 'deleteShared'])
-type PendingChange = z.infer<typeof pendingChangeSchema>
+type Outbox = Record<string, 'put' | 'delete' | 'deleteShared'>
 
-/** What the server has yet to be told, by run id. If it is lost, the runs rebuild it. */
-export const storedOutbox = createOwnerValue(
-  'outbox',
-  z.record(z.string(), pendingChangeSchema),
-  () => {
-    const waiting = storedAccount.read() ? readAllRuns().filter(isWaiting) : []
-    return Object.fromEntries(waiting.map(({ id }) => [id, 'put' as const]))
-  },
-)
+function listWaiting(): Outbox {
+  const outbox: Outbox = {}
+  if (!storedAccount.read()) return outbox
+  for (const { id, waiting } of runIndex().entries.values()) if (waiting) outbox[id] = 'put'
+  for (const [id, { pending }] of deletions()) if (pending) outbox[id] = pending
+  return outbox
+}
 
-/** Null takes the runs out of the queue. */
-export function setPendingChange(ids: string[], pending: PendingChange | null) {
-  if (!ids.length) return
-  const outbox = { ...storedOutbox.read() }
-  for (const id of ids)
-    if (pending) outbox[id] = pending
-    else delete outbox[id]
-  // Written even if unchanged, so that a restored phone never has to rebuild it.
-  storedOutbox.write(outbox)
+const cache = createOwnerCache((): { outbox?: Outbox } => ({}))
+onRunsChange(() => delete cache().outbox)
+
+/** What the server has yet to be told, by run id. It is read off the runs and the deletions. */
+export const storedOutbox = {
+  read: () => (cache().outbox ??= listWaiting()),
+  subscribe: onRunsChange,
 }
 
 /** How far down the server's list of changes this phone has read. */
 export const storedCursor = createOwnerValue('cursor', z.int(), () => 0)
+
+/** Whether it has ever read that list to the end. */
+export const storedRestored = createOwnerValue('restored', z.boolean(), () => false)
+
+/** @deprecated A run with `syncState: 'local'` is in the outbox by itself. */
+export function setPendingChange(_ids: string[], _pending: 'put') {}

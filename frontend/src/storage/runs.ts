@@ -1,56 +1,51 @@
-import { dayOfRun } from '@relaxed/core/calendar'
-import { zoneKey } from '@relaxed/core/route/hiddenZones'
-import { hiddenZoneSchema, runSchema, type HiddenZone } from '@relaxed/core/schemas/run'
-import type { TrackPoint } from '@relaxed/core/track'
+import { runSchema } from '@relaxed/core/schemas/run'
 import { z } from 'zod'
-import { currentOwner, onOwnerChange, ownerStorage, createOwnerValue, routesStorage } from './owner'
-import { packedPointsSchema, packPoints } from './packedPoints'
 import { createEmitter } from './emitter'
+import { createOwnerCache, currentOwner, onOwnerChange, ownerStorage, routesStorage } from './owner'
+import { openRunIndex } from './runIndex'
+import { RUN_PREFIX, storedRunSchema, type StoredRun } from './storedRun'
+import { addZones, removeZones } from './zones'
 
-const RUN_PREFIX = 'run:'
+export type { StoredRun } from './storedRun'
+export { accountZones } from './zones'
+export { readPoints, writePoints } from './pointsForNow'
 
-/** The parts of a run that an edit can change. `endedAt` stands for the trim. */
-const versionSchema = runSchema.pick({
-  updatedAt: true,
-  visibility: true,
-  note: true,
-  endedAt: true,
-})
-export type RunVersion = z.infer<typeof versionSchema>
+export interface RunEntry {
+  id: string
+  startedAt: number
+  day: string
+  distanceM: number
+}
 
-const storedRunSchema = runSchema.extend({
-  syncState: z.enum(['local', 'synced']),
-  /** The server would not take it. It stays here, and is offered again after an edit. */
-  refused: z.boolean(),
-  /** The version that the server is known to have. */
-  confirmed: versionSchema.nullable(),
-  /** Versions sent since then, which the server may or may not have got. */
-  sent: z.array(versionSchema),
-})
-export type StoredRun = z.infer<typeof storedRunSchema>
+const memory = createOwnerCache(() => ({
+  runs: new Map<string, StoredRun | undefined>(),
+  damagedIds: new Set<string>(),
+  newestFirst: undefined as RunEntry[] | undefined,
+}))
+export const runIndex = createOwnerCache(() => openRunIndex(ownerStorage(), readRun))
 
-export const isWaiting = ({ syncState, refused }: StoredRun) => syncState === 'local' && !refused
-
-const entrySchema = z.object({
-  id: z.string(),
-  startedAt: z.number(),
-  day: z.string(),
-  distanceM: z.number(),
-})
-export type RunEntry = z.infer<typeof entrySchema>
-
-const parsed = new Map<string, StoredRun | undefined>()
 const runsChanged = createEmitter()
 export const onRunsChange = runsChanged.subscribe
-onOwnerChange(() => {
-  parsed.clear()
-  runsChanged.emit()
-})
+onOwnerChange(runsChanged.emit)
+
+const damageFound = createEmitter()
+/** May fire while a screen is being drawn. */
+export const onDamagedRun = damageFound.subscribe
+/** The runs that were found unreadable. */
+export const damagedRunIds = () => memory().damagedIds
 
 /** Gives the same object until the run changes. */
 export function readRun(id: string): StoredRun | undefined {
-  if (!parsed.has(id)) parsed.set(id, ownerStorage().read(RUN_PREFIX + id, storedRunSchema))
-  return parsed.get(id)
+  const { runs, damagedIds } = memory()
+  if (!runs.has(id)) {
+    const { status, value } = ownerStorage().lookUp(RUN_PREFIX + id, storedRunSchema)
+    runs.set(id, value)
+    if (status === 'unreadable') {
+      damagedIds.add(id)
+      damageFound.emit()
+    }
+  }
+  return runs.get(id)
 }
 
 export function readAllRuns(owner = currentOwner()): StoredRun[] {
@@ -58,88 +53,81 @@ export function readAllRuns(owner = currentOwner()): StoredRun[] {
   return storage.keys(RUN_PREFIX).flatMap((key) => storage.read(key, storedRunSchema) ?? [])
 }
 
-function entryOf(run: StoredRun): RunEntry {
-  const { id, startedAt, distanceM } = run
-  return { id, startedAt: Date.parse(startedAt), day: dayOfRun(run), distanceM }
+const placeSchema = runSchema.pick({ id: true, overview: true, distanceM: true, zones: true })
+
+/** Where a run went. Cheaper than `readRun`, for going through them all. */
+export const readRunPlace = (id: string): z.infer<typeof placeSchema> | undefined =>
+  memory().runs.get(id) ?? ownerStorage().read(RUN_PREFIX + id, placeSchema.loose())
+
+/** Empty if it is not known. */
+export const readRunOverview = (id: string) => readRunPlace(id)?.overview ?? ''
+
+/** All that Home, Badges and History's order need. It is a new list after any route has changed. */
+export const storedRunIndex = {
+  read: (): RunEntry[] =>
+    (memory().newestFirst ??= [...runIndex().entries.values()].sort(
+      (a, b) => b.startedAt - a.startedAt,
+    )),
+  subscribe: onRunsChange,
 }
 
-const newestFirst = (entries: RunEntry[]) => entries.sort((a, b) => b.startedAt - a.startedAt)
+let depth = 0
 
-/** All that Home, Badges and History's order need. If it is damaged, the runs rebuild it. */
-export const storedRunIndex = createOwnerValue('runIndex', z.array(entrySchema), () =>
-  newestFirst(readAllRuns().map(entryOf)),
-)
-
-const zoneUsesSchema = z.record(
-  z.string(),
-  z.object({ zone: hiddenZoneSchema, runIds: z.array(z.string()) }),
-)
-type ZoneUses = z.infer<typeof zoneUsesSchema>
-
-function withZonesOf(runs: StoredRun[], uses: ZoneUses = {}): ZoneUses {
-  for (const { id, zones } of runs)
-    for (const zone of zones) (uses[zoneKey(zone)] ??= { zone, runIds: [] }).runIds.push(id)
-  return uses
+/** Saves the index and tells the listeners once, after all of `work`, even if it fails midway. */
+export function changeRuns(work: () => void) {
+  depth++
+  try {
+    work()
+  } finally {
+    if (--depth === 0) {
+      runIndex().save()
+      runsChanged.emit()
+    }
+  }
 }
 
-const storedZoneUses = createOwnerValue('zones', zoneUsesSchema, () => withZonesOf(readAllRuns()))
-
-/** Every hidden zone that some run starts or ends in. */
-export const accountZones = (): HiddenZone[] =>
-  Object.values(storedZoneUses.read()).map(({ zone }) => zone)
-
-function reindex(written: StoredRun[], touchedIds: Set<string>) {
-  const stillUsed = Object.entries(storedZoneUses.read())
-    .map(
-      ([key, { zone, runIds }]) =>
-        [key, { zone, runIds: runIds.filter((id) => !touchedIds.has(id)) }] as const,
-    )
-    .filter(([, { runIds }]) => runIds.length)
-  storedZoneUses.write(withZonesOf(written, Object.fromEntries(stillUsed)))
-  storedRunIndex.update((entries) =>
-    newestFirst([...written.map(entryOf), ...entries.filter(({ id }) => !touchedIds.has(id))]),
-  )
-}
-
-const indexedPart = (run?: StoredRun) =>
-  JSON.stringify([run?.startedAt, run?.distanceM, run?.zones])
-
-export function writeRuns(runs: StoredRun[]) {
-  if (!runs.length) return
-  const listed = new Set(storedRunIndex.read().map(({ id }) => id))
-  const moved = runs.filter(
-    (run) => !listed.has(run.id) || indexedPart(run) !== indexedPart(readRun(run.id)),
-  )
-  for (const run of runs) {
+function writeRun(run: StoredRun) {
+  const [index, before] = [runIndex(), readRun(run.id)]
+  index.invalidate(run.id)
+  const newZones = addZones(run.zones)
+  try {
     ownerStorage().write(RUN_PREFIX + run.id, run)
-    parsed.set(run.id, run)
+  } catch (error) {
+    removeZones(newZones)
+    throw error
   }
-  if (moved.length) reindex(moved, new Set(moved.map(({ id }) => id)))
-  runsChanged.emit()
+  memory().runs.set(run.id, run)
+  memory().damagedIds.delete(run.id)
+  index.set(run)
+  const listed = ['startedAt', 'distanceM', 'overview'] as const
+  if (listed.some((field) => run[field] !== before?.[field])) memory().newestFirst = undefined
 }
 
-export function readPoints(id: string, owner = currentOwner()): TrackPoint[] | undefined {
-  return routesStorage(owner).read(id, packedPointsSchema)
+export const writeRuns = (runs: StoredRun[]) => changeRuns(() => runs.forEach(writeRun))
+
+/** Takes a run off the list, and leaves what is stored of it. */
+export function unlistRun(id: string) {
+  changeRuns(() => {
+    runIndex().remove(id)
+    memory().damagedIds.delete(id)
+    memory().newestFirst = undefined
+  })
 }
 
-export function writePoints(id: string, points: readonly TrackPoint[]) {
-  routesStorage().write(id, packPoints(points))
-}
-
-export function removePoints(ids: string[]) {
-  const removed = ids.filter((id) => routesStorage().remove(id))
-  // Compacting rewrites every route, so it is done only when one has gone.
-  if (removed.length) routesStorage().compact()
-}
-
+/** Removes runs with their points, bytes and all. Their zones stay until `removeZones`. */
 export function removeRuns(ids: string[]) {
-  if (!ids.length) return
-  removePoints(ids)
-  for (const id of ids) {
-    ownerStorage().remove(RUN_PREFIX + id)
-    parsed.delete(id)
-  }
-  reindex([], new Set(ids))
+  const stored = ids.filter((id) => ownerStorage().has(RUN_PREFIX + id))
+  if (!stored.length) return
+  const withPoints = stored.filter((id) => routesStorage().has(id))
+  changeRuns(() => {
+    for (const id of stored) {
+      unlistRun(id)
+      routesStorage().remove(id)
+      ownerStorage().remove(RUN_PREFIX + id)
+      memory().runs.delete(id)
+    }
+  })
   ownerStorage().compact()
-  runsChanged.emit()
+  // Compacting rewrites every route, so it is done only when one has gone.
+  if (withPoints.length) routesStorage().compact()
 }

@@ -1,13 +1,29 @@
 import { deservedBadges, missingBadges, type BadgeCode } from '@relaxed/core/badges'
 import { create } from 'zustand'
+import { onLibraryChange, type LibraryChange } from '../services/runLibrary'
+import { onSynced } from '../services/sync/queue'
+import { ifThereIsRoom } from '../storage/ifThereIsRoom'
+import { storedNewBadges } from '../storage/newBadges'
+import { createOwnerCache } from '../storage/owner'
 import { storedBadges } from '../storage/profile'
 import { storedRunIndex } from '../storage/runs'
-import { useStoredValue } from './useStoredValue'
 import { refreshCalendar } from './today'
+import { useStoredValue } from './useStoredValue'
 
 export const useEarnedBadges = () => useStoredValue(storedBadges)
 
-/** Badges whose animation has yet to play. Kept in memory only, so that it plays once. */
+/** Badges earned on this phone that the runner has yet to see. */
+export const useNewBadges = () => useStoredValue(storedNewBadges)
+
+export const markBadgesSeen = (codes: readonly BadgeCode[]) =>
+  ifThereIsRoom(() => storedNewBadges.update((all) => all.filter((code) => !codes.includes(code))))
+
+const importedBadges = createOwnerCache((): BadgeCode[] => [])
+
+/** The badges that imports have earned since this was last asked. */
+export const takeImportedBadges = () => importedBadges().splice(0)
+
+/** @deprecated Use `useNewBadges`. */
 export const useCelebration = create<{ codes: BadgeCode[] }>(() => ({ codes: [] }))
 
 export const endCelebration = () =>
@@ -25,4 +41,25 @@ export function awardBadges(): BadgeCode[] {
   return fresh.map(({ badgeCode }) => badgeCode)
 }
 
-export const celebrateNewBadges = () => useCelebration.setState({ codes: awardBadges() })
+export function celebrateNewBadges() {
+  const codes = awardBadges()
+  if (codes.length) useCelebration.setState({ codes })
+}
+
+function awardAfter(cause: LibraryChange | 'sync') {
+  // Without room, they are awarded after the next change.
+  ifThereIsRoom(() => {
+    const fresh = awardBadges()
+    if (!fresh.length || (cause !== 'save' && cause !== 'import')) return
+    if (cause === 'import') importedBadges().push(...fresh)
+    else useCelebration.setState({ codes: fresh })
+    storedNewBadges.update((unseen) => [...unseen, ...fresh])
+  })
+}
+
+/** The one place where badges are awarded. Gives the ways to stop. */
+export const connectBadges = () => [
+  onLibraryChange(awardAfter),
+  // Runs from two phones may together deserve a badge that neither did.
+  onSynced(() => awardAfter('sync')),
+]

@@ -2,10 +2,14 @@ import type { TrackPoint } from '@relaxed/core/track'
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react'
 import { importPickedFile } from '../services/gpxFiles'
 import { removeRun } from '../services/runLibrary'
-import { fetchPoints } from '../services/sync/pullRuns'
+import { fetchPoints } from '../services/sync/fetchPoints'
+import { fillOverviews } from '../services/sync/fillOverviews'
+import { onSynced, sync } from '../services/sync/queue'
 import { storedOutbox } from '../storage/outbox'
-import { onRunsChange, readPoints, readRun, storedRunIndex } from '../storage/runs'
-import { awardBadges } from './badges'
+import { onOwnerChange } from '../storage/owner'
+import { readPoints } from '../storage/points'
+import { onDamagedRun, onRunsChange, readRun, storedRunIndex } from '../storage/runs'
+import { awardBadges, connectBadges } from './badges'
 import { useStoredValue } from './useStoredValue'
 
 export const useRunIndex = () => useStoredValue(storedRunIndex)
@@ -16,28 +20,41 @@ export const useRun = (id: string) => useSyncExternalStore(onRunsChange, () => r
 /** A saved run, and the same with its points once they come from the phone or the server. */
 export function useRecording(id: string) {
   const run = useRun(id)
-  const endedAt = run?.endedAt
-  const key = `${id} ${endedAt}`
-  const stored = useMemo(() => (endedAt ? readPoints(id) : undefined), [id, endedAt])
-  const [fetched, setFetched] = useState<{ key: string; points?: TrackPoint[] }>()
-  const answer = fetched?.key === key ? fetched : undefined
+  const route = run && `${id} ${run.startedAt} ${run.endedAt}`
+  const stored = useMemo(() => (route ? readPoints(id) : undefined), [id, route])
+  const [fetched, setFetched] = useState<{ route: string; points?: TrackPoint[] }>()
+  const answer = fetched?.route === route ? fetched : undefined
+  const failed = Boolean(answer && !answer.points)
 
   useEffect(() => {
-    if (!endedAt || stored || answer) return
+    if (!route || stored || answer) return
     fetchPoints(id).then(
-      (points) => setFetched({ key, points }),
-      () => setFetched({ key }),
+      (points) => setFetched({ route, points }),
+      () => setFetched({ route }),
     )
-  }, [id, endedAt, key, stored, answer])
+  }, [id, route, stored, answer])
+
+  // Reconnecting starts a sync, and one that gets through shows that the server is back.
+  useEffect(() => (failed ? onSynced(() => setFetched(undefined)) : undefined), [failed])
 
   const points = stored ?? answer?.points
   const recording = useMemo(() => run && points && { ...run, points }, [run, points])
-  return {
-    run,
-    recording,
-    failed: Boolean(answer && !answer.points),
-    retry: () => setFetched(undefined),
-  }
+  return { run, recording, failed, retry: () => setFetched(undefined) }
+}
+
+/** Looks after the runs for as long as there are screens. Gives the way to stop. */
+export function connectRuns() {
+  let stopFilling = fillOverviews()
+  const stops = [
+    ...connectBadges(),
+    onDamagedRun(() => setTimeout(sync)),
+    onOwnerChange(() => {
+      stopFilling()
+      stopFilling = fillOverviews()
+    }),
+    () => stopFilling(),
+  ]
+  return () => stops.forEach((stop) => stop())
 }
 
 export function deleteRun(id: string) {

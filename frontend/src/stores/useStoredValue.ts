@@ -2,5 +2,7 @@ import { useSyncExternalStore } from 'react'
 import type { StoredValue } from '../storage/storedValue'
 
 /** Follows a stored value, so screens update whoever writes it. */
-export const useStoredValue = <T>({ subscribe, read }: StoredValue<T>) =>
-  useSyncExternalStore(subscribe, read)
+export const useStoredValue = <T>({
+  subscribe,
+  read,
+}: Pick<StoredValue<T>, 'subscribe' | 'read'>) => useSyncExternalStore(subscribe, read)

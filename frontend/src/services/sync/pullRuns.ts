@@ -1,57 +1,52 @@
-import type { Run } from '@relaxed/core/schemas/run'
-import type { TrackPoint } from '@relaxed/core/track'
-import { storedCursor, storedOutbox, setPendingChange } from '../../storage/outbox'
-import {
-  isWaiting,
-  readRun,
-  removePoints,
-  removeRuns,
-  writePoints,
-  writeRuns,
-} from '../../storage/runs'
-import { getRun, getRunChanges } from '../runService'
-import { reconcile } from './reconcile'
+import { sumOfChecksums } from '@relaxed/core/runChecksum'
+import { deletions, writeDeletion } from '../../storage/deletions'
+import { storedCursor, storedRestored } from '../../storage/outbox'
+import { changeRuns, runIndex } from '../../storage/runs'
+import { getRunChanges } from '../runService'
+import { acceptDeletions, acceptLoss, acceptRuns } from './acceptRuns'
 
-const idsOf = (runs: Run[]) => runs.map(({ id }) => id)
-
-/** Takes in the server's copies of some runs. */
-export function acceptRuns(remote: Run[]) {
-  const outbox = storedOutbox.read()
-  const runs = remote
-    .filter(({ id }) => (outbox[id] ?? 'put') === 'put')
-    .map((run) => reconcile(readRun(run.id), run))
-  const trimmedElsewhere = runs.filter(
-    ({ id, endedAt }) => (readRun(id)?.endedAt ?? endedAt) !== endedAt,
-  )
-  removePoints(idsOf(trimmedElsewhere))
-  setPendingChange(idsOf(runs.filter(isWaiting)), 'put')
-  writeRuns(runs)
-  setPendingChange(idsOf(runs.filter((run) => !isWaiting(run))), null)
+/** Takes in the server's list from `cursor` to its end. */
+async function pullFrom(cursor: number) {
+  const listed = new Set<string>()
+  for (;;) {
+    const page = await getRunChanges(cursor)
+    try {
+      acceptRuns(page.runs)
+    } finally {
+      // On a full phone these may make the room that was lacking.
+      acceptDeletions(page.deleted)
+    }
+    for (const id of [...page.runs.map((run) => run.id), ...page.deleted]) listed.add(id)
+    cursor = page.cursor
+    if (cursor !== storedCursor.read()) storedCursor.write(cursor)
+    if (!page.more) return { listed, checksum: page.checksum }
+  }
 }
 
-export function acceptDeletions(ids: string[]) {
-  removeRuns(ids.filter(readRun))
-  setPendingChange(ids, null)
+/** Of everything that the server has confirmed to this phone. */
+function confirmedChecksum() {
+  const known = [...runIndex().entries.values(), ...deletions().values()]
+  return sumOfChecksums(known.map(({ checksum }) => checksum))
 }
 
+function queueUnlisted(listed: Set<string>) {
+  changeRuns(() => {
+    for (const [id, { pending }] of deletions())
+      if (!listed.has(id)) writeDeletion(id, { pending: pending ?? 'delete', checksum: 0 })
+    for (const { id, checksum } of runIndex().entries.values())
+      if (checksum && !listed.has(id)) acceptLoss(id)
+  })
+}
+
+/**
+ * Brings the phone up to date. If the server then holds something other than it confirmed, as
+ * after a restore from a backup, its whole list is compared and what it lacks is queued.
+ */
 export async function pullRuns() {
-  for (let more = true; more;) {
-    const changes = await getRunChanges(storedCursor.read())
-    acceptRuns(changes.runs)
-    acceptDeletions(changes.deleted)
-    if (changes.cursor !== storedCursor.read()) storedCursor.write(changes.cursor)
-    more = changes.more
-  }
+  const { checksum } = await pullFrom(storedCursor.read())
+  if (checksum !== undefined && checksum !== confirmedChecksum())
+    queueUnlisted((await pullFrom(0)).listed)
+  if (!storedRestored.read()) storedRestored.write(true)
 }
 
-/** The points of a restored run, which are fetched when it is first opened. */
-export async function fetchPoints(id: string): Promise<TrackPoint[]> {
-  const { points, endedAt } = await getRun(id)
-  try {
-    // If another phone has just trimmed it, the next pull brings the figures to match.
-    if (readRun(id)?.endedAt === endedAt) writePoints(id, points)
-  } catch {
-    // A full phone can still show the route.
-  }
-  return points
-}
+export { fetchPoints } from './fetchPoints'

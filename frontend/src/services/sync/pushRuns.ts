@@ -1,13 +1,24 @@
-import { storedOutbox, setPendingChange } from '../../storage/outbox'
-import { readPoints, readRun, writeRuns, type StoredRun } from '../../storage/runs'
-import { createEmitter } from '../../storage/emitter'
+import { hasUnseenEdit } from '@relaxed/core/editCounts'
+import { runSchema } from '@relaxed/core/schemas/run'
+import { deletions, removeDeletion } from '../../storage/deletions'
+import { storedOutbox } from '../../storage/outbox'
+import { packedFor, readPackedPoints } from '../../storage/points'
+import { readRun, runIndex, writeRuns } from '../../storage/runs'
+import { isWaiting, type StoredRun } from '../../storage/storedRun'
 import { ApiError, failedWith } from '../client'
-import { deleteRun, putRun } from '../runService'
-import { acceptDeletions, acceptRuns } from './pullRuns'
-import { sameVersion, versionOf } from './reconcile'
+import { deleteRun, getRun, putRun } from '../runService'
+import { acceptDeletions, acceptLoss, acceptRuns } from './acceptRuns'
+import { syncNotices } from './notices'
+import { sameVersion, versionOf } from './versions'
 
-const refusals = createEmitter()
-export const onRefusal = refusals.subscribe
+/** The outbox is looked at again this often, so that a delete need not wait for a long upload. */
+const CHANGES_PER_ROUND = 20
+
+const uploadedFields = runSchema.omit({ id: true, thumbnail: true, overview: true })
+
+/** @deprecated Use `useSyncToasts`. */
+export const onRefusal = (listener: () => void) =>
+  syncNotices.subscribe((notice) => notice === 'refused' && listener())
 
 /** The server has answered for good, so sending the same again would be pointless. */
 export function isRefusal(error: unknown): boolean {
@@ -18,48 +29,82 @@ export function isRefusal(error: unknown): boolean {
   )
 }
 
+/** None if the server has this route. A phone that has only the trim cuts the server's points. */
+async function pointsToSend(run: StoredRun) {
+  const { id, confirmed } = run
+  const serverHasRoute =
+    confirmed?.endedAt === run.endedAt &&
+    !hasUnseenEdit('route', run.editCounts, confirmed.editCounts)
+  if (serverHasRoute) return undefined
+  return packedFor(run, readPackedPoints(id)) ?? packedFor(run, (await getRun(id)).points)
+}
+
 async function upload(run: StoredRun) {
-  const { syncState, refused, confirmed, sent, thumbnail, overview, id, ...fields } = run
-  // Noted first, so that this upload is known for our own if its reply gets lost.
-  if (!sent.some((version) => sameVersion(version, run)))
-    writeRuns([{ ...run, sent: [...sent, versionOf(run)] }])
-  const routeChanged = confirmed?.endedAt !== run.endedAt
-  // Left out, they would mean "unchanged". Damaged ones go as none, which the server refuses.
-  const points = routeChanged ? (readPoints(id) ?? []) : undefined
-  acceptRuns([await putRun(id, { ...fields, points, baseUpdatedAt: confirmed?.updatedAt ?? null })])
+  // Noted first, since groups may see it even if the reply gets lost.
+  if (run.visibility === 'groups' && !run.sent.some((version) => sameVersion(version, run)))
+    writeRuns([{ ...run, sent: [...run.sent, versionOf(run)] }])
+  const saved = await putRun(run.id, {
+    ...uploadedFields.parse(run),
+    editCounts: run.editCounts,
+    baseUpdatedAt: run.confirmed?.updatedAt ?? null,
+    points: await pointsToSend(run),
+  })
+  acceptRuns([saved])
 }
 
-function giveUpOn(id: string, sentVersion: StoredRun | undefined) {
-  const run = readRun(id)
-  const changedMeanwhile = sentVersion && (!run || !sameVersion(run, sentVersion))
+function giveUpOn(sent: StoredRun) {
+  const run = readRun(sent.id)
+  const changedMeanwhile = !run || !sameVersion(run, sent)
   if (changedMeanwhile) return
-  if (run) writeRuns([{ ...run, refused: true }])
-  setPendingChange([id], null)
-  refusals.emit()
+  writeRuns([{ ...run, refused: true }])
+  syncNotices.emit('refused')
 }
 
-async function push(id: string) {
-  const pending = storedOutbox.read()[id]
-  const run = pending === 'put' ? readRun(id) : undefined
+async function pushRun(id: string): Promise<void> {
+  const run = readRun(id)
+  if (!run || !isWaiting(run)) return
   try {
-    if (run?.syncState === 'local') await upload(run)
-    else if (!pending || pending === 'put') setPendingChange([id], null)
-    else await deleteRun(id).then(() => acceptDeletions([id]))
+    await upload(run)
   } catch (error) {
     if (failedWith(error, 'run_deleted')) acceptDeletions([id])
-    else if (isRefusal(error)) giveUpOn(id, run)
+    else if (failedWith(error, 'points_required') && run.confirmed) {
+      acceptLoss(id)
+      await pushRun(id)
+    } else if (isRefusal(error)) giveUpOn(run)
     else throw error
   }
 }
 
+async function pushDeletion(id: string) {
+  try {
+    await deleteRun(id)
+    acceptDeletions([id])
+  } catch (error) {
+    if (!isRefusal(error)) throw error
+    removeDeletion(id)
+  }
+}
+
+/** Deletes and edits go first: they are small, and may be taking a run out of view. */
+function nextRound(tried: Set<string>) {
+  const isNew = (id: string) => !deletions().has(id) && !runIndex().entries.get(id)?.checksum
+  return Object.entries(storedOutbox.read())
+    .map(([id, pending]) => ({ id, key: `${pending} ${id}`, isNew: isNew(id) }))
+    .filter(({ key }) => !tried.has(key))
+    .sort((a, b) => Number(a.isNew) - Number(b.isNew))
+    .slice(0, CHANGES_PER_ROUND)
+}
+
 /** Works through the outbox. A run that trips the server up does not hold back the others. */
 export async function pushRuns() {
-  const outbox = Object.entries(storedOutbox.read())
-  // Deletes and edits go first: they are small, and may be taking a run out of view.
-  const isNew = ([id, pending]: (typeof outbox)[number]) =>
-    Number(pending === 'put' && !readRun(id)?.confirmed)
-  for (const [id] of outbox.sort((a, b) => isNew(a) - isNew(b)))
-    await push(id).catch((error: unknown) => {
-      if (!failedWith(error, 'server_error')) throw error
-    })
+  const tried = new Set<string>()
+  for (let round; (round = nextRound(tried)).length;)
+    for (const { id, key, isNew } of round) {
+      tried.add(key)
+      await (deletions().has(id) ? pushDeletion(id) : pushRun(id)).catch((error: unknown) => {
+        // Nor does a full phone hold back deletes and edits, though it cannot note the replies.
+        const carryOn = error instanceof ApiError ? failedWith(error, 'server_error') : !isNew
+        if (!carryOn) throw error
+      })
+    }
 }

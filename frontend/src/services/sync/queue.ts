@@ -1,40 +1,61 @@
 import { storedAccount } from '../../storage/device'
-import { storedOutbox } from '../../storage/outbox'
-import { storedProfileEdits } from '../../storage/profile'
 import { createEmitter } from '../../storage/emitter'
+import { storedOutbox, storedRestored } from '../../storage/outbox'
+import { createOwnerCache } from '../../storage/owner'
+import { damagedRunIds } from '../../storage/runs'
+import { ApiError } from '../client'
 import { pullRuns } from './pullRuns'
 import { pushRuns } from './pushRuns'
+import { repairRuns } from './repairRuns'
 import { syncBadges, syncProfile } from './syncProfile'
 
 const FIRST_RETRY_MS = 2000
 const LONGEST_RETRY_MS = 5 * 60_000
 
+type Problem = 'unreachable' | 'full' | null
+
 const passes = createEmitter()
 /** Fires when the server has been brought up to date. */
 export const onSynced = passes.subscribe
+
+const lastPass = createOwnerCache(() => ({ problem: null as Problem }))
+const problemChanged = createEmitter()
+/** Why the last pass did not finish, if it did not. */
+export const syncProblem = { read: () => lastPass().problem, subscribe: problemChanged.subscribe }
 
 let running: Promise<void> | undefined
 let wantedAgain = false
 let failures = 0
 let retry: ReturnType<typeof setTimeout> | undefined
 
-const waitingCount = () =>
-  Object.keys(storedOutbox.read()).length + Object.keys(storedProfileEdits.read()).length
+function steps() {
+  if (!storedAccount.read()) return [repairRuns]
+  // The last push is for what merging leaves to send. A new phone fetches before it sends.
+  const rest = [syncProfile, repairRuns, pullRuns, pushRuns, syncBadges]
+  return storedRestored.read() ? [pushRuns, ...rest] : rest
+}
 
-/** True if nothing is left to send. */
+async function runSteps(): Promise<Problem> {
+  let problem: Problem = null
+  for (const step of steps())
+    try {
+      await step()
+    } catch (error) {
+      if (error instanceof ApiError) return 'unreachable'
+      // A phone with no room for one step may still manage the next.
+      problem = 'full'
+    }
+  return problem
+}
+
+/** True if nothing is left to do. */
 async function pass(): Promise<boolean> {
-  try {
-    await pushRuns()
-    await syncProfile()
-    await pullRuns()
-    // A merge with another phone's edit leaves something new to send.
-    await pushRuns()
-    await syncBadges()
-    passes.emit()
-    return waitingCount() === 0
-  } catch {
-    return false
-  }
+  const outcome = lastPass()
+  outcome.problem = await runSteps()
+  problemChanged.emit()
+  if (outcome.problem) return false
+  if (storedAccount.read()) passes.emit()
+  return !Object.keys(storedOutbox.read()).length && !damagedRunIds().size
 }
 
 async function passUntilSettled() {
@@ -42,7 +63,7 @@ async function passUntilSettled() {
   do {
     wantedAgain = false
     clearTimeout(retry)
-    settled = !storedAccount.read() || (await pass())
+    settled = await pass()
   } while (wantedAgain)
   failures = settled ? 0 : failures + 1
   const backoffMs = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1))

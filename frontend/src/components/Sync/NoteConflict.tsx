@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next'
+import { settleOtherNote } from '../../services/runLibrary'
+import type { StoredRun } from '../../storage/runs'
+import { ActionButton } from '../ActionButton'
+import { AppText } from '../AppText'
+import { Notice } from '../Notice'
+import { useAction } from '../useAction'
+
+/** Shows the other text of a note that two phones changed, until the runner chooses. */
+export function NoteConflict({ run }: { run: StoredRun }) {
+  const { t } = useTranslation()
+  const settle = useAction(settleOtherNote)
+  const other = run.otherNotes?.[0]
+  if (other === undefined) return null
+  return (
+    <Notice attention icon="phone-portrait-outline" text={t('sync.note.body')}>
+      <AppText selectable>{other}</AppText>
+      {settle.error && <AppText variant="small">{settle.error}</AppText>}
+      <ActionButton
+        kind="second"
+        label={t('sync.note.use')}
+        onPress={() => settle.run(run.id, other, true)}
+      />
+      <ActionButton
+        kind="quiet"
+        label={t('sync.note.discard')}
+        onPress={() => settle.run(run.id, other, false)}
+      />
+    </Notice>
+  )
+}

@@ -1,0 +1,47 @@
+import { splitSegments, trackDistanceM, type TrackPoint } from '@relaxed/core/track'
+import { deviceTimeZone } from '../../device/locale'
+import { storedAccount } from '../../storage/device'
+import { readPoints } from '../../storage/points'
+import { damagedRunIds, unlistRun } from '../../storage/runs'
+import { failedWith } from '../client'
+import { getRun } from '../runService'
+import { acceptRuns } from './acceptRuns'
+import { prepareRun, storeNewRun } from './newRuns'
+
+function recordingFrom(id: string, points: TrackPoint[]) {
+  const spans = splitSegments(points).map((line) => ({
+    from: line[0]?.t ?? 0,
+    to: line.at(-1)?.t ?? 0,
+  }))
+  return {
+    id,
+    points,
+    startedAt: new Date(spans[0]?.from ?? 0).toISOString(),
+    endedAt: new Date(spans.at(-1)?.to ?? 0).toISOString(),
+    timeZone: deviceTimeZone(),
+    activeSeconds: Math.floor(spans.reduce((ms, { from, to }) => ms + to - from, 0) / 1000),
+    pauses: spans.slice(1).map(({ from }, i) => ({ from: spans[i]?.to ?? from, to: from })),
+    distanceM: trackDistanceM(points),
+    steps: null,
+  }
+}
+
+async function serverCopyOf(id: string) {
+  if (!storedAccount.read()) return undefined
+  return getRun(id).catch((error: unknown) => {
+    if (!failedWith(error, 'not_found')) throw error
+  })
+}
+
+/** An unreadable run is fetched again. One that the server never had is rebuilt from its points. */
+export async function repairRuns() {
+  const ids = damagedRunIds()
+  for (const id of ids) {
+    const remote = await serverCopyOf(id)
+    if (!damagedRunIds().has(id)) continue
+    const points = remote ? undefined : readPoints(id)
+    if (remote) acceptRuns([remote])
+    else if (points?.length) storeNewRun(prepareRun(recordingFrom(id, points)))
+    else unlistRun(id)
+  }
+}
