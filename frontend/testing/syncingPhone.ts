@@ -15,6 +15,7 @@ export function syncingPhone(app, network = (deliver) => deliver()) {
         'services/account',
         'services/authService',
         'services/client',
+        'services/profile',
         'services/runLibrary',
         'services/sync/queue',
         'services/sync/fetchPoints',

@@ -1,6 +1,5 @@
 import type { TrackPoint } from '@relaxed/core/track'
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react'
-import { importPickedFile } from '../services/gpxFiles'
 import { removeRun } from '../services/runLibrary'
 import { fetchPoints } from '../services/sync/fetchPoints'
 import { fillOverviews } from '../services/sync/fillOverviews'
@@ -60,10 +59,4 @@ export function connectRuns() {
 export function deleteRun(id: string) {
   removeRun(id)
   awardBadges()
-}
-
-export async function importRuns() {
-  const outcome = await importPickedFile()
-  awardBadges()
-  return outcome
 }
