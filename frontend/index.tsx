@@ -4,12 +4,14 @@ import { App } from './src/App'
 import { startCrashReports } from './src/device/crashReports'
 import { claimPage, isOpenElsewhere } from './src/device/page'
 import { registerRecorder } from './src/recording/phoneRecorder'
+import { needsNewerApp } from './src/storage/newerApp'
 
 startCrashReports()
 
 if (!isOpenElsewhere()) {
   claimPage()
-  registerRecorder()
+  // With its task left undefined, the system also stops any location updates.
+  if (!needsNewerApp()) registerRecorder()
 }
 
 registerRootComponent(App)

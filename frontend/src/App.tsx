@@ -6,22 +6,22 @@ import { preventAutoHideAsync } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect, useLayoutEffect, useMemo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { FadeIn, FadeOut } from 'react-native-reanimated'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
-import { toast, Toaster } from 'sonner-native'
-import { ActionButton } from './components/ActionButton'
+import { Toaster } from 'sonner-native'
 import { BadgeCelebration } from './components/BadgeCelebration'
 import { CrashBoundary } from './components/CrashBoundary'
 import { DoubleTapGuard } from './components/DoubleTapGuard'
 import { ICON_FONT } from './components/Icon'
-import { Message } from './components/Message'
-import { Page } from './components/Page'
-import { isOpenElsewhere, takePageBack } from './device/page'
+import { useSyncToasts } from './components/Sync/useSyncToasts'
+import { useAccountToasts } from './components/useAccountToasts'
+import { isOpenElsewhere } from './device/page'
+import { NeedsNewerApp, OpenElsewhere } from './navigation/CannotStart'
 import { Router } from './navigation/Router'
-import { onRefusal } from './services/sync/pushRuns'
+import { LeftGuestRuns } from './navigation/screens/Welcome/LeftGuestRuns'
+import { needsNewerApp } from './storage/newerApp'
 import { connectApp } from './stores/connectApp'
 import { DARK, usePalette } from './theme'
 
@@ -31,32 +31,22 @@ const TOAST_MOTION = { enter: FadeIn, exit: FadeOut }
 void preventAutoHideAsync()
 
 function Connected() {
-  const { t } = useTranslation()
   // Before the navigator's own effects, which would rewrite an invite link's address.
   useLayoutEffect(connectApp, [])
-  useEffect(() => onRefusal(() => toast(t('run.history.refusedToast'), { duration: 10_000 })), [t])
+  useSyncToasts()
+  useAccountToasts()
   return (
     <>
       <Router />
       <BadgeCelebration />
+      <LeftGuestRuns />
     </>
   )
 }
 
-function OpenElsewhere() {
-  const { t } = useTranslation()
-  return (
-    <Page bare>
-      <Message
-        picture="otherTab"
-        heading={1}
-        title={t('common.elsewhere.title')}
-        body={t('common.elsewhere.body')}
-      >
-        <ActionButton label={t('common.elsewhere.action')} onPress={takePageBack} />
-      </Message>
-    </Page>
-  )
+function Screens() {
+  if (isOpenElsewhere()) return <OpenElsewhere />
+  return needsNewerApp() ? <NeedsNewerApp /> : <Connected />
 }
 
 export function App() {
@@ -77,7 +67,9 @@ export function App() {
         <ThemeProvider theme={theme}>
           <StatusBar style="auto" />
           <View role="main" style={[styles.fill, { backgroundColor: palette.ground }]}>
-            <CrashBoundary>{isOpenElsewhere() ? <OpenElsewhere /> : <Connected />}</CrashBoundary>
+            <CrashBoundary>
+              <Screens />
+            </CrashBoundary>
             <Toaster theme={mode} position="top-center" animation={TOAST_MOTION} />
             <DoubleTapGuard />
           </View>

@@ -1,8 +1,7 @@
 import type { DeletionCheck } from '@relaxed/core/schemas/account'
 import { Refusal, type Api } from '../api'
-import { withdraw } from '../db/contributions'
 import { addDeletionRequest, wasDeleted } from '../db/deletions'
-import { endMembership, groupsOf, lockGroupsOfUser, removeGroup } from '../db/groups'
+import { removeFromAllGroups } from '../db/sharing'
 import { inTransaction } from '../db/transaction'
 import { asUser } from '../db/users'
 import { userOfReceipt } from '../security/receipts'
@@ -12,10 +11,7 @@ export async function applyDeletion({ db, erasures, now }: Api, userId: string) 
   if (await wasDeleted(db, userId)) return
   try {
     await asUser(db, userId, async (trx) => {
-      await lockGroupsOfUser(trx, userId)
-      await withdraw(trx, 'userId', userId)
-      for (const { id, creatorId } of await groupsOf(trx, userId).execute())
-        await (creatorId === userId ? removeGroup(trx, id) : endMembership(trx, id, userId, now()))
+      await removeFromAllGroups(trx, userId, now())
       await addDeletionRequest(trx, userId, now())
     })
   } catch (error) {

@@ -1,73 +1,85 @@
-import { missingBadges } from '@relaxed/core/badges'
-import { profileSchema } from '@relaxed/core/schemas/profile'
-import { removeSharedFiles } from '../device/files'
-import { storedAccount, storedAsGuest } from '../storage/device'
-import { setPendingChange } from '../storage/outbox'
-import { currentOwner, eraseOwner, guestOwner } from '../storage/owner'
-import { storedBadges, storedOnboarding, storedProfile } from '../storage/profile'
-import { readAllRuns, readPoints, readRun, writePoints, writeRuns } from '../storage/runs'
-import { revokeSession, type SignIn } from './authService'
-import { editProfile } from './profile'
+import { CODE_LIFE_MS } from '@relaxed/core/schemas/account'
+import {
+  storedAccount,
+  storedAccountNews,
+  storedAsGuest,
+  storedCodeRequest,
+  storedFormerAccounts,
+} from '../storage/device'
+import { guestOwner } from '../storage/owner'
+import { readProfileOf, storedOnboarding } from '../storage/profile'
+import { requestCode, verifyCode, type SignIn } from './authService'
+import { checkDeletions, forgetFormerAccount } from './formerAccounts'
+import { addGuestRuns, eraseGuestData } from './guestData'
 import { sync } from './sync/queue'
 import { acceptProfile } from './sync/syncProfile'
-import { readTokens, removeTokens, writeTokens } from './tokens'
+import { takeOverProfile, takeOverRuns } from './takeOver'
+import { writeTokens } from './tokens'
 
-export { editProfile }
-
-/** The guest's copy is erased only once all of it has been written to the account. */
-function adoptGuestRuns() {
-  const runs = readAllRuns(guestOwner()).filter(({ id }) => !readRun(id))
-  for (const { id } of runs) writePoints(id, readPoints(id, guestOwner()) ?? [])
-  setPendingChange(
-    runs.map(({ id }) => id),
-    'put',
-  )
-  // A run is shared only by someone who can see which groups it would go to.
-  writeRuns(runs.map((run) => ({ ...run, visibility: 'private' })))
-  eraseOwner(guestOwner())
+export async function sendCode(email: string) {
+  // Noted first: the mail may arrive even if the reply does not.
+  if (storedCodeRequest.read()?.email !== email)
+    storedCodeRequest.write({ email, askedAt: Date.now(), isSent: false })
+  await requestCode(email)
+  storedCodeRequest.write({ email, askedAt: Date.now(), isSent: true })
 }
 
-/** With `keepGuestData`, what was done here without an account moves into it. */
-export async function enterAccount({ user, ...tokens }: SignIn, keepGuestData: boolean) {
-  const guest = {
-    profile: storedProfile.read(),
-    onboarding: storedOnboarding.read(),
-    badges: storedBadges.read(),
+export function isAwaitingCode(): boolean {
+  const request = storedCodeRequest.read()
+  return Boolean(request?.isSent && Date.now() - request.askedAt < CODE_LIFE_MS)
+}
+
+export const forgetCode = () => storedCodeRequest.write(null)
+
+export async function checkCode(email: string, code: string): Promise<SignIn> {
+  // First, so that the address cannot lead to a deleted account, on the server or in the files here.
+  await checkDeletions()
+  return verifyCode(email, code)
+}
+
+/** The same address under another id, yet never deleted: the server was restored from before it. */
+const lostAccounts = ({ id, email }: { id: string; email: string }) =>
+  storedFormerAccounts.read().filter((former) => former.email === email && former.id !== id)
+
+export function recoverLostAccounts() {
+  const account = storedAccount.read()
+  for (const { id } of account ? lostAccounts(account) : []) {
+    takeOverProfile(id)
+    takeOverRuns(id, { makePrivate: false })
+    forgetFormerAccount(id)
   }
-  const guestWasReady = guest.onboarding.step === 'done'
+}
+
+/** Someone who has a profile is asked only for permissions, and not even that if this phone has. */
+function skipOnboarding(otherOwners: string[]) {
+  const hasAsked = otherOwners.some((owner) => readProfileOf(owner).onboarding?.step === 'done')
+  const step = hasAsked ? 'done' : 'permissionsOnly'
+  if (storedOnboarding.read().step === 'startingPoint')
+    storedOnboarding.update((onboarding) => ({ ...onboarding, step }))
+}
+
+/**
+ * What was done here without an account moves into it, or is erased. If the phone fills up on the
+ * way, this throws with the account entered, and the runs not yet moved are still the guest's.
+ */
+export async function enterAccount({ user, ...tokens }: SignIn, keepGuestData: boolean) {
+  const wasGuest = storedAsGuest.read()
+  const otherOwners = [guestOwner(), ...lostAccounts(user).map(({ id }) => id)]
   await writeTokens(tokens)
   storedAccount.write({ id: user.id, email: user.email, ending: null })
-
-  const isNewHere = storedOnboarding.read().step === 'startingPoint'
-  if (isNewHere && user.onboarded) {
-    acceptProfile(user)
-    storedOnboarding.update((onboarding) => ({
-      ...onboarding,
-      step: guestWasReady ? 'done' : 'permissionsOnly',
-    }))
-  } else if (isNewHere && guestWasReady && keepGuestData) {
-    storedOnboarding.write(guest.onboarding)
-    editProfile(profileSchema.parse(guest.profile))
-  }
-  if (keepGuestData) {
-    storedBadges.update((own) => [...own, ...missingBadges(own, guest.badges)])
-    adoptGuestRuns()
-  }
   void sync()
+  forgetFormerAccount(user.id)
+  forgetCode()
+  storedAccountNews.write(null)
+
+  acceptProfile(user)
+  if (user.onboarded) skipOnboarding(otherOwners)
+  recoverLostAccounts()
+  if (!keepGuestData) return eraseGuestData()
+  // Otherwise it may be someone else's, left from before a sign-out.
+  if (wasGuest) takeOverProfile(guestOwner())
+  addGuestRuns()
 }
 
-async function dropSession() {
-  const tokens = await readTokens().catch(() => null)
-  await removeTokens()
-  if (tokens) await revokeSession(tokens.refreshToken)
-}
-
-/** Back to Welcome. Without `erase`, the owner's runs wait on the phone for their return. */
-export function leaveOwner(erase: boolean) {
-  if (erase) eraseOwner(currentOwner())
-  removeSharedFiles()
-  storedAsGuest.write(false)
-  storedAccount.write(null)
-  // Offline, the server's session is left to expire: its tokens are gone from here either way.
-  dropSession().catch(() => {})
-}
+export { editProfile } from './profile'
+export { leaveDeletedAccount as leaveOwner } from './leaveAccount'

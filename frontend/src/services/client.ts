@@ -24,7 +24,7 @@ export const failedWith = (error: unknown, code: ErrorCode) =>
   error instanceof ApiError && error.code === code
 
 /** Without a safe address, nothing is sent at all. */
-function serverAddress(): string | null {
+export function serverAddress(): string | null {
   const { apiUrl } = buildSettings()
   if (!apiUrl) return null
   const { protocol, hostname } = new URL(apiUrl)

@@ -40,7 +40,7 @@ export const storedPendingInvite = createStoredValue(
 export const storedCodeRequest = createStoredValue(
   deviceStorage,
   'codeRequest',
-  z.object({ email: z.string(), askedAt: z.number() }).nullable(),
+  z.object({ email: z.string(), askedAt: z.number(), isSent: z.boolean() }).nullable(),
   () => null,
 )
 

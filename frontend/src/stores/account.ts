@@ -1,27 +1,24 @@
-import { create } from 'zustand'
-import { enterAccount, leaveOwner } from '../services/account'
-import { requestCode, verifyCode, type SignIn } from '../services/authService'
-import { failedWith } from '../services/client'
-import { requestDeletion } from '../services/meService'
+import { deleteAccount } from '../services/deleteAccount'
+import { leaveAccount, leaveGuest, syncBeforeSignOut } from '../services/leaveAccount'
 import { endAccount } from '../services/signedIn'
-import { storedAccount, storedAsGuest, type Account } from '../storage/device'
-import { storedRunIndex } from '../storage/runs'
+import {
+  storedAccount,
+  storedAccountNews,
+  storedAsGuest,
+  storedCodeRequest,
+  storedFormerAccounts,
+} from '../storage/device'
 import { clearRun, useLiveRun } from './liveRun'
-import { useStoredValue } from './useStoredValue'
 import { useOnboarding } from './profile'
+import { useStoredValue } from './useStoredValue'
 
 export const useAccount = () => useStoredValue(storedAccount)
+export const useAccountNews = () => useStoredValue(storedAccountNews)
+export const useFormerAccounts = () => useStoredValue(storedFormerAccounts)
+export const useCodeRequest = () => useStoredValue(storedCodeRequest)
 const useAsGuest = () => useStoredValue(storedAsGuest)
 
-interface SignInState {
-  email: string
-  /** A checked code, waiting for the answer on whether to keep this phone's runs. */
-  verified: SignIn | null
-  /** Why the last account was left, for Welcome to explain. */
-  ended: Account['ending']
-}
-
-export const useSignIn = create<SignInState>(() => ({ email: '', verified: null, ended: null }))
+export const dismissAccountNews = () => storedAccountNews.write(null)
 
 export function useStage(): 'welcome' | 'onboarding' | 'app' {
   const [account, asGuest, { step }] = [useAccount(), useAsGuest(), useOnboarding()]
@@ -29,44 +26,43 @@ export function useStage(): 'welcome' | 'onboarding' | 'app' {
   return step === 'done' ? 'app' : 'onboarding'
 }
 
-export const runAsGuest = () => storedAsGuest.write(true)
-
-export async function sendCode(email: string) {
-  await requestCode(email)
-  useSignIn.setState({ email, verified: null, ended: null })
-}
-
-export async function completeSignIn(verified: SignIn, keepGuestData: boolean) {
-  await enterAccount(verified, keepGuestData)
-  useSignIn.setState({ email: '', verified: null })
-}
-
-export async function submitCode(code: string) {
-  const verified = await verifyCode(useSignIn.getState().email, code)
-  if (storedRunIndex.read().length) useSignIn.setState({ verified })
-  else await completeSignIn(verified, storedAsGuest.read())
+export function runAsGuest() {
+  dismissAccountNews()
+  storedAsGuest.write(true)
 }
 
 export const signOut = () => endAccount('signOut')
 
-/** Leaves an account that is ending, unless a run still has to be saved or discarded. */
-export function settleAccount() {
-  const ended = storedAccount.read()?.ending
-  if (!ended || useLiveRun.getState().status) return
-  useSignIn.setState({ ended })
-  leaveOwner(ended === 'deleted')
-}
-
-/** With an account this needs the server, and deletes nothing if the call fails. */
-export async function deleteMyData() {
-  const hadAccount = Boolean(storedAccount.read())
-  if (hadAccount)
-    await requestDeletion().catch((error: unknown) => {
-      if (!failedWith(error, 'account_deleted')) throw error
-    })
-  clearRun()
-  if (!hadAccount) return leaveOwner(true)
-  endAccount('deleted')
-}
-
 export const backToWelcome = () => (storedAccount.read() ? signOut() : storedAsGuest.write(false))
+
+/** Null while a run still has to be saved or discarded. */
+const dueEnding = () => (useLiveRun.getState().status ? null : storedAccount.read()?.ending)
+
+function leaveIfDue() {
+  const ending = dueEnding()
+  try {
+    if (ending) leaveAccount(ending)
+  } catch {
+    // The phone is full. The account stays marked, and is left at the next chance.
+  }
+}
+
+let lastSync: Promise<void> | undefined
+
+/** Leaves an account that is ending, as soon as that can lose nothing. */
+export function settleAccount() {
+  if (dueEnding() !== 'signOut') return leaveIfDue()
+  lastSync ??= syncBeforeSignOut().then(() => {
+    lastSync = undefined
+    leaveIfDue()
+  })
+}
+
+/** With an account this needs the server. It takes a run in progress too. */
+export async function deleteMyData() {
+  const hasAccount = Boolean(storedAccount.read())
+  if (hasAccount) await deleteAccount()
+  clearRun()
+  if (hasAccount) leaveAccount('deleted')
+  else leaveGuest()
+}

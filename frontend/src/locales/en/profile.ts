@@ -24,14 +24,34 @@ export const profile = {
     title: 'Account',
     guest: 'Your runs are on this phone only. Sign in to back them up and to join groups.',
     signedInAs: 'Signed in as {{email}}',
-    leaving: 'You will be signed out once your run is saved or discarded.',
+  },
+  ending: {
+    now: 'Sending your last changes, then signing out.',
+    signOut: 'You will be signed out once your run is saved or discarded.',
+    expired:
+      'You will need to sign in again after this run. It is safe, and can be saved as usual.',
+    deleted:
+      'Your account has been deleted. If you save this run, it stays on this phone, without an account.',
+  },
+  news: {
+    deletedRunKept:
+      'Your account has been deleted. What you saved since is on this phone only, without an account.',
+    notDeleted: 'The request to delete your data did not go through. Nothing has been deleted.',
+  },
+  about: {
+    title: 'About',
+    version: 'Version {{version}}',
+    holds: 'Privacy policy and contact',
+    privacy: 'Privacy policy',
+    operator: 'Run by {{operator}}',
+    write: 'Write to {{address}}',
+    noContact: 'The contact address comes from the server.',
+    cannotOpen: 'No app on this phone could open {{address}}',
   },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    body: 'Your runs will be here when you sign in again.',
-    waiting:
-      'Some changes have not reached the server yet. They stay on this phone, and go when you sign in again.',
+    body: 'Runs that are backed up leave this phone, and come back when you sign in. Anything that cannot be sent now stays here until then.',
   },
   deletion: {
     action: 'Delete my data',
@@ -40,6 +60,8 @@ export const profile = {
     guestBody:
       'Your runs, badges and profile will be erased from this phone. This cannot be undone.',
     confirm: 'Delete everything',
+    unconfirmed:
+      'No answer came, so we do not know yet whether your data was deleted. The app will find out as soon as it reaches the server, and keeps any run that you save meanwhile.',
     offline: 'Deleting needs the server, which could not be reached. Nothing has been deleted.',
   },
 }

@@ -25,14 +25,34 @@ export const profile = {
     guest:
       'Tus salidas solo están en este teléfono. Inicia sesión para tener copia de seguridad y unirte a grupos.',
     signedInAs: 'Sesión iniciada como {{email}}',
-    leaving: 'Tu sesión se cerrará cuando guardes o descartes tu salida.',
+  },
+  ending: {
+    now: 'Enviando tus últimos cambios antes de cerrar la sesión.',
+    signOut: 'Tu sesión se cerrará cuando guardes o descartes tu salida.',
+    expired:
+      'Tendrás que volver a iniciar sesión tras esta salida. Está a salvo y puedes guardarla como siempre.',
+    deleted:
+      'Tu cuenta se ha eliminado. Si guardas esta salida, se queda en este teléfono, sin cuenta.',
+  },
+  news: {
+    deletedRunKept:
+      'Tu cuenta se ha eliminado. Lo que guardaste después solo está en este teléfono, sin cuenta.',
+    notDeleted: 'La petición de eliminar tus datos no se completó. No se ha eliminado nada.',
+  },
+  about: {
+    title: 'Acerca de',
+    version: 'Versión {{version}}',
+    holds: 'Política de privacidad y contacto',
+    privacy: 'Política de privacidad',
+    operator: 'Gestionada por {{operator}}',
+    write: 'Escribir a {{address}}',
+    noContact: 'La dirección de contacto viene del servidor.',
+    cannotOpen: 'Ninguna app de este teléfono pudo abrir {{address}}',
   },
   signOut: {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
-    body: 'Tus salidas estarán aquí cuando vuelvas a iniciar sesión.',
-    waiting:
-      'Algunos cambios aún no han llegado al servidor. Se quedan en este teléfono y se enviarán cuando vuelvas a iniciar sesión.',
+    body: 'Las salidas con copia de seguridad se quitan de este teléfono y vuelven cuando inicies sesión. Lo que no se pueda enviar ahora se queda aquí hasta entonces.',
   },
   deletion: {
     action: 'Eliminar mis datos',
@@ -41,6 +61,8 @@ export const profile = {
     guestBody:
       'Tus salidas, insignias y perfil se borrarán de este teléfono. No se puede deshacer.',
     confirm: 'Eliminarlo todo',
+    unconfirmed:
+      'No llegó respuesta, así que aún no sabemos si tus datos se eliminaron. La app lo averiguará en cuanto conecte con el servidor, y conservará las salidas que guardes mientras tanto.',
     offline:
       'Para eliminar hace falta el servidor, y no se pudo conectar. No se ha eliminado nada.',
   },

@@ -1,19 +1,46 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { AccountNotice } from '../../../components/AccountNotice'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
 import { ConfirmButton } from '../../../components/ConfirmButton'
 import { Notice } from '../../../components/Notice'
 import { Section } from '../../../components/Section'
-import { ApiError } from '../../../services/client'
-import { useOutbox } from '../../../stores/runs'
-import { deleteMyData, signOut, useAccount } from '../../../stores/account'
+import { dismissAccountNews, signOut, useAccount, useAccountNews } from '../../../stores/account'
+import { setAskingAboutGuestRuns, useLeftGuestRuns } from '../../../stores/guestRuns'
+import { DownloadMyData } from '../Files/DownloadMyData'
+import { DeleteMyData } from './DeleteMyData'
+
+function Notices() {
+  const { t } = useTranslation()
+  const [account, news] = [useAccount(), useAccountNews()]
+  const count = useLeftGuestRuns(({ days }) => days.length)
+  return (
+    <>
+      <AccountNotice />
+      {account?.deletionAsked && <Notice attention text={t('profile.deletion.unconfirmed')} />}
+      {(news === 'deletedRunKept' || news === 'notDeleted') && (
+        <Notice text={t(`profile.news.${news}`)}>
+          <ActionButton kind="quiet" label={t('common.done')} onPress={dismissAccountNews} />
+        </Notice>
+      )}
+      {count > 0 && (
+        <Notice text={t('signIn.guestRuns.left', { count })}>
+          <ActionButton
+            kind="quiet"
+            label={t('signIn.guestRuns.decide')}
+            onPress={() => setAskingAboutGuestRuns(true)}
+          />
+        </Notice>
+      )}
+    </>
+  )
+}
 
 export function AccountSection() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const account = useAccount()
-  const waiting = Object.keys(useOutbox()).length > 0
   return (
     <Section title={t('profile.account.title')}>
       <AppText tone="muted">
@@ -21,6 +48,7 @@ export function AccountSection() {
           ? t('profile.account.signedInAs', { email: account.email })
           : t('profile.account.guest')}
       </AppText>
+      <Notices />
       {!account && (
         <ActionButton
           kind="second"
@@ -28,24 +56,17 @@ export function AccountSection() {
           onPress={() => navigation.navigate('SignIn')}
         />
       )}
-      {account?.ending && <Notice attention text={t('profile.account.leaving')} />}
       {account && !account.ending && (
         <ConfirmButton
           kind="second"
           label={t('profile.signOut.action')}
           title={t('profile.signOut.title')}
-          body={t(waiting ? 'profile.signOut.waiting' : 'profile.signOut.body')}
+          body={t('profile.signOut.body')}
           onConfirm={signOut}
         />
       )}
-      <ConfirmButton
-        label={t('profile.deletion.action')}
-        title={t('profile.deletion.title')}
-        body={t(account ? 'profile.deletion.body' : 'profile.deletion.guestBody')}
-        confirm={t('profile.deletion.confirm')}
-        onConfirm={deleteMyData}
-        explainFailure={(error) => error instanceof ApiError && t('profile.deletion.offline')}
-      />
+      <DownloadMyData />
+      <DeleteMyData />
     </Section>
   )
 }

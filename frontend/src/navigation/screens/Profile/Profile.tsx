@@ -3,6 +3,9 @@ import { BatteryAdvice } from '../../../components/BatteryAdvice'
 import { Page } from '../../../components/Page'
 import { PermissionList } from '../../../components/PermissionList'
 import { Section } from '../../../components/Section'
+import { useAccount } from '../../../stores/account'
+import { RunPreferences } from '../Cues/RunPreferences'
+import { About } from './About'
 import { AccountSection } from './AccountSection'
 import { DailyMessageSetting } from './DailyMessageSetting'
 import { DetailsForm } from './DetailsForm'
@@ -11,13 +14,16 @@ export function Profile() {
   const { t } = useTranslation()
   return (
     <Page>
-      <DetailsForm />
+      {/* What was typed for one owner must not be saved for the next. */}
+      <DetailsForm key={useAccount()?.id} />
       <DailyMessageSetting />
+      <RunPreferences />
       <Section title={t('profile.permissions')}>
         <PermissionList />
         <BatteryAdvice />
       </Section>
       <AccountSection />
+      <About />
     </Page>
   )
 }

@@ -1,13 +1,15 @@
-import { Landscape } from '../../../components/Landscape'
+import { Illustration } from '../../../components/Illustrations/Illustration'
 import { Page } from '../../../components/Page'
 import { EmailForm } from './EmailForm'
+import { PrivacyLink } from './PrivacyLink'
 
 /** For someone who began without an account. */
 export function SignIn() {
   return (
     <Page>
-      <Landscape height={140} />
+      <Illustration picture="signIn" height={140} />
       <EmailForm />
+      <PrivacyLink />
     </Page>
   )
 }

@@ -1,65 +1,60 @@
-import { CODE_LENGTH } from '@relaxed/core/schemas/account'
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../../components/ActionButton'
-import { AppText } from '../../../components/AppText'
-import { Card } from '../../../components/Card'
-import { FieldError } from '../../../components/Form/FieldError'
-import { Notice } from '../../../components/Notice'
+import { Message } from '../../../components/Message'
 import { Page } from '../../../components/Page'
-import { useAction } from '../../../components/useAction'
-import { sendCode, submitCode, useSignIn } from '../../../stores/account'
-import { CodeInput } from './CodeInput'
-import { KeepRunsQuestion } from './KeepRunsQuestion'
+import { checkCode, forgetCode } from '../../../services/account'
+import { revokeSession, type SignIn as Verified } from '../../../services/authService'
+import { guestRunDays } from '../../../services/guestData'
+import { useCodeRequest } from '../../../stores/account'
+import { completeSignIn } from '../../../stores/guestRuns'
+import { CodeForm } from './CodeForm'
+import { GuestRunChoices } from './GuestRunChoices'
 import { SignIn } from './SignIn'
 
-function CodeForm({ email }: { email: string }) {
+export function SignInCode() {
   const { t } = useTranslation()
-  const [code, setCode] = useState('')
-  const [resent, setResent] = useState(false)
-  const submit = useAction(submitCode)
-  const resend = useAction(async () => {
-    setResent(false)
-    await sendCode(email)
-    setCode('')
-    setResent(true)
-  })
+  const navigation = useNavigation()
+  const request = useCodeRequest()
+  // The code was right, but the account is entered only once the guest's runs are decided on.
+  const [waiting, setWaiting] = useState<{ verified: Verified; days: string[] }>()
 
-  function change(digits: string) {
-    setCode(digits)
-    setResent(false)
-    if (digits.length === CODE_LENGTH && digits !== code) void submit.run(digits)
+  function leave() {
+    if (waiting) revokeSession(waiting.verified.refreshToken).catch(() => {})
+    // A page that was reloaded here has nothing behind it.
+    if (navigation.canGoBack()) navigation.goBack()
+    else navigation.reset({ routes: [{ name: 'Welcome' }] })
+    forgetCode()
   }
 
-  return (
-    <>
-      <AppText>{t('signIn.code.body', { email })}</AppText>
-      <Card>
-        <AppText variant="strong">{t('signIn.code.label')}</AppText>
-        <CodeInput value={code} onChange={change} />
-        <FieldError error={resent ? undefined : (resend.error ?? submit.error)} />
-      </Card>
-      {resent && <Notice icon="mail-outline" text={t('signIn.code.resent')} />}
-      <ActionButton
-        label={t('common.continue')}
-        busy={submit.busy}
-        onPress={() => submit.run(code)}
-      />
-      <ActionButton
-        kind="quiet"
-        label={t('signIn.code.resend')}
-        busy={resend.busy}
-        onPress={resend.run}
-      />
-    </>
-  )
-}
+  async function submit(email: string, code: string) {
+    const verified = await checkCode(email, code)
+    const days = guestRunDays()
+    if (days.length) setWaiting({ verified, days })
+    else await completeSignIn(verified, true)
+  }
 
-export function SignInCode() {
-  const { email, verified } = useSignIn()
-  // A reloaded page has forgotten the address.
-  if (!email) return <SignIn />
+  if (waiting)
+    return (
+      <Page>
+        <Message picture="keepRuns" title={t('signIn.guestRuns.title')}>
+          <GuestRunChoices
+            days={waiting.days}
+            onAnswer={(keep) => completeSignIn(waiting.verified, keep)}
+            cancelLabel={t('common.cancel')}
+            onCancel={leave}
+          />
+        </Message>
+      </Page>
+    )
+  if (!request) return <SignIn />
   return (
-    <Page>{verified ? <KeepRunsQuestion verified={verified} /> : <CodeForm email={email} />}</Page>
+    <Page>
+      <CodeForm
+        {...request}
+        onCode={(code) => submit(request.email, code)}
+        onOtherAddress={leave}
+      />
+    </Page>
   )
 }

@@ -1,21 +1,36 @@
+import { useNavigation } from '@react-navigation/native'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
-import { Landscape } from '../../../components/Landscape'
+import { FieldError } from '../../../components/Form/FieldError'
+import { Illustration } from '../../../components/Illustrations/Illustration'
 import { Notice } from '../../../components/Notice'
 import { Page } from '../../../components/Page'
+import { useAction } from '../../../components/useAction'
+import { isAwaitingCode } from '../../../services/account'
+import { runAsGuest, useAccountNews, useFormerAccounts } from '../../../stores/account'
 import { usePendingInvite } from '../../../stores/groups'
-import { runAsGuest, useSignIn } from '../../../stores/account'
 import { EmailForm } from './EmailForm'
+import { FormerAccountNotice } from './FormerAccountNotice'
+import { PrivacyLink } from './PrivacyLink'
 
 export function Welcome() {
   const { t } = useTranslation()
-  const ended = useSignIn((state) => state.ended)
-  const invite = usePendingInvite()
+  const navigation = useNavigation()
+  const [news, former, invite] = [useAccountNews(), useFormerAccounts().at(-1), usePendingInvite()]
+  const asGuest = useAction(runAsGuest)
+  const hasRoom = useWindowDimensions().height > 760 && !news && !former && !invite
+
+  // The system may have closed the app while the runner was fetching the code.
+  useEffect(() => {
+    if (isAwaitingCode()) navigation.navigate('SignInCode')
+  }, [navigation])
+
   return (
     <Page bare>
-      <Landscape height={useWindowDimensions().height > 760 ? 250 : 130} />
+      <Illustration picture="welcome" height={hasRoom ? 210 : 120} />
       <View style={styles.words}>
         <AppText variant="title" heading={1} centred>
           {t('welcome.title')}
@@ -24,19 +39,21 @@ export function Welcome() {
           {t('welcome.promise')}
         </AppText>
       </View>
-      {ended && ended !== 'signOut' && <Notice text={t(`welcome.${ended}`)} />}
+      <FormerAccountNotice />
       {invite && <Notice icon="people-outline" text={t('welcome.invited')} />}
-      <EmailForm />
+      <EmailForm knownEmail={news === 'expired' ? former?.email : undefined} />
       <View>
-        <ActionButton kind="quiet" label={t('welcome.asGuest')} onPress={runAsGuest} />
+        <ActionButton kind="quiet" label={t('welcome.asGuest')} onPress={asGuest.run} />
         <AppText variant="small" tone="muted" centred>
           {t('welcome.asGuestHint')}
         </AppText>
+        <FieldError error={asGuest.error} />
       </View>
+      <PrivacyLink />
     </Page>
   )
 }
 
 const styles = StyleSheet.create({
-  words: { gap: 8, paddingVertical: 8 },
+  words: { gap: 8 },
 })

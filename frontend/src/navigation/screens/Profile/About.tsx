@@ -1,0 +1,77 @@
+import type { About as Operator } from '@relaxed/core/schemas/about'
+import { openURL } from 'expo-linking'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { version } from '../../../../package.json'
+import { ActionButton } from '../../../components/ActionButton'
+import { AppText } from '../../../components/AppText'
+import { Card } from '../../../components/Card'
+import { FieldError } from '../../../components/Form/FieldError'
+import { Loading } from '../../../components/Loading'
+import { Notice } from '../../../components/Notice'
+import { Row } from '../../../components/Row'
+import { Sheet } from '../../../components/Sheet'
+import { explain, useAction } from '../../../components/useAction'
+import { getAbout } from '../../../services/aboutService'
+import { PrivacyLink } from '../Welcome/PrivacyLink'
+
+function Contact() {
+  const { t } = useTranslation()
+  const [{ about, error }, setAnswer] = useState<{ about?: Operator; error?: string }>({})
+  const write = useAction(
+    (address: string) => openURL(`mailto:${address}`),
+    () => t('profile.about.cannotOpen', { address: about?.contactEmail }),
+  )
+  useEffect(() => {
+    getAbout().then(
+      (about) => setAnswer({ about }),
+      (error) => setAnswer({ error: explain(error) }),
+    )
+  }, [])
+
+  if (error) return <Notice attention text={`${t('profile.about.noContact')} ${error}`} />
+  if (!about) return <Loading />
+  const { operator, contactEmail } = about
+  return (
+    <>
+      {operator && <AppText centred>{t('profile.about.operator', { operator })}</AppText>}
+      {contactEmail && (
+        <ActionButton
+          kind="quiet"
+          icon="mail-outline"
+          label={contactEmail}
+          spokenLabel={t('profile.about.write', { address: contactEmail })}
+          onPress={() => write.run(contactEmail)}
+        />
+      )}
+      <FieldError error={write.error} />
+    </>
+  )
+}
+
+/** The server is asked only once this is opened, so a guest's phone stays silent otherwise. */
+export function About() {
+  const { t } = useTranslation()
+  const [isOpen, setIsOpen] = useState(false)
+  const close = () => setIsOpen(false)
+  const versionLine = t('profile.about.version', { version })
+  return (
+    <Card flush>
+      <Row
+        title={t('profile.about.title')}
+        details={[versionLine, t('profile.about.holds')]}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('common.appName')} onClose={close}>
+          <AppText tone="muted" centred>
+            {versionLine}
+          </AppText>
+          <Contact />
+          <PrivacyLink />
+          <ActionButton kind="second" label={t('common.done')} onPress={close} />
+        </Sheet>
+      )}
+    </Card>
+  )
+}

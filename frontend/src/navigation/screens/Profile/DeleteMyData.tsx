@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next'
+import { ConfirmButton } from '../../../components/ConfirmButton'
+import { ApiError } from '../../../services/client'
+import { DeletionUnconfirmed } from '../../../services/deleteAccount'
+import { deleteMyData, useAccount } from '../../../stores/account'
+import { DownloadMyData } from '../Files/DownloadMyData'
+
+export function DeleteMyData() {
+  const { t } = useTranslation()
+  const account = useAccount()
+
+  function explainFailure(error: unknown) {
+    if (error instanceof DeletionUnconfirmed) return t('profile.deletion.unconfirmed')
+    if (!(error instanceof ApiError)) return false
+    return t(error.status ? 'profile.news.notDeleted' : 'profile.deletion.offline')
+  }
+
+  return (
+    <ConfirmButton
+      label={t('profile.deletion.action')}
+      title={t('profile.deletion.title')}
+      body={t(account ? 'profile.deletion.body' : 'profile.deletion.guestBody')}
+      confirm={t('profile.deletion.confirm')}
+      onConfirm={deleteMyData}
+      explainFailure={explainFailure}
+    >
+      <DownloadMyData />
+    </ConfirmButton>
+  )
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next'
+import { ConfirmButton } from '../../../components/ConfirmButton'
+import { Notice } from '../../../components/Notice'
+import { eraseFormerAccount } from '../../../services/formerAccounts'
+import { dismissAccountNews, useAccountNews, useFormerAccounts } from '../../../stores/account'
+
+/** Why the last account was left, and the way to erase what any has left behind. */
+export function FormerAccountNotice() {
+  const { t } = useTranslation()
+  const [news, accounts] = [useAccountNews(), useFormerAccounts()]
+  return (
+    <>
+      {news === 'deleted' && <Notice text={t('welcome.deleted')} />}
+      {accounts.length > 0 && (
+        <Notice text={t(news === 'expired' ? 'welcome.expired' : 'welcome.kept.body')}>
+          <ConfirmButton
+            label={t('welcome.kept.erase')}
+            title={t('welcome.kept.eraseTitle')}
+            body={t('welcome.kept.eraseBody')}
+            confirm={t('signIn.guestRuns.eraseConfirm')}
+            onConfirm={() => {
+              for (const { id } of accounts) eraseFormerAccount(id)
+              dismissAccountNews()
+            }}
+          />
+        </Notice>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,66 @@
+import { storedAccount, storedAccountNews, type Account } from '../storage/device'
+import { readAllRuns } from '../storage/runs'
+import { failedWith } from './client'
+import { getMe, requestDeletion } from './meService'
+import { sync } from './sync/queue'
+
+/** The request went out, and nothing has been heard since. */
+export class DeletionUnconfirmed extends Error {}
+
+let isAsking = false
+
+function noteAsked(deletionAsked: Account['deletionAsked']) {
+  try {
+    storedAccount.update((account) => account && { ...account, deletionAsked })
+  } catch {
+    // A full phone must not stand in the way of deleting, and it can save no further run.
+  }
+}
+
+/** The refusal also brings the receipt. Throws if the server gives no answer either way. */
+const isDeleted = () =>
+  getMe().then(
+    () => false,
+    (error: unknown) => {
+      if (failedWith(error, 'account_deleted')) return true
+      throw error
+    },
+  )
+
+async function ask() {
+  noteAsked({ unsentRunIds: readAllRuns().flatMap(({ id, confirmed }) => (confirmed ? [] : id)) })
+  const failure = await requestDeletion().then(
+    () => null,
+    (error: unknown) => (failedWith(error, 'account_deleted') ? null : error),
+  )
+  const deleted = await isDeleted().catch(() => 'unknown')
+  if (!failure || deleted === true) return
+  if (deleted === 'unknown') {
+    // The queue keeps trying, and so finds out.
+    void sync()
+    throw new DeletionUnconfirmed()
+  }
+  noteAsked(undefined)
+  throw failure
+}
+
+/** Resolves once the account is deleted. Any error but `DeletionUnconfirmed` means that it is not. */
+export async function deleteAccount() {
+  isAsking = true
+  try {
+    // Asking first tells being offline, when nothing is deleted, from a reply that gets lost.
+    const alreadyDeleted = await isDeleted().catch((error: unknown) => {
+      throw storedAccount.read()?.deletionAsked ? new DeletionUnconfirmed() : error
+    })
+    if (!alreadyDeleted) await ask()
+  } finally {
+    isAsking = false
+  }
+}
+
+/** After a sync that went through: the account lives, so an unanswered request never arrived. */
+export function noteAccountLives() {
+  if (isAsking || !storedAccount.read()?.deletionAsked) return
+  noteAsked(undefined)
+  storedAccountNews.write('notDeleted')
+}

@@ -1,0 +1,44 @@
+import { MOST_PER_DELETION_CHECK } from '@relaxed/core/schemas/account'
+import {
+  storedAccount,
+  storedFormerAccounts,
+  storedReceipts,
+  type Account,
+} from '../storage/device'
+import { eraseOwner } from '../storage/owner'
+import { postDeletionCheck } from './authService'
+
+export function forgetFormerAccount(id: string) {
+  if (storedFormerAccounts.read().some((former) => former.id === id))
+    storedFormerAccounts.update((accounts) => accounts.filter((former) => former.id !== id))
+}
+
+export function rememberFormerAccount({ id, email }: Pick<Account, 'id' | 'email'>) {
+  storedFormerAccounts.update((accounts) => [
+    ...accounts.filter((former) => former.id !== id),
+    { id, email },
+  ])
+}
+
+/** Erases what a signed-out account still has here. Any other id is left alone. */
+export function eraseFormerAccount(id: string) {
+  const isFormer = storedFormerAccounts.read().some((former) => former.id === id)
+  if (isFormer && id !== storedAccount.read()?.id) eraseOwner(id)
+  forgetFormerAccount(id)
+}
+
+/**
+ * Shows the server this phone's receipts, in case a backup has brought a deleted account back, and
+ * erases any signed-out account that has been deleted. With neither, nothing is sent.
+ */
+export async function checkDeletions() {
+  const receipts = storedReceipts.read().map(({ receipt }) => receipt)
+  const userIds = storedFormerAccounts.read().map(({ id }) => id)
+  while (receipts.length || userIds.length) {
+    const { deleted } = await postDeletionCheck({
+      receipts: receipts.splice(0, MOST_PER_DELETION_CHECK),
+      userIds: userIds.splice(0, MOST_PER_DELETION_CHECK),
+    })
+    deleted.forEach(eraseFormerAccount)
+  }
+}

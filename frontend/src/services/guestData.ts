@@ -1,0 +1,14 @@
+import { dayOfRun } from '@relaxed/core/calendar'
+import { eraseOwner, guestOwner, ownerStorage } from '../storage/owner'
+import { readAllRuns } from '../storage/runs'
+import { takeOverRuns } from './takeOver'
+
+/** The day of each run made here without an account, oldest first. */
+export const guestRunDays = () => readAllRuns(guestOwner()).map(dayOfRun).sort()
+
+/** A run is shared only by someone who can see which groups it would go to. */
+export const addGuestRuns = () => takeOverRuns(guestOwner(), { makePrivate: true })
+
+export function eraseGuestData() {
+  if (ownerStorage(guestOwner()).keys('').length) eraseOwner(guestOwner())
+}

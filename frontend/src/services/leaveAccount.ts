@@ -1,0 +1,106 @@
+import type { Units } from '@relaxed/core/units'
+import { removeSharedFiles } from '../device/files'
+import {
+  storedAccount,
+  storedAccountNews,
+  storedAsGuest,
+  storedCodeRequest,
+  type Account,
+  type Ending,
+} from '../storage/device'
+import { clearGroupCache } from '../storage/groups'
+import { hasUnsentRuns, moveRunsFrom, removeBackedUpRuns } from '../storage/moveRuns'
+import { eraseOwner } from '../storage/owner'
+import { storedOnboarding, storedProfile } from '../storage/profile'
+import { readAllRuns, removeRuns } from '../storage/runs'
+import { revokeSession } from './authService'
+import { eraseFormerAccount, rememberFormerAccount } from './formerAccounts'
+import { eraseGuestData } from './guestData'
+import { editProfile } from './profile'
+import { sync } from './sync/queue'
+import { readTokens, removeTokens } from './tokens'
+
+const LONGEST_SIGN_OUT_MS = 10_000
+
+/** Sends what is waiting. A slow server only means that more of it stays on the phone. */
+export function syncBeforeSignOut() {
+  return new Promise<void>((resolve) => {
+    const timer = setTimeout(resolve, LONGEST_SIGN_OUT_MS)
+    void sync().then(() => {
+      clearTimeout(timer)
+      resolve()
+    })
+  })
+}
+
+async function endSession() {
+  const tokens = await readTokens().catch(() => null)
+  await removeTokens()
+  if (tokens) await revokeSession(tokens.refreshToken)
+}
+
+function goToWelcome() {
+  removeSharedFiles()
+  storedAsGuest.write(false)
+  storedAccount.write(null)
+  // Offline, the server's session is left to expire: its tokens are gone from here either way.
+  endSession().catch(() => {})
+}
+
+/** For a run that outlives its account. Of the profile, only the units go along. */
+function carryOnAsGuest(units: Units) {
+  goToWelcome()
+  editProfile({ units })
+  storedOnboarding.update((onboarding) => ({ ...onboarding, step: 'done' }))
+  storedAsGuest.write(true)
+  storedAccountNews.write('deletedRunKept')
+}
+
+/** A run saved while the outcome of asking was unknown was never part of what was to be deleted. */
+function eraseDeletedAccount(account: Account, hasRunToSave: boolean) {
+  const { id, deletionAsked } = account
+  const { units } = storedProfile.read()
+  const runs = deletionAsked ? readAllRuns() : []
+  const older = runs.filter((run) => run.confirmed || deletionAsked?.unsentRunIds.includes(run.id))
+  if (older.length < runs.length) {
+    removeRuns(older.map((run) => run.id))
+    rememberFormerAccount(account)
+    carryOnAsGuest(units)
+    moveRunsFrom(id)
+    return eraseFormerAccount(id)
+  }
+  eraseOwner(id)
+  if (hasRunToSave) return carryOnAsGuest(units)
+  goToWelcome()
+  storedAccountNews.write('deleted')
+}
+
+export const hasUnsentChanges = () => hasUnsentRuns() || storedProfile.read().isUnsent
+
+/** Whatever the server may lack waits on the phone for this account's return. */
+export function leaveAccount(ending: Ending) {
+  const account = storedAccount.read()
+  if (!account) return
+  if (ending === 'deleted') return eraseDeletedAccount(account, false)
+  if (ending === 'signOut' && !hasUnsentChanges()) eraseOwner(account.id)
+  else {
+    if (ending === 'signOut') removeBackedUpRuns()
+    clearGroupCache()
+    rememberFormerAccount(account)
+  }
+  goToWelcome()
+  if (ending === 'expired') storedAccountNews.write('expired')
+}
+
+/** Before a run is saved: if the account was deleted meanwhile, the run goes to a guest. */
+export function leaveDeletedAccount() {
+  const account = storedAccount.read()
+  if (account?.ending === 'deleted') eraseDeletedAccount(account, true)
+}
+
+export function leaveGuest() {
+  eraseGuestData()
+  goToWelcome()
+  storedCodeRequest.write(null)
+  storedAccountNews.write(null)
+}

@@ -1,0 +1,48 @@
+import { storedAccount, storedCodeRequest, storedReceipts } from '../storage/device'
+import { deleteEmptiedFiles } from '../storage/files'
+import { recoverLostAccounts } from './account'
+import { checkDeletions } from './formerAccounts'
+import { eraseGuestData, guestRunDays } from './guestData'
+import { sync } from './sync/queue'
+import { removeTokens } from './tokens'
+
+/** Long enough to come back for a new code without typing the address again. */
+const ADDRESS_LIFE_MS = 24 * 3600_000
+
+function dropWhatHasExpired() {
+  const request = storedCodeRequest.read()
+  if (request && Date.now() - request.askedAt > ADDRESS_LIFE_MS) storedCodeRequest.write(null)
+  const current = storedReceipts.read().filter(({ keepUntil }) => keepUntil > Date.now())
+  if (current.length < storedReceipts.read().length) storedReceipts.write(current)
+}
+
+/** Runs are offered to the account. A name and weight alone are not worth a question. */
+function eraseHiddenGuestProfile() {
+  if (storedAccount.read() && !guestRunDays().length) eraseGuestData()
+}
+
+/** The iOS keychain outlives an uninstall, so tokens may be left from an earlier install. */
+function removeStrayTokens() {
+  if (!storedAccount.read()) removeTokens().catch(() => {})
+}
+
+export function tidyUpAfterLastLaunch() {
+  for (const step of [
+    deleteEmptiedFiles,
+    dropWhatHasExpired,
+    eraseHiddenGuestProfile,
+    recoverLostAccounts,
+    removeStrayTokens,
+  ])
+    try {
+      step()
+    } catch {
+      // A full phone must still open. The next launch tries again.
+    }
+}
+
+/** At launch, on coming to the front and on reconnecting. */
+export function contactServer() {
+  void sync()
+  checkDeletions().catch(() => {})
+}

@@ -1,0 +1,54 @@
+import type { Day } from '@relaxed/core/calendar'
+import { create } from 'zustand'
+import { enterAccount } from '../services/account'
+import type { SignIn } from '../services/authService'
+import { addGuestRuns, eraseGuestData, guestRunDays } from '../services/guestData'
+import { storedAccount } from '../storage/device'
+import { useLiveRun } from './liveRun'
+
+interface LeftGuestRuns {
+  /** Of the runs that are still the guest's though an account is signed in. */
+  days: Day[]
+  isAsking: boolean
+  addFailed: boolean
+}
+
+export const useLeftGuestRuns = create<LeftGuestRuns>(() => ({
+  days: [],
+  isAsking: false,
+  addFailed: false,
+}))
+
+/** Asks about any such runs, unless that would interrupt one in progress. */
+export function offerLeftGuestRuns(addFailed = false) {
+  const days = storedAccount.read() ? guestRunDays() : []
+  const isAsking = days.length > 0 && !useLiveRun.getState().status
+  useLeftGuestRuns.setState({ days, isAsking, addFailed })
+}
+
+export const setAskingAboutGuestRuns = (isAsking: boolean) =>
+  useLeftGuestRuns.setState({ isAsking })
+
+export function settleLeftGuestRuns(keep: boolean) {
+  try {
+    if (keep) addGuestRuns()
+    else eraseGuestData()
+    offerLeftGuestRuns()
+  } catch {
+    offerLeftGuestRuns(true)
+  }
+}
+
+export async function completeSignIn(verified: SignIn, keepGuestData: boolean) {
+  try {
+    await enterAccount(verified, keepGuestData)
+    offerLeftGuestRuns()
+  } catch (error) {
+    if (!storedAccount.read()) throw error
+    // The sign-in screens have gone, so the error is shown over the app.
+    offerLeftGuestRuns(true)
+  }
+}
+
+export const forgetLeftGuestRuns = () =>
+  useLeftGuestRuns.setState(useLeftGuestRuns.getInitialState())
