@@ -11,6 +11,7 @@ import { readProfileOf, storedOnboarding } from '../storage/profile'
 import { requestCode, verifyCode, type SignIn } from './authService'
 import { checkDeletions, forgetFormerAccount } from './formerAccounts'
 import { addGuestRuns, eraseGuestData } from './guestData'
+import { leaveAccount, leaveDeletedAccount } from './leaveAccount'
 import { sync } from './sync/queue'
 import { acceptProfile } from './sync/syncProfile'
 import { takeOverProfile, takeOverRuns } from './takeOver'
@@ -82,4 +83,5 @@ export async function enterAccount({ user, ...tokens }: SignIn, keepGuestData: b
 }
 
 export { editProfile } from './profile'
-export { leaveDeletedAccount as leaveOwner } from './leaveAccount'
+export const leaveOwner = (erase: boolean) =>
+  erase ? leaveDeletedAccount() : leaveAccount('expired')

@@ -17,6 +17,10 @@ function noteAsked(deletionAsked: Account['deletionAsked']) {
   }
 }
 
+const allRunsSoFar = () => ({
+  unsentRunIds: readAllRuns().flatMap(({ id, confirmed }) => (confirmed ? [] : id)),
+})
+
 /** The refusal also brings the receipt. Throws if the server gives no answer either way. */
 const isDeleted = () =>
   getMe().then(
@@ -28,7 +32,7 @@ const isDeleted = () =>
   )
 
 async function ask() {
-  noteAsked({ unsentRunIds: readAllRuns().flatMap(({ id, confirmed }) => (confirmed ? [] : id)) })
+  noteAsked(allRunsSoFar())
   const failure = await requestDeletion().then(
     () => null,
     (error: unknown) => (failedWith(error, 'account_deleted') ? null : error),
@@ -46,11 +50,13 @@ async function ask() {
 
 /** Resolves once the account is deleted. Any error but `DeletionUnconfirmed` means that it is not. */
 export async function deleteAccount() {
+  const askedBefore = Boolean(storedAccount.read()?.deletionAsked)
+  if (askedBefore) noteAsked(allRunsSoFar())
   isAsking = true
   try {
     // Asking first tells being offline, when nothing is deleted, from a reply that gets lost.
     const alreadyDeleted = await isDeleted().catch((error: unknown) => {
-      throw storedAccount.read()?.deletionAsked ? new DeletionUnconfirmed() : error
+      throw askedBefore ? new DeletionUnconfirmed() : error
     })
     if (!alreadyDeleted) await ask()
   } finally {

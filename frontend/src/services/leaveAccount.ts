@@ -60,6 +60,7 @@ function carryOnAsGuest(units: Units) {
 function eraseDeletedAccount(account: Account, hasRunToSave: boolean) {
   const { id, deletionAsked } = account
   const { units } = storedProfile.read()
+  if (deletionAsked) eraseGuestData()
   const runs = deletionAsked ? readAllRuns() : []
   const older = runs.filter((run) => run.confirmed || deletionAsked?.unsentRunIds.includes(run.id))
   if (older.length < runs.length) {

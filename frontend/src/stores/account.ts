@@ -1,4 +1,5 @@
 import { deleteAccount } from '../services/deleteAccount'
+import { eraseGuestData } from '../services/guestData'
 import { leaveAccount, leaveGuest, syncBeforeSignOut } from '../services/leaveAccount'
 import { endAccount } from '../services/signedIn'
 import {
@@ -63,6 +64,7 @@ export async function deleteMyData() {
   const hasAccount = Boolean(storedAccount.read())
   if (hasAccount) await deleteAccount()
   clearRun()
-  if (hasAccount) leaveAccount('deleted')
-  else leaveGuest()
+  if (!hasAccount) return leaveGuest()
+  eraseGuestData()
+  leaveAccount('deleted')
 }

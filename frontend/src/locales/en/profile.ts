@@ -60,6 +60,7 @@ export const profile = {
     guestBody:
       'Your runs, badges and profile will be erased from this phone. This cannot be undone.',
     confirm: 'Delete everything',
+    downloading: 'Let the download finish, or cancel it, before deleting.',
     unconfirmed:
       'No answer came, so we do not know yet whether your data was deleted. The app will find out as soon as it reaches the server, and keeps any run that you save meanwhile.',
     offline: 'Deleting needs the server, which could not be reached. Nothing has been deleted.',

@@ -61,6 +61,7 @@ export const profile = {
     guestBody:
       'Tus salidas, insignias y perfil se borrarán de este teléfono. No se puede deshacer.',
     confirm: 'Eliminarlo todo',
+    downloading: 'Deja que termine la descarga, o cancélala, antes de eliminar.',
     unconfirmed:
       'No llegó respuesta, así que aún no sabemos si tus datos se eliminaron. La app lo averiguará en cuanto conecte con el servidor, y conservará las salidas que guardes mientras tanto.',
     offline:

@@ -3,13 +3,22 @@ import { ConfirmButton } from '../../../components/ConfirmButton'
 import { ApiError } from '../../../services/client'
 import { DeletionUnconfirmed } from '../../../services/deleteAccount'
 import { deleteMyData, useAccount } from '../../../stores/account'
+import { useDownload } from '../../../stores/files'
 import { DownloadMyData } from '../Files/DownloadMyData'
+
+class StillDownloading extends Error {}
 
 export function DeleteMyData() {
   const { t } = useTranslation()
   const account = useAccount()
 
+  function deleteUnlessDownloading() {
+    if (useDownload.getState().progress) throw new StillDownloading()
+    return deleteMyData()
+  }
+
   function explainFailure(error: unknown) {
+    if (error instanceof StillDownloading) return t('profile.deletion.downloading')
     if (error instanceof DeletionUnconfirmed) return t('profile.deletion.unconfirmed')
     if (!(error instanceof ApiError)) return false
     return t(error.status ? 'profile.news.notDeleted' : 'profile.deletion.offline')
@@ -21,7 +30,7 @@ export function DeleteMyData() {
       title={t('profile.deletion.title')}
       body={t(account ? 'profile.deletion.body' : 'profile.deletion.guestBody')}
       confirm={t('profile.deletion.confirm')}
-      onConfirm={deleteMyData}
+      onConfirm={deleteUnlessDownloading}
       explainFailure={explainFailure}
     >
       <DownloadMyData />
