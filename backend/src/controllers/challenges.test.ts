@@ -1,4 +1,4 @@
-import { totalOf } from '@relaxed/core/challenges'
+import { partsContributed, totalOf } from '@relaxed/core/challenges'
 import { loopPoints, seededRandom } from '@relaxed/core/testing/routes'
 import { startApi } from '../testing/harness'
 import { editOf, uploadOf } from '../testing/uploads'
@@ -69,11 +69,58 @@ test('a run started as a member counts though it syncs after leaving or an early
   expect(await first()).toMatchObject({ state: 'ended', total: 20 })
 })
 
+test('a total just short of the target is not rounded up to it', async () => {
+  const { member, challenge, first } = await start()
+  await challenge({ target: 5 })
+  await member.run({ metres: 4960 })
+  expect(await first()).toMatchObject({ total: 4.9, state: 'active' })
+  await member.run({ metres: 200 })
+  expect(await first()).toMatchObject({ total: 5.2, state: 'completed' })
+})
+
+test('a challenge that is ended early keeps that day, and no late share completes it', async () => {
+  const { creator, member, challenge, first, clock, path } = await start()
+  const { id } = await challenge({ metric: 'runs', target: 1, timeZone: 'Asia/Tokyo' })
+  const startedAt = clock.now
+  clock.now = Date.parse('2025-06-09T20:00:00Z')
+  const end = () => creator.ok(`POST ${path}/challenges/${id}/end`)
+  expect(await end()).toMatchObject({ state: 'ended', endedOn: '2025-06-10' })
+  clock.now += 3 * 86_400_000
+  await end()
+  await member.run({ startedAt })
+  expect(await first()).toMatchObject({ state: 'ended', endedOn: '2025-06-10', total: 1 })
+})
+
+test('a run that syncs after the last day can still complete a challenge that ran its course', async () => {
+  const { member, challenge, first, clock } = await start()
+  await challenge({ metric: 'runs', target: 1, endsOn: '2025-06-02' })
+  const startedAt = clock.now
+  clock.now += 2 * 86_400_000
+  expect(await first()).toEqual(expect.not.objectContaining({ endedOn: expect.anything() }))
+  await member.run({ startedAt })
+  expect((await first()).state).toBe('completed')
+})
+
+test('runs from before a challenge was made leave its total exactly, with their run or account', async () => {
+  const { creator, member, challenge, clock, dump } = await start()
+  const kept = await creator.run({ metres: 1234 })
+  const [deleted] = [await creator.run({ metres: 777 }), await member.run({ metres: 999 })]
+  clock.now += 86_400_000
+  await member.run({ metres: 555 })
+  for (const metric of ['distance', 'runs', 'minutes']) await challenge({ metric })
+  await creator.ok(`DELETE /runs/${deleted.id}`)
+  await member.ok('POST /me/deletion')
+  await challenge()
+  for (const { metric, parts } of (await dump()).challenges)
+    expect(parts).toBe(partsContributed(metric, kept.saved))
+})
+
 test('bad targets and dates, and a 21st open challenge, are refused', async () => {
   const { creator, challenge, path, draft } = await start()
   const refusal = async (changes) =>
     (await creator.call(`POST ${path}/challenges`, { ...draft, ...changes })).body.message
   expect(await refusal({ target: 0 })).toMatch('target')
+  expect(await refusal({ metric: 'minutes', target: 0.4 })).toMatch('whole number')
   expect(await refusal({ endsOn: '2025-05-31' })).toMatch('endsOn')
   expect(await refusal({ startsOn: '2025-02-30' })).toMatch('startsOn')
   for (let i = 0; i < 20; i++) await challenge()

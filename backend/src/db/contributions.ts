@@ -121,13 +121,6 @@ export async function withdrawUser(db: Db, userId: string, stays: Stay[]) {
   await withdrawRows(db, 'userId', userId)
 }
 
-export const withdraw = async (db: Db, _: 'userId', id: string) =>
-  withdrawUser(
-    db,
-    id,
-    await db.selectFrom('memberships').selectAll().where('userId', '=', id).execute(),
-  )
-
 /** Adds a run to each challenge that it counts toward, and to those in `alreadyCountedIn`. */
 export async function countRun(db: Db, run: CountedRun, stays: Stay[], alreadyCountedIn: string[]) {
   for (const challenge of await challengesCounting(db, run, stays, alreadyCountedIn)) {

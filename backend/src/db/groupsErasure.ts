@@ -3,8 +3,8 @@ import type { Db } from './tables'
 import { inTransaction } from './transaction'
 
 // SQLite has one connection, so every other request waits while a batch is erased.
-const ROWS_PER_BATCH = 200
-const PAUSE_MS = 20
+const ROWS_PER_BATCH = 100
+const PAUSE_MS = 10
 
 /** Erases one batch of a deleted group's rows. True once nothing of it is left. */
 export async function eraseSomeOfGroup(db: Db, groupId: string): Promise<boolean> {

@@ -1,22 +1,19 @@
-import { LIMITS } from '@relaxed/core/limits'
-import { DEFAULT_NAME, profileSchema } from '@relaxed/core/schemas/profile'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Field } from '../../../components/Form/Field'
-import { textProblem } from '../../../components/Form/fieldRules'
-import { editProfile } from '../../../services/account'
-import { useProfile } from '../../../stores/profile'
+import { nameProblem } from '../../../components/Form/nameProblem'
+import { saveName, useProfile } from '../../../stores/profile'
 
 /** Asks for a name from someone who has none, before a group gets to see it. */
 export function useNameQuestion() {
   const { t } = useTranslation()
-  const hasName = (useProfile().displayName ?? DEFAULT_NAME) !== DEFAULT_NAME
+  const hasName = useProfile().displayName !== null
   const [typed, setTyped] = useState<string>()
   const [wasChecked, setWasChecked] = useState(false)
   // Saving gives them a name at once, but the field stays in case the rest fails.
   const isAsked = !hasName || typed !== undefined
   const name = typed ?? ''
-  const problem = textProblem(profileSchema.shape.displayName, LIMITS.displayName, name)
+  const problem = nameProblem(name)
   return {
     field: isAsked && (
       <Field
@@ -31,7 +28,7 @@ export function useNameQuestion() {
     /** False if the name still has to be put right. */
     async save() {
       setWasChecked(true)
-      if (isAsked && !problem) editProfile({ displayName: name.trim() })
+      if (isAsked && !problem) await saveName(name)
       return !isAsked || !problem
     },
   }
