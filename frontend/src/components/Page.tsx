@@ -3,19 +3,23 @@ import { HeaderHeightContext } from '@react-navigation/elements'
 import { use, useLayoutEffect, type ReactNode } from 'react'
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { COLUMN, GAP } from '../theme'
+import { COLUMN, GAP, RADIUS, usePalette } from '../theme'
 import { guardTaps } from './DoubleTapGuard'
 
 interface Props {
   children: ReactNode
   /** Stays in thumb reach while the rest scrolls. */
   footer?: ReactNode
+  /** Sets a footer of several controls apart from what scrolls under it. */
+  raisedFooter?: boolean
   /** For a screen with no header above it. */
   bare?: boolean
 }
 
 /** A screen's body: it scrolls, and keeps clear of the keyboard and the phone's edges. */
-export function Page({ children, footer, bare }: Props) {
+export function Page({ children, footer, raisedFooter, bare }: Props) {
+  const { card, shadow } = usePalette()
+  const raised = raisedFooter && [styles.raised, { backgroundColor: card, boxShadow: shadow }]
   const insets = useSafeAreaInsets()
   const headerHeight = use(HeaderHeightContext) ?? 0
   const isTab = use(BottomTabBarHeightContext) !== undefined
@@ -38,7 +42,7 @@ export function Page({ children, footer, bare }: Props) {
       >
         {children}
       </ScrollView>
-      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+      {footer && <View style={[styles.footer, raised, { paddingBottom }]}>{footer}</View>}
     </KeyboardAvoidingView>
   )
 }
@@ -47,4 +51,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { ...COLUMN, flexGrow: 1, padding: GAP, gap: GAP },
   footer: { ...COLUMN, paddingHorizontal: GAP, paddingTop: 8, gap: 8 },
+  raised: { paddingTop: 12, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
 })
