@@ -15,6 +15,13 @@ export function syncingPhone(app, network = (deliver) => deliver()) {
         'services/account',
         'services/authService',
         'services/client',
+        'services/deleteAccount',
+        'services/files/downloadData',
+        'services/files/importRuns',
+        'services/formerAccounts',
+        'services/guestData',
+        'services/leaveAccount',
+        'services/startUp',
         'services/profile',
         'services/runLibrary',
         'services/sync/queue',
@@ -22,11 +29,13 @@ export function syncingPhone(app, network = (deliver) => deliver()) {
         'services/sync/notices',
         'services/sync/reconcile',
         'storage/device',
+        'storage/jsonStore',
         'storage/outbox',
         'storage/profile',
         'storage/runs',
         'storage/moveRuns',
         'storage/owner',
+        'storage/packedPoints',
         'storage/points',
       ])
         Object.assign(handle, require(`../src/${path}`))
@@ -51,8 +60,8 @@ export function syncingPhone(app, network = (deliver) => deliver()) {
   }
 
   handle.signIn = async (email, keepGuestData = true) => {
-    await handle.requestCode(email)
-    await handle.enterAccount(await handle.verifyCode(email, '123456'), keepGuestData)
+    await handle.sendCode(email)
+    await handle.enterAccount(await handle.checkCode(email, '123456'), keepGuestData)
     await handle.sync()
   }
 

@@ -15,6 +15,8 @@ const UNREADABLE_PREFIX = 'unreadable:'
 export const formatOf = (file: KeyValues) =>
   Number(file.getString(FORMAT_KEY)) || (file.getAllKeys().length ? 1 : STORAGE_FORMAT)
 
+export class StorageFullError extends Error {}
+
 export type Lookup<T> =
   { status: 'found'; value: T } | { status: 'missing' | 'unreadable'; value?: undefined }
 
@@ -26,7 +28,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Versioned JSON values in one MMKV file. Writes throw when the phone is full. */
+/** Versioned JSON values in one MMKV file. Writes throw StorageFullError when the phone is full. */
 export function createJsonStore(file: KeyValues, beforeFirstWrite?: () => void) {
   const isFromNewerApp = formatOf(file) > STORAGE_FORMAT
   let hasFormat = file.getString(FORMAT_KEY) !== undefined
@@ -34,6 +36,15 @@ export function createJsonStore(file: KeyValues, beforeFirstWrite?: () => void) 
 
   function checkWritable() {
     if (isFromNewerApp) throw new Error('This storage needs a newer app')
+  }
+
+  function set(key: string, text: string) {
+    try {
+      file.set(key, text)
+    } catch (error) {
+      // MMKV gives no reason, and the browser's is its quota.
+      throw new StorageFullError(String(error))
+    }
   }
 
   function lookUp<T>(key: string, schema: ZodType<T>): Lookup<T> {
@@ -49,7 +60,7 @@ export function createJsonStore(file: KeyValues, beforeFirstWrite?: () => void) 
     const text = unreadableTexts.get(key)
     if (text === undefined) return
     const earlier = file.getString(UNREADABLE_PREFIX + key)
-    file.set(UNREADABLE_PREFIX + key, earlier === undefined ? text : `${earlier}\n${text}`)
+    set(UNREADABLE_PREFIX + key, earlier === undefined ? text : `${earlier}\n${text}`)
     unreadableTexts.delete(key)
   }
 
@@ -65,11 +76,11 @@ export function createJsonStore(file: KeyValues, beforeFirstWrite?: () => void) 
       checkWritable()
       if (!hasFormat) {
         beforeFirstWrite?.()
-        file.set(FORMAT_KEY, String(STORAGE_FORMAT))
+        set(FORMAT_KEY, String(STORAGE_FORMAT))
         hasFormat = true
       }
       setAsideIfUnreadable(key)
-      file.set(key, JSON.stringify(value))
+      set(key, JSON.stringify(value))
     },
     /** Takes any unreadable copy with it. */
     remove(key: string) {

@@ -28,6 +28,3 @@ export const storedCursor = createOwnerValue('cursor', z.int(), () => 0)
 
 /** Whether it has ever read that list to the end. */
 export const storedRestored = createOwnerValue('restored', z.boolean(), () => false)
-
-/** @deprecated A run with `syncState: 'local'` is in the outbox by itself. */
-export function setPendingChange(_ids: string[], _pending: 'put') {}

@@ -1,6 +1,7 @@
 import { hasUnseenEdit } from '@relaxed/core/editCounts'
 import { runSchema } from '@relaxed/core/schemas/run'
 import { deletions, removeDeletion } from '../../storage/deletions'
+import { StorageFullError } from '../../storage/jsonStore'
 import { storedOutbox } from '../../storage/outbox'
 import { packedFor, readPackedPoints } from '../../storage/points'
 import { readRun, runIndex, writeRuns } from '../../storage/runs'
@@ -15,10 +16,6 @@ import { sameVersion, versionOf } from './versions'
 const CHANGES_PER_ROUND = 20
 
 const uploadedFields = runSchema.omit({ id: true, thumbnail: true, overview: true })
-
-/** @deprecated Use `useSyncToasts`. */
-export const onRefusal = (listener: () => void) =>
-  syncNotices.subscribe((notice) => notice === 'refused' && listener())
 
 /** The server has answered for good, so sending the same again would be pointless. */
 export function isRefusal(error: unknown): boolean {
@@ -103,7 +100,8 @@ export async function pushRuns() {
       tried.add(key)
       await (deletions().has(id) ? pushDeletion(id) : pushRun(id)).catch((error: unknown) => {
         // Nor does a full phone hold back deletes and edits, though it cannot note the replies.
-        const carryOn = error instanceof ApiError ? failedWith(error, 'server_error') : !isNew
+        const carryOn =
+          error instanceof StorageFullError ? !isNew : failedWith(error, 'server_error')
         if (!carryOn) throw error
       })
     }

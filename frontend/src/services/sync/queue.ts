@@ -1,9 +1,9 @@
 import { storedAccount } from '../../storage/device'
 import { createEmitter } from '../../storage/emitter'
+import { StorageFullError } from '../../storage/jsonStore'
 import { storedOutbox, storedRestored } from '../../storage/outbox'
 import { createOwnerCache } from '../../storage/owner'
 import { damagedRunIds } from '../../storage/runs'
-import { ApiError } from '../client'
 import { pullRuns } from './pullRuns'
 import { pushRuns } from './pushRuns'
 import { repairRuns } from './repairRuns'
@@ -41,7 +41,7 @@ async function runSteps(): Promise<Problem> {
     try {
       await step()
     } catch (error) {
-      if (error instanceof ApiError) return 'unreachable'
+      if (!(error instanceof StorageFullError)) return 'unreachable'
       // A phone with no room for one step may still manage the next.
       problem = 'full'
     }

@@ -28,7 +28,8 @@ function changedUncounted(field: EditableField, { confirmed }: StoredRun, remote
     confirmed !== null &&
     remote[name] !== confirmed[name] &&
     remote.updatedAt >= confirmed.updatedAt &&
-    !hasUnseenEdit(field, confirmed.editCounts, remote.editCounts)
+    !hasUnseenEdit(field, confirmed.editCounts, remote.editCounts) &&
+    !hasUnseenEdit(field, remote.editCounts, confirmed.editCounts)
   )
 }
 
