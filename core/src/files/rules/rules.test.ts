@@ -1,0 +1,189 @@
+import fc from 'fast-check'
+import { checkTrack } from '../../checkTrack'
+import { planeAround } from '../../route/plane'
+import { importAll, importOne, later } from '../../testing/importing'
+import { loopPoints, MONDAY_MORNING } from '../../testing/routes'
+import { fitFile, gpxFile, gpxOf, gpxTrack, tcxFile } from '../../testing/trackFiles'
+import { activeMsAt } from '../../timeline'
+import { isSameOuting } from '../sameOuting'
+
+// 1,000 m in 400 s, with a point every 5 m.
+const points = loopPoints({ metres: 1000 })
+const moved = (point, metres) => ({ ...point, ...planeAround(point).toPlace({ x: metres, y: 0 }) })
+const fromHalfway = (change) => [...points.slice(0, 100), ...change(points.slice(100))]
+const marked = (line) => line.map((point) => ({ ...point, segment: 1 }))
+const unplaced = (point) => ({ ...point, lat: NaN, lon: NaN })
+
+const FORMATS = { GPX: gpxFile, TCX: tcxFile, FIT: (points) => fitFile([{ points }]) }
+
+describe.each(Object.entries(FORMATS))('in %s', (_, write) => {
+  test.each([
+    ['a plain run is as it was', points, 400, 1000],
+    ['a marked pause is left out', fromHalfway((rest) => marked(later(rest, 8))), 398, 995],
+    ['ten minutes with no points is a pause', fromHalfway((rest) => later(rest, 600)), 398, 995],
+    [
+      'a minute and a half on the spot is a pause',
+      fromHalfway((rest) => later(rest, 90)),
+      398,
+      995,
+    ],
+    [
+      'the way to where it was resumed is not counted',
+      fromHalfway((rest) => later(rest, 900).map((point) => moved(point, 3600))),
+      398,
+      995,
+    ],
+    [
+      'nor is a bus ride of four minutes',
+      fromHalfway((rest) => later(rest, 240).map((point) => moved(point, 1600))),
+      398,
+      995,
+    ],
+    ['a tunnel counts', points.filter((_, i) => i < 100 || i > 110), 400, 1000],
+    [
+      'a first point days old is dropped',
+      [moved(later(points, -260_000)[0], 400), ...points],
+      400,
+      1000,
+    ],
+    ['so is one minutes old', [moved(later(points, -200)[0], 400), ...points], 400, 1000],
+    ['a late last point is dropped', [...points, moved(later(points, 200).at(-1), 400)], 400, 1000],
+    ['a far first point is dropped', points.with(0, moved(points[0], 100)), 400, 995],
+    ['a spike is not counted', points.with(50, moved(points[50], 500)), 400, 1000],
+    [
+      'a jump that persists is not counted',
+      fromHalfway((rest) => rest.map((point) => moved(point, 300))),
+      400,
+      995,
+    ],
+    [
+      'positions repeated with earlier times count once',
+      points.flatMap((point, i) => (i > 5 ? [point, { ...point, t: point.t - 11_000 }] : [point])),
+      400,
+      1000,
+    ],
+    ['one time from the future mutes nothing', points.with(50, later(points, 9000)[50]), 400, 1000],
+    ['each point twice counts once', points.flatMap((point) => [point, point]), 400, 1000],
+    [
+      'the clock runs while there is no position',
+      points.map((point, i) => (i < 20 || (i > 100 && i < 104) ? unplaced(point) : point)),
+      400,
+      900,
+    ],
+  ])('%s', async (_, given, activeSeconds, distanceM) => {
+    const { runs, reasons } = await importOne(write(given))
+    expect([runs, reasons]).toMatchObject([
+      [
+        {
+          startedAt: '2025-06-02T07:00:00.000Z',
+          activeSeconds,
+          distanceM: expect.closeTo(distanceM, -0.8),
+        },
+      ],
+      [],
+    ])
+  })
+
+  test('parts five days apart are two runs, and leave the days between free', async () => {
+    const { runs } = await importAll({
+      both: write([...points, ...marked(later(points, 5 * 86_400))]),
+      between: write(later(points, 2 * 86_400)),
+    })
+    expect(runs.map(({ activeSeconds }) => activeSeconds)).toEqual([400, 400, 400])
+  })
+
+  test.each([
+    ['sameTime', points.map((point) => ({ ...point, t: MONDAY_MORNING }))],
+    ['tooShort', points.slice(0, 20)],
+    ['noTrack', points.map(unplaced)],
+    ['inFuture', later(points, 32 * 86_400)],
+  ])('a refusal names its cause: %s', async (reason, given) => {
+    expect(await importOne(write(given))).toMatchObject({ added: 0, reasons: [reason] })
+  })
+
+  test('whatever the points, a run keeps the rules that the server checks', () => {
+    const step = fc.record({
+      seconds: fc.constantFrom(-400, -3, 0, 1, 1, 2, 5, 5, 20, 90, 400, 4000),
+      metres: fc.constantFrom(0, 2, 4, 4, 10, 10, 60, 900),
+      pause: fc.constantFrom(0, 0, 0, 0, 0, 0, 0, 1),
+    })
+    const keepsTheRules = async (steps) => {
+      let at = points[0]
+      const wild = steps.map(
+        ({ seconds, metres, pause }) =>
+          (at = { ...moved(at, metres), t: at.t + seconds * 1000, segment: at.segment + pause }),
+      )
+      const { runs } = await importOne(write([...later(points, -402), ...wild]))
+      fc.pre(runs.length > 0)
+      for (const run of runs) {
+        const [startedAt, endedAt] = [Date.parse(run.startedAt), Date.parse(run.endedAt)]
+        const edges = [startedAt, ...run.pauses.flatMap(({ from, to }) => [from, to]), endedAt]
+        expect(checkTrack(run.points)).toEqual({ distanceM: run.distanceM })
+        expect(edges).toEqual([...edges].sort((a, b) => a - b))
+        expect(run.points.every(({ t }) => t >= startedAt && t <= endedAt)).toBe(true)
+        expect(run.activeSeconds * 1000).toBe(activeMsAt({ ...run, startedAt }, endedAt))
+      }
+    }
+    const property = fc.asyncProperty(fc.array(step, { maxLength: 80, size: 'max' }), keepsTheRules)
+    return fc.assert(property, { seed: 17, numRuns: 60 })
+  })
+})
+
+test.each([
+  ['newest first', points.toReversed(), 400],
+  ['with the second half first', [...later(points.slice(100), 600), ...points.slice(0, 100)], 398],
+])('points written %s are put in order', async (_, given, activeSeconds) => {
+  expect((await importOne(gpxFile(given))).runs).toMatchObject([{ activeSeconds }])
+})
+
+test('tracks within an hour are one run, in whatever order the file has them', async () => {
+  const tracks = [86_400, 600, 0].map((seconds) => gpxTrack(later(points, seconds)))
+  const { runs } = await importOne(gpxOf(tracks.join('')))
+  expect(runs.map(({ activeSeconds }) => activeSeconds)).toEqual([800, 400])
+})
+
+test('a short wait is a pause, unless the watch says that its timer ran through it', async () => {
+  const waited = fromHalfway((rest) => later(rest, 30))
+  const secondsWith = async (timerSeconds) =>
+    (await importOne(tcxFile(waited, { timerSeconds }))).runs[0].activeSeconds
+  expect([await secondsWith(400), await secondsWith(430)]).toEqual([398, 430])
+})
+
+test('a slow walk with a point every two minutes has no pauses', async () => {
+  const stroll = loopPoints({ metres: 1200, speedMps: 0.4, everySeconds: 120 })
+  expect((await importOne(gpxFile(stroll))).runs).toMatchObject([{ activeSeconds: 3000 }])
+})
+
+test.each([
+  [4.5, undefined, 1],
+  [6, undefined, 0],
+  [6, 'running', 1],
+  [7.5, 'running', 0],
+  [25, undefined, 0],
+  [2.5, 'cycling', 0],
+])(
+  'at %s m/s with the sport %s, %s is added and the rest counted',
+  async (speedMps, type, added) => {
+    const file = gpxFile(loopPoints({ metres: 5000, speedMps }), { type })
+    expect(await importOne(file)).toMatchObject({ added, notOnFoot: 1 - added, reasons: [] })
+  },
+)
+
+test('a run of over 100,000 points is refused', async () => {
+  const endless = loopPoints({ metres: 250_010, everySeconds: 1 })
+  expect((await importOne(gpxFile(endless))).reasons).toEqual(['tooManyPoints'])
+})
+
+test.each([
+  ['a watch that was started a minute later', [1, 61, 9800], true],
+  ['a phone left running at home', [0, 150, 10_200], true],
+  ['the run with its end trimmed', [0, 50, 8300], true],
+  ['a false start', [0, 2, 200], false],
+  ['a run that overlaps half of it', [30, 90, 10_000], false],
+  ['the same route the next day', [1440, 1500, 10_000], false],
+])('whether %s is the same outing', (_, other, same) => {
+  const at = (minutes) => new Date(MONDAY_MORNING + minutes * 60_000).toISOString()
+  const outing = ([from, to, distanceM]) => ({ startedAt: at(from), endedAt: at(to), distanceM })
+  const [a, b] = [outing([0, 60, 10_000]), outing(other)]
+  expect([isSameOuting(a, b), isSameOuting(b, a)]).toEqual([same, same])
+})
