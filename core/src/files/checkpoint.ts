@@ -4,11 +4,7 @@
  */
 export type Checkpoint = (share?: number) => Promise<void>
 
-export class Stopped extends Error {
-  constructor(readonly reason: 'cancelled' | 'storageFull') {
-    super(reason)
-  }
-}
+export class Stopped extends Error {}
 
 /** Gives each item a checkpoint for its own part of the progress, in proportion to its weight. */
 export function shareOut<T>(items: readonly T[], weigh: (item: T) => number, whole: Checkpoint) {

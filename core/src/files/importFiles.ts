@@ -26,7 +26,6 @@ export interface ImportPorts {
   checkpoint: Checkpoint
   /** At least the runs that overlap this one, those just added included. */
   runsAround(run: Outing): Outing[]
-  /** Throws `Stopped` if there is no room. */
   add(run: ImportedRun): Promise<void> | void
 }
 
@@ -97,7 +96,7 @@ export async function importFiles(files: NamedSource[], ports: ImportPorts): Pro
       })
   } catch (error) {
     if (!(error instanceof Stopped)) throw error
-    report.stopped = error.reason
+    report.stopped = true
   }
   return report
 }

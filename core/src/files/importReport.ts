@@ -1,4 +1,3 @@
-import type { Stopped } from './checkpoint'
 import type { FileProblem } from './fileError'
 
 const NAMES_KEPT = 5
@@ -11,7 +10,7 @@ export interface ImportReport {
   skippedPoints: number
   /** Each reason once, with the first few files that it applies to. */
   problems: { problem: FileProblem; count: number; names: string[] }[]
-  stopped: Stopped['reason'] | null
+  stopped: boolean
 }
 
 export const emptyReport = (): ImportReport => ({
@@ -20,7 +19,7 @@ export const emptyReport = (): ImportReport => ({
   notOnFoot: 0,
   skippedPoints: 0,
   problems: [],
-  stopped: null,
+  stopped: false,
 })
 
 export function addProblem({ problems }: ImportReport, problem: FileProblem, name: string) {

@@ -1,13 +1,12 @@
 import type { BadgeCode } from '@relaxed/core/badges'
 import { Stopped } from '@relaxed/core/files/checkpoint'
-import type { ImportReport } from '@relaxed/core/files/importReport'
 import { create } from 'zustand'
 import { withPickedFiles } from '../device/files'
 import type { Watcher } from '../services/files/checkpoints'
 import { downloadData, IncompleteData } from '../services/files/downloadData'
-import { importRuns } from '../services/files/importRuns'
+import { importRuns, type ImportResult } from '../services/files/importRuns'
 import { currentOwner, onOwnerChange } from '../storage/owner'
-import { awardBadges } from './badges'
+import { takeImportedBadges } from './badges'
 
 // Both jobs live here and not in a screen, so that they carry on, once, wherever the runner goes.
 
@@ -29,7 +28,7 @@ function createJob<Result>() {
   onOwnerChange(clear)
 
   /** What one account began never adds to, or is shown to, the next. */
-  async function run(work: (watcher: Watcher, isOwners: () => boolean) => Promise<Result | null>) {
+  async function run(work: (watcher: Watcher) => Promise<Result | null>) {
     if (useJob.getState().progress) return
     const owner = currentOwner()
     const isOwners = () => currentOwner() === owner
@@ -42,7 +41,7 @@ function createJob<Result>() {
           if (percent !== useJob.getState().progress?.percent) update({ percent })
         },
       }
-      const result = await work(watcher, isOwners)
+      const result = await work(watcher)
       if (isOwners()) useJob.setState({ result })
     } finally {
       useJob.setState({ progress: null })
@@ -51,23 +50,14 @@ function createJob<Result>() {
   return { useJob, run, clear, cancel: () => update({ cancelled: true }) }
 }
 
-const importing = createJob<{ report: ImportReport; badges: BadgeCode[] }>()
+const importing = createJob<{ report: ImportResult; badges: BadgeCode[] }>()
 export const { useJob: useImport, cancel: cancelImport, clear: clearImportReport } = importing
-
-function badgesEarned(): BadgeCode[] {
-  try {
-    return awardBadges()
-  } catch {
-    // A full phone still gets its report, and the badges come with the next run.
-    return []
-  }
-}
 
 export const importPickedFiles = () =>
   withPickedFiles((files) =>
-    importing.run(async (watcher, isOwners) => {
+    importing.run(async (watcher) => {
       const report = await importRuns(files, watcher)
-      return { report, badges: report.added && isOwners() ? badgesEarned() : [] }
+      return { report, badges: takeImportedBadges() }
     }),
   )
 

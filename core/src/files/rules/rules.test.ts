@@ -5,6 +5,7 @@ import { importAll, importOne, later } from '../../testing/importing'
 import { loopPoints, MONDAY_MORNING } from '../../testing/routes'
 import { fitFile, gpxFile, gpxOf, gpxTrack, tcxFile } from '../../testing/trackFiles'
 import { activeMsAt } from '../../timeline'
+import { trackDistanceM } from '../../track'
 import { isSameOuting } from '../sameOuting'
 
 // 1,000 m in 400 s, with a point every 5 m.
@@ -68,7 +69,7 @@ describe.each(Object.entries(FORMATS))('in %s', (_, write) => {
       'the clock runs while there is no position',
       points.map((point, i) => (i < 20 || (i > 100 && i < 104) ? unplaced(point) : point)),
       400,
-      900,
+      trackDistanceM(points.slice(20)),
     ],
   ])('%s', async (_, given, activeSeconds, distanceM) => {
     const { runs, reasons } = await importOne(write(given))

@@ -20,6 +20,6 @@ export function checkpointFor({ isCancelled, onProgress }: Watcher): Checkpoint 
       await new Promise((resolve) => setTimeout(resolve, 0))
       turnBegan = performance.now()
     }
-    if (isCancelled()) throw new Stopped('cancelled')
+    if (isCancelled()) throw new Stopped()
   }
 }

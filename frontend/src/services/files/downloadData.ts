@@ -1,22 +1,30 @@
 import { dayIn } from '@relaxed/core/calendar'
+import type { Checkpoint } from '@relaxed/core/files/checkpoint'
 import { exportArchive } from '@relaxed/core/files/exportArchive'
 import { shareFile } from '../../device/files'
 import { deviceTimeZone } from '../../device/locale'
 import { storedAccount } from '../../storage/device'
+import { storedRestored } from '../../storage/outbox'
+import { readPoints } from '../../storage/points'
 import { storedBadges, storedProfile } from '../../storage/profile'
-import { readPoints, readRun, storedRunIndex } from '../../storage/runs'
-import { fetchPoints } from '../sync/pullRuns'
-import { onSynced, sync } from '../sync/queue'
+import { readRun, storedRunIndex } from '../../storage/runs'
+import { fetchPoints } from '../sync/fetchPoints'
+import { sync, syncProblem } from '../sync/queue'
 import { checkpointFor, type Watcher } from './checkpoints'
 
 /** The server has, or may have, runs or routes that this phone lacks, and cannot be reached. */
 export class IncompleteData extends Error {}
 
-async function catchUp() {
-  let synced = false
-  const stop = onSynced(() => (synced = true))
-  await sync().finally(stop)
-  if (!synced) throw new IncompleteData()
+const CANCEL_CHECK_MS = 200
+
+/** Waits for the server without making Cancel wait. */
+async function waitFor<T>(reply: Promise<T>, checkpoint: Checkpoint): Promise<T> {
+  for (;;) {
+    const tick = new Promise<null>((resolve) => setTimeout(() => resolve(null), CANCEL_CHECK_MS))
+    const arrived = await Promise.race([reply.then((value) => ({ value })), tick])
+    await checkpoint()
+    if (arrived) return arrived.value
+  }
 }
 
 /** Shares a zip of everything, or with `phoneOnly` of what is here without asking the server. */
@@ -24,12 +32,16 @@ export async function downloadData({ phoneOnly }: { phoneOnly: boolean }, watche
   const account = storedAccount.read()
   const asksServer = account && !phoneOnly
   const checkpoint = checkpointFor(watcher)
-  if (asksServer) await catchUp()
+  if (asksServer) {
+    await waitFor(sync(), checkpoint)
+    if (!storedRestored.read() || syncProblem.read()) throw new IncompleteData()
+  }
 
   async function pointsOf({ id }: { id: string }) {
     const stored = readPoints(id)
     if (stored || !asksServer || !readRun(id)) return stored ?? null
-    return fetchPoints(id).catch(() => Promise.reject(new IncompleteData()))
+    const fetched = fetchPoints(id).catch(() => Promise.reject(new IncompleteData()))
+    return waitFor(fetched, checkpoint)
   }
 
   const runs = []

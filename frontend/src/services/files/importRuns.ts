@@ -1,16 +1,20 @@
 import type { NamedSource } from '@relaxed/core/files/bytes/byteSource'
-import { Stopped } from '@relaxed/core/files/checkpoint'
 import { importFiles } from '@relaxed/core/files/importFiles'
+import type { ImportReport } from '@relaxed/core/files/importReport'
 import type { Outing } from '@relaxed/core/files/sameOuting'
 import { countLeading } from '@relaxed/core/search'
-import { deviceTimeZone } from '../../device/locale'
-import { newId } from '../../device/random'
+import { currentOwner } from '../../storage/owner'
 import { readRun, storedRunIndex } from '../../storage/runs'
-import { addRun } from '../runLibrary'
+import { addRuns, type PreparedRun } from '../runLibrary'
 import { checkpointFor, type Watcher } from './checkpoints'
+import { prepareImported } from './prepareImported'
+
+export type ImportResult = ImportReport & { isFull: boolean }
 
 /** The same outing, as another device saw it, began within this long. */
 const SAME_OUTING_WITHIN_MS = 24 * 3600_000
+/** Runs are stored in batches, because every change redraws the lists and recounts the badges. */
+const BATCH = { runs: 20, ms: 1000 }
 
 function savedAround({ startedAt, endedAt }: Outing): Outing[] {
   const newestFirst = storedRunIndex.read()
@@ -23,20 +27,40 @@ function savedAround({ startedAt, endedAt }: Outing): Outing[] {
     .flatMap(({ id }) => readRun(id) ?? [])
 }
 
-/** Adds the runs in some files as Private, each as soon as it is read. */
-export const importRuns = (files: NamedSource[], watcher: Watcher) =>
-  importFiles(files, {
-    now: Date.now(),
-    checkpoint: checkpointFor(watcher),
-    runsAround: savedAround,
-    add(run) {
-      try {
-        addRun(
-          { ...run, id: newId(), timeZone: run.timeZone ?? deviceTimeZone() },
-          { note: run.note, visibility: 'private' },
-        )
-      } catch {
-        throw new Stopped('storageFull')
-      }
+/** Adds the runs in some files as Private. Those that were stored stay, whatever happens next. */
+export async function importRuns(files: NamedSource[], watcher: Watcher): Promise<ImportResult> {
+  const owner = currentOwner()
+  const waiting: PreparedRun[] = []
+  let [added, storedAt, isFull] = [0, performance.now(), false]
+
+  function storeWaiting() {
+    const batch = waiting.splice(0)
+    if (!batch.length || currentOwner() !== owner) return
+    try {
+      addRuns(batch)
+    } catch {
+      isFull = true
+    }
+    added += batch.filter(({ run }) => readRun(run.id)).length
+    storedAt = performance.now()
+  }
+
+  const checkpoint = checkpointFor({
+    isCancelled: () => isFull || watcher.isCancelled(),
+    onProgress(share) {
+      if (performance.now() - storedAt >= BATCH.ms) storeWaiting()
+      watcher.onProgress(share)
     },
   })
+  const report = await importFiles(files, {
+    now: Date.now(),
+    checkpoint,
+    runsAround: (outing) => [...waiting.map(({ run }) => run), ...savedAround(outing)],
+    async add(run) {
+      waiting.push(await prepareImported(run, checkpoint))
+      if (waiting.length >= BATCH.runs) storeWaiting()
+    },
+  })
+  storeWaiting()
+  return { ...report, added, isFull }
+}

@@ -1,29 +1,35 @@
 import type { BadgeCode } from '@relaxed/core/badges'
-import { countProblems, type ImportReport } from '@relaxed/core/files/importReport'
+import { countProblems } from '@relaxed/core/files/importReport'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '../../../components/AppText'
 import { Card } from '../../../components/Card'
 import { Notice } from '../../../components/Notice'
 import { Row } from '../../../components/Row'
 import { Section } from '../../../components/Section'
+import type { ImportResult } from '../../../services/files/importRuns'
 
 const LEFT_OUT = ['alreadyHere', 'notOnFoot', 'skippedPoints'] as const
 
 interface Props {
-  report: ImportReport
+  report: ImportResult
   badges: BadgeCode[]
 }
 
 export function ImportReportRows({ report, badges }: Props) {
   const { t } = useTranslation()
-  const { added, stopped, problems } = report
+  const { added, stopped, isFull, problems } = report
   const leftOut = LEFT_OUT.filter((outcome) => report[outcome])
   return (
     <>
       <AppText variant="subtitle" heading={2} aria-live="polite">
         {added ? t('files.report.added', { count: added }) : t('files.report.noneAdded')}
       </AppText>
-      {stopped && <Notice attention text={t(`files.report.${stopped}`)} />}
+      {(isFull || stopped) && (
+        <Notice
+          attention
+          text={t(isFull ? 'files.report.storageFull' : 'files.report.cancelled')}
+        />
+      )}
       {badges.length > 0 && (
         <Notice
           icon="ribbon-outline"
