@@ -17,7 +17,13 @@ function contentOf(uri) {
   return Buffer.from(bytes)
 }
 
-export const Paths = { cache: { uri: 'file:///cache' } }
+export const Paths = { cache: { uri: 'file:///cache' }, document: { uri: 'file:///documents' } }
+
+const storageUris = () =>
+  [...phone.disk.keys()].flatMap((id) =>
+    [id, `${id}.crc`].map((name) => `file:///documents/mmkv/${name}`),
+  )
+
 export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' }
 
 export class Directory {
@@ -25,7 +31,7 @@ export class Directory {
     this.uri = uriOf(parts)
   }
   list = () =>
-    [...phone.files.keys()]
+    [...phone.files.keys(), ...storageUris()]
       .filter((uri) => uri.startsWith(`${this.uri}/`))
       .map((uri) => new File(uri))
   get exists() {
@@ -65,6 +71,9 @@ function handleOf(uri, mode) {
 export class File {
   constructor(...parts) {
     this.uri = uriOf(parts)
+  }
+  get name() {
+    return this.uri.split('/').at(-1)
   }
   get size() {
     return contentOf(this.uri).length
