@@ -6,8 +6,10 @@ import { runningDistancesM, splitSegments, type TrackPoint } from '../track'
 const MOST_SAMPLES = 180
 /** Long enough to hide GPS wobble, short enough to show a minute of walking. */
 const SMOOTHING_MS = 45_000
-/** Standing still has no pace, so it is drawn at that of the slowest stroll. */
+/** Anything slower is standing still, which has no pace. */
 const SLOWEST_SEC_PER_KM = 1800
+/** Walking is within this of jogging. Beyond it lies a wait, which should not set the graph's scale. */
+const MOST_TIMES_MEDIAN = 2
 
 export interface PaceSample {
   activeSeconds: number
@@ -24,13 +26,34 @@ function distanceAtTime(segment: TrackPoint[]): (t: number) => number {
   }
 }
 
-/** Smoothed pace over the run's own clock, one line for each segment. */
+/** The stretches spent moving. A sample within `reachS` of a standstill averages some of it in. */
+function withoutStandstills(line: PaceSample[], reachS: number): PaceSample[][] {
+  const still = line.filter(({ secPerKm }) => secPerKm > SLOWEST_SEC_PER_KM)
+  const stretches: PaceSample[][] = [[]]
+  for (const sample of line) {
+    const isNear = (other: PaceSample) =>
+      Math.abs(other.activeSeconds - sample.activeSeconds) <= 1.5 * reachS
+    if (still.some(isNear)) stretches.push([])
+    else stretches.at(-1)?.push(sample)
+  }
+  return stretches.filter(({ length }) => length > 1)
+}
+
+/** The paces that a graph's axis should span, or null with nothing to draw. */
+export function paceRange(lines: PaceSample[][]) {
+  const paces = lines.flatMap((line) => line.map(({ secPerKm }) => secPerKm)).sort((a, b) => a - b)
+  const [least, median = 0] = [paces[0], paces[paces.length >> 1]]
+  const most = paces.filter((pace) => pace <= MOST_TIMES_MEDIAN * median).at(-1)
+  return least && most ? { least, most } : null
+}
+
+/** Smoothed pace over the run's own clock. A pause or a standstill breaks the line. */
 export function paceSeries(
   run: Pick<Recording, 'startedAt' | 'pauses' | 'activeSeconds' | 'points'>,
 ): PaceSample[][] {
   const timeline = { startedAt: Date.parse(run.startedAt), pauses: run.pauses }
   const everyMs = Math.max(5000, (run.activeSeconds * 1000) / MOST_SAMPLES)
-  const reachMs = Math.max(SMOOTHING_MS / 2, everyMs)
+  const reachMs = Math.max(SMOOTHING_MS / 2, 2.5 * everyMs)
   return splitSegments(run.points).flatMap((segment) => {
     const [start, end] = [segment[0]?.t ?? 0, segment.at(-1)?.t ?? 0]
     const steps = Math.min(MOST_SAMPLES, Math.floor((end - start) / everyMs))
@@ -40,12 +63,9 @@ export function paceSeries(
     const line = Array.from({ length: steps + 1 }, (_, step) => {
       const t = start + ((end - start) * step) / steps
       const [from, to] = [Math.max(start, t - reachMs), Math.min(end, t + reachMs)]
-      const secPerKm = Math.min(
-        SLOWEST_SEC_PER_KM,
-        (to - from) / (distanceAt(to) - distanceAt(from)),
-      )
+      const secPerKm = (to - from) / (distanceAt(to) - distanceAt(from))
       return { activeSeconds: (startedMs + t - start) / 1000, secPerKm }
     })
-    return [line]
+    return withoutStandstills(line, reachMs / 1000)
   })
 }

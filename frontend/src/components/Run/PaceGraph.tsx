@@ -1,5 +1,5 @@
 import { roundStepAbove } from '@relaxed/core/route/drawing'
-import { paceSeries, type PaceSample } from '@relaxed/core/route/paceSeries'
+import { paceRange, paceSeries, type PaceSample } from '@relaxed/core/route/paceSeries'
 import type { Recording } from '@relaxed/core/schemas/run'
 import { formatPace, METRES_PER_UNIT } from '@relaxed/core/units'
 import { useMemo } from 'react'
@@ -29,11 +29,11 @@ export function PaceGraph({ run }: { run: Recording }) {
   const { units } = useProfile()
   const [size, onLayout] = useSize()
   const lines = useMemo(() => paceSeries(run), [run])
-  const paces = lines.flat().map(({ secPerKm }) => secPerKm)
-  if (!paces.length) return null
+  const paces = paceRange(lines)
+  if (!paces) return null
 
   const minutesOf = (secPerKm: number) => (secPerKm * METRES_PER_UNIT[units]) / 60_000
-  const [least, most] = [Math.min(...paces), Math.max(...paces)]
+  const { least, most } = paces
   const range = minutesOf(most - least)
   const spare = Math.max(0, LEAST_RANGE_MINUTES - range) / 2
   const step = roundStepAbove(Math.max(range, LEAST_RANGE_MINUTES) / 4)
@@ -43,7 +43,8 @@ export function PaceGraph({ run }: { run: Recording }) {
   const floor = HEIGHT - EDGE.bottom
   const x = (seconds: number) =>
     EDGE.left + (right - EDGE.left) * Math.min(1, seconds / run.activeSeconds)
-  const y = (minutes: number) => EDGE.top + ((floor - EDGE.top) * (minutes - top)) / (bottom - top)
+  const y = (minutes: number) =>
+    EDGE.top + (floor - EDGE.top) * Math.min(1, (minutes - top) / (bottom - top))
 
   function pathsOf(line: PaceSample[]) {
     const [from, to] = [
