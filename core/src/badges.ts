@@ -1,10 +1,20 @@
 import { weekNumber, type Day } from './calendar'
+import { METRES_PER_UNIT, type Units } from './units'
 
+/** Codes are stored, so none may change or go. No weekly count is above three, which is plenty. */
 export const BADGES = [
   { code: 'firstRun', rule: 'firstRun', threshold: 1 },
   { code: 'threeInAWeek', rule: 'weeklyRuns', threshold: 3 },
   { code: 'fourWeeks', rule: 'weekStreak', threshold: 4 },
   { code: 'fiftyKm', rule: 'totalKm', threshold: 50 },
+  { code: 'eightWeeks', rule: 'weekStreak', threshold: 8 },
+  { code: 'twentyFiveRuns', rule: 'firstRun', threshold: 25 },
+  { code: 'hundredKm', rule: 'totalKm', threshold: 100 },
+  { code: 'thirteenWeeks', rule: 'weekStreak', threshold: 13 },
+  { code: 'twoHundredFiftyKm', rule: 'totalKm', threshold: 250 },
+  { code: 'twentySixWeeks', rule: 'weekStreak', threshold: 26 },
+  { code: 'hundredRuns', rule: 'firstRun', threshold: 100 },
+  { code: 'fiveHundredKm', rule: 'totalKm', threshold: 500 },
 ] as const
 
 export type Badge = (typeof BADGES)[number]
@@ -44,6 +54,19 @@ export function badgeProgress(
     weekStreak: weekStreak(runsByWeek, weekNumber(today)),
     totalKm: runs.reduce((sum, { distanceM }) => sum + distanceM, 0) / 1000,
   }
+}
+
+const inUnits = ({ rule }: Badge, amount: number, units: Units) =>
+  Math.floor(rule === 'totalKm' ? (amount * METRES_PER_UNIT.km) / METRES_PER_UNIT[units] : amount)
+
+/** The whole number in a badge's name: 50 km is 31 miles. */
+export const shownThreshold = (badge: Badge, units: Units) => inUnits(badge, badge.threshold, units)
+
+/** Progress in the same units. It shows the threshold only once that is reached. */
+export function shownProgress(badge: Badge, reached: number, units: Units): number {
+  const threshold = shownThreshold(badge, units)
+  if (reached >= badge.threshold) return threshold
+  return Math.min(inUnits(badge, reached, units), threshold - 1)
 }
 
 /** The badges that these runs deserve. Any week counts, as a run may be saved after its week. */

@@ -1,4 +1,4 @@
-import { createElement } from 'react'
+import { Children, createElement, useImperativeHandle, useRef } from 'react'
 import { currentPhone } from '../testing/phone'
 
 const phone = currentPhone()
@@ -6,8 +6,49 @@ const phone = currentPhone()
 export const Marker = 'Marker'
 export const Polyline = 'Polyline'
 
-export default function MapView(props) {
+/**
+ * Follows MapView.java as React changes the children: a removal goes by position, and an insertion
+ * overwrites the list's entry at its position without shifting the rest. The map loses track of
+ * the overwritten feature, which counts here as lost.
+ */
+function applyOnAndroid(map, keys) {
+  const remove = (position) => map.drawn.delete(map.features.splice(position, 1)[0])
+  for (let position = map.keys.length - 1; position >= 0; position--)
+    if (!keys.includes(map.keys[position])) remove(position)
+  keys.forEach((key, position) => {
+    if (map.keys.includes(key)) return
+    map.drawn.delete(map.features[position])
+    map.features[position] = key
+    map.drawn.add(key)
+  })
+  map.keys = keys
+}
+
+export default function MapView({ ref, children, ...props }) {
   if (phone.os === 'android' && !phone.settings.hasAndroidMapsKey)
     throw new Error('API key not found')
-  return createElement('MapView', props)
+  const map = useRef({
+    keys: [],
+    features: [],
+    drawn: new Set(),
+    lines: new Map(),
+    redraws: 0,
+    moves: [],
+  })
+  useImperativeHandle(ref, () => ({ animateToRegion: (region) => map.current.moves.push(region) }))
+
+  const all = Children.toArray(children)
+  applyOnAndroid(
+    map.current,
+    all.map(({ key }) => key),
+  )
+  // AIRMapPolyline.m takes a line off the map and adds it again whenever it changes.
+  for (const { key, type, props: line } of all) {
+    if (type !== Polyline) continue
+    const [before, now] = [map.current.lines.get(key), JSON.stringify(line)]
+    if (before && before !== now) map.current.redraws++
+    map.current.lines.set(key, now)
+  }
+  const shown = all.filter(({ key }) => phone.os === 'ios' || map.current.drawn.has(key))
+  return createElement('MapView', { ...props, native: map.current }, shown)
 }

@@ -27,32 +27,35 @@ export interface Viewport extends Size {
   seenBy(camera: Camera): Viewport
 }
 
-/** Fits places into a picture with north up and true proportions. */
+/** Fits places into a picture with north up and true proportions, above any `footer`. */
 export function viewportFor(
   places: readonly Place[],
   { width, height }: Size,
   padding: number,
+  footer = 0,
 ): Viewport {
   const origin = places[0] ?? { lat: 0, lon: 0 }
   const plane = planeAround(origin)
   const extent = extentOf([origin, ...places].map(plane.toOffset))
   const fit = (room: number, metres: number) =>
     Math.max(1, room - 2 * padding) / Math.max(metres, NARROWEST_VIEW_M)
+  const middle = (height - footer) / 2
 
   function seenBy({ zoom, pan }: Camera): Viewport {
-    const pixelsPerM = zoom * Math.min(fit(width, extent.width), fit(height, extent.height))
+    const pixelsPerM =
+      zoom * Math.min(fit(width, extent.width), fit(height - footer, extent.height))
     const centre = { x: extent.centre.x + pan.x, y: extent.centre.y + pan.y }
     function toPixel(place: Place): Offset {
       const { x, y } = plane.toOffset(place)
       return {
         x: width / 2 + (x - centre.x) * pixelsPerM,
-        y: height / 2 - (y - centre.y) * pixelsPerM,
+        y: middle - (y - centre.y) * pixelsPerM,
       }
     }
     function toPlace({ x, y }: Offset): Place {
       return plane.toPlace({
         x: centre.x + (x - width / 2) / pixelsPerM,
-        y: centre.y - (y - height / 2) / pixelsPerM,
+        y: centre.y - (y - middle) / pixelsPerM,
       })
     }
     return { width, height, pixelsPerM, origin, toPixel, toPlace, seenBy }

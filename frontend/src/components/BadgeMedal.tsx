@@ -8,6 +8,14 @@ const ICONS: Record<BadgeCode, IconName> = {
   threeInAWeek: 'sunny',
   fourWeeks: 'leaf',
   fiftyKm: 'map',
+  eightWeeks: 'flower',
+  twentyFiveRuns: 'walk',
+  hundredKm: 'trail-sign',
+  thirteenWeeks: 'partly-sunny',
+  twoHundredFiftyKm: 'compass',
+  twentySixWeeks: 'rose',
+  hundredRuns: 'heart',
+  fiveHundredKm: 'earth',
 }
 
 export function BadgeMedal({

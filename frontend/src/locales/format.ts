@@ -1,4 +1,5 @@
 import type { Day } from '@relaxed/core/calendar'
+import { MIN_RUN_M } from '@relaxed/core/figures'
 import { METRES_PER_UNIT, type Units } from '@relaxed/core/units'
 import { deviceRegion } from '../device/locale'
 import { i18n } from './i18n'
@@ -23,8 +24,12 @@ export function formatNumber(value: number, most = 0, least = most): string {
   return formatWith(`${least}-${most}`, value, (locale) => new Intl.NumberFormat(locale, digits))
 }
 
-export const distanceIn = (units: Units, metres: number, digits = 2) =>
-  formatNumber(metres / METRES_PER_UNIT[units], digits)
+export function distanceIn(units: Units, metres: number, digits = 2) {
+  const distance = metres / METRES_PER_UNIT[units]
+  // Rounding up would show a run as long enough to save before it is.
+  const roundedDown = Math.floor(distance * 10 ** digits) / 10 ** digits
+  return formatNumber(metres < MIN_RUN_M ? roundedDown : distance, digits)
+}
 
 export const formatDistance = (units: Units, metres: number, digits = 2) =>
   `${distanceIn(units, metres, digits)} ${units}`

@@ -12,7 +12,8 @@ import { GridLayer } from './GridLayer'
 import type { NativeDrawing, OnMapPress } from './nativeDrawing'
 import { TileMap } from './TileMap'
 
-const PADDING = 38
+const PADDING = 36
+const BUTTONS_ROOM = 30
 
 interface Props {
   /** What to fit. A new list also undoes any dragging and zooming. */
@@ -43,7 +44,10 @@ export function MapSurface(props: Props) {
   const cameraOf = (state: typeof moved) => (state.places === places ? state.camera : WHOLE_ROUTE)
   const camera = cameraOf(moved)
 
-  const fitted = useMemo(() => size && viewportFor(places, size, PADDING), [places, size])
+  const fitted = useMemo(
+    () => size && viewportFor(places, size, PADDING, movable ? BUTTONS_ROOM : 0),
+    [places, size, movable],
+  )
   const viewport = fitted?.seenBy(camera)
   const isEmpty = places.length === 0
   const native = useMemo(() => fitted && drawNative?.(fitted), [fitted, drawNative])

@@ -3,16 +3,15 @@ import type { Size } from '@relaxed/core/route/viewport'
 import { G, Path } from 'react-native-svg'
 import { usePalette } from '../../theme'
 
-/** A shared shape, centred in an SVG of this size. It has no ends, marks or scale to draw. */
-export function ShapeLayer({
-  shape,
-  size,
-  padding,
-}: {
+interface Props {
   shape: Shape
   size: Size
   padding: number
-}) {
+  lineWidth?: number
+}
+
+/** A shared shape, centred in an SVG of this size. It has no ends, marks or scale to draw. */
+export function ShapeLayer({ shape, size, padding, lineWidth = 4.5 }: Props) {
   const { green, card } = usePalette()
   const width = Math.max(...shape.flat().map(([x]) => x))
   const height = Math.max(...shape.flat().map(([, y]) => y))
@@ -24,8 +23,8 @@ export function ShapeLayer({
   const path = shape.map((line) => `M${line.map(pixelOf).join('L')}`).join('')
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-      <Path d={path} stroke={card} strokeWidth={9} />
-      <Path testID="route-line" d={path} stroke={green} strokeWidth={4.5} />
+      <Path d={path} stroke={card} strokeWidth={2 * lineWidth} />
+      <Path testID="route-line" d={path} stroke={green} strokeWidth={lineWidth} />
     </G>
   )
 }

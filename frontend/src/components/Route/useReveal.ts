@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState } from 'react'
 import { Easing } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 
-const DURATION_MS = 1600
+export const REVEAL_MS = 1600
 const ease = Easing.inOut(Easing.quad)
 
 /** The drawing, growing from its start once, unless motion is reduced. */
@@ -17,7 +17,7 @@ export function useReveal(drawing: RouteDrawing, wanted = false): RouteDrawing {
     if (!animated) return
     const startedAt = performance.now()
     let frame = requestAnimationFrame(function advance() {
-      const elapsed = Math.min(1, (performance.now() - startedAt) / DURATION_MS)
+      const elapsed = Math.min(1, (performance.now() - startedAt) / REVEAL_MS)
       setShare(ease(elapsed))
       if (elapsed < 1) frame = requestAnimationFrame(advance)
     })

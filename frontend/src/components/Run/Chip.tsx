@@ -5,13 +5,13 @@ import { Icon, type IconName } from '../Icon'
 
 interface Props {
   label: string
-  checked: boolean
+  checked?: boolean
   onPress(): void
-  role?: 'checkbox' | 'radio'
+  role?: 'checkbox' | 'radio' | 'button'
   icon?: IconName
 }
 
-/** A small pill to tick, inside a full-sized target. */
+/** A small pill inside a full-sized target. */
 export function Chip({ label, checked, onPress, role = 'checkbox', icon }: Props) {
   const { green, card, divider } = usePalette()
   const tone = checked ? 'onGreen' : 'text'
@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 100,
   },
-  label: { fontWeight: '600' },
+  label: { fontWeight: '500' },
   pressed: { opacity: 0.6 },
 })

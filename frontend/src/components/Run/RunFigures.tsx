@@ -1,18 +1,56 @@
 import { averagePaceSecPerKm } from '@relaxed/core/figures'
 import type { Run } from '@relaxed/core/schemas/run'
-import { FigureGrid } from './FigureGrid'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Chip } from './Chip'
+import { FigureLine, FigureText } from './FigureText'
 
-export function RunFigures({
-  run,
-  calories,
-}: {
+interface Props {
   run: Pick<Run, 'distanceM' | 'activeSeconds' | 'steps'>
   calories: number
-}) {
-  const { distanceM: distance, activeSeconds: time, steps } = run
+  /** Given while figures are quiet: pace and calories are left out, and a button calls this. */
+  onShowAll?(): void
+}
+
+/** A finished run's figures as one group, led by the time spent outside. */
+export function RunFigures({ run, calories, onShowAll }: Props) {
+  const { t } = useTranslation()
   return (
-    <FigureGrid
-      figures={{ distance, time, averagePace: averagePaceSecPerKm(run), calories, steps }}
-    />
+    <View style={styles.figures}>
+      <FigureText large name="time" value={run.activeSeconds} />
+      <FigureText large name="distance" value={run.distanceM} />
+      <View style={styles.lesser}>
+        {!onShowAll && <FigureLine name="averagePace" value={averagePaceSecPerKm(run)} />}
+        {!onShowAll && <FigureLine name="calories" value={calories} />}
+        <FigureLine name="steps" value={run.steps} />
+        {onShowAll && (
+          <Chip
+            role="button"
+            icon="eye-outline"
+            label={t('run.figures.showAll')}
+            onPress={onShowAll}
+          />
+        )}
+      </View>
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 22,
+    rowGap: 8,
+  },
+  // A column beside the large figures, or a line under them where there is no room.
+  lesser: {
+    flexGrow: 1,
+    flexBasis: 126,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 18,
+  },
+})

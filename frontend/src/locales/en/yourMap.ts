@@ -5,7 +5,7 @@ export const yourMap = {
   outings_other: '{{shown}} outings',
   soFar: '{{outings}} so far',
   since: '{{outings}} since {{month}}',
-  hint: 'Only you see this map. Tap a line to open its run.',
+  hint: 'Only you see it. Tap a line to open that run.',
   drawing: 'Drawing your earlier routes…',
   empty: 'Your map starts here',
   emptyHint: 'Every outing you save adds a line to it.',

@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { Message } from '../../../components/Message'
+import { NewBadges } from '../../../components/NewBadges'
 import { Notice } from '../../../components/Notice'
+import { RestoreNotice } from '../../../components/Sync/RestoreNotice'
 import { formatDay } from '../../../locales/format'
 import type { RunEntry } from '../../../storage/runs'
 import { useOutbox, useRunIndex } from '../../../stores/runs'
+import { useIsRestoring, usePullToRefresh } from '../../../stores/sync'
 import { COLUMN, GAP } from '../../../theme'
 import { ImportButton } from '../Files/ImportButton'
+import { YourMapCard } from '../YourMap/YourMapCard'
 import { RunRow } from './RunRow'
 
 const PAGE = 50
@@ -28,12 +32,15 @@ export function History() {
   const { t } = useTranslation()
   const index = useRunIndex()
   const deletedButShared = Object.values(useOutbox()).includes('deleteShared')
+  const isRestoring = useIsRestoring()
+  const pullToRefresh = usePullToRefresh()
   // The list measures every item it is given, so it gets them a page at a time.
   const [count, setCount] = useState(PAGE)
   const entries = useMemo(() => index.slice(0, count), [index, count])
   return (
     <View style={styles.list}>
       <FlashList
+        {...pullToRefresh}
         data={entries}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -45,10 +52,17 @@ export function History() {
           </>
         )}
         ListHeaderComponent={
-          <View style={[styles.header, !entries.length && styles.empty]}>
+          <View style={styles.header}>
+            <RestoreNotice />
             {deletedButShared && <Notice attention text={t('run.history.stillShared')} />}
-            {!entries.length && (
-              <Message title={t('run.history.empty')} body={t('run.history.emptyHint')} />
+            <NewBadges />
+            <YourMapCard />
+            {!entries.length && !isRestoring && (
+              <Message
+                picture="noRuns"
+                title={t('run.history.empty')}
+                body={t('run.history.emptyHint')}
+              />
             )}
             <ImportButton />
           </View>
@@ -60,7 +74,6 @@ export function History() {
 
 const styles = StyleSheet.create({
   list: { ...COLUMN, flex: 1 },
-  header: { paddingHorizontal: GAP, paddingTop: 4, gap: 8 },
-  empty: { paddingTop: GAP, paddingBottom: GAP },
+  header: { paddingHorizontal: GAP, paddingTop: GAP, gap: 8 },
   month: { paddingHorizontal: GAP, paddingTop: 12, paddingBottom: 8 },
 })

@@ -1,28 +1,94 @@
 import { useNavigation } from '@react-navigation/native'
-import { dayOfRun } from '@relaxed/core/calendar'
-import { useEffect, useState } from 'react'
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Card } from '../../../components/Card'
-import { ConfirmButton } from '../../../components/ConfirmButton'
+import { StyleSheet, View } from 'react-native'
+import { ActionButton } from '../../../components/ActionButton'
+import { AppText } from '../../../components/AppText'
+import { NewBadges } from '../../../components/NewBadges'
 import { Notice } from '../../../components/Notice'
 import { Page } from '../../../components/Page'
-import { Row } from '../../../components/Row'
+import { NoteField } from '../../../components/Run/NoteField'
 import { PaceGraph } from '../../../components/Run/PaceGraph'
-import { RouteCard } from '../../../components/Run/RouteCard'
+import { RouteStage } from '../../../components/Run/RouteStage'
 import { RunFigures } from '../../../components/Run/RunFigures'
-import { useAction } from '../../../components/useAction'
-import { formatDay } from '../../../locales/format'
-import { exportRun } from '../../../services/gpxFiles'
-import { deleteRun, useRecording } from '../../../stores/runs'
+import { useShownFigures } from '../../../components/Run/useShownFigures'
+import { VisibilityChoice } from '../../../components/Run/VisibilityChoice'
+import { NoteConflict } from '../../../components/Sync/NoteConflict'
+import { formatInstant } from '../../../locales/format'
+import { mayBeShared } from '../../../services/sync/reconcile'
+import type { StoredRun } from '../../../storage/runs'
+import { useRecording } from '../../../stores/runs'
+import { shapeForOthers } from '../../../stores/summary'
+import { useLargeText } from '../../../theme'
 import { NotFound } from '../NotFound'
-import { RunEditor } from './RunEditor'
+import { ExportRow } from './ExportRow'
+import { RunActions } from './RunActions'
+import { useRunEdits } from './useRunEdits'
+import { useRunTitle } from './useRunTitle'
 import { AwaitedRoute, type RunScreenProps } from './WithRecording'
 
-export function RunDetail({ route: { params } }: RunScreenProps) {
+type Props = ReturnType<typeof useRecording> & { run: StoredRun }
+
+function SavedRun({ run, recording, ...awaited }: Props) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { run, recording, ...awaited } = useRecording(params.id)
-  const exporting = useAction(exportRun)
+  const largeText = useLargeText()
+  const { isQuiet, onShowAll } = useShownFigures()
+  const { choices, changed, setNote, setVisibility, undo, save, leaveQuestion } = useRunEdits(run)
+  const isShared = choices.visibility === 'groups'
+  const shape = useMemo(
+    () => (isShared && recording ? shapeForOthers(recording) : undefined),
+    [isShared, recording],
+  )
+  const title = useRunTitle(run)
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title])
+
+  const actions = <RunActions id={run.id} hasRoute={Boolean(recording)} />
+  const saveChanges = (
+    <>
+      {save.error && <Notice attention text={save.error} />}
+      <View style={styles.buttons}>
+        {!largeText && <ActionButton kind="quiet" label={t('run.detail.undo')} onPress={undo} />}
+        <View style={styles.save}>
+          <ActionButton label={t('run.detail.saveChanges')} onPress={save.run} />
+        </View>
+      </View>
+    </>
+  )
+  return (
+    <Page raisedFooter footer={changed ? saveChanges : !largeText && actions}>
+      {recording ? <RouteStage run={recording} minHeight={330} /> : <AwaitedRoute {...awaited} />}
+      <NewBadges />
+      <View style={styles.group}>
+        <AppText variant="strong">
+          {formatInstant(Date.parse(run.startedAt), run.timeZone, 'datedMoment')}
+        </AppText>
+        <RunFigures run={run} calories={run.calories} onShowAll={onShowAll} />
+      </View>
+      <View style={styles.group}>
+        <NoteConflict run={run} />
+        <NoteField note={choices.note} onChange={setNote} />
+        <VisibilityChoice
+          startedAt={run.startedAt}
+          visibility={choices.visibility}
+          shape={shape}
+          onChange={setVisibility}
+        />
+      </View>
+      {run.visibility === 'private' && mayBeShared(run) && (
+        <Notice attention text={t('run.visibility.stillShared')} />
+      )}
+      {recording && !isQuiet && <PaceGraph run={recording} />}
+      {recording && <ExportRow run={run} points={recording.points} />}
+      {largeText && actions}
+      {leaveQuestion}
+    </Page>
+  )
+}
+
+export function RunDetail({ route: { params } }: RunScreenProps) {
+  const navigation = useNavigation()
+  const { run, ...route } = useRecording(params.id)
   const [existed] = useState(Boolean(run))
 
   // Deleted, here or on another phone.
@@ -30,47 +96,11 @@ export function RunDetail({ route: { params } }: RunScreenProps) {
     if (existed && !run && navigation.isFocused()) navigation.goBack()
   }, [existed, run, navigation])
 
-  if (!run) return <NotFound />
-  return (
-    <Page>
-      {recording ? (
-        <RouteCard
-          run={recording}
-          caption={formatDay(dayOfRun(run), 'weekday')}
-          onPress={() => navigation.navigate('FullMap', params)}
-        />
-      ) : (
-        <AwaitedRoute {...awaited} />
-      )}
-      <RunFigures run={run} calories={run.calories} />
-      {recording && <PaceGraph run={recording} />}
-      <RunEditor run={run} points={recording?.points} />
-      {recording && (
-        <Card flush>
-          <Row
-            title={t('run.share.title')}
-            onPress={() => navigation.navigate('ShareRun', params)}
-          />
-          <Row
-            title={t('trim.title')}
-            details={[t('trim.hint')]}
-            onPress={() => navigation.navigate('TrimRun', params)}
-          />
-          <Row
-            title={t('run.detail.export')}
-            details={[t('run.detail.exportHint')]}
-            onPress={() => exporting.run(run, recording.points)}
-          />
-        </Card>
-      )}
-      {exporting.error && <Notice attention text={exporting.error} />}
-      <ConfirmButton
-        label={t('run.detail.delete')}
-        title={t('run.detail.confirmDelete.title')}
-        body={t('run.detail.confirmDelete.body')}
-        confirm={t('run.detail.confirmDelete.confirm')}
-        onConfirm={() => deleteRun(run.id)}
-      />
-    </Page>
-  )
+  return run ? <SavedRun key={run.id} run={run} {...route} /> : <NotFound />
 }
+
+const styles = StyleSheet.create({
+  group: { gap: 8 },
+  buttons: { flexDirection: 'row', gap: 12 },
+  save: { flex: 1 },
+})

@@ -9,7 +9,7 @@ import { mayBeShared } from '../../../services/sync/reconcile'
 import type { RunEntry } from '../../../storage/runs'
 import { useProfile } from '../../../stores/profile'
 import { useRun } from '../../../stores/runs'
-import { useAccount } from '../../../stores/session'
+import { useAccount } from '../../../stores/account'
 import { usePalette } from '../../../theme'
 
 const EXCERPT = /^.{60}(?=.)/u
@@ -34,6 +34,7 @@ export function RunRow({ entry: { id, day } }: { entry: RunEntry }) {
       details={[
         `${formatDistance(units, run.distanceM)} · ${formatDuration(run.activeSeconds)}`,
         run.note && excerptOf(run.note),
+        Boolean(run.otherNotes?.length) && t('run.history.twoNotes'),
         hasAccount &&
           run.syncState === 'local' &&
           t(run.refused ? 'run.history.refused' : 'run.history.waiting'),

@@ -1,81 +1,125 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { estimateCalories, isLongEnough } from '@relaxed/core/figures'
 import type { FinishedRun } from '@relaxed/core/recording/readout'
-import { useState } from 'react'
+import { useLayoutEffect, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { toast } from 'sonner-native'
 import { ActionButton } from '../../../components/ActionButton'
-import { Card } from '../../../components/Card'
 import { ConfirmButton } from '../../../components/ConfirmButton'
+import { IconButton } from '../../../components/IconButton'
 import { Notice } from '../../../components/Notice'
 import { Page } from '../../../components/Page'
-import { Row } from '../../../components/Row'
-import { RouteCard } from '../../../components/Run/RouteCard'
-import { noteProblem, RunChoices } from '../../../components/Run/RunChoices'
+import { NoteField, noteProblem } from '../../../components/Run/NoteField'
+import { RouteStage } from '../../../components/Run/RouteStage'
 import { RunFigures } from '../../../components/Run/RunFigures'
+import { useShownFigures } from '../../../components/Run/useShownFigures'
+import { VisibilityChoice } from '../../../components/Run/VisibilityChoice'
 import { useAction } from '../../../components/useAction'
+import { useTextScale } from '../../../device/textScale'
 import { clearRun } from '../../../stores/liveRun'
 import { useProfile } from '../../../stores/profile'
-import { useRunIndex } from '../../../stores/runs'
-import { saveRun, updateDraft, useRunDraft } from '../../../stores/summary'
+import { saveRun, shapeForOthers, updateDraft, useRunDraft } from '../../../stores/summary'
+import { GAP } from '../../../theme'
+import { OutingHeading } from './OutingHeading'
 import { SummaryNotices } from './SummaryNotices'
 import { TooShort } from './TooShort'
 
-const WARM_LINES = ['a', 'b', 'c'] as const
+/** With fewer lines' worth of height than this, only Save stays in view, and the rest scrolls. */
+const ROOMY_HEIGHT = 600
 
-export function RunSummary({ run }: { run: FinishedRun }) {
+interface Props {
+  run: FinishedRun
+  onDiscard(): void
+}
+
+function SavableRun({ run, onDiscard }: Props) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const draft = useRunDraft()
   const { weightKg } = useProfile()
-  const savedRuns = useRunIndex().length
-  const [warmLine] = useState(WARM_LINES[savedRuns % WARM_LINES.length] ?? 'a')
+  const { onShowAll } = useShownFigures()
+  const roomy = useWindowDimensions().height / useTextScale() > ROOMY_HEIGHT
+  const isShared = draft.visibility === 'groups'
+  const shape = useMemo(() => (isShared ? shapeForOthers(run) : undefined), [isShared, run])
   const choose = useAction(updateDraft)
   const save = useAction(() => {
-    if (saveRun(run, draft)) navigation.dispatch(StackActions.replace('RunDetail', { id: run.id }))
+    if (saveRun(run)) navigation.dispatch(StackActions.replace('RunDetail', { id: run.id }))
   })
-  function discard() {
-    navigation.dispatch(StackActions.popToTop())
-    clearRun()
-  }
 
-  if (!isLongEnough(run)) return <TooShort run={run} onDiscard={discard} />
+  useLayoutEffect(() => {
+    const trim = () => navigation.navigate('TrimRun', { id: run.id })
+    navigation.setOptions({
+      headerRight: () => <IconButton icon="cut-outline" label={t('trim.title')} onPress={trim} />,
+    })
+    return () => navigation.setOptions({ headerRight: undefined })
+  }, [navigation, run.id, t])
+
   const problem = noteProblem(draft.note)
   const error = save.error ?? choose.error
-  return (
-    <Page
-      footer={
-        <>
-          {error && <Notice attention text={error} />}
+  const visibility = (
+    <VisibilityChoice
+      startedAt={run.startedAt}
+      visibility={draft.visibility}
+      shape={shape}
+      onChange={(chosen) => choose.run({ visibility: chosen })}
+    />
+  )
+  const discard = (
+    <ConfirmButton
+      label={t('run.summary.discard')}
+      title={t('run.summary.confirmDiscard.title')}
+      body={t('run.summary.confirmDiscard.body')}
+      onConfirm={onDiscard}
+    />
+  )
+  const footer = (
+    <>
+      {error && <Notice attention text={error} />}
+      {roomy && visibility}
+      <View style={styles.buttons}>
+        {roomy && discard}
+        <View style={styles.save}>
           <ActionButton
             label={t('common.save')}
             onPress={() => (problem ? toast(problem) : save.run())}
           />
-        </>
-      }
-    >
-      <RouteCard
-        animated
-        run={run}
-        caption={savedRuns ? t(`run.summary.warm.${warmLine}`) : t('run.summary.first')}
-        onPress={() => navigation.navigate('FullMap', { id: run.id })}
-      />
-      <SummaryNotices run={run} />
-      <RunFigures run={run} calories={estimateCalories(run.distanceM, weightKg)} />
-      <RunChoices choices={draft} points={run.points} onChange={choose.run} />
-      <Card flush>
-        <Row
-          title={t('trim.title')}
-          details={[t('trim.hint')]}
-          onPress={() => navigation.navigate('TrimRun', { id: run.id })}
+        </View>
+      </View>
+    </>
+  )
+  return (
+    <Page raisedFooter footer={footer}>
+      <RouteStage animated run={run} minHeight={210} />
+      <View style={styles.words}>
+        <OutingHeading run={run} />
+        <SummaryNotices run={run} />
+        <RunFigures
+          run={run}
+          calories={estimateCalories(run.distanceM, weightKg)}
+          onShowAll={onShowAll}
         />
-      </Card>
-      <ConfirmButton
-        label={t('run.summary.discard')}
-        title={t('run.summary.confirmDiscard.title')}
-        body={t('run.summary.confirmDiscard.body')}
-        onConfirm={discard}
-      />
+        <NoteField note={draft.note} onChange={(note) => choose.run({ note })} />
+        {!roomy && visibility}
+        {!roomy && discard}
+      </View>
     </Page>
   )
 }
+
+export function RunSummary({ run }: { run: FinishedRun }) {
+  const navigation = useNavigation()
+  function discard() {
+    navigation.dispatch(StackActions.popToTop())
+    clearRun()
+  }
+  const Summary = isLongEnough(run) ? SavableRun : TooShort
+  return <Summary run={run} onDiscard={discard} />
+}
+
+const styles = StyleSheet.create({
+  // The last row's targets are taller than they look, which is margin enough.
+  words: { gap: 14, marginBottom: 6 - GAP },
+  buttons: { flexDirection: 'row', gap: 12 },
+  save: { flex: 1 },
+})

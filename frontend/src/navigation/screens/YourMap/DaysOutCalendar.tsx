@@ -34,7 +34,7 @@ export function DaysOutCalendar({ index, today, chosen, onChoose }: Props) {
   const earlier = index.find(({ day }) => day < from)?.day
 
   return (
-    <View role="group" aria-label={t('yourMap.calendar.title')}>
+    <View role="group" aria-label={t('yourMap.calendar.title')} style={styles.calendar}>
       <View style={styles.head}>
         <View style={styles.turn}>
           {earlier && (
@@ -83,6 +83,7 @@ export function DaysOutCalendar({ index, today, chosen, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
+  calendar: { width: '100%', maxWidth: 366, alignSelf: 'center' },
   head: { flexDirection: 'row', alignItems: 'center' },
   turn: { width: TOUCH_TARGET, height: TOUCH_TARGET },
   range: { flex: 1 },

@@ -5,6 +5,7 @@ import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { MapSurface } from '../../../components/Route/MapSurface'
+import { useMapHeader } from '../../../components/Route/useMapHeader'
 import { TOUCH_TARGET, usePalette } from '../../../theme'
 import { opacityFor, RoutesLayer } from './RoutesLayer'
 
@@ -25,6 +26,7 @@ const linesOf = (routes: MapRoute[], color: string, width: number) =>
 export function RoutesMap({ routes, highlighted, places, isWhole, onOpenRun }: Props) {
   const { t } = useTranslation()
   const { green, accent } = usePalette()
+  useMapHeader()
   const drawNative = useCallback(() => {
     const alpha = Math.round(255 * opacityFor(routes.length)).toString(16)
     return {

@@ -55,7 +55,7 @@ export function YourMap() {
             <AppText variant="subtitle" heading={2}>
               {sentence}
             </AppText>
-            <AppText variant="small" tone="muted">
+            <AppText variant="small" tone="muted" testID={isWhole ? 'your-map-whole' : undefined}>
               {t(isWhole ? 'yourMap.hint' : 'yourMap.drawing')}
             </AppText>
           </View>

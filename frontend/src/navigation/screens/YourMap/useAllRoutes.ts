@@ -5,13 +5,12 @@ import {
   type AllRoutes,
 } from '@relaxed/core/route/allRoutes'
 import { useEffect, useMemo, useState } from 'react'
-import { readRun, type RunEntry } from '../../../storage/runs'
+import { readRunOverview, type RunEntry } from '../../../storage/runs'
 
 /** Short enough that dragging the map stays smooth meanwhile. */
 const SLICE_MS = 12
 
 const idsOf = (entries: readonly RunEntry[]) => entries.map(({ id }) => id)
-const readRunOverview = (id: string) => readRun(id)?.overview ?? ''
 
 export const drawRuns = (ids: string[]) => drawAllRoutesNow(ids, readRunOverview)
 

@@ -1,0 +1,110 @@
+import type { Shape } from '@relaxed/core/route/shape'
+import { visibilitySchema, type Visibility } from '@relaxed/core/schemas/run'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, View } from 'react-native'
+import Svg from 'react-native-svg'
+import { fontSize } from '../../device/textScale'
+import { TOUCH_TARGET, useLargeText, usePalette } from '../../theme'
+import { AppText } from '../AppText'
+import { Icon } from '../Icon'
+import { ShapeLayer } from '../Route/ShapeLayer'
+import { useVisibilityHint } from './useVisibilityHint'
+
+const ICONS = { private: 'lock-closed', groups: 'people' } as const
+const PREVIEW = { width: 54, height: 54 }
+
+interface Props {
+  startedAt: string
+  visibility: Visibility
+  /** What others would see of the route. Undefined while the route is not on the phone. */
+  shape: Shape | undefined
+  onChange(visibility: Visibility): void
+}
+
+/** Who can see a run, what that means, and the shape that they would get. */
+export function VisibilityChoice({ startedAt, visibility, shape, onChange }: Props) {
+  const { t } = useTranslation()
+  const { green, greenSoft, card, mapGround } = usePalette()
+  const stacked = useLargeText()
+  const hint = useVisibilityHint(startedAt, visibility, shape?.length !== 0)
+  return (
+    <View style={styles.choice}>
+      <View
+        role="radiogroup"
+        aria-label={t('run.visibility.label')}
+        style={[styles.options, { backgroundColor: greenSoft }, !stacked && styles.row]}
+      >
+        {visibilitySchema.options.map((option) => {
+          const chosen = option === visibility
+          const tone = chosen ? 'green' : 'muted'
+          const look = chosen && { backgroundColor: card, borderColor: green }
+          return (
+            <Pressable
+              key={option}
+              role="radio"
+              aria-label={t(`run.visibility.${option}`)}
+              aria-checked={chosen}
+              onPress={() => onChange(option)}
+              style={({ pressed }) => [
+                styles.option,
+                look,
+                option === 'groups' && styles.longer,
+                pressed && styles.pressed,
+              ]}
+            >
+              <Icon
+                name={chosen ? ICONS[option] : `${ICONS[option]}-outline`}
+                tone={tone}
+                size={18}
+              />
+              <AppText variant="small" tone={chosen ? 'green' : 'text'} style={styles.label}>
+                {t(`run.visibility.${option}`)}
+              </AppText>
+            </Pressable>
+          )
+        })}
+      </View>
+      <View style={styles.effect}>
+        {visibility === 'groups' && shape?.length ? (
+          <View
+            accessible
+            role="img"
+            aria-label={t('run.visibility.preview')}
+            style={[styles.preview, { backgroundColor: mapGround }]}
+          >
+            <Svg {...PREVIEW}>
+              <ShapeLayer shape={shape} size={PREVIEW} padding={8} lineWidth={2.5} />
+            </Svg>
+          </View>
+        ) : null}
+        <AppText variant="small" tone="muted" aria-live="polite" style={styles.hint}>
+          {hint}
+        </AppText>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  choice: { gap: 6 },
+  effect: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  preview: { borderRadius: 10 },
+  hint: { flex: 1, fontSize: fontSize(13), lineHeight: fontSize(18) },
+  options: { borderRadius: 12 },
+  row: { flexDirection: 'row' },
+  option: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 10,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    borderRadius: 12,
+  },
+  longer: { flexShrink: 1 },
+  label: { flexShrink: 1, fontWeight: '600' },
+  pressed: { opacity: 0.7 },
+})

@@ -1,0 +1,25 @@
+import type { TrackPoint } from '@relaxed/core/track'
+import { useTranslation } from 'react-i18next'
+import { Card } from '../../../components/Card'
+import { Notice } from '../../../components/Notice'
+import { Row } from '../../../components/Row'
+import { useAction } from '../../../components/useAction'
+import { exportRun } from '../../../services/files/exportRun'
+import type { StoredRun } from '../../../storage/runs'
+
+export function ExportRow({ run, points }: { run: StoredRun; points: TrackPoint[] }) {
+  const { t } = useTranslation()
+  const exporting = useAction(exportRun)
+  return (
+    <>
+      <Card flush>
+        <Row
+          title={t('run.detail.export')}
+          details={[t('run.detail.exportHint')]}
+          onPress={() => exporting.run(run, points)}
+        />
+      </Card>
+      {exporting.error && <Notice attention text={exporting.error} />}
+    </>
+  )
+}
