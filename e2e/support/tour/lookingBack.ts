@@ -1,14 +1,18 @@
-import { loopPoints } from '@relaxed/core/testing/routes'
+import { streetPoints } from '@relaxed/core/testing/streets'
 import type { Visit } from './visit'
 
-const DAY_MS = 86_400_000
+const HOUR_MS = 3_600_000
+const DAYS_AGO = [2, 4, 7, 9, 11, 15, 17, 20, 23, 25, 28, 30, 33, 37, 39, 42, 45, 49, 52, 56, 60]
+const HOLIDAY = { lat: 43.3183, lon: -1.9812 }
 
-export async function visitLookingBack({ phone, words, server, at, arrive, back, email }: Visit) {
-  const { badges, common, files, home, run, trim } = words
-  const { page, tap, tab, text, choose } = phone
+async function visitSummaryAndDetail({ phone, words, at, arrive, back }: Visit) {
+  const { badges, common, run, trim } = words
+  const { page, tap, text, choose } = phone
+  const tick = (name: string) => page.getByRole('checkbox', { name }).click()
   await text(run.summary.first).waitFor()
-  await phone.context.clock.runFor(2000)
+  await phone.context.clock.runFor(3000)
   await at('summary')
+  await tick(run.note.feeling.proud)
   await choose(run.visibility.groups)
   await page.getByRole('img', { name: run.visibility.preview }).scrollIntoViewIfNeeded()
   await at('summary-shared')
@@ -22,29 +26,45 @@ export async function visitLookingBack({ phone, words, server, at, arrive, back,
   await at('detail-graph')
   await tap(run.share.title)
   await arrive('share', run.share.hint)
+  await tick(run.share.extra.time)
+  await tick(run.share.extra.day)
+  await at('share-with-time')
   await back()
-  await tap(new RegExp(trim.title))
-  await page.getByRole('slider').fill('200')
+  await tap(trim.title)
+  await page.getByRole('slider').last().fill('150')
   await arrive('trim', trim.body)
   await back()
-  await page.getByRole('button').first().click()
+  await tap(new RegExp(`^${run.describe.split(':')[0]}`))
   await phone.button(run.map.zoomIn).waitFor()
   await at('map')
+}
 
+export async function visitLookingBack(visit: Visit) {
+  await visitSummaryAndDetail(visit)
+  const { phone, words, server, at, arrive, back, email } = visit
+  const { badges, common, home, yourMap } = words
   const runner = await server.account(email)
-  for (const [i, daysAgo] of [1, 6, 9, 13, 20, 34].entries())
+  for (const [seed, daysAgo] of DAYS_AGO.entries())
     await runner.addRun(
-      loopPoints({
-        startedAt: Date.now() - daysAgo * DAY_MS,
-        metres: 3400 - 330 * i,
-        seed: i + 5,
-        speedMps: 1.9,
+      streetPoints({
+        seed,
+        blocks: 4 + (seed % 4),
+        startedAt: Date.now() - (24 * daysAgo + (seed % 3)) * HOUR_MS,
+        ...(daysAgo > 55 && { origin: HOLIDAY }),
       }),
     )
-  await page.goto('/history')
-  await arrive('history', files.import)
-  await tab(common.tabs.home)
+  await phone.page.goto('/history')
+  await arrive(
+    'history',
+    String(DAYS_AGO.length + 1) + yourMap.outings_other.replace('{{shown}}', ''),
+  )
+  await phone.tap(new RegExp(`^${yourMap.title}`))
+  await arrive('your-map', yourMap.hint)
+  await phone.page.getByRole('checkbox').first().click()
+  await at('your-map-day')
+  await back()
+  await phone.tab(common.tabs.home)
   await arrive('home', home.sample)
-  await tab(common.tabs.badges)
+  await phone.tab(common.tabs.badges)
   await arrive('badges', badges.intro)
 }

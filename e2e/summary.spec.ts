@@ -1,0 +1,77 @@
+import { loopPoints } from '@relaxed/core/testing/routes'
+import { expect, newEmail, test } from './support/fixtures'
+
+const DAY_MS = 86_400_000
+const dayAfter = (days) => new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10)
+const feeling = ({ page }, name) => page.getByRole('checkbox', { name })
+
+async function signInAs(phone, { email }) {
+  await phone.page.goto('/')
+  await phone.signIn(email)
+  await phone.tap('Continue')
+}
+
+test('everything to decide is in view, and sharing names the challenge that it adds to', async ({
+  phone,
+  server,
+}) => {
+  const runner = await server.account(newEmail())
+  const older = await runner.addRun(loopPoints({ startedAt: Date.now() - DAY_MS }))
+  const group = await runner.call('POST /groups', { name: 'Canal' })
+  await runner.call(`POST /groups/${group.id}/challenges`, {
+    title: 'To the sea',
+    metric: 'runs',
+    target: 10,
+    startsOn: dayAfter(-3),
+    endsOn: dayAfter(3),
+    timeZone: 'UTC',
+  })
+  await signInAs(phone, runner)
+  await phone.record(200)
+
+  const wouldAdd = phone.text('The server keeps your backup. Sharing would add it to “To the sea”.')
+  const isPrivate = phone.page.getByRole('radio', { name: 'Private', checked: true })
+  for (const part of [
+    wouldAdd,
+    isPrivate,
+    phone.field('Note'),
+    feeling(phone, 'Proud'),
+    phone.figure('steps'),
+    phone.button('Discard'),
+    phone.button('Save'),
+  ])
+    await expect(part).toBeInViewport({ ratio: 0.95 })
+
+  await phone.field('Note').fill('Windy')
+  await feeling(phone, 'Tough').click()
+  await phone.choose('Shared to my groups')
+  await expect(phone.text('It adds to “To the sea”.')).toBeVisible()
+  await phone.save()
+  await expect
+    .poll(() => runner.call(`GET /groups/${group.id}`))
+    .toMatchObject({ challenges: [{ total: 1 }], runs: [{ note: 'Windy\nTough.' }] })
+
+  await phone.page.goto(`/run/${older}`)
+  await phone.choose('Shared to my groups')
+  await expect(phone.text('from before you joined')).toBeVisible()
+  await expect(phone.text('To the sea')).toBeHidden()
+})
+
+test('a new badge leaves the route uncovered, and waits through Back and a restart', async ({
+  phone,
+}) => {
+  await phone.beginAsGuest()
+  await phone.record(200)
+  await phone.button('Save').dblclick()
+  const badge = phone.text('You went out, and saved your first route.')
+  await expect(badge).toBeInViewport()
+  const map = await phone.button(/^Map of your route/).boundingBox()
+  expect((await phone.text('A new badge').boundingBox()).y).toBeGreaterThan(map.y + map.height)
+  await phone.back()
+  await phone.page.goto('/badges')
+  await expect(badge).toBeVisible()
+  await phone.tap('Lovely')
+  await phone.page.reload()
+  await expect(phone.text('Earned')).toBeVisible()
+  await expect(badge).toBeHidden()
+})
