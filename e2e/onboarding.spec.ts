@@ -1,7 +1,8 @@
+import { TEXTS } from '../frontend/src/locales/languages'
 import { expect, newEmail, test } from './support/fixtures'
 
 for (const way of ['as a guest', 'with an account'])
-  test(`with everything granted, first launch to recording ${way} takes at most 6 taps`, async ({
+  test(`with everything granted, first launch to recording ${way}, by way of a first outing, takes at most 6 taps`, async ({
     phone,
   }) => {
     let taps = 0
@@ -9,11 +10,65 @@ for (const way of ['as a guest', 'with an account'])
     await phone.context.addInitScript(() =>
       addEventListener('pointerdown', () => window.countTap(), true),
     )
-    await (way === 'as a guest' ? phone.beginAsGuest() : phone.beginWithAccount(newEmail()))
+    await phone.page.goto('/')
+    await (way === 'as a guest' ? phone.tap('Run without an account') : phone.signIn(newEmail()))
+    await phone.tap(/New to running/)
+    await phone.skipOnboarding()
     await phone.start()
     expect(taps).toBeGreaterThan(0)
     expect(taps).toBeLessThanOrEqual(6)
   })
+
+for (const [point, outing, rhythm, card] of [
+  ['New to running', 'A first time out', 'mostly walking', 'Your first time out'],
+  ['Coming back', 'An easy way back', 'mostly walking', 'Easing back in'],
+  ['Looking for something calmer', 'A quieter run', 'mostly jogging', 'Just you and the route'],
+])
+  test(`“${point}” leads to a first outing that suits it, whose choices hold`, async ({
+    phone,
+  }) => {
+    await phone.page.goto('/')
+    await phone.tap('Run without an account')
+    await phone.button(new RegExp(point)).dblclick()
+    await expect(phone.page.getByRole('heading', { name: outing })).toBeVisible()
+    await expect(phone.page.getByRole('radio', { checked: true })).toHaveText([
+      'No cues',
+      'All of them',
+    ])
+    await expect(phone.page.getByRole('radio').last()).toBeInViewport({ ratio: 1 })
+    await phone.choose('With cues')
+    await phone.choose('Quiet ones')
+    await phone.skipOnboarding()
+    await expect(phone.text(card)).toBeVisible()
+    await expect(phone.button(`Cues: ${rhythm}`)).toBeVisible()
+    await phone.start()
+    await expect(phone.figure('distance')).toBeVisible()
+    await expect(phone.text(/pace|calories/i)).toHaveCount(0)
+  })
+
+for (const [language, { app, daily }] of Object.entries(TEXTS))
+  test(`the longest daily message is whole on the first Home of a small phone: ${language}`, async ({
+    newPhone,
+  }) => {
+    const phone = await newPhone({ locale: language, viewport: { width: 320, height: 568 } })
+    const longest = daily.reduce((a, b) => (b.length > a.length ? b : a))
+    await phone.context.clock.setSystemTime(
+      Date.UTC(2027, 0, daily.length + daily.indexOf(longest), 12),
+    )
+    await phone.page.goto('/')
+    await phone.page.getByRole('button').last().click()
+    for (let step = 0; step < 3; step++) await phone.tap(app.common.continue)
+    await expect(phone.text(longest)).toBeInViewport({ ratio: 1 })
+    await expect(phone.text(app.home.empty)).toBeInViewport({ ratio: 1 })
+  })
+
+test('Home does not speak of a first run during it', async ({ phone }) => {
+  await phone.beginAsGuest()
+  await phone.start()
+  await phone.back()
+  await expect(phone.button('Back to your run')).toBeVisible()
+  await expect(phone.text(/first run|first time|to begin/)).toHaveCount(0)
+})
 
 test('with everything skipped, location is asked for at Start and not before', async ({
   newPhone,
@@ -62,25 +117,38 @@ test('a restart halfway keeps the step and the answers, and Back keeps them too'
   await expect(phone.field('Weight')).toHaveValue('155.43')
 })
 
-test('the first saved run is celebrated, and a return after a break is welcomed', async ({
+test('an outing brings a thought, and a return after a break leads with what is still theirs', async ({
   phone,
 }) => {
   await phone.beginAsGuest()
+  await phone.tap('Put this away')
   await phone.record(200)
-  await expect(phone.text('You showed up.')).toBeVisible()
-  await expect(phone.text('Private means only you.')).toBeVisible()
   await phone.save()
   await phone.back()
   await expect(phone.text('1 week of showing up')).toBeVisible()
+  await expect(phone.text('You may feel it tomorrow')).toBeVisible()
+  await phone.tap('Put this away')
 
-  const returnAfter = (days) =>
-    phone.context.clock.fastForward(days * 86_400_000).then(() => phone.page.reload())
-  await returnAfter(12)
-  await expect(phone.button('Start')).toBeVisible()
-  await expect(phone.text('Good to see you')).toBeHidden()
-  await returnAfter(3)
-  await expect(phone.text('Good to see you')).toBeVisible()
-  await expect(phone.text(/streak|weeks|since|days ago/)).toHaveCount(0)
+  async function returnAfter(days) {
+    await phone.context.clock.fastForward(days * 86_400_000)
+    await phone.page.reload()
+    await expect(phone.button('Start')).toBeVisible()
+  }
+  await returnAfter(6)
+  await expect(phone.text(/Good to see you|You may feel it/)).toHaveCount(0)
+  await returnAfter(9)
+  await expect(phone.text('Your outing is still here')).toBeInViewport()
+  await expect(phone.page.getByTestId('your-map-card')).toBeInViewport()
+  await expect(phone.text('0 runs this week')).toBeVisible()
+  await expect(phone.text(/streak|days ago|to begin/)).toHaveCount(0)
+  await expect(phone.text('Easing back in')).toBeVisible()
+  await phone.tap('Put this away')
+  await returnAfter(1)
+  await expect(phone.text('Easing back in')).toBeHidden()
+
+  await phone.tab('Profile')
+  await phone.tap(/For the first weeks/)
+  await expect(phone.text('You may feel it tomorrow')).toBeVisible()
 })
 
 test('language and units follow the device', async ({ newPhone }) => {

@@ -36,7 +36,7 @@ export const NO_CUES: CueSettings = {
 const NAMED_RHYTHMS = {
   none: null,
   mostlyWalking: { warmUp: 300, jog: 30, walk: 120 },
-  halfAndHalf: { warmUp: 300, jog: 90, walk: 90 },
+  halfAndHalf: { warmUp: 300, jog: 120, walk: 120 },
   mostlyJogging: { warmUp: 300, jog: 240, walk: 60 },
 }
 

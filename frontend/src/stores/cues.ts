@@ -4,13 +4,14 @@ import { playCue } from '../recording/cuePlayer'
 import { onRunCuesChange, readRunCues } from '../storage/cues'
 import { storedCueSettings } from '../storage/preferences'
 import { useLiveRun } from './liveRun'
+import { toastIfNotStored } from './toastIfNotStored'
 import { useStoredValue } from './useStoredValue'
 
 export const useCueSettings = () => useStoredValue(storedCueSettings)
 
-export function updateCueSettings(changes: Partial<CueSettings>) {
-  storedCueSettings.update((settings) => ({ ...settings, ...changes }))
-}
+export const updateCueSettings = toastIfNotStored((changes: Partial<CueSettings>) =>
+  storedCueSettings.update((settings) => ({ ...settings, ...changes })),
+)
 
 export function useCuesMuted() {
   const runId = useLiveRun(({ status }) => status?.id)

@@ -4,6 +4,7 @@ import { storedDismissedThoughts } from '../storage/thoughts'
 import { updateOnboarding, useOnboarding } from './profile'
 import { useRunIndex } from './runs'
 import { useToday } from './today'
+import { toastIfNotStored } from './toastIfNotStored'
 import { useStoredValue } from './useStoredValue'
 
 /** The one thought that Home offers now, if any, and how to put it away. */
@@ -19,12 +20,15 @@ export function useThought() {
       ? null
       : {
           name: `easingIn.${startingPoint ?? 'new'}` as const,
-          dismiss: () => updateOnboarding({ firstRunCardDismissed: true }),
+          dismiss: toastIfNotStored(() => updateOnboarding({ firstRunCardDismissed: true })),
         }
 
   const afterBreak = isAfterBreak(latest, today)
   const name = afterBreak ? ('easingIn.returning' as const) : thoughtAfter(runs, deviceTimeZone())
   const key = afterBreak ? latest.day : name
   if (!name || !key || dismissed.includes(key)) return null
-  return { name, dismiss: () => storedDismissedThoughts.write([...dismissed, key]) }
+  return {
+    name,
+    dismiss: toastIfNotStored(() => storedDismissedThoughts.write([...dismissed, key])),
+  }
 }

@@ -97,9 +97,9 @@ const Night = () => (
 )
 
 function sceneAt(hour: number) {
-  if (hour < 5 || hour >= 21) return { sky: 'nightSky', Drawing: Night } as const
+  if (hour < 5 || hour >= 22) return { sky: 'nightSky', Drawing: Night } as const
   if (hour < 12) return { sky: 'sky', Drawing: Morning } as const
-  if (hour < 18) return { sky: 'daySky', Drawing: Afternoon } as const
+  if (hour < 19) return { sky: 'daySky', Drawing: Afternoon } as const
   return { sky: 'eveningSky', Drawing: Evening } as const
 }
 

@@ -11,16 +11,20 @@ export const cues = {
   },
   rhythm: {
     title: 'Rhythm',
-    none: 'Go by feel',
+    none: 'No cues',
     mostlyWalking: 'Mostly walking',
     halfAndHalf: 'Half and half',
     mostlyJogging: 'Mostly jogging',
     own: 'My own lengths',
     lengths: 'Jog {{jog}}, walk {{walk}}',
-    warmUp: 'It begins with a walk of {{length}}, and goes on until you finish.',
+    warmUp: 'After a walk of {{length}} to warm up.',
   },
   own: { warmUp: 'First walk', jog: 'Each jog', walk: 'Each walk' },
-  turnHome: { title: 'Turn for home', off: 'Off' },
+  turnHome: {
+    title: 'Turn for home',
+    off: 'Off',
+    hint: 'One reminder, once you have been out this long.',
+  },
   output: {
     title: 'How cues reach you',
     voice: 'Voice',

@@ -38,7 +38,8 @@ export const onboarding = {
         'See your route on a map.',
       ],
     },
-    cues: 'Cues for when to jog and walk',
+    withCues: 'With cues',
+    cuesHint: 'A voice says when: {{turns}}. You can change this beside Start.',
   },
   about: { title: 'A little about you', body: 'You can change any of this later.' },
   ready: {

@@ -20,7 +20,7 @@ export const thoughts = {
     },
   },
   soreLegs: {
-    title: 'Your legs may have news tomorrow',
+    title: 'You may feel it tomorrow',
     body: 'Many people feel stiff a day or two after something new. Take the stairs gently, and go again when you feel like it.',
   },
   easyPace: {

@@ -11,16 +11,20 @@ export const cues = {
   },
   rhythm: {
     title: 'Cómo alternar',
-    none: 'A mi aire',
+    none: 'Sin avisos',
     mostlyWalking: 'Sobre todo caminar',
     halfAndHalf: 'Mitad y mitad',
     mostlyJogging: 'Sobre todo trotar',
     own: 'Mis propios tiempos',
     lengths: 'Trota {{jog}}, camina {{walk}}',
-    warmUp: 'Empieza con {{length}} caminando y sigue hasta que termines.',
+    warmUp: 'Tras caminar {{length}} para entrar en calor.',
   },
   own: { warmUp: 'Paseo inicial', jog: 'Cada trote', walk: 'Cada paseo' },
-  turnHome: { title: 'Volver a casa', off: 'Sin aviso' },
+  turnHome: {
+    title: 'Volver a casa',
+    off: 'Sin aviso',
+    hint: 'Un solo aviso, cuando lleves este tiempo fuera.',
+  },
   output: {
     title: 'Cómo te llegan',
     voice: 'Voz',

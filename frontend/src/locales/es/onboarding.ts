@@ -38,7 +38,8 @@ export const onboarding = {
         'Mira tu ruta en un mapa.',
       ],
     },
-    cues: 'Avisos para trotar y caminar',
+    withCues: 'Con avisos',
+    cuesHint: 'Una voz te dice cuándo: {{turns}}. Puedes cambiarlo junto a Empezar.',
   },
   about: { title: 'Un poco sobre ti', body: 'Puedes cambiar todo esto más adelante.' },
   ready: {

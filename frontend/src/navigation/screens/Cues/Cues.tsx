@@ -67,6 +67,11 @@ export function Cues() {
           value={turnHomeAfter}
           onChange={(length) => updateCueSettings({ turnHomeAfter: length })}
         />
+        <AppText variant="small" tone="muted">
+          {t('cues.turnHome.hint')}
+        </AppText>
+      </Card>
+      <Card>
         <Choice
           label={t('cues.output.title')}
           options={OUTPUTS}

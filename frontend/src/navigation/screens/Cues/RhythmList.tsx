@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText'
 import { Icon } from '../../../components/Icon'
 import { updateCueSettings, useCueSettings } from '../../../stores/cues'
 import { TOUCH_TARGET, useLargeText, usePalette } from '../../../theme'
-import { formatLength } from './words'
+import { describeTurns } from './words'
 
 /** Two rounds in proportion, with jogging in orange. */
 function Pattern({ jog, walk }: Lengths) {
@@ -51,10 +51,7 @@ export function RhythmList() {
               <AppText variant="strong">{t(`cues.rhythm.${rhythm}`)}</AppText>
               {lengths && (
                 <AppText variant="small" tone="muted">
-                  {t('cues.rhythm.lengths', {
-                    jog: formatLength(lengths.jog),
-                    walk: formatLength(lengths.walk),
-                  })}
+                  {describeTurns(lengths)}
                 </AppText>
               )}
             </View>

@@ -1,6 +1,7 @@
-import { hasCues, type CueSettings } from '@relaxed/core/cues/settings'
+import { hasCues, type CueSettings, type Lengths } from '@relaxed/core/cues/settings'
 import { i18n } from '../../../locales/i18n'
 
+/** A number stays on the same line as its unit. */
 export function formatLength(length: number): string {
   const [minutes, seconds] = [Math.floor(length / 60), length % 60]
   return [
@@ -9,7 +10,11 @@ export function formatLength(length: number): string {
   ]
     .filter(Boolean)
     .join(' ')
+    .replace(/(\d) /g, '$1\u00a0')
 }
+
+export const describeTurns = ({ jog, walk }: Lengths) =>
+  i18n.t('cues.rhythm.lengths', { jog: formatLength(jog), walk: formatLength(walk) })
 
 /** What is chosen, in a few words. */
 export function describeCues(settings: CueSettings): string {

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { Page } from '../../../components/Page'
+import { RestoreNotice } from '../../../components/Sync/RestoreNotice'
 import { useTextScale } from '../../../device/textScale'
 import { usePhase } from '../../../stores/liveRun'
 import { useRunIndex } from '../../../stores/runs'
+import { useIsRestoring } from '../../../stores/sync'
 import { useThought } from '../../../stores/thoughts'
 import { useToday } from '../../../stores/today'
 import { useLargeText } from '../../../theme'
@@ -27,10 +29,13 @@ export function Home() {
   const phase = usePhase()
   const largeText = useLargeText()
   const roomy = useWindowDimensions().height / useTextScale() > 640
-  const isFirst = !runs.length && !phase
+  // Until a new phone has the account's runs, any count would be false.
+  const isRestoring = useIsRestoring()
+  const isIdle = !phase && !isRestoring
+  const isFirst = isIdle && !runs.length
   // With no run this week or last, the week has only zeros to show, so it goes last.
-  const isBack = runs.length > 0 && progress.weekStreak === 0 && !phase
-  const week = <ThisWeek {...progress} />
+  const isBack = isIdle && runs.length > 0 && progress.weekStreak === 0
+  const week = isRestoring ? <RestoreNotice /> : <ThisWeek {...progress} />
   return (
     <Page
       footer={
@@ -56,7 +61,7 @@ export function Home() {
         </AppText>
       )}
       {!isBack && week}
-      {thought && !phase && <ThoughtCard {...thought} />}
+      {thought && isIdle && <ThoughtCard {...thought} />}
       {isBack ? week : <YourMapCard />}
       <SampleRunButton />
       {largeText && <CueLine />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { WeekStrip } from '../../../components/WeekStrip'
+import { usePhase } from '../../../stores/liveRun'
 import { useRunIndex } from '../../../stores/runs'
 import { useToday } from '../../../stores/today'
 import { GAP } from '../../../theme'
@@ -13,7 +14,8 @@ export function ThisWeek({ weeklyRuns, weekStreak }: { weeklyRuns: number; weekS
   const runs = useRunIndex()
   const weekAgo = addDays(today, -7)
   const recent = runs.filter(({ day }) => day >= weekAgo)
-  const noStreak = t(runs.length ? 'home.freshWeek' : 'home.noStreak')
+  const hasBegun = Boolean(usePhase()) || runs.length > 0
+  const noStreak = t(hasBegun ? 'home.freshWeek' : 'home.noStreak')
   return (
     <View style={styles.week}>
       <WeekStrip today={today} ranOn={(day) => recent.some((run) => run.day === day)} />

@@ -8,30 +8,40 @@ import { Choice } from '../../../components/Form/Choice'
 import { FirstOuting } from '../../../components/Illustrations/FirstOuting'
 import type { StartingPoint } from '../../../storage/profile'
 import { updateCueSettings, useCueSettings } from '../../../stores/cues'
-import { updateOnboarding, useOnboarding } from '../../../stores/profile'
+import { useOnboarding } from '../../../stores/profile'
 import { FiguresChoice } from '../Cues/FiguresChoice'
 import { HearCueButton } from '../Cues/HearCueButton'
+import { describeTurns } from '../Cues/words'
+import { saveProgress } from './saveProgress'
 import { StepFrame } from './StepFrame'
 
 const SUGGESTED_RHYTHMS = {
   new: 'mostlyWalking',
-  returning: 'halfAndHalf',
+  returning: 'mostlyWalking',
   calmer: 'mostlyJogging',
 } satisfies Record<StartingPoint, Rhythm>
 
 function CuesChoice({ startingPoint }: { startingPoint: StartingPoint }) {
   const { t } = useTranslation()
   const settings = useCueSettings()
-  const offered = lengthsOf(settings) ? settings.rhythm : SUGGESTED_RHYTHMS[startingPoint]
+  const offered = settings.rhythm === 'none' ? SUGGESTED_RHYTHMS[startingPoint] : settings.rhythm
+  const lengths = lengthsOf({ ...settings, rhythm: offered })
   return (
-    <View>
+    <View style={styles.cues}>
       <Choice
-        label={t('onboarding.firstOuting.cues')}
+        label={t('cues.title')}
         options={[offered, 'none'] as const}
-        labelOf={(rhythm) => t(`cues.rhythm.${rhythm}`)}
+        labelOf={(rhythm) =>
+          t(rhythm === 'none' ? 'cues.rhythm.none' : 'onboarding.firstOuting.withCues')
+        }
         value={settings.rhythm}
         onChange={(rhythm) => updateCueSettings({ rhythm })}
       />
+      <AppText variant="small" tone="muted">
+        {t('onboarding.firstOuting.cuesHint', {
+          turns: lengths && describeTurns(lengths).toLowerCase(),
+        })}
+      </AppText>
       <HearCueButton kind="quiet" />
     </View>
   )
@@ -46,11 +56,11 @@ export function FirstOutingStep() {
     <StepFrame
       step={1}
       title={t(`onboarding.firstOuting.${startingPoint}.title`)}
-      onBack={() => updateOnboarding({ step: 'startingPoint' })}
+      onBack={() => saveProgress({ step: 'startingPoint' })}
       footer={
         <ActionButton
           label={t('common.continue')}
-          onPress={() => updateOnboarding({ step: 'about' })}
+          onPress={() => saveProgress({ step: 'about' })}
         />
       }
     >
@@ -79,5 +89,6 @@ const styles = StyleSheet.create({
   steps: { paddingHorizontal: 16, paddingVertical: 12, gap: 4 },
   step: { flexDirection: 'row', alignItems: 'baseline', gap: 10 },
   words: { flex: 1 },
+  cues: { gap: 6 },
   choices: { gap: 0, paddingVertical: 12 },
 })

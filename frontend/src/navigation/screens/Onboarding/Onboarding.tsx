@@ -5,36 +5,37 @@ import { ProfileForm } from '../../../components/Form/ProfileForm'
 import { Notice } from '../../../components/Notice'
 import { PermissionList } from '../../../components/PermissionList'
 import { Section } from '../../../components/Section'
-import {
-  profileTextOf,
-  saveProfileText,
-  updateOnboarding,
-  useOnboarding,
-  useProfile,
-} from '../../../stores/profile'
-import { backToWelcome } from '../../../stores/session'
+import { profileTextOf, saveProfileText, useOnboarding, useProfile } from '../../../stores/profile'
+import { backToWelcome } from '../../../stores/account'
+import { toastIfNotStored } from '../../../stores/toastIfNotStored'
+import { useLargeText } from '../../../theme'
 import { FirstOutingStep } from './FirstOutingStep'
+import { saveProgress } from './saveProgress'
 import { StartingPoints } from './StartingPoints'
 import { StepFrame } from './StepFrame'
 
 function StartingPointStep() {
   const { t } = useTranslation()
   const { startingPoint } = useOnboarding()
+  // With large text a fixed button would be in view long before the choices that it skips.
+  const largeText = useLargeText()
+  const skip = (
+    <ActionButton
+      kind="second"
+      label={t('common.continue')}
+      onPress={() => saveProgress({ step: startingPoint ? 'firstOuting' : 'about' })}
+    />
+  )
   return (
     <StepFrame
       step={1}
       title={t('onboarding.startingPoint.title')}
       body={t('onboarding.startingPoint.body')}
       onBack={backToWelcome}
-      footer={
-        <ActionButton
-          kind="second"
-          label={t('common.continue')}
-          onPress={() => updateOnboarding({ step: startingPoint ? 'firstOuting' : 'about' })}
-        />
-      }
+      footer={!largeText && skip}
     >
       <StartingPoints />
+      {largeText && skip}
     </StepFrame>
   )
 }
@@ -49,17 +50,17 @@ function AboutStep() {
       title={t('onboarding.about.title')}
       body={t('onboarding.about.body')}
       onBack={() =>
-        updateOnboarding({ step: onboarding.startingPoint ? 'firstOuting' : 'startingPoint' })
+        saveProgress({ step: onboarding.startingPoint ? 'firstOuting' : 'startingPoint' })
       }
     >
       <ProfileForm
         initial={initial}
         submitLabel={t('common.continue')}
-        onType={(typed) => updateOnboarding({ typed })}
-        onSubmit={(typed) => {
+        onType={(typed) => saveProgress({ typed })}
+        onSubmit={toastIfNotStored((typed) => {
           saveProfileText(typed)
-          updateOnboarding({ step: 'ready', typed: null })
-        }}
+          saveProgress({ step: 'ready', typed: null })
+        })}
       />
     </StepFrame>
   )
@@ -69,14 +70,11 @@ function ReadyStep({ alone }: { alone: boolean }) {
   const { t } = useTranslation()
   return (
     <StepFrame
-      {...(!alone && { step: 3, onBack: () => updateOnboarding({ step: 'about' }) })}
+      {...(!alone && { step: 3, onBack: () => saveProgress({ step: 'about' }) })}
       title={t('onboarding.ready.title')}
       body={t('onboarding.ready.promise')}
       footer={
-        <ActionButton
-          label={t('common.continue')}
-          onPress={() => updateOnboarding({ step: 'done' })}
-        />
+        <ActionButton label={t('common.continue')} onPress={() => saveProgress({ step: 'done' })} />
       }
     >
       <Notice icon="battery-half-outline" text={t('onboarding.ready.battery')} />

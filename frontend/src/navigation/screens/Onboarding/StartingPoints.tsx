@@ -4,10 +4,10 @@ import { AppText } from '../../../components/AppText'
 import { Card } from '../../../components/Card'
 import { Illustration } from '../../../components/Illustrations/Illustration'
 import { STARTING_POINTS } from '../../../storage/profile'
-import { updateOnboarding } from '../../../stores/profile'
 import { useLargeText } from '../../../theme'
+import { saveProgress } from './saveProgress'
 
-const PICTURE_SIZE = 132
+const PICTURE_HEIGHT = 140
 
 /** One tap both chooses and goes on. */
 export function StartingPoints() {
@@ -17,11 +17,11 @@ export function StartingPoints() {
     <Card flush key={startingPoint}>
       <Pressable
         role="button"
-        onPress={() => updateOnboarding({ startingPoint, step: 'firstOuting' })}
+        onPress={() => saveProgress({ startingPoint, step: 'firstOuting' })}
         style={({ pressed }) => [!stacked && styles.row, pressed && styles.pressed]}
       >
         <View style={!stacked && styles.picture}>
-          <Illustration square picture={startingPoint} height={PICTURE_SIZE} />
+          <Illustration square picture={startingPoint} height={PICTURE_HEIGHT} />
         </View>
         <View style={[styles.words, !stacked && styles.beside]}>
           <AppText variant="strong">{t(`onboarding.startingPoint.${startingPoint}.title`)}</AppText>
@@ -36,7 +36,7 @@ export function StartingPoints() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  picture: { width: '40%' },
+  picture: { width: '44%' },
   words: { gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
   beside: { flex: 1 },
   pressed: { opacity: 0.7 },

@@ -1,0 +1,136 @@
+import {
+  jog,
+  move,
+  openAsGuest,
+  recorder,
+  setAppState,
+  settle,
+  shows,
+  startProcess,
+  tap,
+} from '../../testing/app'
+import { currentPhone as phone } from '../../testing/phone'
+import { callTask, moveFor } from '../../testing/sensors'
+import { TEXTS } from '../locales/languages'
+
+const SHORT_TURNS = { rhythm: 'own', own: { warmUp: 60, jog: 30, walk: 30 } }
+let startedAt
+
+const vibrations = () =>
+  require('react-native').Vibration.vibrate.mock.calls.map(([pattern]) => pattern)
+const kindOf = ({ text, language }) =>
+  Object.entries(TEXTS[language].app.cues.lines).find(([, lines]) => lines.includes(text))[0]
+const kinds = () => phone().spoken.map(kindOf)
+const choose = (settings) =>
+  require('../storage/preferences').storedCueSettings.update((chosen) => ({
+    ...chosen,
+    ...settings,
+  }))
+
+/** A run in a locked phone, in a process that has never had a screen. */
+async function startWithoutScreens(settings) {
+  await startProcess()
+  choose(settings)
+  await setAppState('active')
+  startedAt = Date.now()
+  await settle(() => recorder().start())
+  await setAppState('background')
+}
+
+test('cues come from the location task, on time and over music, which then comes back', async () => {
+  await startWithoutScreens(SHORT_TURNS)
+  await move(130)
+  expect(kinds()).toEqual(['warmUp', 'jog', 'walk', 'jog'])
+  const lateness = phone().spoken.map(({ at }, i) => (at - startedAt) / 1000 - [2, 60, 90, 120][i])
+  for (const seconds of lateness)
+    expect(seconds >= 0 && seconds <= (phone().os === 'ios' ? 1 : 6)).toBe(true)
+  expect([phone().spoken.every(({ musicLowered }) => musicLowered), phone().musicLowered]).toEqual([
+    true,
+    false,
+  ])
+  expect(vibrations().slice(0, 2)).toEqual(
+    phone().os === 'ios'
+      ? [[0], [0, 700]]
+      : [
+          [0, 400],
+          [0, 400, 300, 400],
+        ],
+  )
+})
+
+test('after minutes without a delivery, only the present turn is given', async () => {
+  await startWithoutScreens(SHORT_TURNS)
+  await move(10)
+  await settle(async () => {
+    await moveFor(218, { silent: true })
+    await moveFor(6)
+  })
+  expect(kinds()).toEqual(['warmUp', 'walkNow'])
+})
+
+test('fixes that were held back and come all at once give no backlog', async () => {
+  await startWithoutScreens(SHORT_TURNS)
+  await move(10)
+  await settle(async () => {
+    const from = Date.now()
+    jest.setSystemTime(from + 205_000)
+    const coords = { latitude: phone().place.lat, longitude: phone().place.lon, accuracy: 5 }
+    for (let second = 5; second <= 205; second += 5)
+      await callTask({ locations: [{ timestamp: from + second * 1000, coords }] })
+  })
+  expect(kinds()).toEqual(['warmUp', 'walk'])
+})
+
+test.each(['failing', 'dead'])(
+  'a %s voice disturbs neither the run, the vibration nor the music',
+  async (voice) => {
+    phone().voice = voice
+    await startWithoutScreens(SHORT_TURNS)
+    await jog(250)
+    await settle(undefined, 10_000)
+    expect(recorder().readout().distanceM).toBeGreaterThan(225)
+    expect([phone().spoken, vibrations().length, phone().musicLowered]).toEqual([[], 3, false])
+  },
+)
+
+test('a restart repeats nothing, and Finish stops a line halfway', async () => {
+  phone().language = 'es'
+  await startWithoutScreens({ ...SHORT_TURNS, output: 'voice' })
+  await move(70)
+  await startProcess()
+  phone().voice = 'talking'
+  await move(27)
+  expect([kinds(), phone().spoken[0].language, vibrations()]).toEqual([
+    ['warmUp', 'jog', 'walk'],
+    'es',
+    [],
+  ])
+  expect(phone().musicLowered).toBe(true)
+  await settle(() => void recorder().finish())
+  expect(phone().musicLowered).toBe(false)
+  await settle(undefined, 120_000)
+  expect(kinds()).toHaveLength(3)
+})
+
+test('a full phone repeats no cue, and vibration alone says nothing', async () => {
+  await startWithoutScreens({ ...SHORT_TURNS, output: 'vibration' })
+  phone().diskFull = true
+  await move(100)
+  expect([phone().spoken, vibrations().length]).toEqual([[], 3])
+})
+
+test('one tap mutes voice and vibration and leaves the word, and a full phone says a choice was not kept', async () => {
+  await openAsGuest(() => choose(SHORT_TURNS))
+  await tap('Start')
+  await move(10)
+  await tap('Mute cues')
+  await move(55)
+  expect([kinds(), vibrations().length, shows('Gentle jog')]).toEqual([['warmUp'], 1, true])
+  await tap('Unmute cues')
+  await move(1)
+  expect(kinds()).toEqual(['warmUp', 'jogNow'])
+
+  phone().diskFull = true
+  await tap('Hide pace and calories')
+  expect([shows(/free some space and try again/), shows('Current pace')]).toEqual([true, true])
+})
