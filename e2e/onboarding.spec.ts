@@ -46,7 +46,7 @@ for (const [point, outing, rhythm, card] of [
     await expect(phone.text(/pace|calories/i)).toHaveCount(0)
   })
 
-for (const [language, { app, daily }] of Object.entries(TEXTS))
+for (const [language, { app, dailyMessages: daily }] of Object.entries(TEXTS))
   test(`the longest daily message is whole on the first Home of a small phone: ${language}`, async ({
     newPhone,
   }) => {
