@@ -2,10 +2,12 @@ import type { BadgeCode } from '@relaxed/core/badges'
 import { countProblems } from '@relaxed/core/files/importReport'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '../../../components/AppText'
+import { badgeWords } from '../../../components/badgeWords'
 import { Card } from '../../../components/Card'
 import { Notice } from '../../../components/Notice'
 import { Row } from '../../../components/Row'
 import { Section } from '../../../components/Section'
+import { useProfile } from '../../../stores/profile'
 import type { ImportResult } from '../../../services/files/importRuns'
 
 const LEFT_OUT = ['alreadyHere', 'notOnFoot', 'skippedPoints'] as const
@@ -17,6 +19,7 @@ interface Props {
 
 export function ImportReportRows({ report, badges }: Props) {
   const { t } = useTranslation()
+  const { units } = useProfile()
   const { added, stopped, isFull, problems } = report
   const leftOut = LEFT_OUT.filter((outcome) => report[outcome])
   return (
@@ -35,7 +38,7 @@ export function ImportReportRows({ report, badges }: Props) {
           icon="ribbon-outline"
           text={t('files.report.badges', {
             count: badges.length,
-            titles: badges.map((code) => t(`badges.title.${code}`)).join(', '),
+            titles: badges.map((code) => badgeWords(code, units).title).join(', '),
           })}
         />
       )}

@@ -1,2 +1,0 @@
-export { exportRun, fileNameOf } from './files/exportRun'
-export const importPickedFile = async () => null
