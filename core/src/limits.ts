@@ -8,7 +8,6 @@ export const LIMITS = {
   challengeTitle: 60,
   pointsPerRun: 100_000,
   requestBytes: 16 * MEGABYTE,
-  gpxBytes: 25 * MEGABYTE,
   trackFileBytes: 25 * MEGABYTE,
   archiveBytes: 2048 * MEGABYTE,
   filesPerArchive: 20_000,
