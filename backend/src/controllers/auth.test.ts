@@ -1,3 +1,4 @@
+import { keyedHash } from '../security/secrets'
 import { startApi } from '../testing/harness'
 
 const email = 'runner@example.org'
@@ -80,4 +81,25 @@ test('an expired token says so, and signing out ends both tokens', async () => {
   await call('POST /auth/sign-out', tokens)
   expect(await me()).toBe('token_invalid')
   expect((await refresh(tokens.refreshToken)).status).toBe(401)
+})
+
+test('a token rotated since a backup works on the restored server, unless it was altered', async () => {
+  const { api, signIn, refresh, dump } = await start()
+  let token = (await signIn()).tokens.refreshToken
+  const [backedUp] = (await dump()).sessions
+  const inBackup = token
+  for (let i = 0; i < 3; i++) token = (await refresh(token)).body.refreshToken
+  await api.db.updateTable('sessions').set(backedUp).execute()
+  expect((await refresh(token.replace('.3.', '.4.'))).status).toBe(401)
+  expect((await refresh(token)).status).toBe(200)
+  expect((await refresh(inBackup)).status).toBe(401)
+})
+
+test('a refresh token issued by release 1.0.0 still rotates', async () => {
+  const { api, signIn, refresh } = await start()
+  const old = (await signIn()).tokens.refreshToken.split('.').slice(0, 3).join('.')
+  const tokenHash = keyedHash(api.secret, 'refresh', old)
+  await api.db.updateTable('sessions').set({ tokenHash }).execute()
+  expect((await refresh((await refresh(old)).body.refreshToken)).status).toBe(200)
+  expect((await refresh(old)).status).toBe(401)
 })

@@ -5,8 +5,6 @@ import { inTransaction } from '../db/transaction'
 import { receiptFor } from '../security/receipts'
 import * as tokens from '../security/tokens'
 
-export { requestCode, verify } from './signIn'
-
 async function deadSession(api: Api, { userId }: tokens.Bearer) {
   if (!(await wasDeleted(api.db, userId))) return tokens.invalidToken()
   const { code, message } = accountDeleted()

@@ -1,3 +1,4 @@
+import { up as migrateAccounts } from '../db/migrations/003-accounts'
 import { keepHouse } from '../jobs/housekeeping'
 import { startApi } from '../testing/harness'
 
@@ -11,6 +12,7 @@ test('the profile takes any of its fields, counting code points', async () => {
   })
   for (const bad of [
     { displayName: ' ' },
+    { displayName: '\u200b\u3164' },
     { displayName: 'x'.repeat(31) },
     { weightKg: -1 },
     { messageTime: '24:00' },
@@ -18,6 +20,49 @@ test('the profile takes any of its fields, counting code points', async () => {
   ])
     expect((await runner.call('PATCH /me', bad)).status).toBe(400)
   expect(await runner.ok('PATCH /me', {})).toMatchObject(changes)
+})
+
+test('an edit that arrives late does not undo a later one, field by field', async () => {
+  const { signIn, clock } = await startApi()
+  const runner = await signIn('Later')
+  const editedAt = { displayName: clock.now - 1, weightUnit: clock.now - 1 }
+  expect(
+    await runner.ok('PATCH /me', { displayName: 'Earlier', weightUnit: 'lb', editedAt }),
+  ).toMatchObject({ displayName: 'Later', weightUnit: 'lb' })
+  expect(await runner.ok('PATCH /me', { displayName: null })).toMatchObject({
+    hasName: false,
+    onboarded: true,
+  })
+})
+
+test('the default name that release 1.0.0 stored, and an invisible one, become no name', async () => {
+  const { api, signIn } = await startApi()
+  const names = ['Runner', '\u200b', 'Early bird', null]
+  const runners = []
+  for (const displayName of names) {
+    runners.push(await signIn())
+    const row = api.db.updateTable('users').where('id', '=', runners.at(-1).id)
+    await row.set({ displayName, editedAt: null }).execute()
+  }
+  await migrateAccounts(api.db)
+  await migrateAccounts(api.db)
+  expect(await Promise.all(runners.map((runner) => runner.ok('GET /me')))).toMatchObject([
+    { hasName: false, onboarded: true },
+    { hasName: false, onboarded: true },
+    { hasName: true, onboarded: true },
+    { hasName: false, onboarded: false },
+  ])
+})
+
+test('only a true receipt deletes an account', async () => {
+  const { call, signIn } = await startApi()
+  const [gone, other] = [await signIn(), await signIn()]
+  await gone.ok('POST /me/deletion')
+  const { receipt } = (await gone.call('GET /me')).body
+  const receipts = [receipt, `${receipt}x`, other.id, other.tokens.accessToken, '']
+  const { body } = await call('POST /auth/deletions', { receipts, userIds: [gone.id, other.id] })
+  expect(body).toEqual({ deleted: [gone.id] })
+  expect(Buffer.from(receipt.split('.')[3], 'base64url').toString()).not.toContain(gone.id)
 })
 
 test('badges from two phones are joined and never lost', async () => {

@@ -54,5 +54,3 @@ export async function mergeBadges({ db }: Api, userId: string, offered: EarnedBa
     badges: badges.map(({ badgeCode, earnedAt }) => ({ badgeCode, earnedAt: isoOf(earnedAt) })),
   }
 }
-
-export { requestDeletion } from './deletion'

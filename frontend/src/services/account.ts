@@ -7,7 +7,7 @@ import {
   storedFormerAccounts,
 } from '../storage/device'
 import { guestOwner } from '../storage/owner'
-import { readProfileOf, storedOnboarding } from '../storage/profile'
+import { storedOnboarding } from '../storage/profile'
 import { requestCode, verifyCode, type SignIn } from './authService'
 import { checkDeletions, forgetFormerAccount } from './formerAccounts'
 import { addGuestRuns, eraseGuestData } from './guestData'
@@ -53,7 +53,7 @@ export function recoverLostAccounts() {
 
 /** Someone who has a profile is asked only for permissions, and not even that if this phone has. */
 function skipOnboarding(otherOwners: string[]) {
-  const hasAsked = otherOwners.some((owner) => readProfileOf(owner).onboarding?.step === 'done')
+  const hasAsked = otherOwners.some((owner) => storedOnboarding.readOf(owner).step === 'done')
   const step = hasAsked ? 'done' : 'permissionsOnly'
   if (storedOnboarding.read().step === 'startingPoint')
     storedOnboarding.update((onboarding) => ({ ...onboarding, step }))

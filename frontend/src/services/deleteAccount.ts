@@ -64,9 +64,12 @@ export async function deleteAccount() {
   }
 }
 
-/** After a sync that went through: the account lives, so an unanswered request never arrived. */
-export function noteAccountLives() {
-  if (isAsking || !storedAccount.read()?.deletionAsked) return
+/** If a request had no answer and the account turns out to live, says that nothing was deleted. */
+export async function findOutIfDeleted() {
+  const asked = storedAccount.read()?.deletionAsked
+  if (!asked || isAsking) return
+  const deleted = await isDeleted().catch(() => 'unknown')
+  if (deleted || storedAccount.read()?.deletionAsked !== asked) return
   noteAsked(undefined)
   storedAccountNews.write('notDeleted')
 }

@@ -5,12 +5,18 @@ import {
   storedReceipts,
   type Account,
 } from '../storage/device'
+import { deviceStorage } from '../storage/files'
 import { eraseOwner } from '../storage/owner'
 import { postDeletionCheck } from './authService'
 
+export const isFormerAccount = (id: string) =>
+  storedFormerAccounts.read().some((former) => former.id === id)
+
 export function forgetFormerAccount(id: string) {
-  if (storedFormerAccounts.read().some((former) => former.id === id))
-    storedFormerAccounts.update((accounts) => accounts.filter((former) => former.id !== id))
+  if (!isFormerAccount(id)) return
+  storedFormerAccounts.update((accounts) => accounts.filter((former) => former.id !== id))
+  // Otherwise its address would stay in the file.
+  deviceStorage().compact()
 }
 
 export function rememberFormerAccount({ id, email }: Pick<Account, 'id' | 'email'>) {
@@ -22,8 +28,7 @@ export function rememberFormerAccount({ id, email }: Pick<Account, 'id' | 'email
 
 /** Erases what a signed-out account still has here. Any other id is left alone. */
 export function eraseFormerAccount(id: string) {
-  const isFormer = storedFormerAccounts.read().some((former) => former.id === id)
-  if (isFormer && id !== storedAccount.read()?.id) eraseOwner(id)
+  if (isFormerAccount(id) && id !== storedAccount.read()?.id) eraseOwner(id)
   forgetFormerAccount(id)
 }
 

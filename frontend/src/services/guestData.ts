@@ -1,5 +1,5 @@
 import { dayOfRun } from '@relaxed/core/calendar'
-import { eraseOwner, guestOwner, ownerStorage } from '../storage/owner'
+import { eraseOwner, guestOwner, hasData } from '../storage/owner'
 import { readAllRuns } from '../storage/runs'
 import { takeOverRuns } from './takeOver'
 
@@ -10,5 +10,5 @@ export const guestRunDays = () => readAllRuns(guestOwner()).map(dayOfRun).sort()
 export const addGuestRuns = () => takeOverRuns(guestOwner(), { makePrivate: true })
 
 export function eraseGuestData() {
-  if (ownerStorage(guestOwner()).keys('').length) eraseOwner(guestOwner())
+  if (hasData(guestOwner())) eraseOwner(guestOwner())
 }

@@ -8,6 +8,7 @@ import {
   type Account,
   type Ending,
 } from '../storage/device'
+import { deviceStorage } from '../storage/files'
 import { clearGroupCache } from '../storage/groups'
 import { hasUnsentRuns, moveRunsFrom, removeBackedUpRuns } from '../storage/moveRuns'
 import { eraseOwner } from '../storage/owner'
@@ -43,6 +44,9 @@ function goToWelcome() {
   removeSharedFiles()
   storedAsGuest.write(false)
   storedAccount.write(null)
+  storedCodeRequest.write(null)
+  // Otherwise the address would stay in the file.
+  deviceStorage().compact()
   // Offline, the server's session is left to expire: its tokens are gone from here either way.
   endSession().catch(() => {})
 }
@@ -102,6 +106,5 @@ export function leaveDeletedAccount() {
 export function leaveGuest() {
   eraseGuestData()
   goToWelcome()
-  storedCodeRequest.write(null)
   storedAccountNews.write(null)
 }

@@ -1,7 +1,9 @@
 import { storedAccount, storedCodeRequest, storedReceipts } from '../storage/device'
 import { deleteEmptiedFiles } from '../storage/files'
+import { currentOwner, hasData } from '../storage/owner'
+import { storageFileNames } from '../storage/ownerFiles'
 import { recoverLostAccounts } from './account'
-import { checkDeletions } from './formerAccounts'
+import { checkDeletions, isFormerAccount, rememberFormerAccount } from './formerAccounts'
 import { eraseGuestData, guestRunDays } from './guestData'
 import { sync } from './sync/queue'
 import { removeTokens } from './tokens'
@@ -14,6 +16,15 @@ function dropWhatHasExpired() {
   if (request && Date.now() - request.askedAt > ADDRESS_LIFE_MS) storedCodeRequest.write(null)
   const current = storedReceipts.read().filter(({ keepUntil }) => keepUntil > Date.now())
   if (current.length < storedReceipts.read().length) storedReceipts.write(current)
+}
+
+/** Release 1.0.0 kept the files of a signed-out account, but no list of them, nor its address. */
+function findUnlistedAccounts() {
+  for (const name of storageFileNames()) {
+    const id = /^owner\.([\da-f-]{36})$/.exec(name)?.[1]
+    if (id && id !== currentOwner() && !isFormerAccount(id) && hasData(id))
+      rememberFormerAccount({ id, email: '' })
+  }
 }
 
 /** Runs are offered to the account. A name and weight alone are not worth a question. */
@@ -30,6 +41,7 @@ export function tidyUpAfterLastLaunch() {
   for (const step of [
     deleteEmptiedFiles,
     dropWhatHasExpired,
+    findUnlistedAccounts,
     eraseHiddenGuestProfile,
     recoverLostAccounts,
     removeStrayTokens,

@@ -46,7 +46,7 @@ export function createOwnerValue<T>(
   key: string,
   schema: ZodType<T>,
   fallback: () => NoInfer<T>,
-): StoredValue<T> {
+): StoredValue<T> & { readOf(owner: string): T } {
   const { emit, subscribe } = createEmitter()
   const current = createOwnerCache(() => {
     const stored = createStoredValue(ownerStorage, key, schema, fallback)
@@ -60,8 +60,11 @@ export function createOwnerValue<T>(
     update: (change) => current().update(change),
     reload: () => current().reload(),
     subscribe,
+    readOf: (owner) => ownerStorage(owner).read(key, schema) ?? fallback(),
   }
 }
+
+export const hasData = (owner: string) => ownerStorage(owner).keys('').length > 0
 
 export function eraseOwner(owner: string) {
   const isCurrent = owner === currentOwner()

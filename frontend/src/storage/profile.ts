@@ -4,7 +4,7 @@ import { UNITS, unitsForRegion } from '@relaxed/core/units'
 import { WEIGHT_UNITS, weightUnitForRegion } from '@relaxed/core/weight'
 import { z } from 'zod'
 import { deviceRegion } from '../device/locale'
-import { createOwnerValue, ownerStorage } from './owner'
+import { createOwnerValue } from './owner'
 
 const storedProfileSchema = profileSchema.extend({
   weightUnit: profileSchema.shape.weightUnit.default(() => weightUnitForRegion(deviceRegion())),
@@ -63,15 +63,3 @@ export const storedOnboarding = createOwnerValue('onboarding', onboardingSchema,
   typed: null,
   firstRunCardDismissed: false,
 }))
-
-/** The same values of an owner who is not the current one. */
-export function readProfileOf(owner: string) {
-  const storage = ownerStorage(owner)
-  return {
-    profile: storage.read('profile', storedProfileSchema),
-    onboarding: storage.read('onboarding', onboardingSchema),
-    badges: storage.read('badges', earnedBadgesSchema) ?? [],
-  }
-}
-
-export const storedProfileEdits = { read: () => ({}) }

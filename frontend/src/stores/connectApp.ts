@@ -1,7 +1,7 @@
 import { onReconnect } from '../device/connection'
 import { isInFront, onForeground } from '../device/foreground'
 import { followDeviceLanguage } from '../locales/i18n'
-import { noteAccountLives } from '../services/deleteAccount'
+import { findOutIfDeleted } from '../services/deleteAccount'
 import { contactServer, tidyUpAfterLastLaunch } from '../services/startUp'
 import { onSynced } from '../services/sync/queue'
 import { storedAccount } from '../storage/device'
@@ -36,7 +36,7 @@ export function connectApp() {
     ...connectDailyMessage(),
     onForeground(catchUp),
     onReconnect(contactServer),
-    onSynced(noteAccountLives),
+    onSynced(() => findOutIfDeleted().catch(() => {})),
     onOwnerChange(forgetLeftGuestRuns),
     storedAccount.subscribe(settleAccount),
     useLiveRun.subscribe(settleAccount),

@@ -43,7 +43,7 @@ export const server = {
       ],
       'Other companies': [
         'Maps come from Apple or Google, who learn which area the map is showing. The providers of our hosting and e-mail handle data for us.',
-        'If crash reports are switched on in your version of the app, Sentry receives the type of an error, where in the code it happened, and technical details of the app and phone. They hold no location, name or address.',
+        'If crash reports are switched on in your version of the app, Sentry receives the type of an error, where in the code it happened and the app’s version. They hold no location, name or address.',
       ],
       'Keeping and deleting': [
         'Your data is kept until you delete it. In the app you can change your profile, delete any run and download all your data.',

@@ -44,7 +44,7 @@ export const server: typeof english = {
       ],
       'Otras empresas': [
         'Los mapas son de Apple o Google, que saben qué zona muestra el mapa. Nuestros proveedores de alojamiento y de correo tratan datos por encargo nuestro.',
-        'Si tu versión de la app tiene activados los informes de fallos, Sentry recibe el tipo de error, el punto del código donde ocurrió y datos técnicos de la app y del teléfono. No incluyen ubicación, nombre ni correo.',
+        'Si tu versión de la app tiene activados los informes de fallos, Sentry recibe el tipo de error, el punto del código donde ocurrió y la versión de la app. No incluyen ubicación, nombre ni correo.',
       ],
       'Conservación y eliminación': [
         'Tus datos se conservan hasta que los elimines. En la app puedes cambiar tu perfil, eliminar cualquier salida y descargar todos tus datos.',
