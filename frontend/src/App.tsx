@@ -11,7 +11,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { FadeIn, FadeOut } from 'react-native-reanimated'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Toaster } from 'sonner-native'
-import { BadgeCelebration } from './components/BadgeCelebration'
 import { CrashBoundary } from './components/CrashBoundary'
 import { DoubleTapGuard } from './components/DoubleTapGuard'
 import { ICON_FONT } from './components/Icon'
@@ -38,7 +37,6 @@ function Connected() {
   return (
     <>
       <Router />
-      <BadgeCelebration />
       <LeftGuestRuns />
     </>
   )

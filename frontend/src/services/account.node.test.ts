@@ -102,15 +102,15 @@ describe('signing out', () => {
     const { a, b, link, onBoth } = await twoPhones()
     await onBoth(noted('Backed up'), runAt(100))
     link.reply = offline
-    a.addRun(runAt(50), noted('Unsent'))
+    a.addRun(runAt(50), noted('Waiting'))
     a.leaveAccount('signOut')
-    expect(textOnDisk(a.phone).match(/Backed up|Unsent/g)).toEqual(['Unsent'])
+    expect(textOnDisk(a.phone).match(/Backed up|Waiting/g)).toEqual(['Waiting'])
     link.reply = undefined
     await a.checkDeletions()
-    expect(textOnDisk(a.phone)).toContain('Unsent')
+    expect(textOnDisk(a.phone)).toContain('Waiting')
     await b.deleteAccount()
     await a.restart().checkDeletions()
-    expect(textOnDisk(a.phone)).not.toMatch(/Unsent|example\.org/)
+    expect(textOnDisk(a.phone)).not.toMatch(/Waiting|example\.org/)
   })
 
   test('does not wait long for a server that hangs', async () => {

@@ -16,4 +16,4 @@ export const putBadges = (badges: EarnedBadges) =>
   sendSignedIn({ method: 'PUT', url: '/me/badges', data: { badges } }, badgeListSchema)
 
 export const requestDeletion = () =>
-  sendSignedIn({ method: 'POST', url: '/me/deletion' }, deletionSchema)
+  sendSignedIn({ method: 'POST', url: '/me/deletion', data: {} }, deletionSchema)

@@ -1,7 +1,7 @@
 import type { About as Operator } from '@relaxed/core/schemas/about'
-import { openURL } from 'expo-linking'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Linking } from 'react-native'
 import { version } from '../../../../package.json'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
@@ -19,7 +19,7 @@ function Contact() {
   const { t } = useTranslation()
   const [{ about, error }, setAnswer] = useState<{ about?: Operator; error?: string }>({})
   const write = useAction(
-    (address: string) => openURL(`mailto:${address}`),
+    (address: string) => Linking.openURL(`mailto:${address}`),
     () => t('profile.about.cannotOpen', { address: about?.contactEmail }),
   )
   useEffect(() => {

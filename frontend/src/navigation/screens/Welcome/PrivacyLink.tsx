@@ -1,5 +1,5 @@
-import { openURL } from 'expo-linking'
 import { useTranslation } from 'react-i18next'
+import { Linking } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { FieldError } from '../../../components/Form/FieldError'
 import { useAction } from '../../../components/useAction'
@@ -8,7 +8,11 @@ import { privacyUrl } from '../../../services/aboutService'
 export function PrivacyLink() {
   const { t } = useTranslation()
   const url = privacyUrl()
-  const open = useAction(openURL, () => t('profile.about.cannotOpen', { address: url }))
+  // In a browser, expo-linking would leave the page, and with it a run in progress.
+  const open = useAction(
+    (to: string) => Linking.openURL(to),
+    () => t('profile.about.cannotOpen', { address: url }),
+  )
   if (!url) return null
   return (
     <>
