@@ -19,8 +19,11 @@ export const Pedometer = {
   },
   watchStepCount(listener) {
     let baseline
-    return listen(phone.process.steps, (total) =>
-      listener({ steps: total - (baseline ??= total - 1) }),
+    const report = (total) => listener({ steps: total - (baseline ??= total - 1) })
+    // The sensor reports its total as soon as it is registered.
+    void Promise.resolve().then(
+      () => phone.process.steps.has(report) && report(phone.stepTimes.length),
     )
+    return listen(phone.process.steps, report)
   },
 }

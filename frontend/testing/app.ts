@@ -81,7 +81,7 @@ export async function openApp(prepare = () => {}) {
 /** Android alone: the screens and the step sensor go, and the service keeps the process alive. */
 export async function swipeAway() {
   await setAppState('background')
-  screens.cleanup()
+  await screens.cleanupAsync()
   currentPhone().process.steps.clear()
 }
 
@@ -94,7 +94,7 @@ export async function openSwipedApp() {
 /** Opens the app as someone who has been through onboarding without an account. */
 export function openAsGuest(prepare = () => {}) {
   return openApp(() => {
-    require('../src/stores/session').runAsGuest()
+    require('../src/stores/account').runAsGuest()
     require('../src/stores/profile').updateOnboarding({ step: 'done' })
     return prepare()
   })

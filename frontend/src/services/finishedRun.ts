@@ -4,10 +4,9 @@ import { trimRun } from '@relaxed/core/route/trim'
 import type { Recording } from '@relaxed/core/schemas/run'
 import { secureRandom } from '../device/random'
 import type { Recorder } from '../recording/recorder'
-import { storedAccount } from '../storage/device'
 import { clearRunDraft, storedRunDraft, type RunDraft } from '../storage/runDraft'
-import { accountZones, readRun, writeRuns } from '../storage/runs'
-import { leaveOwner } from './account'
+import { accountZones, readRun } from '../storage/runs'
+import { leaveDeletedAccount } from './leaveAccount'
 import { addRun } from './runLibrary'
 
 // A run between Finish and Save or Discard.
@@ -48,8 +47,7 @@ export function forgetRun(recorder: Recorder) {
 
 /** Throws if the phone is full, and the run is then still waiting. */
 export function addDraftedRun(run: Recording) {
-  // The account was deleted from another phone mid-run. This run outlives it, without an account.
-  if (storedAccount.read()?.ending === 'deleted') leaveOwner(true)
+  leaveDeletedAccount()
   const { note, visibility, previewedZones } = storedRunDraft.read()
   addRun(run, { note: note.trim() || null, visibility }, previewedZones)
 }
@@ -57,10 +55,6 @@ export function addDraftedRun(run: Recording) {
 /** Completes a Save that the app died in, and drops a draft that has lost its run. */
 export function recoverFinishedRun(recorder: Recorder) {
   const id = recorder.status()?.id
-  const saved = id && readRun(id)
-  if (saved) {
-    writeRuns([saved])
-    forgetRun(recorder)
-  }
   if (!id) clearRunDraft()
+  else if (readRun(id)) forgetRun(recorder)
 }

@@ -55,9 +55,6 @@ export function connectLiveRun() {
   return () => stops.forEach((stop) => stop())
 }
 
-export const attendRun = async () => {}
-export const resetDraft = () => {}
-
 let starting: Promise<StartOutcome | 'needsLocation'> | undefined
 
 async function askAndStart() {

@@ -8,7 +8,6 @@ import { secureRandom } from '../device/random'
 import { addDraftedRun, changeDraft, draftedRun } from '../services/finishedRun'
 import { storedRunDraft, type RunDraft } from '../storage/runDraft'
 import { accountZones } from '../storage/runs'
-import { celebrateNewBadges } from './badges'
 import { clearRun, useLiveRun } from './liveRun'
 import { useStoredValue } from './useStoredValue'
 
@@ -32,18 +31,17 @@ export function useFinishedRun({ untrimmed = false } = {}): FinishedRun | null {
 }
 
 /** What other people would see of a route, saved or waiting on Run summary. */
-export function shapeForOthers(run: Pick<Recording, 'points' | 'realEnds'> & { id?: string }) {
-  const isWaiting = !run.id || run.id === useLiveRun.getState().finished?.id
+export function shapeForOthers(run: Pick<Recording, 'id' | 'points' | 'realEnds'>) {
+  const isWaiting = run.id === useLiveRun.getState().finished?.id
   const known = [...accountZones(), ...(isWaiting ? storedRunDraft.read().previewedZones : [])]
   // The known zones cover every end. Should one be missing, the end is hidden all the same.
   return sharedShape(outlineOf(run.points), zonesForRun(run, [], secureRandom, known))
 }
 
 /** False for a second tap. Throws if the phone is full, and the run is then still waiting. */
-export function saveRun(run: Recording, _draft?: unknown) {
+export function saveRun(run: Recording) {
   if (useLiveRun.getState().finished?.id !== run.id) return false
   addDraftedRun(run)
-  celebrateNewBadges()
   clearRun()
   return true
 }

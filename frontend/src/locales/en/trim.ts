@@ -1,7 +1,6 @@
 export const trim = {
   keepAll: 'Leave it untrimmed',
   title: 'Trim the run',
-  hint: 'For when it started before you did, or went on after.',
   body: 'Slide to where you really started and finished. The arrows move a few steps at a time.',
   position: '{{time}}, at {{distance}}',
   start: {

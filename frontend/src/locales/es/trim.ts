@@ -1,7 +1,6 @@
 export const trim = {
   keepAll: 'Dejarla sin recortar',
   title: 'Recortar la salida',
-  hint: 'Para cuando empezó antes que tú o siguió después.',
   body: 'Desliza hasta donde empezaste y terminaste de verdad. Las flechas mueven unos pocos pasos.',
   position: '{{time}}, a {{distance}}',
   start: {

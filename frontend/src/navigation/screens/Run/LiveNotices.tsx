@@ -1,6 +1,7 @@
 import type { Readout } from '@relaxed/core/recording/readout'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { AccountNotice } from '../../../components/AccountNotice'
 import { locationProblem } from '../../../components/locationProblem'
 import { Notice } from '../../../components/Notice'
 import { SettingsButton } from '../../../components/SettingsButton'
@@ -31,7 +32,7 @@ export function LiveProblem({ readout }: { readout: Readout }) {
     readout.notCounting && t(`recording.notCounting.${readout.notCounting}`),
     readout.seemsIndoors && t('recording.hint.indoors'),
   ].find(Boolean)
-  return problem ? <Notice attention text={problem} /> : null
+  return problem ? <Notice attention text={problem} /> : <AccountNotice />
 }
 
 /** One piece of advice at most, since Live run is read at a glance. */

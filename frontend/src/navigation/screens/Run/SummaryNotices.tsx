@@ -1,5 +1,6 @@
 import type { FinishedRun } from '@relaxed/core/recording/readout'
 import { useTranslation } from 'react-i18next'
+import { AccountNotice } from '../../../components/AccountNotice'
 import { ActionButton } from '../../../components/ActionButton'
 import { BatteryAdvice } from '../../../components/BatteryAdvice'
 import { Notice } from '../../../components/Notice'
@@ -32,6 +33,7 @@ export function SummaryNotices({ run }: { run: FinishedRun }) {
   return (
     <>
       {isSample && <Notice attention text={t('live.sampleNote')} />}
+      <AccountNotice />
       {run.abandoned && <Notice text={t('recording.abandoned')} />}
       {run.endedEarly && <EndedEarly reason={run.endedEarly.reason} />}
       {run.leftOutRide && <Notice icon="bus-outline" text={t('recording.leftOutRide')} />}
