@@ -81,12 +81,6 @@ export function trimRun<T extends Recording>(run: T, range: { from: number; to: 
   return isLongEnough(trimmed) ? trimmed : run
 }
 
-export const trimEnd = <T extends Recording>(run: T, end: number): T => {
-  const steps = trimSteps(run)
-  const earliest = steps[trimLimits(steps, 0, steps.length - 1).earliestEnd]?.t ?? end
-  return trimRun(run, { from: -Infinity, to: Math.max(end, earliest) })
-}
-
 export function scaleCalories(
   whole: { calories: number; distanceM: number },
   keptM: number,
