@@ -1,6 +1,7 @@
 import { isInviteLink, looksLikeInviteCode, readInviteCode } from '@relaxed/core/inviteCode'
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import * as Linking from 'expo-linking'
+import { create } from 'zustand'
 import { getAbout } from '../services/aboutService'
 import { failedWith } from '../services/client'
 import { previewInvite } from '../services/groupService'
@@ -9,8 +10,22 @@ import { storedPendingInvite } from '../storage/device'
 import { groupQuery, listQuery, queryClient, refreshGroups } from './groupsCache'
 import { useStoredValue } from './useStoredValue'
 
-export const usePendingInvite = () => useStoredValue(storedPendingInvite)
-export const setPendingInvite = storedPendingInvite.write
+/** Stands in for the stored invite while the phone is too full to write it. */
+const useUnstoredInvite = create<string | null | undefined>(() => undefined)
+
+export function usePendingInvite() {
+  const [stored, unstored] = [useStoredValue(storedPendingInvite), useUnstoredInvite()]
+  return unstored === undefined ? stored : unstored
+}
+
+export function setPendingInvite(code: string | null) {
+  try {
+    storedPendingInvite.write(code)
+    useUnstoredInvite.setState(undefined)
+  } catch {
+    useUnstoredInvite.setState(code)
+  }
+}
 
 export const useGroupList = () => useQuery(listQuery(), queryClient)
 

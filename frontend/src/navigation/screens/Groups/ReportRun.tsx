@@ -1,6 +1,6 @@
 import type { Group, SharedRun } from '@relaxed/core/schemas/group'
-import { openURL } from 'expo-linking'
 import { useTranslation } from 'react-i18next'
+import { Linking } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
 import { Notice } from '../../../components/Notice'
@@ -21,7 +21,7 @@ export function ReportRun({ group, run }: { group: Group; run: SharedRun }) {
   })
   const write = useAction(
     () =>
-      openURL(
+      Linking.openURL(
         `mailto:${address}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`,
       ),
     () => t('groups.report.noMailApp', { address, id: run.id }),
