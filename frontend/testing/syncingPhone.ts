@@ -29,7 +29,9 @@ export function syncingPhone(app, network = (deliver) => deliver()) {
         'services/sync/notices',
         'services/sync/reconcile',
         'storage/device',
+        'storage/files',
         'storage/jsonStore',
+        'storage/newBadges',
         'storage/outbox',
         'storage/profile',
         'storage/runs',
@@ -37,6 +39,7 @@ export function syncingPhone(app, network = (deliver) => deliver()) {
         'storage/owner',
         'storage/packedPoints',
         'storage/points',
+        'stores/badges',
       ])
         Object.assign(handle, require(`../src/${path}`))
       handle.http.defaults.adapter = async ({ method, url, params, data, headers }) => {

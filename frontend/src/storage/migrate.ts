@@ -66,6 +66,7 @@ export function migrate(file: KeyValues, steps: readonly Migration[]): KeyValues
     commit(file, draft)
     return file
   } catch {
+    file.trim()
     return {
       ...migrated,
       set(key, value) {

@@ -2,7 +2,7 @@ import type { Run } from '@relaxed/core/schemas/run'
 import { renumberSegments, type TrackPoint } from '@relaxed/core/track'
 import { z } from 'zod'
 import { ifThereIsRoom } from './ifThereIsRoom'
-import { routesStorage } from './owner'
+import { ownerStorage, routesStorage } from './owner'
 import { packedPointsSchema, packPoints } from './packedPoints'
 import { readRun, writeRuns } from './runs'
 import type { StoredRun } from './storedRun'
@@ -47,6 +47,8 @@ export function removePoints(id: string) {
 export function replacePoints(id: string, points: TrackPoint[]) {
   ifThereIsRoom(() => writePackedPoints(id, packPoints(points)))
   routesStorage().compact()
+  // The run's earlier overview shows that part too.
+  ownerStorage().compact()
 }
 
 /** Adds both or neither. A run from the server may have no points here. */

@@ -8,7 +8,6 @@ import { addZones, removeZones } from './zones'
 
 export type { StoredRun } from './storedRun'
 export { accountZones } from './zones'
-export { readPoints, writePoints } from './pointsForNow'
 
 export interface RunEntry {
   id: string

@@ -1,5 +1,4 @@
 import { deservedBadges, missingBadges, type BadgeCode } from '@relaxed/core/badges'
-import { create } from 'zustand'
 import { onLibraryChange, type LibraryChange } from '../services/runLibrary'
 import { onSynced } from '../services/sync/queue'
 import { ifThereIsRoom } from '../storage/ifThereIsRoom'
@@ -23,14 +22,8 @@ const importedBadges = createOwnerCache((): BadgeCode[] => [])
 /** The badges that imports have earned since this was last asked. */
 export const takeImportedBadges = () => importedBadges().splice(0)
 
-/** @deprecated Use `useNewBadges`. */
-export const useCelebration = create<{ codes: BadgeCode[] }>(() => ({ codes: [] }))
-
-export const endCelebration = () =>
-  useCelebration.setState(({ codes }) => ({ codes: codes.slice(1) }))
-
 /** Adds the badges that the runs now deserve, and gives the new ones. None is ever taken away. */
-export function awardBadges(): BadgeCode[] {
+function awardBadges(): BadgeCode[] {
   const earnedAt = new Date().toISOString()
   const deserved = deservedBadges(storedRunIndex.read(), refreshCalendar())
   const fresh = missingBadges(
@@ -41,10 +34,8 @@ export function awardBadges(): BadgeCode[] {
   return fresh.map(({ badgeCode }) => badgeCode)
 }
 
-export function celebrateNewBadges() {
-  const codes = awardBadges()
-  if (codes.length) useCelebration.setState({ codes })
-}
+/** @deprecated The subscriber below awards them. */
+export function celebrateNewBadges() {}
 
 function awardAfter(cause: LibraryChange | 'sync') {
   // Without room, they are awarded after the next change.
@@ -52,7 +43,6 @@ function awardAfter(cause: LibraryChange | 'sync') {
     const fresh = awardBadges()
     if (!fresh.length || (cause !== 'save' && cause !== 'import')) return
     if (cause === 'import') importedBadges().push(...fresh)
-    else useCelebration.setState({ codes: fresh })
     storedNewBadges.update((unseen) => [...unseen, ...fresh])
   })
 }

@@ -1,6 +1,5 @@
 import type { TrackPoint } from '@relaxed/core/track'
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react'
-import { removeRun } from '../services/runLibrary'
 import { fetchPoints } from '../services/sync/fetchPoints'
 import { fillOverviews } from '../services/sync/fillOverviews'
 import { onSynced, sync } from '../services/sync/queue'
@@ -8,7 +7,7 @@ import { storedOutbox } from '../storage/outbox'
 import { onOwnerChange } from '../storage/owner'
 import { readPoints } from '../storage/points'
 import { onDamagedRun, onRunsChange, readRun, storedRunIndex } from '../storage/runs'
-import { awardBadges, connectBadges } from './badges'
+import { connectBadges } from './badges'
 import { useStoredValue } from './useStoredValue'
 
 export const useRunIndex = () => useStoredValue(storedRunIndex)
@@ -54,9 +53,4 @@ export function connectRuns() {
     () => stopFilling(),
   ]
   return () => stops.forEach((stop) => stop())
-}
-
-export function deleteRun(id: string) {
-  removeRun(id)
-  awardBadges()
 }

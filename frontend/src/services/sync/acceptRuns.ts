@@ -20,6 +20,8 @@ import { withEdit } from './versions'
 
 const SAME_ROUTE_WITHIN_M = 0.01
 
+const textOf = (run: StoredRun) => JSON.stringify(storedRunSchema.parse(run))
+
 /** The points here are cut to fit, since this phone may have to send them to a restored server. */
 function writeWithNewRoute(run: StoredRun) {
   const points = unpackFor(run, readPackedPoints(run.id))
@@ -42,7 +44,7 @@ function acceptRun(remote: ServerRun) {
   if (!local && runIndex().entries.get(id)?.waiting === 'private')
     run = withEdit(run, { visibility: 'private' })
 
-  if (local && JSON.stringify(storedRunSchema.parse(run)) === JSON.stringify(local)) return
+  if (local && textOf(run) === textOf(local)) return
   if (!(local && sameField('route', local, run)) && hasPoints(id)) writeWithNewRoute(run)
   else writeRuns([run])
   if ((run.otherNotes?.length ?? 0) > (local?.otherNotes?.length ?? 0))

@@ -48,5 +48,3 @@ export async function pullRuns() {
     queueUnlisted((await pullFrom(0)).listed)
   if (!storedRestored.read()) storedRestored.write(true)
 }
-
-export { fetchPoints } from './fetchPoints'

@@ -1,0 +1,23 @@
+import { EMAIL, PRIVATE, runAt, twoPhones } from '../../testing/twoPhones'
+
+// The one module here that imports React Native itself.
+jest.mock('../device/files', () => ({ removeSharedFiles() {} }))
+
+test('a save or an import makes a badge new to the runner, and a restore does not', async () => {
+  const { a, b } = await twoPhones()
+  for (const phone of [a, b]) phone.connectBadges()
+  a.addRun(runAt(100), PRIVATE)
+  expect([a.storedNewBadges.read(), a.takeImportedBadges()]).toEqual([['firstRun'], []])
+  a.markBadgesSeen(['firstRun'])
+
+  a.addRuns([200, 300].map((minutes) => a.prepareRun(runAt(minutes))))
+  const imported = a.takeImportedBadges()
+  expect([imported.length > 0, a.storedNewBadges.read()]).toEqual([true, imported])
+
+  await a.sync()
+  await b.signIn(EMAIL)
+  expect([b.storedBadges.read().length, b.storedNewBadges.read()]).toEqual([
+    imported.length + 1,
+    [],
+  ])
+})
