@@ -1,0 +1,112 @@
+import { later, zipOf } from '@relaxed/core/testing/importing'
+import { loopPoints } from '@relaxed/core/testing/routes'
+import { fitFile, gpxFile, tcxFile } from '@relaxed/core/testing/trackFiles'
+import { gzipSync, strFromU8, unzipSync } from 'fflate'
+import { chooseFiles, download, importFiles } from './support/files'
+import { expect, newEmail, test } from './support/fixtures'
+
+const onDay = (day, metres = 1000) => later(loopPoints({ metres }), day * 86_400)
+
+test('an export and loose files get one report, with a reason for what was left out', async ({
+  phone,
+}) => {
+  const { tab, tap, text } = phone
+  await phone.beginAsGuest()
+  await tab('History')
+  await tap('Import runs')
+  await chooseFiles(phone, {
+    'export.zip': zipOf({
+      'activities.csv':
+        'Activity Name,Activity Type,Filename\n<b>Canal</b>,Run,activities/1.fit.gz',
+      'activities/1.fit.gz': gzipSync(fitFile([{ points: onDay(1) }])),
+      'activities/2.tcx': tcxFile(onDay(2), { type: 'Biking' }),
+    }),
+    'again.gpx': gpxFile(onDay(1)),
+    'photo.jpg': 'not a run',
+  })
+  for (const line of [
+    ...['1 run added, as Private.', 'They earned you a badge: First run.', '1 was already here'],
+    ...['1 was not on foot', 'Not a GPX, TCX, FIT or zip file.', 'photo.jpg'],
+  ])
+    await expect(text(line)).toBeVisible()
+  await tap('Done')
+  await text('1.00 km').click()
+  await expect(phone.figure('time')).toHaveText(/6:40/)
+  await expect(text('<b>Canal</b>').first()).toBeVisible()
+})
+
+test('an import carries on behind Back, and Cancel stops it', async ({ phone }) => {
+  const { tab, tap, text, page } = phone
+  await phone.beginAsGuest()
+  await tab('History')
+  await tap('Import runs')
+  const run = zipOf({ 'run.fit': fitFile([{ points: onDay(1, 20_000) }]) })
+  const parts = Array.from({ length: 600 }, (_, i) => [`${i}.zip`, run])
+  await chooseFiles(phone, { 'export.zip': zipOf(Object.fromEntries(parts), 0) })
+  await expect(page.getByRole('progressbar', { name: 'Importing runs…' })).toHaveAttribute(
+    'aria-valuenow',
+    /^[1-9]/,
+  )
+  await phone.back()
+  await tap('Importing runs…')
+  await tap('Cancel')
+  await expect(text('You stopped the import.')).toBeVisible()
+  await expect(text('1 run added, as Private.')).toBeVisible()
+})
+
+test.describe(() => {
+  test.use({ expectsFailedRequests: true })
+
+  test('a restored phone downloads all its data, and an empty one imports it', async ({
+    newPhone,
+  }) => {
+    const [old, restored, empty] = [await newPhone(), await newPhone(), await newPhone()]
+    const email = newEmail()
+    await old.beginWithAccount(email, 'Ana')
+    await old.tab('History')
+    const uploaded = old.page.waitForResponse(
+      (reply) => reply.request().method() === 'PUT' && reply.url().includes('/runs/'),
+    )
+    await importFiles(old, { 'run.gpx': gpxFile(onDay(1), { name: '=1+1' }) })
+    await uploaded
+
+    await restored.page.goto('/')
+    await restored.signIn(email)
+    await restored.tap('Continue')
+    await restored.tab('History')
+    await expect(restored.text('1.00 km')).toBeVisible()
+    await restored.tab('Profile')
+    await restored.context.setOffline(true)
+    await restored.tap('Download my data')
+    await expect(restored.button('Download only what is on this phone')).toBeVisible()
+    await restored.context.setOffline(false)
+    const zip = await download(restored, 'Download my data')
+    const files = unzipSync(zip)
+    expect(strFromU8(files['runs.csv'])).toContain(
+      ",1000,400,70,,private,'=1+1,runs/run-2025-06-03.gpx",
+    )
+    expect(JSON.parse(strFromU8(files['profile.json']))).toMatchObject({
+      email,
+      displayName: 'Ana',
+    })
+    expect(JSON.parse(strFromU8(files['badges.json']))).toMatchObject([{ badgeCode: 'firstRun' }])
+
+    await empty.beginAsGuest()
+    await empty.tab('History')
+    await importFiles(empty, { 'mine.zip': zip })
+    await empty.text('1.00 km').click()
+    await expect(empty.figure('time')).toHaveText(/6:40/)
+    await expect(empty.text('=1+1').first()).toBeVisible()
+  })
+})
+
+test('a guest is offered their data before deleting it', async ({ phone }) => {
+  await phone.beginAsGuest()
+  await phone.tab('History')
+  await importFiles(phone, { 'run.gpx': gpxFile(onDay(1)) })
+  await phone.tab('Profile')
+  await phone.tap('Delete my data')
+  const started = phone.page.waitForEvent('download')
+  await phone.confirm('Download my data')
+  expect((await started).suggestedFilename()).toMatch(/^relaxed-running-[\d-]+\.zip$/)
+})
