@@ -1,8 +1,19 @@
-import { later, zipOf } from '@relaxed/core/testing/importing'
+import { later } from '@relaxed/core/testing/importing'
 import { loopPoints } from '@relaxed/core/testing/routes'
-import { fitFile, gpxFile } from '@relaxed/core/testing/trackFiles'
+import { gpxFile } from '@relaxed/core/testing/trackFiles'
 import { chooseFiles } from '../files'
 import type { Visit } from './visit'
+
+/** Keeps the page's files from being read, until the function that it gives is called. */
+function holdReads() {
+  const { arrayBuffer } = Blob.prototype
+  let release = () => {}
+  const released = new Promise<void>((resolve) => (release = resolve))
+  Blob.prototype.arrayBuffer = function () {
+    return released.then(() => arrayBuffer.call(this))
+  }
+  return release
+}
 
 export async function visitFiles({ phone, words, arrive }: Visit) {
   const { common, files } = words
@@ -10,20 +21,17 @@ export async function visitFiles({ phone, words, arrive }: Visit) {
   await phone.tap(files.import)
   await arrive('import', files.intro.title)
 
-  const points = later(loopPoints({ metres: 20_000 }), -86_400)
-  const again = zipOf({ 'run.fit': fitFile([{ points }]) })
-  const copies = Array.from({ length: 900 }, (_, i) => [`${i}.zip`, again])
-  await chooseFiles(
-    phone,
-    {
-      'ride.gpx': gpxFile(points, { type: 'cycling' }),
-      'Morning_Run_along_the_river_2025-06-01.gpx': '<gpx><trk>',
-      'export.zip': zipOf(Object.fromEntries(copies), 0),
-    },
-    files.choose,
-  )
+  const points = later(loopPoints(), -86_400)
+  const held = await phone.page.evaluateHandle(holdReads)
+  const picked = {
+    'run.gpx': gpxFile(points),
+    'again.gpx': gpxFile(points),
+    'ride.gpx': gpxFile(points, { type: 'cycling' }),
+    'Morning_Run_along_the_river_2025-06-01.gpx': '<gpx><trk>',
+  }
+  await chooseFiles(phone, picked, files.choose)
   await arrive('import-progress', files.working.title)
-  await phone.tap(common.cancel)
+  await held.evaluate((release) => release())
   await arrive('import-report', files.problem.damaged)
   await phone.tap(common.done)
 }
