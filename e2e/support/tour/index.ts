@@ -1,4 +1,5 @@
 import type { Phone } from '../phone'
+import { visitFiles } from './files'
 import { visitGroups } from './groups'
 import { visitLiveRun } from './liveRun'
 import { visitLookingBack } from './lookingBack'
@@ -13,6 +14,7 @@ const PARTS = [
   visitOnboarding,
   visitLiveRun,
   visitLookingBack,
+  visitFiles,
   visitProfile,
   visitGroups,
   visitRefusals,
