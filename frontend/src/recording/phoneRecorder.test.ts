@@ -48,6 +48,13 @@ test('updates are asked for with the options that a run needs, and only "while u
   expect(phone().haptics).toEqual(['medium', 'medium', 'success'])
 })
 
+test("a fix reaches the recorder with the phone's speed and heading", async () => {
+  await startAndJog(0)
+  const addFixes = jest.spyOn(recorder(), 'addFixes')
+  await jog(2.5)
+  expect(addFixes.mock.calls[0][0]).toMatchObject([{ accuracyM: 5, speedMps: 2.5, headingDeg: 90 }])
+})
+
 test('killed at 1 km and again while paused, it is one run of 2 km', async () => {
   await startAndJog(1000)
   await openApp()
