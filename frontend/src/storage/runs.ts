@@ -1,5 +1,4 @@
 import { runSchema } from '@relaxed/core/schemas/run'
-import { z } from 'zod'
 import { createEmitter } from './emitter'
 import { createOwnerCache, currentOwner, onOwnerChange, ownerStorage, routesStorage } from './owner'
 import { openRunIndex } from './runIndex'
@@ -55,11 +54,14 @@ export function readAllRuns(owner = currentOwner()): StoredRun[] {
 const placeSchema = runSchema.pick({ id: true, overview: true, distanceM: true, zones: true })
 
 /** Where a run went. Cheaper than `readRun`, for going through them all. */
-export const readRunPlace = (id: string): z.infer<typeof placeSchema> | undefined =>
-  memory().runs.get(id) ?? ownerStorage().read(RUN_PREFIX + id, placeSchema.loose())
+export const readRunPlace = (id: string) =>
+  memory().runs.get(id) ?? ownerStorage().read(RUN_PREFIX + id, placeSchema)
+
+const overviewSchema = runSchema.pick({ overview: true })
 
 /** Empty if it is not known. */
-export const readRunOverview = (id: string) => readRunPlace(id)?.overview ?? ''
+export const readRunOverview = (id: string) =>
+  (memory().runs.get(id) ?? ownerStorage().read(RUN_PREFIX + id, overviewSchema))?.overview ?? ''
 
 /** All that Home, Badges and History's order need. It is a new list after any route has changed. */
 export const storedRunIndex = {

@@ -1,7 +1,7 @@
 import { storedAccount } from '../../storage/device'
 import { createEmitter } from '../../storage/emitter'
 import { StorageFullError } from '../../storage/jsonStore'
-import { storedOutbox, storedRestored } from '../../storage/outbox'
+import { storedCursor, storedOutbox, storedRestored } from '../../storage/outbox'
 import { createOwnerCache } from '../../storage/owner'
 import { damagedRunIds } from '../../storage/runs'
 import { pullRuns } from './pullRuns'
@@ -22,6 +22,12 @@ const lastPass = createOwnerCache(() => ({ problem: null as Problem }))
 const problemChanged = createEmitter()
 /** Why the last pass did not finish, if it did not. */
 export const syncProblem = { read: () => lastPass().problem, subscribe: problemChanged.subscribe }
+
+// A page that has arrived shows that the trouble is over, long before a restore ends.
+storedCursor.subscribe(() => {
+  lastPass().problem = null
+  problemChanged.emit()
+})
 
 let running: Promise<void> | undefined
 let wantedAgain = false
