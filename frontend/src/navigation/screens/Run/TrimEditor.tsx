@@ -50,7 +50,7 @@ export function TrimEditor({ run, from = null, to = null, footer }: Props) {
 
   return (
     <Page footer={footer(trimmed)}>
-      <Card flush>
+      <Card flush style={styles.grow}>
         <RouteMap
           {...useRunDrawing(trimmed)}
           framing={useRunDrawing(run).drawing}
@@ -70,5 +70,6 @@ export function TrimEditor({ run, from = null, to = null, footer }: Props) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 260 },
+  grow: { flexGrow: 1 },
+  map: { flexGrow: 1, minHeight: 240 },
 })
