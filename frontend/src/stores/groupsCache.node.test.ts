@@ -22,6 +22,8 @@ async function start() {
     })
     app.http.defaults.adapter = async ({ method, url, data, headers }) => {
       if (method === 'get' && network.failsRefreshes) throw new AxiosError()
+      // As axios's own adapters do.
+      if (!data) headers.setContentType(null)
       const reply = await server.app.inject({
         method,
         url,
