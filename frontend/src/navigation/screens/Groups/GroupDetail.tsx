@@ -5,21 +5,15 @@ import { Card } from '../../../components/Card'
 import { Icon } from '../../../components/Icon'
 import { Page } from '../../../components/Page'
 import { Row } from '../../../components/Row'
-import { Section } from '../../../components/Section'
 import { Challenges } from './Challenges'
 import { Feed } from './Feed'
-import { useMemberMarks } from './useMemberMarks'
+import { MemberNames } from './MemberNames'
 import { WithGroup, type LoadedGroup } from './WithGroup'
 
 function Overview({ group, isCreator, feed, freshness }: LoadedGroup) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const marksOf = useMemberMarks(group)
   const { id } = group
-  const names = group.members.map(({ userId, displayName }) => {
-    const marks = marksOf(userId)
-    return marks ? `${displayName} (${marks})` : displayName
-  })
   return (
     <Page>
       <AppText variant="title" heading={2}>
@@ -42,11 +36,7 @@ function Overview({ group, isCreator, feed, freshness }: LoadedGroup) {
         />
       </Card>
       <Challenges group={group} isCreator={isCreator} />
-      <Section title={t('groups.memberCount', { count: names.length })}>
-        <Card>
-          <AppText testID="members">{names.join(' · ')}</AppText>
-        </Card>
-      </Section>
+      <MemberNames group={group} />
       <Feed group={group} {...feed} />
     </Page>
   )
