@@ -27,7 +27,6 @@ test('both languages have every line, with the same blanks to fill', () => {
   )
   expect(untranslated.map(([key]) => key).sort()).toEqual([
     'common.appName',
-    'groups.challenge.unit.minutes',
     'run.graph.pace',
     'run.hoursAndMinutes',
     'run.map.north',
