@@ -49,6 +49,10 @@ export function page(language: string, title: string, body: Part): string {
           margin: 2rem auto;
           padding: 0 1rem;
         }
+        h1 {
+          font-size: min(1.8rem, 11vw);
+          line-height: 1.2;
+        }
         a {
           color: var(--green);
         }
