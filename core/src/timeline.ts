@@ -17,7 +17,9 @@ export function activeMsAt({ startedAt, pauses }: Timeline, t: number): number {
 /** The stretches between the pauses, up to `end`. */
 export function activeSpans({ startedAt, pauses }: Timeline, end: number) {
   const starts = [startedAt, ...pauses.map(({ to }) => to)]
-  return starts.map((from, i) => ({ from, to: pauses[i]?.from ?? end }))
+  return starts
+    .map((from, i) => ({ from, to: Math.min(pauses[i]?.from ?? end, end) }))
+    .filter(({ from }) => from <= end)
 }
 
 /** Which active span holds `t`, counting from zero. Null before the start and inside a pause. */

@@ -1,5 +1,9 @@
-import { z } from 'zod'
 import { isAccurate, roundPoint, type Place, type TrackPoint } from '../track'
+
+/** Fixes come every second, so this long without one is a gap in the signal. */
+export const SIGNAL_GAP_MS = 10_000
+/** Slower than any walk, and above the speed that a phone at rest reports. */
+export const MOVING_MPS = 0.25
 
 /** A position as the phone reports it. Any part of it may be wrong. */
 export interface RawFix extends Place {
@@ -10,12 +14,19 @@ export interface RawFix extends Place {
   headingDeg?: number | null
 }
 
-const located = { t: z.number(), lat: z.number(), lon: z.number(), accuracyM: z.number() }
-export const storedPointSchema = z.object({ ...located, segment: z.int() })
-export const fixSchema = z.object({ ...located, speedMps: z.number().nullable() })
+/** A fix that has a position and an accuracy. */
+export interface Fix extends RawFix {
+  accuracyM: number
+}
 
-/** A fix that is accurate enough to become a point. */
-export type Fix = z.infer<typeof fixSchema>
+/** A fix of the run in progress, dated by the run's clock and rounded as it is stored. */
+export interface RunFix extends Fix {
+  headingDeg: number | null
+  /** How many pauses came before it. */
+  span: number
+  /** The run's step count, if the pedometer had just reported. */
+  steps: number | null
+}
 
 /** Phones report an unknown accuracy as null, 0 or -1, and an unknown position as 0,0. */
 export function hasPosition(fix: RawFix): fix is Fix {
@@ -28,8 +39,30 @@ export function isUsable(fix: RawFix): fix is Fix {
   return hasPosition(fix) && isAccurate(fix.accuracyM)
 }
 
-export function pointOf(fix: Fix, segment: number): TrackPoint {
+export function pointOf(fix: Omit<TrackPoint, 'segment'>, segment: number): TrackPoint {
   return roundPoint({ ...fix, segment })
+}
+
+const WORST_ACCURACY_M = 100_000
+
+/** An unknown speed or heading comes as null, NaN or -1. Android gives 0, which may also be real. */
+const known = (value: number | null | undefined, steps: number) =>
+  typeof value === 'number' && value >= 0 && value < Infinity
+    ? Math.round(value * steps) / steps
+    : null
+
+export function runFixOf(fix: Fix, span: number, steps: number | null): RunFix {
+  const { t, lat, lon, accuracyM } = pointOf(fix, span)
+  return {
+    t,
+    lat,
+    lon,
+    accuracyM: Math.min(accuracyM, WORST_ACCURACY_M),
+    speedMps: known(fix.speedMps, 100),
+    headingDeg: known(fix.headingDeg || null, 1),
+    span,
+    steps,
+  }
 }
 
 /** Oldest first, and one fix for each instant. */

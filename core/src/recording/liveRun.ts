@@ -1,13 +1,14 @@
 import { z } from 'zod'
 import { pauseSchema } from '../schemas/run'
 import { activeMsAt } from '../timeline'
-import { fixFilterSchema, newFixFilter } from './fixFilter'
-import { SIGNAL_GAP_MS } from './gate'
 import { newRunClock, runClockSchema } from './runClock'
 
-export const ABANDONED_AFTER_MS = 6 * 3600_000
+const ABANDONED_AFTER_MS = 6 * 3600_000
 /** A recorder that comes back sooner than this carries on as if it had never gone. */
 const REVIVAL_MS = 5 * 60_000
+
+const reminderSchema = z.enum(['resume', 'stillOut'])
+export type Reminder = z.infer<typeof reminderSchema>
 
 export const liveRunSchema = z.object({
   id: z.string(),
@@ -16,29 +17,30 @@ export const liveRunSchema = z.object({
   pauses: z.array(pauseSchema),
   pausedAt: z.number().nullable(),
   finishedAt: z.number().nullable(),
-  /** When the runner last started, paused, resumed or looked at the run. */
-  attendedAt: z.number(),
+  /** When the runner last pressed a button or had the app in front. */
+  usedAt: z.number(),
+  /** When the recorder was last known to be running, with or without fixes. */
+  aliveAt: z.number(),
   abandoned: z.boolean(),
-  /** Found dead and paused, with location off. */
-  interrupted: z.boolean(),
-  /** Whether this pause has had its one reminder. */
-  reminded: z.boolean(),
-  /** The latest fix of any quality, or the latest Start or Resume. */
-  heard: z.object({ t: z.number(), accuracyM: z.number().nullable() }),
-  longestSilenceMs: z.number(),
+  /** Set when the runner opened the app to a dead run, by what it was doing when it died. */
+  diedWhile: z.enum(['recording', 'paused']).nullable(),
+  /** The latest fix of any quality. One from a pause leaves no position here. */
+  lastFix: z.object({ t: z.number(), accuracyM: z.number() }).nullable(),
+  reminder: z.object({ kind: reminderSchema, given: z.boolean() }).nullable(),
+  /** When the run was last looked over for a forgotten Finish. */
+  reviewedAt: z.number(),
   clock: runClockSchema,
-  filter: fixFilterSchema,
-  /** The active span that the filter is working in. */
-  filterSpan: z.int(),
   steps: z.object({
     count: z.number().nullable(),
     countedAt: z.number(),
-    countedAtM: z.number(),
-    incomplete: z.boolean(),
+    /** Long waits between reports, in which the counter may not have been counting. */
+    waits: z.array(z.object({ from: z.number(), to: z.number(), count: z.number() })),
+    /** The count that the phone's history gave for an earlier end. */
+    earlier: z.object({ t: z.number(), count: z.number() }).nullable(),
   }),
 })
 
-/** Everything about the run in progress but its points. It stays small, and is stored whole. */
+/** Everything about the run in progress but its fixes. It stays small, and is stored whole. */
 export type LiveRun = z.infer<typeof liveRunSchema>
 
 export type Phase = 'recording' | 'paused' | 'finished'
@@ -51,16 +53,15 @@ export function newLiveRun(id: string, now: number, timeZone: string): LiveRun {
     pauses: [],
     pausedAt: null,
     finishedAt: null,
-    attendedAt: now,
+    usedAt: now,
+    aliveAt: now,
     abandoned: false,
-    interrupted: false,
-    reminded: false,
-    heard: { t: now, accuracyM: null },
-    longestSilenceMs: 0,
+    diedWhile: null,
+    lastFix: null,
+    reminder: null,
+    reviewedAt: now,
     clock: newRunClock(now),
-    filter: newFixFilter(),
-    filterSpan: 0,
-    steps: { count: null, countedAt: now, countedAtM: 0, incomplete: false },
+    steps: { count: null, countedAt: now, waits: [], earlier: null },
   }
 }
 
@@ -70,9 +71,7 @@ export function phaseOf(run: LiveRun): Phase {
 }
 
 /** Location stays on through a pause, since it cannot be started again from a pocket. */
-export function needsLocation(run: LiveRun): boolean {
-  return run.finishedAt === null && !run.interrupted
-}
+export const needsLocation = (run: LiveRun) => run.finishedAt === null && run.diedWhile === null
 
 /** When the run's clock stopped, or `now` while it is going. */
 export const clockEnd = (run: LiveRun, now: number) =>
@@ -80,47 +79,48 @@ export const clockEnd = (run: LiveRun, now: number) =>
 
 export const activeMs = (run: LiveRun, now: number) => activeMsAt(run, clockEnd(run, now))
 
-/** Notes that the receiver was working at `t`, and how long it had been silent. */
-export function hear(run: LiveRun, t: number, accuracyM: number | null) {
-  if (t < run.heard.t) return
-  const silenceMs = activeMs(run, t) - activeMs(run, run.heard.t)
-  run.longestSilenceMs = Math.max(run.longestSilenceMs, silenceMs)
-  run.heard = { t, accuracyM }
-}
+/** The latest Start or Resume. */
+export const resumedAt = (run: LiveRun) => run.pauses.at(-1)?.to ?? run.startedAt
+
+/** Since when a fix has been awaited. */
+export const silentSince = (run: LiveRun) => Math.max(run.lastFix?.t ?? 0, resumedAt(run))
 
 export function pause(run: LiveRun, now: number) {
-  if (phaseOf(run) === 'recording')
-    Object.assign(run, { pausedAt: now, attendedAt: now, reminded: false })
+  if (phaseOf(run) !== 'recording') return
+  run.pausedAt = run.usedAt = now
+  run.reminder = null
 }
 
 export function resume(run: LiveRun, now: number) {
   if (run.pausedAt === null || run.finishedAt !== null) return
   run.pauses.push({ from: run.pausedAt, to: now })
-  Object.assign(run, { pausedAt: null, attendedAt: now, interrupted: false })
-  // Silence is counted from here, and a signal that was fresh stays so.
-  hear(run, now, now - run.heard.t > SIGNAL_GAP_MS ? null : run.heard.accuracyM)
+  run.usedAt = run.aliveAt = now
+  run.pausedAt = run.diedWhile = run.reminder = null
 }
 
 export function finish(run: LiveRun, now: number) {
   run.finishedAt ??= run.pausedAt ?? now
+  run.reminder = null
 }
 
-/** Ends a run that nobody came back to, at its last movement. */
-export function abandon(run: LiveRun, lastMovedAt: number) {
-  run.pauses = run.pauses.filter(({ to }) => to <= lastMovedAt)
-  Object.assign(run, { finishedAt: lastMovedAt, abandoned: true })
+export function abandonIfLeft(run: LiveRun, now: number) {
+  if (run.finishedAt !== null || now - run.usedAt < ABANDONED_AFTER_MS) return
+  finish(run, run.aliveAt)
+  run.abandoned = true
 }
 
-const wasDeadUntil = (run: LiveRun, t: number) => needsLocation(run) && t - run.heard.t > REVIVAL_MS
+const wasDeadUntil = (run: LiveRun, t: number) => needsLocation(run) && t - run.aliveAt > REVIVAL_MS
 
-/** The system restarted a dead recorder, whose first fix is dated `t`. Dead time is left out. */
+/** The system restarted a dead recorder, and a fix dated `t` has come. Dead time is left out. */
 export function revive(run: LiveRun, t: number) {
-  if (run.pausedAt === null && wasDeadUntil(run, t)) run.pauses.push({ from: run.heard.t, to: t })
+  if (run.pausedAt === null && wasDeadUntil(run, t)) run.pauses.push({ from: run.aliveAt, to: t })
+  run.aliveAt = Math.max(run.aliveAt, t)
 }
 
 /** The runner opened the app after its process had died. A run long dead waits for their choice. */
 export function reopen(run: LiveRun, now: number) {
   if (!wasDeadUntil(run, now)) return
-  run.pausedAt ??= run.heard.t
-  run.interrupted = true
+  run.diedWhile = run.pausedAt === null ? 'recording' : 'paused'
+  run.pausedAt ??= silentSince(run)
+  run.reminder = null
 }

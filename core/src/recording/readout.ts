@@ -1,19 +1,24 @@
-import { averagePaceSecPerKm, MIN_RUN_M } from '../figures'
-import type { Recording } from '../schemas/run'
-import { isAccurate, renumberSegments, trackDistanceM, type TrackPoint } from '../track'
-import { closingPoints } from './fixFilter'
-import { SIGNAL_GAP_MS } from './gate'
-import { activeMs, clockEnd, phaseOf, type LiveRun } from './liveRun'
-import { neighboursAt, type LiveTrack } from './liveTrack'
+import { averagePaceSecPerKm } from '../figures'
+import { isAccurate, metresBetween } from '../track'
+import { MOVING_MPS, SIGNAL_GAP_MS } from './fix'
+import { seemsIndoors } from './indoors'
+import { activeMs, phaseOf, resumedAt, silentSince, type LiveRun } from './liveRun'
+import { speedAt, type Position } from './review/line'
+import { lastOf, splitAt } from './review/lists'
+import type { Reviewed } from './review/review'
+import { isGoingOn } from './review/samples'
 import { believableSteps } from './stepCount'
+
+export type { FinishedRun } from './finishedRun'
 
 const SEARCHING_ABOVE_M = 50
 const PACE_WINDOW_MS = 30_000
+/** A signal that has been lost for this long takes as long again to settle. */
+const SETTLING_MS = 20_000
 const STANDING_AFTER_MS = 6000
 export const SILENT_AFTER_MS = 60_000
-const INDOORS_AFTER_MS = 150_000
-/** Longer than a tunnel or an underpass usually lasts. */
-const NOTABLE_SILENCE_MS = 3 * 60_000
+/** A shorter spell of poor signal is bridged without the runner needing to know. */
+const NOT_COUNTING_AFTER_MS = 30_000
 
 export type Signal = 'good' | 'weak' | 'searching'
 
@@ -33,79 +38,57 @@ export interface Readout {
   seemsIndoors: boolean
 }
 
-function signalOf({ heard }: LiveRun, now: number): Signal {
-  if (heard.accuracyM === null || heard.accuracyM > SEARCHING_ABOVE_M) return 'searching'
-  if (now - heard.t > SIGNAL_GAP_MS) return 'searching'
-  return isAccurate(heard.accuracyM) ? 'good' : 'weak'
+function signalOf({ lastFix }: LiveRun, now: number): Signal {
+  if (!lastFix || lastFix.accuracyM > SEARCHING_ABOVE_M) return 'searching'
+  if (now - lastFix.t > SIGNAL_GAP_MS) return 'searching'
+  return isAccurate(lastFix.accuracyM) ? 'good' : 'weak'
 }
 
-function currentPace(recent: TrackPoint[], heardAt: number): number | null {
-  const last = recent.at(-1)
-  if (!last || heardAt - last.t > STANDING_AFTER_MS) return null
-  const stretch = recent.filter(({ segment }) => segment === last.segment)
-  const elapsedMs = last.t - (stretch[0] ?? last).t
-  const metres = trackDistanceM(stretch)
+function notCounting(run: LiveRun, { rides, samples }: Reviewed, now: number) {
+  if (isGoingOn(rides)) return 'ride'
+  const since = now - NOT_COUNTING_AFTER_MS
+  const isCounting =
+    resumedAt(run) > since ||
+    samples.slice(-4).some(({ to, accuracyM }) => to > since && isAccurate(accuracyM))
+  return isCounting ? null : 'poorSignal'
+}
+
+const isLost = (from: Position, to: Position) =>
+  to.link === 'jump' || (to.link === 'gap' && to.t - from.t > SETTLING_MS)
+
+function currentPace(run: LiveRun, { latest, rides, rests }: Reviewed, now: number) {
+  const stretches = splitAt(
+    latest.filter(({ t }) => t >= resumedAt(run)),
+    isLost,
+  )
+  const stretch = stretches.at(-1)
+  if (!stretch || isGoingOn(rides) || isGoingOn(rests)) return null
+  const last = lastOf(stretch)
+  if (silentSince(run) - last.t > STANDING_AFTER_MS || speedAt(last) < MOVING_MPS) return null
+
+  const settledAt = stretches.length > 1 ? stretch[0].t + SETTLING_MS : 0
+  const recent = stretch.filter(({ t }) => t >= Math.max(settledAt, now - PACE_WINDOW_MS))
+  const elapsedMs = last.t - (recent[0] ?? last).t
+  const metres = recent.reduce((sum, to, i) => sum + metresBetween(recent[i - 1] ?? to, to), 0)
   return elapsedMs >= PACE_WINDOW_MS / 3 && metres > 0 ? elapsedMs / metres : null
 }
 
-export function readoutOf(run: LiveRun, track: LiveTrack, now: number): Readout {
-  const closing = closingPoints(run.filter)
-  const distanceM = track.distanceM + trackDistanceM([...track.points.slice(-1), ...closing])
+export function readoutOf(run: LiveRun, reviewed: Reviewed, now: number): Readout {
+  const { distanceM } = reviewed
   const activeSeconds = Math.floor(activeMs(run, now) / 1000)
   const averagePace = averagePaceSecPerKm({ activeSeconds, distanceM })
-  const recent = track.points.slice(neighboursAt(track, now - PACE_WINDOW_MS).index)
   const going = phaseOf(run) === 'recording'
   const signal = signalOf(run, now)
   const hasPace = going && averagePace !== null && signal !== 'searching'
   return {
     activeSeconds,
     distanceM,
-    currentPaceSecPerKm: hasPace ? currentPace([...recent, ...closing], run.heard.t) : null,
+    currentPaceSecPerKm: hasPace ? currentPace(run, reviewed, now) : null,
     averagePaceSecPerKm: averagePace,
-    steps: believableSteps(run, now, track.distanceM),
+    steps: believableSteps(run, reviewed, now),
     signal,
-    silent: going && now - run.heard.t > SILENT_AFTER_MS,
-    notCounting: null,
-    seemsIndoors: going && activeSeconds * 1000 > INDOORS_AFTER_MS && distanceM < MIN_RUN_M / 2,
-  }
-}
-
-export interface FinishedRun extends Recording {
-  abandoned: boolean
-  /** The phone gave no location for minutes on end. */
-  wentSilent: boolean
-  /** The signal was too poor, for long enough, that distance is missing. */
-  missedDistance: boolean
-  leftOutRide: boolean
-  seemsIndoors: boolean
-  /** Set when the run was ended where the outing did, before Finish was pressed. */
-  endedEarly: { reason: 'ride' | 'rest'; whole: Recording } | null
-}
-
-export const allPoints = (run: LiveRun, track: LiveTrack) => [
-  ...track.points,
-  ...closingPoints(run.filter),
-]
-
-export function finishedRunOf(run: LiveRun, track: LiveTrack, now: number): FinishedRun {
-  const endedAt = clockEnd(run, now)
-  const points = renumberSegments(allPoints(run, track))
-  const lastSilenceMs = activeMs(run, endedAt) - activeMs(run, run.heard.t)
-  return {
-    id: run.id,
-    startedAt: new Date(run.startedAt).toISOString(),
-    endedAt: new Date(endedAt).toISOString(),
-    timeZone: run.timeZone,
-    activeSeconds: Math.floor(activeMs(run, endedAt) / 1000),
-    pauses: run.pauses,
-    distanceM: trackDistanceM(points),
-    steps: believableSteps(run, now, track.distanceM),
-    points,
-    abandoned: run.abandoned,
-    missedDistance: false,
-    leftOutRide: false,
-    seemsIndoors: false,
-    endedEarly: null,
-    wentSilent: Math.max(run.longestSilenceMs, lastSilenceMs) > NOTABLE_SILENCE_MS,
+    silent: going && now - silentSince(run) > SILENT_AFTER_MS,
+    notCounting: going ? notCounting(run, reviewed, now) : null,
+    seemsIndoors: going && seemsIndoors(run, reviewed, now),
   }
 }

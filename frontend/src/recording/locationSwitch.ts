@@ -11,6 +11,8 @@ export interface LocationUpdates {
  */
 export function locationSwitch(updates: LocationUpdates, isNeeded: () => boolean) {
   let previous: Promise<unknown> = Promise.resolve()
+  let endWait = () => {}
+
   function inTurn(step: () => Promise<void>): Promise<boolean> {
     const succeeded = previous.then(step).then(
       () => true,
@@ -19,9 +21,21 @@ export function locationSwitch(updates: LocationUpdates, isNeeded: () => boolean
     previous = succeeded
     return succeeded
   }
+
   return {
     /** Starts, or starts again, if a run needs it. Only the foreground may do this. */
-    match: () => inTurn(() => (isNeeded() ? updates.start() : updates.stop())),
+    startOrStop: () => inTurn(() => (isNeeded() ? updates.start() : updates.stop())),
     stopIfUnneeded: () => inTurn(async () => (isNeeded() ? undefined : updates.stop())),
+
+    /** Holds back later calls until `endWait`, or until queued fixes have had their time. */
+    waitForQueue() {
+      if (!updates.queueWaitMs) return
+      const wait = new Promise<void>((resolve) => {
+        const timer = setTimeout(resolve, updates.queueWaitMs)
+        endWait = () => resolve(clearTimeout(timer))
+      })
+      void inTurn(() => wait)
+    },
+    endWait: () => endWait(),
   }
 }

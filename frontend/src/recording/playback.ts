@@ -19,39 +19,42 @@ export function playbackRecorder(
     now: () => clock.now,
     newId: () => id,
     timeZone: () => timeZone,
-    remindToResume: idle,
   })
   return { recorder, clock }
 }
 
-function batchesOf({ fixes }: Trace) {
+function batchesOf({ startedAt, fixes }: Trace) {
   const batches: { at: number; fixes: RawFix[] }[] = []
   for (const fix of fixes) {
-    const at = fix.receivedAt ?? fix.t
     const last = batches.at(-1)
+    // Only `receivedAt` can show the phone's clock being set back.
+    const at = Math.round(fix.receivedAt ?? Math.max(fix.t, last?.at ?? startedAt))
     if (last?.at === at) last.fixes.push(fix)
     else batches.push({ at, fixes: [fix] })
   }
   return batches
 }
 
-/** Records a whole trace, as if it had happened on the phone. */
+/** Records a whole trace, as if it had happened on the phone, and gives what the summary offers. */
 export async function playTrace(trace: Trace) {
   const { recorder, clock } = playbackRecorder('trace', 'UTC', trace.startedAt)
+  const batches = batchesOf(trace)
   const presses = [...(trace.events ?? []), { t: trace.finishedAt, type: 'finish' as const }]
-  const pressBefore = (t: number) => {
-    for (let next = presses[0]; next && next.t < t; next = presses[0]) {
-      clock.now = Math.max(clock.now, next.t)
-      void recorder[next.type]()
-      presses.shift()
+  let delivered = 0
+  function deliverUpTo(count: number) {
+    for (const { at, fixes } of batches.slice(delivered, count)) {
+      clock.now = at
+      void recorder.addFixes(fixes)
     }
+    delivered = Math.max(delivered, count)
   }
+
   await recorder.start()
-  for (const { at, fixes } of batchesOf(trace)) {
-    pressBefore(at)
-    clock.now = Math.max(clock.now, at)
-    void recorder.receive(fixes)
+  for (const { t, type } of presses) {
+    deliverUpTo(batches.findLastIndex(({ at }) => at <= t) + 1)
+    clock.now = t
+    void recorder[type]()
   }
-  pressBefore(Infinity)
+  deliverUpTo(batches.length)
   return recorder.finishedRun()
 }

@@ -11,7 +11,7 @@ function phoneAt(clock) {
   const phone = {
     locationOn: false,
     writesLeft: Infinity,
-    stored: () => journalOn(createJsonStore(disk)).load().points,
+    stored: () => journalOn(createJsonStore(disk)).load().fixes,
   }
   const set = (key, value) => phone.writesLeft-- > 0 && disk.set(key, value)
   const turn = (on) => async () => void (phone.locationOn = await Promise.resolve(on))
@@ -23,9 +23,8 @@ function phoneAt(clock) {
       now: () => clock.now,
       newId: () => 'run',
       timeZone: () => 'UTC',
-      remindToResume() {},
     })
-    return phone.recorder.wake()
+    return phone.recorder.check()
   }
   return phone
 }
@@ -59,14 +58,14 @@ async function driveRandomRun(seed) {
     if (fate < 0.25) delayed.push(batch)
     const crashes = random() < 0.1
     if (crashes) crashing.writesLeft = pick([0, 1])
-    if (fate > 0.15) await onAll((recorder) => recorder.receive(batch))
+    if (fate > 0.15) await onAll((recorder) => recorder.addFixes(batch))
     if (crashes) await crashing.restart()
     if (random() < 0.2) await dying.restart()
 
     const late = random() < 0.2 ? (delayed.pop() ?? []) : []
-    const button = pick(['pause', 'resume', 'resume', 'attend', ...Array(12).fill('watch')])
-    await onAll((recorder) => recorder.receive(late))
-    await onAll((recorder) => recorder[button]())
+    const button = pick(['pause', 'resume', 'resume', 'setInFront', ...Array(12).fill('check')])
+    await onAll((recorder) => recorder.addFixes(late))
+    await onAll((recorder) => recorder[button](true))
 
     const times = new Set(crashing.stored().map(({ t }) => t))
     if (!storedTimes.every((t) => times.has(t))) throw new Error(`Seed ${seed} lost a stored point`)
@@ -74,9 +73,9 @@ async function driveRandomRun(seed) {
   }
 
   // Not awaited in between: a slow start must not outlast the stop.
-  await onAll((recorder) => Promise.all([recorder.attend(), recorder.finish()]))
+  await onAll((recorder) => Promise.all([recorder.setInFront(true), recorder.finish()]))
   expect(phones.some(({ locationOn }) => locationOn)).toBe(false)
-  for (const batch of delayed) await onAll((recorder) => recorder.receive(batch))
+  for (const batch of delayed) await onAll((recorder) => recorder.addFixes(batch))
   await dying.restart()
   const [expected, restarted, crashed] = phones.map(({ recorder }) => recorder.finishedRun())
   expect([seed, restarted.distanceM, restarted.activeSeconds]).toEqual([
@@ -94,7 +93,7 @@ async function driveRandomRun(seed) {
   }
 
   await onAll((recorder) => recorder.clear())
-  await onAll((recorder) => recorder.attend())
+  await onAll((recorder) => recorder.setInFront(true))
   expect(phones.some(({ locationOn, stored }) => locationOn || stored().length)).toBe(false)
   return expected.distanceM
 }
@@ -114,8 +113,10 @@ test('restarting updates 50 times in 10 km gives the same distance', async () =>
     clock.now = fix.t
     // Updates that start again begin by repeating the last known position.
     if (i % 80 === 79)
-      await restless.recorder.attend().then(() => restless.recorder.receive([fixes[i - 1]]))
-    for (const { recorder } of [calm, restless]) await recorder.receive([fix])
+      await restless.recorder
+        .setInFront(true)
+        .then(() => restless.recorder.addFixes([fixes[i - 1]]))
+    for (const { recorder } of [calm, restless]) await recorder.addFixes([fix])
   }
   expect(restless.recorder.readout().distanceM).toBe(calm.recorder.readout().distanceM)
   expect(calm.recorder.readout().distanceM).toBeCloseTo(10_000, -2.3)
@@ -128,7 +129,7 @@ test('a late batch lifts a finished run over the minimum', async () => {
   clock.now += 90_000
   await phone.recorder.finish()
   clock.now += 30_000
-  await phone.recorder.receive(simulateFixes([{ seconds: 120, speedMps: 1 }]))
+  await phone.recorder.addFixes(simulateFixes([{ seconds: 120, speedMps: 1 }]))
   expect(phone.recorder.finishedRun()).toMatchObject({
     activeSeconds: 90,
     distanceM: expect.closeTo(90, -1),

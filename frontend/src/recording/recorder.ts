@@ -1,20 +1,21 @@
-import type { RawFix } from '@relaxed/core/recording/fix'
+import { finishedRunOf } from '@relaxed/core/recording/finishedRun'
+import type { RawFix, RunFix } from '@relaxed/core/recording/fix'
 import * as live from '@relaxed/core/recording/liveRun'
-import { finishedRunOf, readoutOf, SILENT_AFTER_MS } from '@relaxed/core/recording/readout'
-import {
-  advance,
-  attend,
-  deliver,
-  salvage,
-  sessionOf,
-  type Session,
-} from '@relaxed/core/recording/session'
+import * as opened from '@relaxed/core/recording/openRun'
+import { readoutOf, SILENT_AFTER_MS } from '@relaxed/core/recording/readout'
+import { remindToFinish } from '@relaxed/core/recording/reminders'
 import { addSteps, setSteps } from '@relaxed/core/recording/stepCount'
 import { activeSpans } from '@relaxed/core/timeline'
-import type { TrackPoint } from '@relaxed/core/track'
-import type { Journal } from '../storage/journal'
 import { createEmitter } from '../storage/emitter'
+import type { Journal } from '../storage/journal'
 import { locationSwitch, type LocationUpdates } from './locationSwitch'
+
+export type { Reminder } from '@relaxed/core/recording/liveRun'
+
+/** How often a check with nothing else to store notes that the recorder is alive. */
+const STORE_EVERY_MS = 10_000
+/** Fixes that are further behind than this at Finish may still be queued. */
+const CAUGHT_UP_MS = 2000
 
 export interface RecorderPorts {
   journal: Journal
@@ -24,159 +25,163 @@ export interface RecorderPorts {
   monotonicNow?(): number
   newId(): string
   timeZone(): string
-  remindToResume?(): void
 }
-
-export type Reminder = 'resume' | 'stillOut'
 
 export type StartOutcome = 'started' | 'alreadyRunning' | 'storageFull' | 'locationFailed'
 
+function restore({ journal, newId, timeZone }: RecorderPorts) {
+  const { run, fixes } = journal.load()
+  const found = run ?? opened.salvage(newId(), timeZone(), fixes)
+  return found && opened.openRun(found, fixes, true)
+}
+
 /** Keeps one run at a time safe on disk, with location on exactly while that run needs it. */
 export function createRecorder(ports: RecorderPorts) {
-  const { journal } = ports
-  const { emit: announce, subscribe } = createEmitter()
-  const stored = journal.load()
-  const storedRun = stored.run ?? salvage(ports.newId(), ports.timeZone(), stored.points)
-  let session: Session | null = storedRun && sessionOf(storedRun, stored.points, true)
-  let storageFull = false
-  let restartedAt = 0
-  let inFront = false
-  let due: Reminder | null = null
+  const { emit, subscribe } = createEmitter()
+  let open = restore(ports)
+  let [inFront, storageFull, storedAt, restartedAt] = [false, false, 0, 0]
 
-  const needsLocation = () => session !== null && live.needsLocation(session.run)
+  const needsLocation = () => open !== null && live.needsLocation(open.run)
   const location = locationSwitch(ports.location, needsLocation)
+  const moment = () => ({
+    phoneNow: ports.now(),
+    monotonicNow: ports.monotonicNow?.() ?? null,
+    inFront,
+  })
+  const timeOf = (current: opened.OpenRun) => opened.timeAt(current, moment())
+  const isCaughtUp = () =>
+    !open || live.clockEnd(open.run, Infinity) - live.silentSince(open.run) <= CAUGHT_UP_MS
 
-  /** Applies a step to the run, if there is one, and stores the result before anything else. */
-  function change(step: (current: Session, now: number) => TrackPoint[] | void) {
-    if (!session) return
-    const added = step(session, advance(session, ports.now()))
+  function store(run: live.LiveRun, fixes: readonly RunFix[] = []) {
+    storedAt = run.clock.readAt
     try {
-      journal.write(session.run, added ?? [])
+      ports.journal.write(run, fixes)
       storageFull = false
     } catch {
       storageFull = true
     }
-    announce()
+  }
+
+  /** Applies a step to the run, if there is one, and stores the result before anything else. */
+  function change(step: (run: live.LiveRun, now: number, current: opened.OpenRun) => void) {
+    if (!open) return
+    const now = timeOf(open)
+    opened.keepAlive(open, now, inFront)
+    step(open.run, now, open)
+    store(open.run)
+    emit()
   }
 
   function clear() {
-    journal.clear()
-    session = null
-    announce()
+    ports.journal.clear()
+    open = null
+    emit()
     return location.stopIfUnneeded()
   }
 
-  const recorder = {
+  return {
     async start(): Promise<StartOutcome> {
-      if (session) return 'alreadyRunning'
-      const run = live.newLiveRun(ports.newId(), ports.now(), ports.timeZone())
-      session = sessionOf(run, [], false)
+      if (open) return 'alreadyRunning'
+      open = opened.openRun(
+        live.newLiveRun(ports.newId(), ports.now(), ports.timeZone()),
+        [],
+        false,
+      )
+      restartedAt = 0
       change(() => {})
-      if (!storageFull && (await location.match())) return 'started'
+      if (!storageFull && (await location.startOrStop())) return 'started'
       await clear()
       return storageFull ? 'storageFull' : 'locationFailed'
     },
 
     /** Fixes are stored before this returns; the promise is for turning location off. */
-    receive(fixes: readonly RawFix[]) {
-      change((current) => {
-        const { added, remindToResume } = deliver(current, fixes)
-        if (remindToResume) due = 'resume'
-        if (remindToResume) ports.remindToResume?.()
-        return added
-      })
+    addFixes(delivery: readonly RawFix[]) {
+      if (open) {
+        const fixes = opened.addFixes(open, delivery, moment())
+        remindToFinish(open, open.run.clock.readAt)
+        store(open.run, fixes)
+        emit()
+      }
+      if (isCaughtUp()) location.endWait()
       return needsLocation() ? undefined : location.stopIfUnneeded()
     },
 
-    /** The process has started, perhaps with nobody looking. */
-    wake() {
-      change(() => {})
-      return location.stopIfUnneeded()
+    /** Coming to the front starts updates again, as they may have died unnoticed. */
+    setInFront(value: boolean) {
+      change((_, now, current) => value && opened.comeBack(current, now))
+      inFront = value
+      // Android runs no timers in the background, so a wait there might never end.
+      if (!value) location.endWait()
+      return value ? location.startOrStop() : undefined
     },
 
-    /** The runner is looking. Updates are started again, as they may have died unnoticed. */
-    attend() {
-      change(attend)
-      return location.match()
-    },
-
-    /** Call every second while the runner watches. It restarts updates that have gone silent. */
-    watch() {
-      if (!session) return
-      const now = advance(session, ports.now())
-      const quietMs = now - Math.max(session.run.heard.t, restartedAt)
-      if (session.run.finishedAt !== null) change(() => {})
-      else if (!needsLocation() || quietMs <= SILENT_AFTER_MS) return
+    /** For a timer, and for launch. It keeps the six-hour stop, and in front mends silent updates. */
+    check() {
+      if (!open || !needsLocation()) return location.stopIfUnneeded()
+      const now = timeOf(open)
+      opened.keepAlive(open, now, inFront)
+      if (!needsLocation() || now - storedAt >= STORE_EVERY_MS)
+        change((_, at, current) => current.restored || remindToFinish(current, at))
+      if (!open || !needsLocation()) return location.stopIfUnneeded()
+      if (!inFront || now - Math.max(live.silentSince(open.run), restartedAt) <= SILENT_AFTER_MS)
+        return
       restartedAt = now
-      return location.match()
+      return location.startOrStop()
     },
 
-    pause: () => change(({ run }, now) => live.pause(run, now)),
+    pause: () => change(live.pause),
 
     resume() {
       const wasOn = needsLocation()
-      change(({ run }, now) => live.resume(run, now))
-      return wasOn ? location.stopIfUnneeded() : location.match()
+      change(live.resume)
+      return wasOn ? location.stopIfUnneeded() : location.startOrStop()
     },
 
     finish() {
-      change(({ run }, now) => live.finish(run, now))
+      const wasOn = needsLocation()
+      change(live.finish)
+      if (wasOn && !isCaughtUp()) location.waitForQueue()
       return location.stopIfUnneeded()
     },
 
     /** Forgets the run, once it is saved or discarded. */
-    clear,
+    clear() {
+      location.endWait()
+      return clear()
+    },
 
-    addSteps: (added: number) =>
-      change(({ run, track }, now) => addSteps(run, added, now, track.distanceM)),
+    addSteps: (added: number) => change((run, now) => addSteps(run, added, now)),
+    /** The steps of all active spans, or of those up to `until`. */
     setSteps: (count: number, until?: number) =>
-      change(({ run, track }, now) => setSteps(run, count, until ?? now, track.distanceM)),
+      change((run, now) => setSteps(run, count, now, until)),
+
+    /** Gives each reminder once, even across a restart. */
+    takeReminder(): live.Reminder | null {
+      const reminder = open?.run.reminder
+      if (!open || !reminder || reminder.given) return null
+      reminder.given = true
+      store(open.run)
+      return reminder.kind
+    },
 
     subscribe,
     status: () =>
-      session && {
-        id: session.run.id,
-        phase: live.phaseOf(session.run),
-        interrupted: session.run.interrupted,
-        reminded: session.run.reminded,
-        reminder: (session.run.reminded && session.run.pausedAt
-          ? 'resume'
-          : null) as Reminder | null,
+      open && {
+        id: open.run.id,
+        phase: live.phaseOf(open.run),
+        interrupted: open.run.diedWhile === 'recording',
+        reminder: open.run.reminder?.kind ?? null,
         storageFull,
       },
-    points: (): readonly TrackPoint[] => session?.track.points ?? [],
-    activeSpans: (until?: number) =>
-      session
-        ? activeSpans(session.run, until ?? live.clockEnd(session.run, clockNow(session)))
-        : [],
-    readout: () => session && readoutOf(session.run, session.track, clockNow(session)),
+    points: () => open?.review.result().points ?? [],
+    activeMs: () => (open ? live.activeMs(open.run, timeOf(open)) : 0),
+    activeSpans: (until = Infinity) =>
+      open ? activeSpans(open.run, Math.min(until, live.clockEnd(open.run, timeOf(open)))) : [],
+    readout: () => open && readoutOf(open.run, open.review.result(), timeOf(open)),
     finishedRun: () =>
-      session && session.run.finishedAt !== null
-        ? finishedRunOf(session.run, session.track, clockNow(session))
+      open && open.run.finishedAt !== null
+        ? finishedRunOf(open.run, open.review, timeOf(open))
         : null,
-  }
-
-  return {
-    ...recorder,
-    addFixes(fixes: readonly RawFix[], delivery = { inFront: false }) {
-      if (delivery.inFront && session?.restored) change(attend)
-      return recorder.receive(fixes)
-    },
-    setInFront(value: boolean) {
-      inFront = value
-      return value ? recorder.attend() : undefined
-    },
-    check: () => (inFront ? recorder.watch() : recorder.wake()),
-    takeReminder() {
-      const reminder = due
-      due = null
-      return reminder
-    },
-    activeMs: () => (session ? live.activeMs(session.run, clockNow(session)) : 0),
-  }
-
-  function clockNow({ run }: Session) {
-    return Math.max(run.clock.readAt, ports.now() + run.clock.shiftMs)
   }
 }
 

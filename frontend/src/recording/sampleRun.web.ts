@@ -31,7 +31,7 @@ export function createSampleRun(): SampleRun {
   function step() {
     if (recorder.status()?.phase !== 'recording') return
     clock.now += 1000
-    void recorder.receive([
+    void recorder.addFixes([
       { t: clock.now, ...placeAt(shareAt(++second)), accuracyM: 4, speedMps: null },
     ])
     if (second === SECONDS) void recorder.finish()

@@ -1,49 +1,54 @@
+import type { RunFix } from '@relaxed/core/recording/fix'
 import { liveRunSchema, type LiveRun } from '@relaxed/core/recording/liveRun'
-import type { TrackPoint } from '@relaxed/core/track'
-import { z } from 'zod'
-import { packedPointsSchema, packPoints } from './packedPoints'
+import { packedFixesSchema, packFixes } from './journalFixes'
 import type { JsonStore } from './jsonStore'
 
-const CHUNK_POINTS = 16
+const CHUNK_FIXES = 16
 const HEAD_KEY = 'head'
-const CHUNK_PREFIX = 'chunk:'
-
-const headSchema = z.object({ run: liveRunSchema, chunks: z.int(), loose: packedPointsSchema })
+const CHUNK_PREFIX = 'fixes:'
 
 /**
- * The run in progress, on disk. The run and its newest points share one value, so a write is
- * all or nothing, and older points move to chunks, so it is no bigger in hour six.
+ * The run in progress, on disk. Fixes go in small chunks, so a write is no bigger in hour six, and
+ * apart from the head, so that damage to it loses none.
  */
 export function journalOn(storage: JsonStore) {
-  let chunks = 0
-  let loose: TrackPoint[] = []
-  const readChunk = (key: string) => storage.read(key, packedPointsSchema) ?? []
+  let chunk = 0
+  let inChunk: RunFix[] = []
+  let unwritten = false
 
   return {
-    /** With a damaged head there is no run, but the chunks still give its points. */
-    load(): { run: LiveRun | null; points: TrackPoint[] } {
-      const head = storage.read(HEAD_KEY, headSchema)
-      chunks = head?.chunks ?? storage.keys(CHUNK_PREFIX).length
-      loose = head?.loose ?? []
-      const chunked = Array.from({ length: chunks }, (_, i) => readChunk(CHUNK_PREFIX + i))
-      return { run: head?.run ?? null, points: [...chunked.flat(), ...loose] }
+    /** With a damaged head there is no run, but the chunks still give its fixes. */
+    load(): { run: LiveRun | null; fixes: RunFix[] } {
+      const numbers = storage
+        .keys(CHUNK_PREFIX)
+        .map((key) => Number(key.slice(CHUNK_PREFIX.length)))
+        .sort((a, b) => a - b)
+      const chunks = numbers.map((number) => storage.read(CHUNK_PREFIX + number, packedFixesSchema))
+      const last = chunks.at(-1)
+      chunk = (numbers.at(-1) ?? -1) + (last ? 0 : 1)
+      inChunk = [...(last ?? [])]
+      const run = storage.read(HEAD_KEY, liveRunSchema) ?? null
+      return { run, fixes: chunks.flatMap((fixes) => fixes ?? []) }
     },
 
-    /** If this throws, the points are kept and go with the next write. */
-    write(run: LiveRun, added: readonly TrackPoint[]) {
-      for (const point of added) loose.push(point)
-      if (loose.length >= CHUNK_POINTS) {
-        storage.write(CHUNK_PREFIX + chunks, packPoints(loose))
-        chunks++
-        loose = []
+    /** If this throws, the fixes are kept and go with the next write. */
+    write(run: LiveRun, added: readonly RunFix[]) {
+      if (!unwritten && inChunk.length >= CHUNK_FIXES) [chunk, inChunk] = [chunk + 1, []]
+      for (const fix of added) inChunk.push(fix)
+      unwritten ||= added.length > 0
+      try {
+        if (unwritten) storage.write(CHUNK_PREFIX + chunk, packFixes(inChunk))
+        unwritten = false
+      } finally {
+        storage.write(HEAD_KEY, run)
       }
-      storage.write(HEAD_KEY, { run, chunks, loose: packPoints(loose) })
     },
 
     clear() {
       storage.empty()
-      chunks = 0
-      loose = []
+      chunk = 0
+      inChunk = []
+      unwritten = false
     },
   }
 }

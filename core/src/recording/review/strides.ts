@@ -1,0 +1,129 @@
+import { isPlausibleSpeed, isPlausibleStep, metresBetween, type TrackPoint } from '../../track'
+import { MOVING_MPS, pointOf, SIGNAL_GAP_MS } from '../fix'
+import { speedAt, type Position } from './line'
+import { DRIFT_M } from './rests'
+import { FASTEST_ON_FOOT_MPS } from './rides'
+import { isWithin, type Period } from './samples'
+
+/** Shorter steps add points and wobble; longer ones cut corners. */
+const STRIDE_M = 4
+/** Over a longer gap, the runner's own pace limits how far they can have gone. */
+const LONG_GAP_MS = 30_000
+/** A gap may be covered this much faster than before, and a walker may break into a jog. */
+const GAP_PACE = { times: 1.5, leastMps: 3 }
+const PACE_MEMORY_M = 200
+
+/** How far turning positions into points has got. */
+export interface Strides {
+  /** The segment's last point, or the place where its first will be. */
+  anchor: TrackPoint | null
+  /** A segment opens with its first stride, so a start that goes nowhere leaves no point. */
+  opened: boolean
+  /** The farthest place reached from the anchor while moving, short of a full stride. */
+  tail: TrackPoint | null
+  /** The last position that could be reached, at rest or not. */
+  seen: Position | null
+  paceMps: number | null
+  segments: number
+}
+
+export const NO_STRIDES: Strides = {
+  anchor: null,
+  opened: false,
+  tail: null,
+  seen: null,
+  paceMps: null,
+  segments: 0,
+}
+
+export interface LeftOut {
+  rides: readonly Period[]
+  rests: readonly Period[]
+}
+
+function learnPace(strides: Strides, metres: number, speedMps: number) {
+  const paceMps = strides.paceMps ?? speedMps
+  strides.paceMps = paceMps + (speedMps - paceMps) * Math.min(1, metres / PACE_MEMORY_M)
+}
+
+/** Whether the runner could have crossed a gap or a jump on foot. */
+function followsOn(strides: Strides, from: Position, to: Position): boolean {
+  const ms = to.t - from.t
+  if (to.span !== from.span) return false
+  if (ms <= SIGNAL_GAP_MS) return to.link !== 'jump'
+  const metres = metresBetween(from, to) - from.accuracyM - to.accuracyM
+  if (ms <= LONG_GAP_MS) return isPlausibleSpeed(metres, ms)
+  const ownMps = GAP_PACE.times * (strides.paceMps ?? Infinity)
+  const limitMps = Math.min(FASTEST_ON_FOOT_MPS, Math.max(GAP_PACE.leastMps, ownMps))
+  if (metres <= (limitMps * ms) / 1000) return true
+  // Otherwise a runner who speeds up between sparse fixes would never be believed again.
+  learnPace(strides, metres, limitMps)
+  return false
+}
+
+function keep(strides: Strides, point: TrackPoint, points: TrackPoint[]) {
+  const { anchor, opened } = strides
+  if (anchor && !opened) {
+    points.push(anchor)
+    strides.segments++
+  }
+  points.push(point)
+  strides.anchor = point
+  strides.opened = true
+  strides.tail = null
+}
+
+function endSegment(strides: Strides, points: TrackPoint[]) {
+  if (strides.tail) points.push(strides.tail)
+  strides.anchor = strides.tail = null
+  strides.opened = false
+}
+
+/** False if the position is out of reach, for now. */
+function stride(strides: Strides, position: Position, points: TrackPoint[]): boolean {
+  const { anchor, opened, tail, seen } = strides
+  const point = pointOf(position, anchor?.segment ?? strides.segments)
+  const alone = !seen || position.t - seen.t > SIGNAL_GAP_MS
+  const speedMps =
+    alone && seen ? (1000 * metresBetween(seen, point)) / (point.t - seen.t) : speedAt(position)
+  const moving = speedMps >= MOVING_MPS
+  // While the receiver warms up, a sharper fix corrects the start instead of adding distance.
+  if (!anchor || (!opened && !moving && point.accuracyM < anchor.accuracyM)) {
+    strides.anchor = point
+    return true
+  }
+  if (!isPlausibleStep(anchor, point)) {
+    if (!opened) strides.anchor = point
+    return !opened
+  }
+
+  const metres = metresBetween(anchor, point)
+  const driftM = Math.max(DRIFT_M, 2 * point.accuracyM, 2 * anchor.accuracyM)
+  if (metres >= (moving ? (opened ? STRIDE_M : DRIFT_M) : driftM)) {
+    if (moving) learnPace(strides, metres, speedMps)
+    keep(strides, point, points)
+  } else if (moving && opened) {
+    // A stride across a U-turn would cut off its tip, so the tip becomes a point.
+    if (tail && metres < metresBetween(anchor, tail)) keep(strides, tail, points)
+    else strides.tail = point
+  }
+  return true
+}
+
+/** Adds the points that `positions` complete to `points`, about four metres apart. */
+export function addStrides(
+  before: Strides,
+  positions: readonly Position[],
+  { rides, rests }: LeftOut,
+  points: TrackPoint[],
+): Strides {
+  const strides = { ...before }
+  for (const position of positions) {
+    const { seen } = strides
+    const rode = rides.some(({ from, to }) => from < position.t && to > (seen?.t ?? 0))
+    if (rode || (seen && !followsOn(strides, seen, position))) endSegment(strides, points)
+    const isLeftOut = isWithin(rides, position.t) || isWithin(rests, position.t)
+    if (isLeftOut || stride(strides, position, points)) strides.seen = position
+  }
+  return strides
+}
