@@ -1,3 +1,4 @@
+import { source as axeSource } from 'axe-core'
 import { TEXTS } from '../frontend/src/locales/languages'
 import { expect, newEmail, test } from './support/fixtures'
 
@@ -56,7 +57,7 @@ for (const [language, { app, dailyMessages: daily }] of Object.entries(TEXTS))
       Date.UTC(2027, 0, daily.length + daily.indexOf(longest), 12),
     )
     await phone.page.goto('/')
-    await phone.page.getByRole('button').last().click()
+    await phone.tap(/without an account|sin cuenta/)
     for (let step = 0; step < 3; step++) await phone.tap(app.common.continue)
     await expect(phone.text(longest)).toBeInViewport({ ratio: 1 })
     await expect(phone.text(app.home.empty)).toBeInViewport({ ratio: 1 })
@@ -142,6 +143,8 @@ test('an outing brings a thought, and a return after a break leads with what is 
   await expect(phone.text('0 runs this week')).toBeVisible()
   await expect(phone.text(/streak|days ago|to begin/)).toHaveCount(0)
   await expect(phone.text('Easing back in')).toBeVisible()
+  await phone.page.evaluate(axeSource)
+  expect((await phone.page.evaluate(() => window.axe.run())).violations).toEqual([])
   await phone.tap('Put this away')
   await returnAfter(1)
   await expect(phone.text('Easing back in')).toBeHidden()

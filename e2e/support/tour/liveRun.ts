@@ -2,7 +2,7 @@ import { loopPoints } from '@relaxed/core/testing/routes'
 import type { Visit } from './visit'
 
 export async function visitLiveRun({ phone, words, at, arrive }: Visit) {
-  const { home, live, recording, run } = words
+  const { cues, home, live, recording, run } = words
   const { tap, text } = phone
   await tap(home.start)
   await tap(live.holdToFinish)
@@ -18,6 +18,10 @@ export async function visitLiveRun({ phone, words, at, arrive }: Visit) {
     await phone.moveTo(place, Math.floor(i / 15) % 3 ? 7 : 12)
     if (i === 85) await at('live')
   }
+  await tap(cues.mute)
+  await tap(live.showQuiet)
+  await arrive('live-quiet', cues.muted)
+  await tap(live.showAll)
   await tap(live.holdToFinish)
   await phone.confirm(live.finish)
 }

@@ -1,7 +1,7 @@
 import type { Visit } from './visit'
 
 export async function visitOnboarding({ phone, words, at, arrive, back }: Visit) {
-  const { common, cues, groups, home, onboarding, profile, run } = words
+  const { common, cues, groups, home, onboarding, profile, run, thoughts } = words
   const { tap, tab, choose } = phone
   await arrive('starting-point', onboarding.startingPoint.title)
   await tap(new RegExp(onboarding.startingPoint.returning.title))
@@ -22,5 +22,9 @@ export async function visitOnboarding({ phone, words, at, arrive, back }: Visit)
   await arrive('history-empty', run.history.empty)
   await tab(common.tabs.groups)
   await arrive('groups-empty', groups.empty)
+  await tab(common.tabs.profile)
+  await tap(new RegExp(thoughts.title))
+  await arrive('first-weeks', thoughts.intro)
+  await back()
   await tab(common.tabs.home)
 }

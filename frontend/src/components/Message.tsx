@@ -5,7 +5,7 @@ import { AppText } from './AppText'
 import { Illustration, type Picture } from './Illustrations/Illustration'
 
 interface Props {
-  picture?: Picture
+  picture: Picture
   title: string
   body?: string
   heading?: 1 | 2
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** A picture and a few words, for a screen with nothing else to show. */
-export function Message({ picture = 'welcome', title, body, heading = 2, children }: Props) {
+export function Message({ picture, title, body, heading = 2, children }: Props) {
   return (
     <View style={styles.message}>
       <Illustration picture={picture} height={160} />

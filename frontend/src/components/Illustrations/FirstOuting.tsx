@@ -15,6 +15,13 @@ const JOGS: Record<StartingPoint, string> = {
   calmer: 'M150 68C180 66 200 76 230 66C270 52 318 62 312 86S240 112 200 108',
 }
 
+/** The same people as in the starting points' own pictures. */
+const RUNNERS = {
+  new: { pose: 'walk', x: 138 },
+  returning: { pose: 'walk', x: 138, top: 'roof', skin: 'deepSkin', hair: 'short' },
+  calmer: { pose: 'jog', x: 226 },
+} as const
+
 /** Where each of the four steps beside the picture happens. */
 const STEPS = [
   [112, 79],
@@ -40,12 +47,7 @@ export function FirstOuting({ startingPoint }: { startingPoint: StartingPoint })
         <Tree x={16} y={84} size={0.7} />
         <Tree x={262} y={96} size={0.6} />
         <Tree x={338} y={66} size={0.7} />
-        <Person
-          pose={startingPoint === 'calmer' ? 'jog' : 'walk'}
-          x={startingPoint === 'calmer' ? 226 : 138}
-          y={70}
-          size={0.7}
-        />
+        <Person {...RUNNERS[startingPoint]} y={70} size={0.7} />
         {STEPS.map(([x, y]) => (
           <Dot key={x} x={x} y={y} r={9} tone="green" />
         ))}

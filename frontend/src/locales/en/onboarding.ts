@@ -39,7 +39,7 @@ export const onboarding = {
       ],
     },
     withCues: 'With cues',
-    cuesHint: 'A voice says when: {{turns}}. You can change this beside Start.',
+    cuesHint: 'With cues, a voice says when: {{turns}}.',
   },
   about: { title: 'A little about you', body: 'You can change any of this later.' },
   ready: {

@@ -39,7 +39,7 @@ export const onboarding = {
       ],
     },
     withCues: 'Con avisos',
-    cuesHint: 'Una voz te dice cuándo: {{turns}}. Puedes cambiarlo junto a Empezar.',
+    cuesHint: 'Con avisos, una voz te dice cuándo: {{turns}}.',
   },
   about: { title: 'Un poco sobre ti', body: 'Puedes cambiar todo esto más adelante.' },
   ready: {

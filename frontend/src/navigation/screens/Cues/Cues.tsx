@@ -61,32 +61,35 @@ export function Cues() {
         <RhythmDetails />
       </Card>
       <Card>
-        <LengthStepper
-          name={t('cues.turnHome.title')}
-          lengths={[null, ...TURN_HOME_LENGTHS]}
-          value={turnHomeAfter}
-          onChange={(length) => updateCueSettings({ turnHomeAfter: length })}
-        />
-        <AppText variant="small" tone="muted">
-          {t('cues.turnHome.hint')}
-        </AppText>
-      </Card>
-      <Card>
-        <Choice
-          label={t('cues.output.title')}
-          options={OUTPUTS}
-          labelOf={(option) => t(`cues.output.${option}`)}
-          value={output}
-          onChange={(chosen) => updateCueSettings({ output: chosen })}
-        />
-        <AppText variant="small" tone="muted">
-          {hints.filter(Boolean).join(' ')}
-        </AppText>
+        <View style={styles.hinted}>
+          <LengthStepper
+            name={t('cues.turnHome.title')}
+            lengths={[null, ...TURN_HOME_LENGTHS]}
+            value={turnHomeAfter}
+            onChange={(length) => updateCueSettings({ turnHomeAfter: length })}
+          />
+          <AppText variant="small" tone="muted">
+            {t('cues.turnHome.hint')}
+          </AppText>
+        </View>
+        <View style={styles.hinted}>
+          <Choice
+            label={t('cues.output.title')}
+            options={OUTPUTS}
+            labelOf={(option) => t(`cues.output.${option}`)}
+            value={output}
+            onChange={(chosen) => updateCueSettings({ output: chosen })}
+          />
+          <AppText variant="small" tone="muted">
+            {hints.filter(Boolean).join(' ')}
+          </AppText>
+        </View>
       </Card>
     </Page>
   )
 }
 
 const styles = StyleSheet.create({
+  hinted: { gap: 6 },
   details: { gap: 8, paddingHorizontal: 14, paddingTop: 8, paddingBottom: 12 },
 })

@@ -38,14 +38,16 @@ function Figures({ readout }: { readout: Readout }) {
   const { weightKg } = useProfile()
   const quiet = useQuietFigures()
   const { distanceM, steps } = readout
-  const paceAndCalories = {
+  const all = {
+    distance: distanceM,
     currentPace: readout.currentPaceSecPerKm,
     averagePace: readout.averagePaceSecPerKm,
+    steps,
     calories: estimateCalories(distanceM, weightKg),
   }
   return (
     <View style={styles.figures}>
-      <FigureGrid figures={{ distance: distanceM, ...(!quiet && paceAndCalories), steps }} />
+      <FigureGrid figures={quiet ? { distance: distanceM, steps } : all} />
       <ActionButton
         kind="quiet"
         icon={quiet ? 'eye-outline' : 'eye-off-outline'}
@@ -78,8 +80,8 @@ function Readings() {
       <LiveProblem readout={readout} />
       {!paused && <LiveTurn activeSeconds={activeSeconds} />}
       <LiveRoute />
-      <LiveHints minute={Math.floor(activeSeconds / 60)} />
       <Figures readout={readout} />
+      <LiveHints minute={Math.floor(activeSeconds / 60)} />
     </>
   )
 }
@@ -95,5 +97,5 @@ export function LiveRun() {
 
 const styles = StyleSheet.create({
   top: { alignItems: 'center', marginTop: -12, marginBottom: -8 },
-  figures: { marginBottom: -16 },
+  figures: { marginBottom: -12 },
 })

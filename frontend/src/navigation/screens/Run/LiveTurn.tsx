@@ -1,7 +1,7 @@
 import { hasCues } from '@relaxed/core/cues/settings'
 import { isTimeToTurnHome, turnAt } from '@relaxed/core/cues/turns'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { IconButton } from '../../../components/IconButton'
 import { TurnFigure } from '../../../components/Illustrations/TurnFigure'
@@ -16,6 +16,7 @@ export function LiveTurn({ activeSeconds }: { activeSeconds: number }) {
   const { t } = useTranslation()
   const { accentSoft, greenSoft } = usePalette()
   const largeText = useLargeText()
+  const narrow = useWindowDimensions().width < 360
   const settings = useCueSettings()
   const { status, isSample } = useLiveRun()
   const muted = useCuesMuted()
@@ -28,7 +29,7 @@ export function LiveTurn({ activeSeconds }: { activeSeconds: number }) {
   const hint = isTimeToTurnHome(settings, activeSeconds) ? t('cues.turnHint.turnHome') : usualHint
   return (
     <View style={[styles.turn, { backgroundColor: turn === 'jog' ? accentSoft : greenSoft }]}>
-      {!largeText && <TurnFigure pose={turn === 'jog' ? 'jog' : 'walk'} />}
+      {!largeText && !narrow && <TurnFigure pose={turn === 'jog' ? 'jog' : 'walk'} />}
       <View style={styles.words}>
         <AppText variant={largeText ? 'subtitle' : 'figure'} testID="turn">
           {t(`cues.turn.${turn}`)}
