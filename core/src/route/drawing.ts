@@ -1,4 +1,4 @@
-import { SIGNAL_GAP_MS } from '../recording/gate'
+import { SIGNAL_GAP_MS } from '../recording/fix'
 import { metresBetween, runningDistancesM, type Place, type TrackPoint } from '../track'
 import { METRES_PER_UNIT, type Units } from '../units'
 import { simplifyLines } from './outline'
