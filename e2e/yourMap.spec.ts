@@ -148,7 +148,7 @@ test.describe(() => {
     await expect.poll(async () => before / (await width())).toBeGreaterThan(1.3)
     await tapLine(phone, highlight(phone))
     await expect(phone.text('will show when you are online')).toBeVisible()
-    await expect(phone.figure('distance')).toBeVisible()
+    await expect(phone.page.getByTestId('route-overview')).toBeVisible()
   })
 })
 

@@ -73,7 +73,10 @@ function LoadingMap({ drawing, viewport, visible, movable, onReadyChange, onPres
 
   useEffect(() => {
     if (state !== 'loading') return
-    const timer = setTimeout(() => setState('off'), TILE_TIMEOUT_MS)
+    const timer = setTimeout(
+      () => setState((now) => (now === 'loading' ? 'off' : now)),
+      TILE_TIMEOUT_MS,
+    )
     return () => clearTimeout(timer)
   }, [state])
 

@@ -5,7 +5,7 @@ import { FigureText, type Figure } from './FigureText'
 
 /** Figures on one card, in the order given: three across, or one under another in large text. */
 export function FigureGrid({ figures }: { figures: Partial<Record<Figure, number | null>> }) {
-  const cell = { minWidth: useLargeText() ? '100%' : '33%', paddingRight: 6 } as const
+  const cell = { minWidth: useLargeText() ? '100%' : '33%', paddingRight: 12 } as const
   return (
     <Card style={styles.card}>
       {(Object.entries(figures) as [Figure, number | null][]).map(([name, value]) => (

@@ -8,6 +8,15 @@ import { RouteMap } from '../Route/RouteMap'
 import { useMapHeader } from '../Route/useMapHeader'
 import { useRunDrawing } from '../Route/useRunDrawing'
 
+/** Undoes the padding of a `Page`. */
+export const STAGE = {
+  marginTop: -GAP,
+  marginHorizontal: -GAP,
+  borderBottomLeftRadius: 22,
+  borderBottomRightRadius: 22,
+  overflow: 'hidden',
+} as const
+
 interface Props {
   run: Recording
   /** It grows beyond this if the page has room to spare. */
@@ -27,7 +36,7 @@ export function RouteStage({ run, minHeight, animated }: Props) {
       role="button"
       accessibilityHint={t('run.map.open')}
       onPress={() => navigation.navigate('FullMap', { id: run.id })}
-      style={({ pressed }) => [styles.stage, { minHeight }, pressed && styles.pressed]}
+      style={({ pressed }) => [STAGE, { minHeight, flexGrow: 1 }, pressed && styles.pressed]}
     >
       <RouteMap {...map} tiles animated={animated} style={StyleSheet.absoluteFill} />
       <View style={[styles.expand, { backgroundColor: card }]}>
@@ -38,14 +47,6 @@ export function RouteStage({ run, minHeight, animated }: Props) {
 }
 
 const styles = StyleSheet.create({
-  stage: {
-    flexGrow: 1,
-    marginTop: -GAP,
-    marginHorizontal: -GAP,
-    borderBottomLeftRadius: 22,
-    borderBottomRightRadius: 22,
-    overflow: 'hidden',
-  },
   expand: { position: 'absolute', top: 8, right: 12, padding: 7, borderRadius: 16 },
   pressed: { opacity: 0.8 },
 })

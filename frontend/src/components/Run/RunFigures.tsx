@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 18,
+    columnGap: 12,
   },
 })

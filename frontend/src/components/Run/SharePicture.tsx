@@ -9,7 +9,7 @@ export const PICTURE = { width: 360, height: 450 }
 const ROUTE_BOX = { width: PICTURE.width, height: 345 }
 const INSET = 24
 const SCENE_SCALE = 1.2
-const SCENE_PLACE = `translate(${(PICTURE.width - SCENE_SCALE * SCENE.width) / 2} 175) scale(${SCENE_SCALE})`
+const SCENE_PLACE = `translate(${(PICTURE.width - SCENE_SCALE * SCENE.width) / 2} 160) scale(${SCENE_SCALE})`
 const FAR_HILL = 'M0 362C70 338 150 346 220 366S320 372 360 356V450H0Z'
 const NEAR_HILL = 'M0 378C90 356 170 372 240 382S330 386 360 378V450H0Z'
 

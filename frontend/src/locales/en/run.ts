@@ -21,7 +21,7 @@ export const run = {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     fit: 'Show the whole route',
-    unavailable: 'The route is backed up, and will show when you are online.',
+    unavailable: 'The full route is backed up, and will show when you are online.',
   },
   summary: {
     title: 'Run summary',
@@ -167,8 +167,6 @@ export const run = {
     twoNotes: 'Its note was also changed on another phone',
     waiting: 'Not backed up yet',
     refused: 'Not backed up',
-    refusedToast:
-      'The server would not take a run. It is safe on this phone, but is not backed up.',
     stillShared: 'Your groups can still see a run you deleted, until that reaches the server.',
   },
 }

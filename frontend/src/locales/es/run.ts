@@ -21,7 +21,7 @@ export const run = {
     zoomIn: 'Acercar',
     zoomOut: 'Alejar',
     fit: 'Ver toda la ruta',
-    unavailable: 'La ruta tiene copia de seguridad y se verá cuando tengas conexión.',
+    unavailable: 'La ruta completa tiene copia de seguridad y se verá cuando tengas conexión.',
   },
   summary: {
     title: 'Resumen',
@@ -167,8 +167,6 @@ export const run = {
     twoNotes: 'Su nota también se cambió en otro teléfono',
     waiting: 'Aún sin copia de seguridad',
     refused: 'Sin copia de seguridad',
-    refusedToast:
-      'El servidor no ha aceptado una salida. Está a salvo en este teléfono, pero sin copia de seguridad.',
     stillShared:
       'Tus grupos aún pueden ver una salida que eliminaste, hasta que el cambio llegue al servidor.',
   },

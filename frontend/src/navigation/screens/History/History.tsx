@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -14,6 +13,7 @@ import { useIsRestoring, usePullToRefresh } from '../../../stores/sync'
 import { COLUMN, GAP } from '../../../theme'
 import { ImportButton } from '../Files/ImportButton'
 import { YourMapCard } from '../YourMap/YourMapCard'
+import { RunList } from './RunList'
 import { RunRow } from './RunRow'
 
 const PAGE = 50
@@ -39,7 +39,7 @@ export function History() {
   const entries = useMemo(() => index.slice(0, count), [index, count])
   return (
     <View style={styles.list}>
-      <FlashList
+      <RunList
         {...pullToRefresh}
         data={entries}
         keyExtractor={({ id }) => id}

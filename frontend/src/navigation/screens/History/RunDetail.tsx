@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
 import { NewBadges } from '../../../components/NewBadges'
@@ -22,10 +22,13 @@ import { shapeForOthers } from '../../../stores/summary'
 import { useLargeText } from '../../../theme'
 import { NotFound } from '../NotFound'
 import { ExportRow } from './ExportRow'
+import { RouteOverview } from './RouteOverview'
 import { RunActions } from './RunActions'
 import { useRunEdits } from './useRunEdits'
 import { useRunTitle } from './useRunTitle'
 import { AwaitedRoute, type RunScreenProps } from './WithRecording'
+
+const MAP_SHARE_OF_HEIGHT = 0.42
 
 type Props = ReturnType<typeof useRecording> & { run: StoredRun }
 
@@ -33,6 +36,7 @@ function SavedRun({ run, recording, ...awaited }: Props) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const largeText = useLargeText()
+  const mapHeight = MAP_SHARE_OF_HEIGHT * useWindowDimensions().height
   const { isQuiet, onShowAll } = useShownFigures()
   const { choices, changed, setNote, setVisibility, undo, save, leaveQuestion } = useRunEdits(run)
   const isShared = choices.visibility === 'groups'
@@ -57,7 +61,12 @@ function SavedRun({ run, recording, ...awaited }: Props) {
   )
   return (
     <Page raisedFooter footer={changed ? saveChanges : !largeText && actions}>
-      {recording ? <RouteStage run={recording} minHeight={330} /> : <AwaitedRoute {...awaited} />}
+      {recording ? (
+        <RouteStage run={recording} minHeight={mapHeight} />
+      ) : (
+        <RouteOverview overview={run.overview} height={mapHeight} />
+      )}
+      {!recording && awaited.failed && <AwaitedRoute {...awaited} />}
       <NewBadges />
       <View style={styles.group}>
         <AppText variant="strong">

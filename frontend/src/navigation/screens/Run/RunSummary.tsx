@@ -90,7 +90,7 @@ function SavableRun({ run, onDiscard }: Props) {
   )
   return (
     <Page raisedFooter footer={footer}>
-      <RouteStage animated run={run} minHeight={210} />
+      <RouteStage animated run={run} minHeight={190} />
       <View style={styles.words}>
         <OutingHeading run={run} />
         <SummaryNotices run={run} />

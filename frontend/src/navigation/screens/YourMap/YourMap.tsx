@@ -5,7 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AppText } from '../../../components/AppText'
 import { Message } from '../../../components/Message'
 import { Page } from '../../../components/Page'
+import { RestoreNotice } from '../../../components/Sync/RestoreNotice'
 import { useRunIndex } from '../../../stores/runs'
+import { useIsRestoring } from '../../../stores/sync'
 import { useToday } from '../../../stores/today'
 import { COLUMN, GAP, usePalette } from '../../../theme'
 import { RunRow } from '../History/RunRow'
@@ -24,6 +26,7 @@ export function YourMap() {
   const { bottom } = useSafeAreaInsets()
   const today = useToday()
   const index = useRunIndex()
+  const isRestoring = useIsRestoring()
   const sentence = useOutingsSentence()
   const { routes, areas, isWhole } = useAllRoutes(index)
   const focus = useMapFocus(index, areas)
@@ -31,7 +34,10 @@ export function YourMap() {
   if (!index.length)
     return (
       <Page>
-        <Message picture="emptyMap" title={t('yourMap.empty')} body={t('yourMap.emptyHint')} />
+        <RestoreNotice />
+        {!isRestoring && (
+          <Message picture="emptyMap" title={t('yourMap.empty')} body={t('yourMap.emptyHint')} />
+        )}
       </Page>
     )
   return (
@@ -58,6 +64,11 @@ export function YourMap() {
             <AppText variant="small" tone="muted" testID={isWhole ? 'your-map-whole' : undefined}>
               {t(isWhole ? 'yourMap.hint' : 'yourMap.drawing')}
             </AppText>
+          </View>
+        )}
+        {isRestoring && (
+          <View style={styles.words}>
+            <RestoreNotice />
           </View>
         )}
         {areas.length > 1 && (

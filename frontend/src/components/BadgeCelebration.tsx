@@ -1,2 +1,0 @@
-/** @deprecated New badges are shown by `NewBadges`. */
-export const BadgeCelebration = () => null

@@ -1,0 +1,1 @@
+export { FlashList as RunList } from '@shopify/flash-list'
