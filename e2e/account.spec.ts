@@ -98,7 +98,7 @@ test('a run saved offline is backed up on reconnecting, and reaches the group', 
   const friend = await server.account()
   const group = await friend.call('POST /groups', { name: 'Sunday strollers' })
   await phone.beginWithAccount(newEmail(), 'Early bird')
-  await phone.page.goto(`/join/${group.inviteCode}`)
+  await phone.page.goto(`/join?code=${group.inviteCode}`)
   await phone.tap('Join')
   await expect(phone.text('Last updated')).toBeVisible()
   await phone.page.goto('/')

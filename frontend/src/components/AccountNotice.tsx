@@ -6,9 +6,7 @@ import { Notice } from './Notice'
 /** Says what will become of the account, and of the run, if the account is about to be left. */
 export function AccountNotice() {
   const { t } = useTranslation()
-  const account = useAccount()
+  const ending = useAccount()?.ending
   const hasRun = Boolean(usePhase())
-  if (account?.ending)
-    return <Notice attention text={t(`profile.ending.${hasRun ? account.ending : 'now'}`)} />
-  return null
+  return ending && <Notice attention text={t(`profile.ending.${hasRun ? ending : 'now'}`)} />
 }

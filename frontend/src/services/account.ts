@@ -11,7 +11,6 @@ import { storedOnboarding } from '../storage/profile'
 import { requestCode, verifyCode, type SignIn } from './authService'
 import { checkDeletions, forgetFormerAccount } from './formerAccounts'
 import { addGuestRuns, eraseGuestData } from './guestData'
-import { leaveAccount, leaveDeletedAccount } from './leaveAccount'
 import { sync } from './sync/queue'
 import { acceptProfile } from './sync/syncProfile'
 import { takeOverProfile, takeOverRuns } from './takeOver'
@@ -81,7 +80,3 @@ export async function enterAccount({ user, ...tokens }: SignIn, keepGuestData: b
   if (wasGuest) takeOverProfile(guestOwner())
   addGuestRuns()
 }
-
-export { editProfile } from './profile'
-export const leaveOwner = (erase: boolean) =>
-  erase ? leaveDeletedAccount() : leaveAccount('expired')

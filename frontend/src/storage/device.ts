@@ -21,12 +21,8 @@ export const storedAccount = createStoredValue(
   () => null,
 )
 
-const flag = (key: string) => createStoredValue(deviceStorage, key, z.boolean(), () => false)
-
 /** Chose to run without an account. */
-export const storedAsGuest = flag('asGuest')
-/** Chose to see nothing but the time on Live run. */
-export const storedTimeOnly = flag('timeOnly')
+export const storedAsGuest = createStoredValue(deviceStorage, 'asGuest', z.boolean(), () => false)
 
 /** The code from an invite link, kept through sign-in. */
 export const storedPendingInvite = createStoredValue(

@@ -15,7 +15,10 @@ import { SignIn } from './SignIn'
 export function SignInCode() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const request = useCodeRequest()
+  const latest = useCodeRequest()
+  // Leaving forgets the request, while this screen is still sliding away.
+  const [atOpening] = useState(latest)
+  const request = latest ?? atOpening
   // The code was right, but the account is entered only once the guest's runs are decided on.
   const [waiting, setWaiting] = useState<{ verified: Verified; days: string[] }>()
 
