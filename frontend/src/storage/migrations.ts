@@ -1,4 +1,5 @@
 import { dropCachedGroups } from './groupsMigration'
+import { keepFixesInJournal } from './journalMigration'
 import type { Migration } from './migrate'
 import { timeOnlyToQuietFigures } from './preferencesMigration'
 import { profileMigration } from './profileMigration'
@@ -9,7 +10,7 @@ export type FileKind = 'device' | 'live-run' | 'owner' | 'routes'
 /** The steps for each kind of file, oldest first. */
 export const MIGRATIONS: Record<FileKind, Migration[]> = {
   device: [timeOnlyToQuietFigures],
-  'live-run': [],
+  'live-run': [keepFixesInJournal],
   owner: [dropCachedGroups, runsMigration, profileMigration],
   routes: [],
 }

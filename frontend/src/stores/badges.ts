@@ -34,9 +34,6 @@ function awardBadges(): BadgeCode[] {
   return fresh.map(({ badgeCode }) => badgeCode)
 }
 
-/** @deprecated The subscriber below awards them. */
-export function celebrateNewBadges() {}
-
 function awardAfter(cause: LibraryChange | 'sync') {
   // Without room, they are awarded after the next change.
   ifThereIsRoom(() => {
