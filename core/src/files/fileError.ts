@@ -1,6 +1,7 @@
 /** Why a file, or a run in it, cannot be imported. The app shows these, or their translations. */
 export const FILE_PROBLEMS = {
   unknownFormat: 'Not a GPX, TCX, FIT or zip file. GPX and TCX need to be in UTF-8.',
+  empty: 'The file is empty. Export or download it again.',
   damaged: 'Damaged or cut short. Export it again.',
   cannotOpen: 'The file could not be opened. Check that it is downloaded and that there is room.',
   noTrack: 'No recorded track with positions, as on a treadmill.',

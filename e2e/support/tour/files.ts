@@ -7,7 +7,7 @@ import type { Visit } from './visit'
 /** Keeps the page's files from being read, until the function that it gives is called. */
 function holdReads() {
   const { arrayBuffer } = Blob.prototype
-  let release = () => {}
+  let release: (() => void) | undefined
   const released = new Promise<void>((resolve) => (release = resolve))
   Blob.prototype.arrayBuffer = function () {
     return released.then(() => arrayBuffer.call(this))
@@ -31,7 +31,7 @@ export async function visitFiles({ phone, words, arrive }: Visit) {
   }
   await chooseFiles(phone, picked, files.choose)
   await arrive('import-progress', files.working.title)
-  await held.evaluate((release) => release())
+  await held.evaluate((release) => release?.())
   await arrive('import-report', files.problem.damaged)
   await phone.tap(common.done)
 }

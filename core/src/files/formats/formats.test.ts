@@ -48,7 +48,7 @@ test.each([
   ['noTimes', fitFile([{ points }], FIT_KIND.course)],
   ['noTrack', gpxOf('<wpt lat="1" lon="1"/>')],
   ['notActivity', fitFile([], FIT_KIND.monitoring)],
-  ['unknownFormat', ''],
+  ['empty', ''],
   ['unknownFormat', 'lat,lon\n1,2'],
   ['unknownFormat', '<kml/>'],
   ['unknownFormat', Buffer.from(gpx, 'utf16le')],

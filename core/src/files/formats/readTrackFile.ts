@@ -27,6 +27,7 @@ function readerFor(root: string) {
 
 export async function readTrackFile(file: ByteSource, checkpoint: Checkpoint): Promise<Activity[]> {
   const source = isGzip(await headOf(file)) ? await gunzipped(file, checkpoint) : file
+  if (!source.size) throw new FileError('empty')
   if (source.size > LIMITS.trackFileBytes) throw new FileError('tooBig')
   const head = await headOf(source)
   if (isFit(head)) return readFit(source, checkpoint)

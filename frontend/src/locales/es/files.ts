@@ -46,6 +46,7 @@ export const files = {
   },
   problem: {
     unknownFormat: 'No es un archivo GPX, TCX, FIT o zip. Los GPX y TCX tienen que estar en UTF-8.',
+    empty: 'El archivo está vacío. Vuelve a exportarlo o descargarlo.',
     damaged: 'Dañado o incompleto. Vuelve a exportarlo.',
     cannotOpen: 'No se ha podido abrir. Comprueba que está descargado y que queda espacio.',
     noTrack: 'Sin recorrido con posiciones, como en una cinta de correr.',
