@@ -25,7 +25,7 @@ test('an export and loose files get one report, with a reason for what was left 
     'photo.jpg': 'not a run',
   })
   for (const line of [
-    ...['1 run added, as Private.', 'They earned you a badge: First run.', '1 was already here'],
+    ...['1 run added, as Private.', 'This earned you a badge: First run.', '1 was already here'],
     ...['1 was not on foot', 'Not a GPX, TCX, FIT or zip file.', 'photo.jpg'],
   ])
     await expect(text(line)).toBeVisible()
@@ -70,10 +70,18 @@ test.describe(() => {
     await importFiles(old, { 'run.gpx': gpxFile(onDay(1), { name: '=1+1' }) })
     await uploaded
 
+    let answer
+    const answered = new Promise((resolve) => (answer = resolve))
+    await restored.context.route(/\/runs(\?|$)/, (route) => answered.then(() => route.continue()))
     await restored.page.goto('/')
     await restored.signIn(email)
     await restored.tap('Continue')
     await restored.tab('History')
+    await restored.tap('Import runs')
+    await expect(restored.text('You can import once the runs in your account')).toBeVisible()
+    answer()
+    await expect(restored.button('Choose files')).toBeVisible()
+    await restored.back()
     await expect(restored.text('1.00 km')).toBeVisible()
     await restored.tab('Profile')
     await restored.context.setOffline(true)

@@ -68,9 +68,10 @@ test('3 of 100 points with no time are left out and counted', async () => {
   expect([runs[0].points.length, skippedPoints]).toEqual([97, 3])
 })
 
-test('points that Apple marks as rough are left out', async () => {
+test('points that Apple marks as rough are left out, but still show where to hide', async () => {
   const rough = gpx.replace('</trkpt>', '<extensions><hAcc>65.0</hAcc></extensions></trkpt>')
-  expect((await importOne(rough)).runs[0].points[0].t).toBe(points[1].t)
+  const [run] = (await importOne(rough)).runs
+  expect([run.points[0].t, run.realEnds[0].lat]).toEqual([points[1].t, points[0].lat])
 })
 
 test.each([

@@ -40,6 +40,16 @@ async function stretchesOnFoot(activity: Activity, checkpoint: Checkpoint) {
   return cut.flat()
 }
 
+/** Hidden zones go where the outing began and ended, even if only rough points show it. */
+function realEndsOf({ startedAt, endedAt }: Measured, outing: Stretch[]) {
+  const first = outing[0]?.activity.stretches[0]?.find(hasPosition)
+  const last = outing.at(-1)?.activity.stretches.at(-1)?.findLast(hasPosition)
+  return [first ?? [], last ?? []]
+    .flat()
+    .filter(({ t }) => t >= Date.parse(startedAt) && t <= Date.parse(endedAt))
+    .map(({ lat, lon }) => ({ lat, lon }))
+}
+
 function whyNothingIn(activities: Activity[]): FileProblem {
   const placed = activities.flatMap(({ stretches }) => stretches.flat().filter(hasPosition))
   const times = placed.map(({ t }) => t).filter((t) => t > 0)
@@ -68,7 +78,9 @@ export async function runsOf(activities: Activity[], now: number, checkpoint: Ch
       checkpoint,
     )
     const described = outing.find(({ activity }) => activity.note) ?? outing[0]
-    if (run && described) outcomes.push(outcomeOf(run, described.activity, now))
+    if (!run || !described) continue
+    const realEnds = realEndsOf(run, outing)
+    outcomes.push(outcomeOf({ ...run, realEnds }, described.activity, now))
   }
   return outcomes.length ? outcomes : [whyNothingIn(activities)]
 }

@@ -14,7 +14,7 @@ const unfinished = new Set<string>()
 /** A shared file must outlive the share sheet, so it is removed at the next share or deletion. */
 export function removeSharedFiles() {
   const folder = sharedFolder()
-  if (folder.exists) for (const file of folder.list()) if (!unfinished.has(file.uri)) file.delete()
+  if (folder.exists) for (const file of folder.list()) if (!unfinished.has(file.name)) file.delete()
   removePickedFiles()
 }
 
@@ -24,14 +24,14 @@ export async function shareFile(name: string, type: keyof typeof FILE_TYPES, fil
   const file = new File(sharedFolder(), name)
   file.create({ intermediates: true })
   const handle = file.open(FileMode.WriteOnly)
-  unfinished.add(file.uri)
+  unfinished.add(name)
   try {
     await fill((bytes) => handle.writeBytes(bytes))
   } catch (error) {
     file.delete()
     throw error
   } finally {
-    unfinished.delete(file.uri)
+    unfinished.delete(name)
     handle.close()
   }
   await shareAsync(file.uri, FILE_TYPES[type])

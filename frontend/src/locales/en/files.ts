@@ -9,6 +9,7 @@ export const files = {
   intro: {
     title: 'Bring your runs with you',
     body: 'Runs and walks come in as Private. Rides and other sports are left out.',
+    wait: 'You can import once the runs in your account are on this phone, so that none is added twice.',
   },
   sources: {
     archive: {
@@ -28,8 +29,8 @@ export const files = {
     cancelled: 'You stopped the import. Choose the same files again to carry on.',
     storageFull:
       'The phone is full, so the import stopped. Your runs are safe. Free some space, then choose the same files again to carry on.',
-    badges_one: 'They earned you a badge: {{titles}}.',
-    badges_other: 'They earned you these badges: {{titles}}.',
+    badges_one: 'This earned you a badge: {{titles}}.',
+    badges_other: 'This earned you these badges: {{titles}}.',
     alreadyHere_one: '{{count}} was already here',
     alreadyHere_other: '{{count}} were already here',
     notOnFoot_one: '{{count}} was not on foot',

@@ -7,6 +7,7 @@ export const files = {
   intro: {
     title: 'Trae tus salidas contigo',
     body: 'Las carreras y los paseos entran como privados. La bici y otros deportes se omiten.',
+    wait: 'Podrás importar cuando las salidas de tu cuenta estén en este teléfono, para que ninguna se repita.',
   },
   sources: {
     archive: {
@@ -26,8 +27,8 @@ export const files = {
     cancelled: 'Has detenido la importación. Elige los mismos archivos para continuar.',
     storageFull:
       'El teléfono está lleno y la importación se ha detenido. Tus salidas están a salvo. Libera espacio y elige los mismos archivos para continuar.',
-    badges_one: 'Te han dado una insignia: {{titles}}.',
-    badges_other: 'Te han dado estas insignias: {{titles}}.',
+    badges_one: 'Con esto tienes una insignia: {{titles}}.',
+    badges_other: 'Con esto tienes estas insignias: {{titles}}.',
     alreadyHere_one: '{{count}} ya estaba aquí',
     alreadyHere_other: '{{count}} ya estaban aquí',
     notOnFoot_one: '{{count}} no era a pie',

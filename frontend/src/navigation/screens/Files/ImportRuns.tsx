@@ -7,6 +7,7 @@ import { Message } from '../../../components/Message'
 import { Notice } from '../../../components/Notice'
 import { Page } from '../../../components/Page'
 import { Row } from '../../../components/Row'
+import { RestoreNotice } from '../../../components/Sync/RestoreNotice'
 import { useAction } from '../../../components/useAction'
 import {
   cancelImport,
@@ -14,6 +15,7 @@ import {
   importPickedFiles,
   useImport,
 } from '../../../stores/files'
+import { useIsRestoring } from '../../../stores/sync'
 import { ImportReportRows } from './ImportReportRows'
 import { JobProgress } from './JobProgress'
 
@@ -23,20 +25,31 @@ export function ImportRuns() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { progress, result } = useImport()
+  const isRestoring = useIsRestoring()
   const choosing = useAction(importPickedFiles)
   useEffect(() => clearImportReport, [])
 
   if (progress)
     return (
-      <Page>
+      <Page
+        footer={
+          <JobProgress label={t('files.importing')} progress={progress} onCancel={cancelImport} />
+        }
+      >
         <Message
           picture="keepRuns"
           title={t('files.working.title')}
           body={t('files.working.body')}
         />
-        <Card>
-          <JobProgress label={t('files.importing')} progress={progress} onCancel={cancelImport} />
-        </Card>
+      </Page>
+    )
+
+  // Until the account's runs are all here, an import would add some of them a second time.
+  if (isRestoring)
+    return (
+      <Page>
+        <Message picture="keepRuns" title={t('files.intro.title')} body={t('files.intro.wait')} />
+        <RestoreNotice />
       </Page>
     )
 

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Bar } from 'react-native-progress'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
+import { ProgressBar } from '../../../components/ProgressBar'
 import type { Progress } from '../../../stores/files'
-import { usePalette } from '../../../theme'
 
 interface Props {
   label: string
@@ -15,7 +14,6 @@ interface Props {
 
 export function JobProgress({ label, progress, cancelLabel, onCancel }: Props) {
   const { t } = useTranslation()
-  const { green, divider } = usePalette()
   return (
     <View style={styles.job}>
       <View
@@ -28,16 +26,7 @@ export function JobProgress({ label, progress, cancelLabel, onCancel }: Props) {
         style={styles.job}
       >
         <AppText variant="strong">{label}</AppText>
-        <Bar
-          progress={progress.percent / 100}
-          width={null}
-          height={10}
-          borderRadius={5}
-          borderWidth={0}
-          animated={false}
-          color={green}
-          unfilledColor={divider}
-        />
+        <ProgressBar share={progress.percent / 100} />
       </View>
       <ActionButton
         kind="second"

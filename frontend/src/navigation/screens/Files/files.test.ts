@@ -24,7 +24,7 @@ test('picked files get one report, and their runs leave by the share sheet', asy
   }
   await tap('Choose files')
   const lines = [
-    ...['1 run added, as Private.', 'They earned you a badge: First run.'],
+    ...['1 run added, as Private.', 'This earned you a badge: First run.'],
     ...['1 was already here', '1 was not on foot', '1 could not be added', '2.gpx'],
   ]
   expect([lines.filter((line) => !shows(line)), phone().files.size]).toEqual([[], 0])
