@@ -2,18 +2,16 @@ import { progressIn } from '@relaxed/core/challengeProgress'
 import { isOpen } from '@relaxed/core/challenges'
 import type { Challenge } from '@relaxed/core/schemas/group'
 import { useTranslation } from 'react-i18next'
-import { Bar } from 'react-native-progress'
 import { AppText } from '../../../components/AppText'
 import { Card } from '../../../components/Card'
 import { ConfirmButton } from '../../../components/ConfirmButton'
+import { ProgressBar } from '../../../components/ProgressBar'
 import { formatDay, formatNumber } from '../../../locales/format'
 import { endChallenge } from '../../../stores/groupsActions'
 import { useProfile } from '../../../stores/profile'
-import { usePalette } from '../../../theme'
 
 export function ChallengeCard({ challenge, canEnd }: { challenge: Challenge; canEnd: boolean }) {
   const { t } = useTranslation()
-  const { green, divider } = usePalette()
   const { units } = useProfile()
   const { id, groupId, title, metric, state, startsOn, endsOn, endedOn } = challenge
   const { total, target } = progressIn(units, challenge)
@@ -21,17 +19,7 @@ export function ChallengeCard({ challenge, canEnd }: { challenge: Challenge; can
   return (
     <Card>
       <AppText variant="strong">{title}</AppText>
-      <Bar
-        aria-hidden
-        progress={Math.min(1, total / target)}
-        width={null}
-        height={10}
-        borderRadius={5}
-        borderWidth={0}
-        animated={false}
-        color={green}
-        unfilledColor={divider}
-      />
+      <ProgressBar share={total / target} />
       <AppText>
         {t(`groups.challenge.total.${metric}`, {
           count: target,
