@@ -4,9 +4,6 @@ import { roundPoint } from '@relaxed/core/track'
 import { textOnDisk } from '../../testing/disk'
 import { EMAIL, idsOn, PRIVATE, runAt, SHARED, twoPhones } from '../../testing/twoPhones'
 
-// The one module here that imports React Native itself.
-jest.mock('../device/files', () => ({ removeSharedFiles() {} }))
-
 const fromHome = runAt(100)
 /** It starts and ends a kilometre either side of home. */
 const pastHome = recordingOf(

@@ -1,10 +1,12 @@
 import {
   holdToFinish,
   figure,
+  fire,
   jog,
   openApp,
   openAsGuest,
   screen,
+  settle,
   shows,
   tab,
   tap,
@@ -47,6 +49,39 @@ test('format 1 opens whole: profile, run, route, zone, badge, queue and a paused
     1,
     { [id]: 'put' },
   ])
+})
+
+test('format 2 opens whole: sent and unsent runs, a delete, two notes and a paused run', async () => {
+  loadDisk(phone(), require('./fixtures/format-2.json'))
+  phone().keychainLocked = true
+  await openApp()
+  expect([figure('distance'), figure('time')]).toEqual(['0.40', '2:41'])
+  await holdToFinish()
+  await tap('Discard')
+  await tap('Discard')
+  expect(shows(/, Early bird$/)).toBe(true)
+  await tab('History')
+  const notes = [/Windy/, /From the old phone/, /Not sent yet/, /To go/]
+  expect(notes.map(shows)).toEqual([true, true, true, false])
+  expect(Object.values(require('./outbox').storedOutbox.read())).toEqual(['put', 'deleteShared'])
+  expect(require('./zones').accountZones()).toHaveLength(2)
+
+  await fire(screen().UNSAFE_getByType(require('react-native').RefreshControl), 'refresh')
+  await settle(undefined, 500)
+  expect(shows(/The runs on this phone are safe/)).toBe(true)
+  await tap(/Windy/)
+  expect([figure('distance'), shows('By the river')]).toEqual(['0.60', true])
+})
+
+test('a run that History finds unreadable comes back by itself', async () => {
+  await openAsGuest()
+  await saveARun()
+  const file = phone().disk.get('owner.guest-1')
+  for (const key of file.keys()) if (key.startsWith('run:')) file.set(key, '{"cut')
+  await openApp()
+  await tab('History')
+  await settle(undefined, 100)
+  expect(shows(/0\.20 km/)).toBe(true)
 })
 
 test('erased files are emptied at once and deleted at the next launch, sparing newer runs', async () => {

@@ -2,9 +2,6 @@ import { loadDisk, textOnDisk } from '../../testing/disk'
 import { EMAIL, idsOn, runAt, SHARED, twoPhones } from '../../testing/twoPhones'
 import format1 from './fixtures/format-1.json'
 
-// The one module here that imports React Native itself.
-jest.mock('../device/files', () => ({ removeSharedFiles() {} }))
-
 const contents = ({ phone }) =>
   Object.fromEntries([...phone.disk].map(([id, values]) => [id, Object.fromEntries(values)]))
 

@@ -1,8 +1,5 @@
 import { EMAIL, PRIVATE, runAt, twoPhones } from '../../testing/twoPhones'
 
-// The one module here that imports React Native itself.
-jest.mock('../device/files', () => ({ removeSharedFiles() {} }))
-
 test('a save or an import makes a badge new to the runner, and a restore does not', async () => {
   const { a, b } = await twoPhones()
   for (const phone of [a, b]) phone.connectBadges()

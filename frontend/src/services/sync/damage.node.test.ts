@@ -9,9 +9,6 @@ import {
   twoPhones,
 } from '../../../testing/twoPhones'
 
-// The one module here that imports React Native itself.
-jest.mock('../../device/files', () => ({ removeSharedFiles() {} }))
-
 const [first, second] = [runAt(100), runAt(200)]
 
 function damage({ phone, currentOwner }, keys) {

@@ -3,9 +3,6 @@ import { MONDAY_MORNING } from '@relaxed/core/testing/routes'
 import { textOnDisk } from '../../../testing/disk'
 import { EMAIL, offline, PRIVATE, runAt, SHARED, twoPhones } from '../../../testing/twoPhones'
 
-// The one module here that imports React Native itself.
-jest.mock('../../device/files', () => ({ removeSharedFiles() {} }))
-
 const run = runAt(100)
 const { id } = run
 const cut = (fromS, toS) => {

@@ -10,9 +10,6 @@ import {
   twoPhones,
 } from '../../../testing/twoPhones'
 
-// The one module here that imports React Native itself.
-jest.mock('../../device/files', () => ({ removeSharedFiles() {} }))
-
 const [hidden, deleted, trimmed, lost] = [100, 200, 300, 400].map((minutes) => runAt(minutes))
 const idsOf = (...runs) => runs.map(({ id }) => id).sort()
 

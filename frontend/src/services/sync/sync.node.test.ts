@@ -1,8 +1,5 @@
 import { EMAIL, offline, PRIVATE, runAt, SHARED, twoPhones } from '../../../testing/twoPhones'
 
-// The one module here that imports React Native itself.
-jest.mock('../../device/files', () => ({ removeSharedFiles() {} }))
-
 test('a new phone gets profile, runs, zones and badges, and keeps its own newer runs', async () => {
   const { a, b } = await twoPhones()
   const [older, newer] = [runAt(100), runAt(50)]
