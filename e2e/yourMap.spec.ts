@@ -6,8 +6,9 @@ const DAY_MS = 86_400_000
 const MADRID = { lat: 40.415, lon: -3.684 }
 const SYDNEY = { lat: -33.897, lon: 151.233 }
 
-const routes = ({ page }) => page.getByTestId('map-route').filter({ visible: true })
-const highlight = ({ page }) => page.getByTestId('map-highlight').filter({ visible: true })
+const onMap = (page) => page.getByRole('img', { name: /^Map of your routes/ })
+const routes = ({ page }) => onMap(page).getByTestId('map-route')
+const highlight = ({ page }) => onMap(page).getByTestId('map-highlight')
 
 async function openMap(phone) {
   await phone.tap(/^Your map/)

@@ -1,8 +1,6 @@
-import { dayOfRun, daysBetween, wallClock, type Day } from './calendar'
+import { dayOfRun, wallClock, type Day } from './calendar'
 import type { Run } from './schemas/run'
-
-/** A fortnight away makes the next outing a return. */
-export const BREAK_DAYS = 14
+import { isAfterBreak } from './thoughts'
 
 type Outing = Pick<Run, 'startedAt' | 'timeZone'>
 
@@ -20,16 +18,17 @@ export function timeOfDayOf({ startedAt, timeZone }: Outing): TimeOfDay {
 export type Occasion = 'first' | 'return' | 'again' | 'minutes' | 'route' | TimeOfDay
 
 /**
- * What the summary speaks of, given the days of the saved runs, newest first. Ordinary outings take
+ * What the summary speaks of, given the saved runs, newest first. Ordinary outings take
  * three subjects in turn, and `turn` counts up within each, so that a line is long in coming round.
  */
-export function occasionOf(run: Outing, saved: readonly { day: Day }[]) {
+export function occasionOf(run: Outing, saved: readonly { day: Day; startedAt: number }[]) {
   const ordinary = [timeOfDayOf(run), 'minutes', 'route'] as const
-  const daysSince = saved[0] && daysBetween(saved[0].day, dayOfRun(run))
+  const [latest, beforeThat] = saved
+  const day = dayOfRun(run)
   const special = (occasion: Occasion) => ({ occasion, turn: saved.length })
-  if (daysSince === undefined) return special('first')
-  if (daysSince >= BREAK_DAYS) return special('return')
-  if (daysSince === 0 && saved[1]?.day !== saved[0]?.day) return special('again')
+  if (!latest) return special('first')
+  if (isAfterBreak(latest, day)) return special('return')
+  if (latest.day === day && beforeThat?.day !== day) return special('again')
   const occasion: Occasion = ordinary[saved.length % ordinary.length] ?? 'route'
   return { occasion, turn: Math.floor(saved.length / ordinary.length) }
 }

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { estimateCalories, isLongEnough } from '@relaxed/core/figures'
-import type { FinishedRun } from '@relaxed/core/recording/readout'
+import type { FinishedRun } from '@relaxed/core/recording/finishedRun'
 import { useLayoutEffect, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'

@@ -1,4 +1,4 @@
-import { addDays, daysOfWeek, type Day } from '@relaxed/core/calendar'
+import { addDays, daysOfWeek, weekNumber, type Day } from '@relaxed/core/calendar'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text, View } from 'react-native'
@@ -25,9 +25,13 @@ export function DaysOutCalendar({ index, today, chosen, onChoose }: Props) {
   // The latest day out on each of the pages that were turned back to.
   const [turnedTo, setTurnedTo] = useState<Day[]>([])
   const latest = turnedTo.at(-1) ?? index[0]?.day ?? today
+  // Someone who has only just begun is not shown the weeks before that.
+  const weeksSinceFirst =
+    weekNumber(index[0]?.day ?? today) - weekNumber(index.at(-1)?.day ?? today)
+  const count = Math.max(1, Math.min(WEEKS, weeksSinceFirst + 1))
   const weeks = useMemo(
-    () => Array.from({ length: WEEKS }, (_, i) => daysOfWeek(addDays(latest, 7 * (i + 1 - WEEKS)))),
-    [latest],
+    () => Array.from({ length: count }, (_, i) => daysOfWeek(addDays(latest, 7 * (i + 1 - count)))),
+    [latest, count],
   )
   const [from = latest, to = latest] = [weeks[0]?.[0], weeks.at(-1)?.at(-1)]
   const daysOut = new Set(index.filter(({ day }) => day >= from && day <= to).map(({ day }) => day))
