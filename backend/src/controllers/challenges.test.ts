@@ -115,6 +115,22 @@ test('runs from before a challenge was made leave its total exactly, with their 
     expect(parts).toBe(partsContributed(metric, kept.saved))
 })
 
+test('a run from a phone whose clock is ahead counts once, through leaving and joining again', async () => {
+  const { member, group, path, challenge, detail, clock } = await start()
+  await challenge({ metric: 'runs' })
+  const leave = () => member.ok(`DELETE ${path}/members/${member.id}`)
+  await leave()
+  const { id } = await member.run({ startedAt: clock.now + 60_000 })
+  for (let stay = 0; stay < 2; stay++) {
+    await member.ok('POST /groups/join', { code: group.inviteCode })
+    expect(await detail()).toMatchObject({ runs: [{ id }], challenges: [{ total: 1 }] })
+    await leave()
+  }
+  expect((await detail()).challenges).toMatchObject([{ total: 1 }])
+  await member.ok(`DELETE /runs/${id}`)
+  expect((await detail()).challenges).toMatchObject([{ total: 0 }])
+})
+
 test('bad targets and dates, and a 21st open challenge, are refused', async () => {
   const { creator, challenge, path, draft } = await start()
   const refusal = async (changes) =>

@@ -5,8 +5,7 @@ import { randomUUID } from 'node:crypto'
 import { notFound, Refusal, type Api } from '../api'
 import { openChallenges } from '../db/challenges'
 import * as groups from '../db/groups'
-import { sharedRunsBetween } from '../db/runs'
-import { updateFeedsAndTotals } from '../db/sharing'
+import { shareRunsAheadOfClock } from '../db/sharing'
 import type { Db } from '../db/tables'
 import { asUser } from '../db/users'
 import { randomText } from '../security/secrets'
@@ -33,9 +32,7 @@ async function admitMember(db: Db, groupId: string, userId: string, now: number)
     throw new Refusal('too_many_groups', `A user is in at most ${LIMITS.groupsPerUser} groups`)
   if (!(await groups.addMember(db, groupId, userId, now)))
     throw new Refusal('group_full', `A group has at most ${LIMITS.membersPerGroup} members`)
-  // A phone whose clock is ahead may already have sent a run that starts after this moment.
-  for (const run of await sharedRunsBetween(db, [userId], now, Number.MAX_SAFE_INTEGER))
-    await updateFeedsAndTotals(db, run, run)
+  await shareRunsAheadOfClock(db, userId, now)
 }
 
 export async function list({ db, now }: Api, userId: string) {

@@ -27,6 +27,17 @@ export async function updateFeedsAndTotals(
   if (entries.length) await db.insertInto('feed_entries').values(entries).execute()
 }
 
+/** For a new member, whose phone may be ahead and have sent a run that starts after this moment. */
+export async function shareRunsAheadOfClock(db: Db, userId: string, now: number) {
+  const runs = await db
+    .selectFrom('runs')
+    .selectAll()
+    .where((eb) => eb.and({ userId, visibility: 'groups' }))
+    .where('startedAt', '>=', now)
+    .execute()
+  for (const run of runs) await updateFeedsAndTotals(db, run, run)
+}
+
 /** For a deleted account: its runs leave every total and feed, and the groups it created go. */
 export async function removeFromAllGroups(db: Db, userId: string, now: number) {
   await withdrawUser(db, userId, await lockGroupsOfUser(db, userId))
