@@ -32,22 +32,3 @@ export async function removeRun(db: Db, id: string) {
   await db.deleteFrom('runs').where('id', '=', id).execute()
   await db.deleteFrom('tracks').where('runId', '=', id).execute()
 }
-
-export function sharedRunsBetween(db: Db, userIds: string[], from: number, before: number) {
-  return (
-    db
-      .selectFrom('runs')
-      .select(['id', 'userId', 'startedAt', 'visibility', 'distanceM', 'activeSeconds'])
-      .where('userId', 'in', userIds)
-      .where('startedAt', '>=', from)
-      .where('startedAt', '<', before)
-      .where('visibility', '=', 'groups')
-      // A deleted account's runs wait for the job, but must not reach a new total meanwhile.
-      .where(
-        'userId',
-        'not in',
-        db.selectFrom('deletion_requests').select('userId').where('state', '=', 'pending'),
-      )
-      .execute()
-  )
-}
