@@ -1,4 +1,6 @@
-import { trackDistanceM } from '@relaxed/core/track'
+import { loopPoints } from '@relaxed/core/testing/routes'
+import { metresBetween, trackDistanceM } from '@relaxed/core/track'
+import { encodeTrack } from '@relaxed/core/trackCodec'
 import Sqlite from 'better-sqlite3'
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
@@ -10,11 +12,11 @@ let folder
 beforeEach(() => (folder = mkdtempSync(join(tmpdir(), 'relaxed-data-'))) && undefined)
 afterEach(() => rmSync(folder, { recursive: true }))
 
-async function openFirstRelease() {
+async function openFirstRelease(change = () => {}) {
   const file = join(folder, 'data.sqlite')
-  new Sqlite(file)
-    .exec(readFileSync(join(__dirname, 'fixtures/001-first-release.sql'), 'utf8'))
-    .close()
+  const database = new Sqlite(file)
+  change(database.exec(readFileSync(join(__dirname, 'fixtures/001-first-release.sql'), 'utf8')))
+  database.close()
   const server = await startApi({}, file)
   return { ...server, runner: await server.signIn('Early bird', 'runner@example.org') }
 }
@@ -40,6 +42,17 @@ test("the first release's database opens whole", async () => {
     challenges: [{ total: expect.closeTo(1.5) }],
     runs: [{ day: '2025-06-02', shape: [expect.any(Array)] }],
   })
+})
+
+test("the first release's runs get zones at the ends that it missed", async () => {
+  const loop = loopPoints({ metres: 6000 })
+  const points = loop.map((point, i) => (i > 600 ? { ...point, t: point.t + 600_000 } : point))
+  const { runner, dump } = await openFirstRelease((database) =>
+    database.prepare('update tracks set points = ?').run(Buffer.from(encodeTrack(points))),
+  )
+  const [{ zones }] = (await runner.ok('GET /runs')).runs
+  expect(Math.min(...zones.map((zone) => metresBetween(zone, points[600])))).toBeLessThan(100)
+  expect((await dump()).zones.map(({ uses }) => uses)).toEqual(zones.map(() => 1))
 })
 
 test('an erased user leaves no bytes behind in the files', async () => {
