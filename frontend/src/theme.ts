@@ -1,4 +1,4 @@
-import { Platform, useColorScheme } from 'react-native'
+import { Platform, useColorScheme, useWindowDimensions } from 'react-native'
 import { useTextScale } from './device/textScale'
 
 export const LIGHT = {
@@ -85,6 +85,9 @@ export const usePalette = () => (useColorScheme() === 'dark' ? DARK : LIGHT)
 
 /** From here on, things that sit side by side are stacked instead. */
 export const useLargeText = () => useTextScale() > 1.3
+
+/** The screen is narrow for its text, so what is only decoration makes way. */
+export const useNarrow = () => useWindowDimensions().width / useTextScale() < 360
 
 export const RADIUS = 14
 export const GAP = 16

@@ -19,7 +19,6 @@ export async function lowerOtherAudio() {
   if (Platform.OS !== 'android') return
   // Android's voice never asks for audio focus, but a clip does. This one ends after ten seconds,
   // so the music comes back even if nothing wakes the app.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- how Metro bundles an asset
   silence ??= createAudioPlayer(require('../../assets/silence.wav'))
   await silence.seekTo(0)
   silence.play()

@@ -1,14 +1,14 @@
 import { hasCues } from '@relaxed/core/cues/settings'
 import { isTimeToTurnHome, turnAt } from '@relaxed/core/cues/turns'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { IconButton } from '../../../components/IconButton'
 import { TurnFigure } from '../../../components/Illustrations/TurnFigure'
 import { setCuesMuted } from '../../../recording/cuePlayer'
 import { useCueSettings, useCuesMuted } from '../../../stores/cues'
 import { useLiveRun } from '../../../stores/liveRun'
-import { RADIUS, useLargeText, usePalette } from '../../../theme'
+import { RADIUS, useLargeText, useNarrow, usePalette } from '../../../theme'
 import { formatLength } from '../Cues/words'
 
 /** The present turn in a word. Nothing says how long is left of it. */
@@ -16,7 +16,7 @@ export function LiveTurn({ activeSeconds }: { activeSeconds: number }) {
   const { t } = useTranslation()
   const { accentSoft, greenSoft } = usePalette()
   const largeText = useLargeText()
-  const narrow = useWindowDimensions().width < 360
+  const narrow = useNarrow()
   const settings = useCueSettings()
   const { status, isSample } = useLiveRun()
   const muted = useCuesMuted()
@@ -29,7 +29,7 @@ export function LiveTurn({ activeSeconds }: { activeSeconds: number }) {
   const hint = isTimeToTurnHome(settings, activeSeconds) ? t('cues.turnHint.turnHome') : usualHint
   return (
     <View style={[styles.turn, { backgroundColor: turn === 'jog' ? accentSoft : greenSoft }]}>
-      {!largeText && !narrow && <TurnFigure pose={turn === 'jog' ? 'jog' : 'walk'} />}
+      {!narrow && <TurnFigure pose={turn === 'jog' ? 'jog' : 'walk'} />}
       <View style={styles.words}>
         <AppText variant={largeText ? 'subtitle' : 'figure'} testID="turn">
           {t(`cues.turn.${turn}`)}
