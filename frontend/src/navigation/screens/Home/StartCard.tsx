@@ -3,9 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { Icon } from '../../../components/Icon'
+import { useTextScale } from '../../../device/textScale'
 import { usePhase } from '../../../stores/liveRun'
 import { RADIUS, usePalette } from '../../../theme'
 import { useStart } from './useStart'
+
+const PADDING = 12
+const TOP = 22
+const LABEL_HEIGHT = 36
 
 interface Props {
   /** False on a short screen or with large text, where the card must leave space. */
@@ -20,31 +25,39 @@ export function StartCard({ roomy, isFirst }: Props) {
   const phase = usePhase()
   const start = useStart()
   const label = t(phase ? 'home.backToRun' : 'home.start')
+  // The hint lies over the button, not in it, where the button's name would hide it from a screen reader.
+  const hintTop = TOP + LABEL_HEIGHT * useTextScale()
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={phase ? () => navigation.navigate('CurrentRun') : start}
-      style={({ pressed }) => [
-        styles.card,
-        roomy && styles.roomy,
-        { backgroundColor: green, boxShadow: shadow, opacity: pressed ? 0.85 : 1 },
-      ]}
-    >
-      <View style={styles.words}>
-        <AppText variant={roomy && !phase ? 'figure' : 'subtitle'} tone="onGreen">
-          {label}
-        </AppText>
-        {roomy && (
+    <View style={roomy && styles.roomy}>
+      <Pressable
+        role="button"
+        aria-label={label}
+        onPress={phase ? () => navigation.navigate('CurrentRun') : start}
+        style={({ pressed }) => [
+          styles.card,
+          roomy && StyleSheet.absoluteFill,
+          { backgroundColor: green, boxShadow: shadow, opacity: pressed ? 0.85 : 1 },
+        ]}
+      >
+        <View
+          style={[styles.label, roomy && { alignSelf: 'flex-start', height: hintTop - PADDING }]}
+        >
+          <AppText variant={roomy && !phase ? 'figure' : 'subtitle'} tone="onGreen">
+            {label}
+          </AppText>
+        </View>
+        <View style={[styles.disc, { backgroundColor: accent, width: roomy ? 72 : 52 }]}>
+          <Icon name={phase ? 'arrow-forward' : 'walk'} tone="onAccent" size={roomy ? 40 : 30} />
+        </View>
+      </Pressable>
+      {roomy && (
+        <View style={[styles.hint, { paddingTop: hintTop }]}>
           <AppText tone="onGreen">
             {t(`home.${phase ?? (isFirst ? 'empty' : 'startHint')}`)}
           </AppText>
-        )}
-      </View>
-      <View style={[styles.disc, { backgroundColor: accent, width: roomy ? 72 : 52 }]}>
-        <Icon name={phase ? 'arrow-forward' : 'walk'} tone="onAccent" size={roomy ? 40 : 30} />
-      </View>
-    </Pressable>
+        </View>
+      )}
+    </View>
   )
 }
 
@@ -54,10 +67,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: 20,
-    paddingVertical: 12,
+    paddingVertical: PADDING,
     borderRadius: RADIUS,
   },
   roomy: { minHeight: 108 },
-  words: { flex: 1, gap: 2 },
+  label: { flex: 1, justifyContent: 'flex-end' },
+  hint: { paddingLeft: 20, paddingRight: 100, paddingBottom: 20, pointerEvents: 'none' },
   disc: { aspectRatio: 1, borderRadius: 36, alignItems: 'center', justifyContent: 'center' },
 })
