@@ -4,8 +4,9 @@ import Papa from 'papaparse'
 import { importOne, later } from '../testing/importing'
 import { loopPoints, recordingOf } from '../testing/routes'
 import { exportArchive } from './exportArchive'
-import { exportGpx } from './exportGpx'
+import { gpxParts } from './gpxParts'
 
+const exportGpx = (run, line) => [...gpxParts(run, line)].join('')
 const points = loopPoints({ metres: 1000, everySeconds: 4 })
 const runOf = (line, more) => ({
   ...recordingOf(line),

@@ -4,7 +4,7 @@ import { dayOfRun, wallClock } from '../calendar'
 import type { Run } from '../schemas/run'
 import type { TrackPoint } from '../track'
 import type { Checkpoint } from './checkpoint'
-import { gpxParts } from './exportGpx'
+import { gpxParts } from './gpxParts'
 
 const HEADINGS = [
   ...['Date', 'Start', 'Time zone', 'Distance (m)', 'Active time (s)', 'Calories', 'Steps'],

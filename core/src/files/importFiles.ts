@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits'
 import {
   baseName,
   describedBy,
@@ -89,6 +90,8 @@ export async function importFiles(files: NamedSource[], ports: ImportPorts): Pro
   try {
     for (const [file, checkpoint] of shareOut(files, ({ size }) => size, ports.checkpoint))
       await attempt(file.name, true, async () => {
+        // Before the first read, which on Android copies the file.
+        if (file.size > LIMITS.archiveBytes) throw new FileError('archiveTooBig')
         if (!isZip(await headOf(file))) return importTrack(file, checkpoint)
         const before = countOutcomes(report)
         await importArchive(file, 1, checkpoint)

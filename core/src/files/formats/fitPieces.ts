@@ -95,7 +95,8 @@ export async function* fitPieces(source: ByteSource, checkpoint: Checkpoint) {
     const header = await readUpTo(source, at, HEADER_BYTES)
     if (!isFit(header)) return
     at += Math.max(HEADER_BYTES, header[0] ?? 0)
-    const declaredEnd = at + viewOf(header).getUint32(4, true)
+    // A device fills in the size last, if it gets that far.
+    const declaredEnd = at + (viewOf(header).getUint32(4, true) || source.size - at)
     const end = Math.min(declaredEnd, source.size)
     const context: Context = { definitions: new Map(), timestamp: 0 }
     for (let size = PIECE_BYTES.first; at < end; size = PIECE_BYTES.later) {

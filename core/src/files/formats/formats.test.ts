@@ -36,6 +36,7 @@ test.each([
   ['gzipped FIT', gzipSync(fit)],
   ['FIT with no summary', fitFile([{ points, sport: null }])],
   ['FIT that declares a little too much', withDataSize(fit, 17)],
+  ['FIT that was never closed', Buffer.from(fit.slice(0, -5)).fill(0, 4, 8)],
   ['FIT with another chained on', Buffer.concat([fit, fitFile([], FIT_KIND.monitoring)])],
 ])('%s reads like a clean file', async (_, file) => {
   expect((await importOne(file)).runs).toMatchObject([figuresOf(points)])

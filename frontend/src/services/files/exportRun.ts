@@ -1,5 +1,5 @@
 import { fileNameOf } from '@relaxed/core/files/exportArchive'
-import { gpxParts } from '@relaxed/core/files/exportGpx'
+import { gpxParts } from '@relaxed/core/files/gpxParts'
 import type { Run } from '@relaxed/core/schemas/run'
 import type { TrackPoint } from '@relaxed/core/track'
 import { shareFile } from '../../device/files'

@@ -2,7 +2,7 @@ import type { Run } from '../schemas/run'
 import type { TrackPoint } from '../track'
 import { OWN_CREATOR, type OwnFigures } from './formats/ownFigures'
 
-export type ExportedRun = OwnFigures & Pick<Run, 'note'>
+type ExportedRun = OwnFigures & Pick<Run, 'note'>
 
 const POINTS_AT_ONCE = 200
 
@@ -50,6 +50,3 @@ export function* gpxParts(run: ExportedRun, points: readonly TrackPoint[]) {
   }
   yield `${part}</trkseg>\n</trk>\n</gpx>\n`
 }
-
-export const exportGpx = (run: ExportedRun, points: readonly TrackPoint[]) =>
-  [...gpxParts(run, points)].join('')
