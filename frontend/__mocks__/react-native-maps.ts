@@ -1,4 +1,4 @@
-import { Children, createElement, useImperativeHandle, useRef } from 'react'
+import { Children, createElement, useImperativeHandle, useState } from 'react'
 import { currentPhone } from '../testing/phone'
 
 const phone = currentPhone()
@@ -24,31 +24,37 @@ function applyOnAndroid(map, keys) {
   map.keys = keys
 }
 
+/** AIRMapPolyline.m takes a line off the map and adds it again whenever it changes. */
+function countRedraws(map, children) {
+  for (const { key, type, props } of children) {
+    if (type !== Polyline) continue
+    const [before, now] = [map.lines.get(key), JSON.stringify(props)]
+    if (before && before !== now) map.redraws++
+    map.lines.set(key, now)
+  }
+}
+
+const newMap = () => ({
+  keys: [],
+  features: [],
+  drawn: new Set(),
+  lines: new Map(),
+  redraws: 0,
+  moves: [],
+})
+
+/** Tests read the native side's state from the `native` prop. */
 export default function MapView({ ref, children, ...props }) {
   if (phone.os === 'android' && !phone.settings.hasAndroidMapsKey)
     throw new Error('API key not found')
-  const map = useRef({
-    keys: [],
-    features: [],
-    drawn: new Set(),
-    lines: new Map(),
-    redraws: 0,
-    moves: [],
-  })
-  useImperativeHandle(ref, () => ({ animateToRegion: (region) => map.current.moves.push(region) }))
-
+  const [map] = useState(newMap)
+  useImperativeHandle(ref, () => ({ animateToRegion: (region) => map.moves.push(region) }))
   const all = Children.toArray(children)
   applyOnAndroid(
-    map.current,
+    map,
     all.map(({ key }) => key),
   )
-  // AIRMapPolyline.m takes a line off the map and adds it again whenever it changes.
-  for (const { key, type, props: line } of all) {
-    if (type !== Polyline) continue
-    const [before, now] = [map.current.lines.get(key), JSON.stringify(line)]
-    if (before && before !== now) map.current.redraws++
-    map.current.lines.set(key, now)
-  }
-  const shown = all.filter(({ key }) => phone.os === 'ios' || map.current.drawn.has(key))
-  return createElement('MapView', { ...props, native: map.current }, shown)
+  countRedraws(map, all)
+  const shown = all.filter(({ key }) => phone.os === 'ios' || map.drawn.has(key))
+  return createElement('MapView', { ...props, native: map }, shown)
 }
