@@ -26,7 +26,7 @@ export function inEveryLanguage(
   )
   const parts = LANGUAGES.map((language) => {
     const words = TEXTS[language].server
-    return html`<article id="${language}" lang="${language}">
+    return html`<article id="${language}" lang="${language}" style="padding-top: 1px">
       <h1>${words[name].title}</h1>
       ${bodyIn(words)} ${contactLines(config, words)}
     </article>`

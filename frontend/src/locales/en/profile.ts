@@ -9,7 +9,7 @@ export const profile = {
   weight: {
     label: 'Weight (optional)',
     unit: 'Weight in',
-    hint: 'Only used to estimate calories. Nobody else sees it.',
+    hint: 'Only used to estimate calories. Your groups never see it.',
     invalid: 'Enter a number from {{min}} to {{max}} {{unit}}, or leave it empty.',
   },
   message: {

@@ -9,7 +9,7 @@ export const profile = {
   weight: {
     label: 'Peso (opcional)',
     unit: 'Peso en',
-    hint: 'Solo sirve para estimar calorías. Nadie más lo ve.',
+    hint: 'Solo sirve para estimar calorías. Tus grupos nunca lo ven.',
     invalid: 'Escribe un número entre {{min}} y {{max}} {{unit}}, o déjalo vacío.',
   },
   message: {

@@ -56,7 +56,8 @@ export function AccountSection() {
           onPress={() => navigation.navigate('SignIn')}
         />
       )}
-      {account && !account.ending && (
+      {/* Once signed out, a run saved since asking for deletion would go with the account. */}
+      {account && !account.ending && !account.deletionAsked && (
         <ConfirmButton
           kind="second"
           label={t('profile.signOut.action')}

@@ -33,13 +33,15 @@ export function SignInCode() {
   async function submit(email: string, code: string) {
     const verified = await checkCode(email, code)
     const days = guestRunDays()
-    if (days.length) setWaiting({ verified, days })
-    else await completeSignIn(verified, true)
+    if (!days.length) return completeSignIn(verified, true)
+    setWaiting({ verified, days })
+    navigation.setOptions({ title: t('signIn.title') })
   }
 
   if (waiting)
     return (
-      <Page>
+      // A page of its own, so that it is not left scrolled to the code.
+      <Page key="guestRuns">
         <Message picture="keepRuns" title={t('signIn.guestRuns.title')}>
           <GuestRunChoices
             days={waiting.days}
