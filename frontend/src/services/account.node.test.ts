@@ -31,9 +31,10 @@ describe('guest data', () => {
     })
   })
 
-  test('once erased, it reaches neither that account nor the next', async () => {
+  test('once erased, even on a full phone, it reaches neither that account nor the next', async () => {
     const { b, dump } = await twoPhones()
     beAGuest(b, [runAt(100)])
+    b.phone.diskQuota = sizeOnDisk(b.phone)
     await b.signIn(EMAIL, false)
     b.leaveAccount('signOut')
     await b.signIn(OTHER)

@@ -51,9 +51,8 @@ export function recoverLostAccounts() {
 }
 
 /** Someone who has a profile is asked only for permissions, and not even that if this phone has. */
-function skipOnboarding(otherOwners: string[]) {
-  const hasAsked = otherOwners.some((owner) => storedOnboarding.readOf(owner).step === 'done')
-  const step = hasAsked ? 'done' : 'permissionsOnly'
+function skipOnboarding(hasAskedPermissions: boolean) {
+  const step = hasAskedPermissions ? 'done' : 'permissionsOnly'
   if (storedOnboarding.read().step === 'startingPoint')
     storedOnboarding.update((onboarding) => ({ ...onboarding, step }))
 }
@@ -65,6 +64,9 @@ function skipOnboarding(otherOwners: string[]) {
 export async function enterAccount({ user, ...tokens }: SignIn, keepGuestData: boolean) {
   const wasGuest = storedAsGuest.read()
   const otherOwners = [guestOwner(), ...lostAccounts(user).map(({ id }) => id)]
+  const hasAsked = otherOwners.some((owner) => storedOnboarding.readOf(owner).step === 'done')
+  // First, since a full phone needs the room.
+  if (!keepGuestData) eraseGuestData()
   await writeTokens(tokens)
   storedAccount.write({ id: user.id, email: user.email, ending: null })
   void sync()
@@ -73,9 +75,8 @@ export async function enterAccount({ user, ...tokens }: SignIn, keepGuestData: b
   storedAccountNews.write(null)
 
   acceptProfile(user)
-  if (user.onboarded) skipOnboarding(otherOwners)
+  if (user.onboarded) skipOnboarding(hasAsked)
   recoverLostAccounts()
-  if (!keepGuestData) return eraseGuestData()
   // Otherwise it may be someone else's, left from before a sign-out.
   if (wasGuest) takeOverProfile(guestOwner())
   addGuestRuns()

@@ -1,7 +1,7 @@
 import { missingBadges } from '@relaxed/core/badges'
 import { profileSchema } from '@relaxed/core/schemas/profile'
 import { moveRunsFrom } from '../storage/moveRuns'
-import { eraseOwner } from '../storage/owner'
+import { eraseOwner, hasData } from '../storage/owner'
 import { storedBadges, storedOnboarding, storedProfile } from '../storage/profile'
 import { storedDismissedThoughts } from '../storage/thoughts'
 import { editProfile } from './profile'
@@ -18,6 +18,7 @@ export function takeOverProfile(owner: string) {
 
 /** Erases the other owner only once all is moved. If the phone is full, it throws, to be repeated. */
 export function takeOverRuns(owner: string, { makePrivate }: { makePrivate: boolean }) {
+  if (!hasData(owner)) return
   try {
     const badges = storedBadges.readOf(owner)
     if (badges.length) storedBadges.update((own) => [...own, ...missingBadges(own, badges)])
