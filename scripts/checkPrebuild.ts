@@ -36,8 +36,13 @@ const ABSENT: typeof PRESENT = [
 
 // Like Xcode's, this environment has no settings, so they can come only from .env.
 function runInCopy(script: string, ...args: string[]) {
-  const { PATH, HOME } = process.env
-  const env = { PATH, HOME, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
+  const env = {
+    PATH: process.env.PATH,
+    HOME: process.env.HOME,
+    CI: '1',
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+  }
   execFileSync(process.execPath, [resolve('node_modules', script), ...args], {
     cwd: copy,
     env: { ...env, NODE_ENV: 'production' },

@@ -1,8 +1,31 @@
+import { planeAround } from '@relaxed/core/route/plane'
+import { loopPoints, PARK } from '@relaxed/core/testing/routes'
 import type { Visit } from './visit'
 
-export async function visitRefusals({ phone, words, arrive }: Visit) {
+/** A weak signal, and then a Finish that is forgotten. */
+async function visitMishaps({ phone, words, arrive }: Visit) {
+  const { home, live, recording, run } = words
+  const near = (x: number, y: number) => planeAround(PARK).toPlace({ x, y })
+  await phone.page.goto('/')
+  await phone.tap(home.start)
+  for (let fix = 0; fix < 6; fix++) await phone.moveTo(near(fix, 0), 8, 40)
+  await arrive('not-counting', recording.notCounting.poorSignal)
+  for (const place of loopPoints({ metres: 500, everySeconds: 8 })) await phone.moveTo(place, 8)
+  for (let fix = 0; fix < 24; fix++) await phone.moveTo(near(fix % 2, fix % 3), 30)
+  await arrive('still-out', recording.reminder.stillOut.title)
+  await phone.tap(live.holdToFinish)
+  await phone.confirm(live.finish)
+  await phone.context.clock.runFor(2000)
+  await arrive('ended-early', recording.endedEarly.rest)
+  await phone.tap(run.summary.discard)
+  await phone.confirm(run.summary.discard)
+}
+
+export async function visitRefusals(visit: Visit) {
+  const { phone, words, arrive } = visit
   const { common } = words
   const { page } = phone
+  await visitMishaps(visit)
   await phone.context.clearPermissions()
   await page.goto('/location')
   await arrive('location-help', common.settings)

@@ -1,4 +1,4 @@
-import type { FinishedRun } from '@relaxed/core/recording/readout'
+import type { FinishedRun } from '@relaxed/core/recording/finishedRun'
 import { zonesForRun } from '@relaxed/core/route/hiddenZones'
 import { trimRun } from '@relaxed/core/route/trim'
 import type { Recording } from '@relaxed/core/schemas/run'

@@ -1,4 +1,4 @@
-import type { FinishedRun } from '@relaxed/core/recording/readout'
+import type { FinishedRun } from '@relaxed/core/recording/finishedRun'
 import { create } from 'zustand'
 import { isInFront, whenInFront } from '../device/foreground'
 import { finishFeedback, tapFeedback } from '../device/runFeedback'

@@ -1,4 +1,4 @@
-import type { FinishedRun } from '@relaxed/core/recording/readout'
+import type { FinishedRun } from '@relaxed/core/recording/finishedRun'
 import { zonesForRun } from '@relaxed/core/route/hiddenZones'
 import { outlineOf } from '@relaxed/core/route/outline'
 import { sharedShape } from '@relaxed/core/route/shape'

@@ -45,8 +45,8 @@ export const recording = {
     body: 'GPS measured under {{least}} on foot, so there is no route to save.',
   },
   endedEarly: {
-    rest: 'It ends where you stopped, without the long rest after.',
-    ride: 'It ends where you stopped, without the ride after.',
+    rest: 'Ended where you stopped, before a long rest.',
+    ride: 'Ended where you stopped, before a ride.',
     kept: 'It runs until you pressed Finish. Rides and rests add time, but no distance.',
     keepWhole: 'Keep it whole',
     endEarly: 'End where I stopped',

@@ -1,5 +1,6 @@
-import type { FinishedRun } from '@relaxed/core/recording/readout'
+import type { FinishedRun } from '@relaxed/core/recording/finishedRun'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { AccountNotice } from '../../../components/AccountNotice'
 import { ActionButton } from '../../../components/ActionButton'
 import { BatteryAdvice } from '../../../components/BatteryAdvice'
@@ -18,11 +19,13 @@ function EndedEarly({ reason }: { reason: 'ride' | 'rest' }) {
   const text = t(`recording.endedEarly.${keepWhole ? 'kept' : reason}`)
   return (
     <Notice icon="flag-outline" text={toggle.error ?? text}>
-      <ActionButton
-        kind="quiet"
-        label={t(`recording.endedEarly.${keepWhole ? 'endEarly' : 'keepWhole'}`)}
-        onPress={toggle.run}
-      />
+      <View style={styles.action}>
+        <ActionButton
+          kind="quiet"
+          label={t(`recording.endedEarly.${keepWhole ? 'endEarly' : 'keepWhole'}`)}
+          onPress={toggle.run}
+        />
+      </View>
     </Notice>
   )
 }
@@ -43,3 +46,8 @@ export function SummaryNotices({ run }: { run: FinishedRun }) {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  // The button is taller than it looks, which is margin enough.
+  action: { marginTop: -8, marginBottom: -12 },
+})

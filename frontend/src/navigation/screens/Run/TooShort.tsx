@@ -1,5 +1,5 @@
 import { MIN_RUN_M } from '@relaxed/core/figures'
-import type { FinishedRun } from '@relaxed/core/recording/readout'
+import type { FinishedRun } from '@relaxed/core/recording/finishedRun'
 import { formatDuration, type Units } from '@relaxed/core/units'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
