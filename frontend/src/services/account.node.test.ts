@@ -34,8 +34,9 @@ describe('guest data', () => {
   test('once erased, even on a full phone, it reaches neither that account nor the next', async () => {
     const { b, dump } = await twoPhones()
     beAGuest(b, [runAt(100)])
+    await b.sendCode(EMAIL)
     b.phone.diskQuota = sizeOnDisk(b.phone)
-    await b.signIn(EMAIL, false)
+    await b.enterAccount(await b.checkCode(EMAIL, '123456'), false)
     b.leaveAccount('signOut')
     await b.signIn(OTHER)
     expect(textOnDisk(b.phone) + JSON.stringify(await dump())).not.toMatch(/Guest n|:61\.5/)
@@ -65,7 +66,7 @@ describe('guest data', () => {
       b.link.reply = undefined
       b.phone.disk.clear()
       beAGuest(b.restart(), runs)
-      await b.requestCode(OTHER)
+      await b.sendCode(OTHER)
       const verified = await b.checkCode(OTHER, '123456')
       b.link.reply = offline
       b.phone.writesLeft = room
@@ -197,7 +198,7 @@ describe('deleting', () => {
     a.leaveAccount('signOut')
     await b.deleteAccount()
     link.reply = undefined
-    await a.requestCode(EMAIL)
+    await a.sendCode(EMAIL)
     await a.enterAccount(await a.checkCode(EMAIL, '123456'), true)
     await a.sync()
     expect([idsOn(a), await serverRuns()]).toEqual([[], {}])

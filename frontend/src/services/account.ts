@@ -65,9 +65,9 @@ export async function enterAccount({ user, ...tokens }: SignIn, keepGuestData: b
   const wasGuest = storedAsGuest.read()
   const otherOwners = [guestOwner(), ...lostAccounts(user).map(({ id }) => id)]
   const hasAsked = otherOwners.some((owner) => storedOnboarding.readOf(owner).step === 'done')
-  // First, since a full phone needs the room.
-  if (!keepGuestData) eraseGuestData()
   await writeTokens(tokens)
+  // Before anything is stored, since a full phone needs the room.
+  if (!keepGuestData) eraseGuestData()
   storedAccount.write({ id: user.id, email: user.email, ending: null })
   void sync()
   forgetFormerAccount(user.id)
@@ -77,7 +77,7 @@ export async function enterAccount({ user, ...tokens }: SignIn, keepGuestData: b
   acceptProfile(user)
   if (user.onboarded) skipOnboarding(hasAsked)
   recoverLostAccounts()
-  // Otherwise it may be someone else's, left from before a sign-out.
+  // A guest's profile that was not in use may be someone else's.
   if (wasGuest) takeOverProfile(guestOwner())
   addGuestRuns()
 }
