@@ -2,8 +2,6 @@ import { MONDAY_MORNING } from '@relaxed/core/testing/routes'
 import { loadDisk } from '../../testing/disk'
 import { offline, twoPhones } from '../../testing/twoPhones'
 
-jest.mock('../device/files', () => ({ removeSharedFiles() {} }))
-
 async function start() {
   const phones = await twoPhones()
   phones.a.editProfile({ displayName: 'Early bird', units: 'km' })
