@@ -1,6 +1,9 @@
 import type { ExpoConfig } from 'expo/config'
 import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins'
+import { readdirSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
 import { version } from './package.json'
+import english from './src/locales/en/purposes.json'
 
 // These belong in .env. This file runs again inside Xcode's build, which has no shell's exports.
 const API_URL = process.env.API_URL || undefined
@@ -18,24 +21,17 @@ const invites = API_URL ? new URL(`${API_URL.replace(/\/$/, '')}/join/`) : undef
 /** The stores want a number that rises with each release: 1.2.3 is 10203. */
 const buildNumber = version.split('.').reduce((sum, part) => sum * 100 + parseInt(part, 10), 0)
 
-const PURPOSES = {
-  en: {
-    NSLocationWhenInUseUsageDescription:
-      'Your location draws your route and measures distance, only during a run that you start.',
-    NSMotionUsageDescription: 'Motion data counts your steps during a run.',
-    NSCameraUsageDescription: 'The camera scans the QR code of a group invitation.',
-    NSPhotoLibraryAddUsageDescription:
-      'This saves the picture of a run when you choose Save Image.',
-  },
-  es: {
-    NSLocationWhenInUseUsageDescription:
-      'Tu ubicación dibuja tu ruta y mide la distancia, solo durante una salida que empieces tú.',
-    NSMotionUsageDescription: 'Los datos de movimiento cuentan tus pasos durante una salida.',
-    NSCameraUsageDescription: 'La cámara escanea el código QR de una invitación a un grupo.',
-    NSPhotoLibraryAddUsageDescription:
-      'Permite guardar la imagen de una salida cuando eliges Guardar imagen.',
-  },
-}
+const LOCALES = join(__dirname, 'src/locales')
+
+/** By language, what iOS says when it asks for a permission. Each folder is a language. */
+const PURPOSES: Record<string, Record<string, string>> = Object.fromEntries(
+  readdirSync(LOCALES, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => [
+      name,
+      JSON.parse(readFileSync(join(LOCALES, name, 'purposes.json'), 'utf8')),
+    ]),
+)
 
 const android = (names: string[]) => names.map((name) => `android.permission.${name}`)
 
@@ -47,7 +43,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  locales: { en: { ios: PURPOSES.en }, es: { ios: PURPOSES.es } },
+  locales: Object.fromEntries(Object.entries(PURPOSES).map(([name, ios]) => [name, { ios }])),
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(buildNumber),
@@ -55,7 +51,7 @@ const config: ExpoConfig = {
     associatedDomains: invites && !IS_DEV_BUILD ? [`applinks:${invites.host}`] : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
-      NSPhotoLibraryAddUsageDescription: PURPOSES.en.NSPhotoLibraryAddUsageDescription,
+      NSPhotoLibraryAddUsageDescription: english.NSPhotoLibraryAddUsageDescription,
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: IS_DEV_BUILD,
@@ -114,23 +110,23 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: PURPOSES.en.NSLocationWhenInUseUsageDescription,
+        locationWhenInUsePermission: english.NSLocationWhenInUseUsageDescription,
         // With "Always", iOS may relaunch the app with no scene: GPS would run, and JS would not.
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: PURPOSES.en.NSMotionUsageDescription,
+        motionUsagePermission: english.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: './assets/notification-icon.png',
       },
     ],
-    ['expo-sensors', { motionPermission: PURPOSES.en.NSMotionUsageDescription }],
+    ['expo-sensors', { motionPermission: english.NSMotionUsageDescription }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#008000' }],
     [
       'expo-camera',
       {
-        cameraPermission: PURPOSES.en.NSCameraUsageDescription,
+        cameraPermission: english.NSCameraUsageDescription,
         microphonePermission: false,
         recordAudioAndroid: false,
       },

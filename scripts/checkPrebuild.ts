@@ -56,7 +56,7 @@ const has = (file: string, text: RegExp) => text.test(readFileSync(join(copy, fi
 remove()
 try {
   mkdirSync(copy, { recursive: true })
-  for (const name of ['app.config.ts', 'package.json', 'assets'])
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'src/locales'])
     cpSync(join('frontend', name), join(copy, name), { recursive: true })
   writeFileSync(join(copy, '.env'), `API_URL=${API_URL}\n`)
   runInCopy('expo/bin/cli', 'prebuild', '--no-install')
