@@ -1,12 +1,15 @@
 import { MIN_RUN_M } from '../figures'
+import { countLeading } from '../search'
 import { activeMsAt, type Timeline } from '../timeline'
+import { metresBetween } from '../track'
 import { MOVING_MPS } from './fix'
+import { isStriding } from './review/rests'
 import { distanceAt, type Reviewed } from './review/review'
-import type { Period } from './review/samples'
+import { isPlaced, type Period } from './review/samples'
 
 const REST_ENDS_RUN_MS = 5 * 60_000
-/** Less than this between rides and rests is a walk to the door, not more of the outing. */
-const INTERLUDE = { metres: 100, ms: 3 * 60_000 }
+/** More than a position wanders indoors: away from where it was, or in all. */
+const WANDER = { awayM: 100, pathM: 300 }
 
 export interface Idle {
   /** When the runner was last out on foot. */
@@ -22,6 +25,20 @@ function lastStandstill({ samples }: Reviewed): Period[] {
   return last && (last.speedMps ?? Infinity) < MOVING_MPS ? [{ from: last.to, to: Infinity }] : []
 }
 
+/** Whether a stretch between rides and rests was more of the outing, or only drift. */
+function wasOutOnFoot(reviewed: Reviewed, from: number, to: number): boolean {
+  const pathM = distanceAt(reviewed, to) - distanceAt(reviewed, from)
+  if (pathM >= WANDER.pathM) return true
+  const indexAt = (t: number) => countLeading(reviewed.samples, (sample) => sample.from <= t)
+  const [left, ...samples] = reviewed.samples.slice(Math.max(0, indexAt(from) - 1), indexAt(to))
+  const reached = samples.findLast(isPlaced)
+  const strides = samples.filter((sample) => isStriding(sample, sample.speedMps)).length
+  if (pathM >= MIN_RUN_M && strides > 1) return true
+  // With a poor signal there are no points, but the samples still move away.
+  if (!left || reached?.span !== left.span) return false
+  return metresBetween(left, reached) >= WANDER.awayM + left.accuracyM + reached.accuracyM
+}
+
 /** The rides and rests that lead up to `end` with no real going between them, if there are any. */
 export function idleAtEnd(run: Timeline, reviewed: Reviewed, end: number): Idle | null {
   const { rides, rests, fastAt } = reviewed
@@ -31,10 +48,7 @@ export function idleAtEnd(run: Timeline, reviewed: Reviewed, end: number): Idle 
   )
   let since = end
   for (const { from, to } of latestFirst) {
-    const metres = distanceAt(reviewed, since) - distanceAt(reviewed, to)
-    // Setting off again from the last rest needs less to count.
-    const limitM = end - since < INTERLUDE.ms ? MIN_RUN_M : INTERLUDE.metres
-    if (to < since && (metres >= limitM || activeMs(to, since) >= INTERLUDE.ms)) break
+    if (to < since && wasOutOnFoot(reviewed, to, since)) break
     since = Math.min(since, from)
   }
   if (since === end) return null

@@ -4,6 +4,7 @@ import { isAccurate, roundPoint, type Place, type TrackPoint } from '../track'
 export const SIGNAL_GAP_MS = 10_000
 /** Slower than any walk, and above the speed that a phone at rest reports. */
 export const MOVING_MPS = 0.25
+const MEANINGLESS_M = 100_000
 
 /** A position as the phone reports it. Any part of it may be wrong. */
 export interface RawFix extends Place {
@@ -32,7 +33,7 @@ export interface RunFix extends Fix {
 export function hasPosition(fix: RawFix): fix is Fix {
   const { lat, lon, accuracyM } = fix
   const onEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0)
-  return onEarth && accuracyM !== null && accuracyM > 0
+  return onEarth && accuracyM !== null && accuracyM > 0 && accuracyM < MEANINGLESS_M
 }
 
 export function isUsable(fix: RawFix): fix is Fix {
@@ -42,8 +43,6 @@ export function isUsable(fix: RawFix): fix is Fix {
 export function pointOf(fix: Omit<TrackPoint, 'segment'>, segment: number): TrackPoint {
   return roundPoint({ ...fix, segment })
 }
-
-const WORST_ACCURACY_M = 100_000
 
 /** An unknown speed or heading comes as null, NaN or -1. Android gives 0, which may also be real. */
 const known = (value: number | null | undefined, steps: number) =>
@@ -57,7 +56,7 @@ export function runFixOf(fix: Fix, span: number, steps: number | null): RunFix {
     t,
     lat,
     lon,
-    accuracyM: Math.min(accuracyM, WORST_ACCURACY_M),
+    accuracyM,
     speedMps: known(fix.speedMps, 100),
     headingDeg: known(fix.headingDeg || null, 1),
     span,

@@ -87,7 +87,7 @@ export function comeBack(open: OpenRun, now: number) {
 function keepFix({ run, review }: OpenRun, fix: Fix): RunFix[] {
   const steps = stepsForFix(run, fix.t)
   if (fix.t >= (run.lastFix?.t ?? run.startedAt))
-    run.lastFix = { t: fix.t, accuracyM: Math.min(fix.accuracyM, Number.MAX_VALUE) }
+    run.lastFix = { t: fix.t, accuracyM: fix.accuracyM }
   const span = spanAt(run, fix.t)
   const isFull = review.fixes.length >= LIMITS.pointsPerRun
   if (isFull) finish(run, run.clock.readAt)

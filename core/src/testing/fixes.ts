@@ -9,14 +9,17 @@ export interface Leg {
   curve?: number
 }
 
+export const normalNoise = (random: () => number) => (size: number) =>
+  size * Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random())
+
 /** One fix a second along the legs, with the slow wander and speed noise of a phone's receiver. */
 export function simulateFixes(
   legs: Leg[],
   { seed = 1, origin = PARK, startedAt = MONDAY_MORNING } = {},
 ) {
   const random = seededRandom(seed)
-  const noise = (size: number) =>
-    size * Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random())
+  const noise = normalNoise(random)
+  const headingNoise = normalNoise(seededRandom(-seed))
   const plane = planeAround(origin)
   let [x, y, heading, wanderX, wanderY, t] = [0, 0, 90, 0, 0, startedAt]
   const fixAt = (speedMps: number) => ({
@@ -24,6 +27,7 @@ export function simulateFixes(
     ...plane.toPlace({ x: x + wanderX, y: y + wanderY }),
     accuracyM: 3.5 + random() * 2.5,
     speedMps: Math.abs(speedMps + noise(0.17)),
+    headingDeg: speedMps ? (((heading + headingNoise(10 / speedMps)) % 360) + 360) % 360 : null,
   })
   const fixes = [fixAt(legs[0]?.speedMps ?? 0)]
   for (const { seconds, speedMps, turn = 0, curve = 0 } of legs) {
@@ -40,6 +44,17 @@ export function simulateFixes(
   }
   return fixes
 }
+
+export const jog = (seconds: number, more = {}): Leg => ({ seconds, speedMps: 2.5, ...more })
+export const walk = (seconds: number, more = {}): Leg => ({ seconds, speedMps: 1.25, ...more })
+export const stand = (seconds: number): Leg => ({ seconds, speedMps: 0 })
+
+/** A bus that pulls away, cruises, brakes and waits, `stops` times over, at 80 s for each. */
+export const bus = (stops: number): Leg[] =>
+  Array.from({ length: stops }, () => [
+    ...[2, 5, 8, 11, 12, 12, 12, 11, 8, 5, 2].map((speedMps) => ({ seconds: 5, speedMps })),
+    stand(25),
+  ]).flat()
 
 export function moved<T extends { lat: number; lon: number }>(fix: T, metresNorth: number): T {
   return { ...fix, ...planeAround(fix).toPlace({ x: 0, y: metresNorth }) }

@@ -7,7 +7,7 @@ const JUMP_MS = 10_000
 /** How long they must agree in the middle of a gap. */
 const GLIMPSE_MS = 3000
 /** A step or a wait counts as unusual at this many times the usual one. */
-const UNUSUAL = 3
+const UNUSUAL = 4
 const ENOUGH_FOR_USUAL_STEP = 10
 const STOPPED_WITHIN_M = 5
 

@@ -1,5 +1,7 @@
+import { countLeading } from '../../search'
 import { metresBetween, type Place } from '../../track'
 import { MOVING_MPS } from '../fix'
+import { median } from './lists'
 import { endLast, medianPlace, type Period, type Sample } from './samples'
 
 /** A rest is this long with most samples on one spot. */
@@ -8,6 +10,8 @@ const REST = { ms: 120_000, share: 0.75 }
 export const DRIFT_M = 12
 /** Leaving takes this many times the spot's size, so that drift does not end a rest. */
 const LEAVING = 3
+/** A position that settles again within this many times the spot's size never left. */
+const WANDER_SPOTS = 6
 /** With fixes this sharp, a walking speed is real however small the loop. */
 const STRIDING = { accuracyM: 10, mps: 0.7 }
 /** Rougher fixes would look like a rest even on a run. */
@@ -29,8 +33,8 @@ export interface Rests {
 const spotM = ({ accuracyM }: Sample) => Math.max(DRIFT_M, accuracyM)
 const isOnSpot = (sample: Sample, place: Place) => metresBetween(sample, place) <= spotM(sample)
 
-const isStriding = ({ accuracyM, reportedMps }: Sample) =>
-  accuracyM <= STRIDING.accuracyM && (reportedMps ?? 0) >= STRIDING.mps
+export const isStriding = (sample: Sample, speedMps = sample.reportedMps) =>
+  sample.accuracyM <= STRIDING.accuracyM && (speedMps ?? 0) >= STRIDING.mps
 
 const isAway = (sample: Sample, place: Place) =>
   isStriding(sample) || metresBetween(sample, place) > LEAVING * spotM(sample)
@@ -48,7 +52,14 @@ function spotOf(recent: readonly Sample[], now: number): Place | null {
   const calm = window.filter((sample) => !isStriding(sample))
   if (calm.length < needed) return null
   const place = medianPlace(window)
-  return calm.filter((sample) => isOnSpot(sample, place)).length >= needed ? place : null
+  if (calm.filter((sample) => isOnSpot(sample, place)).length < needed) return null
+  // A slow walk with a poor signal also stays near its middle, but it gets somewhere.
+  const third = Math.ceil(window.length / 3)
+  const progressM = metresBetween(
+    medianPlace(window.slice(0, third)),
+    medianPlace(window.slice(-third)),
+  )
+  return progressM <= median(window.map(spotM)) ? place : null
 }
 
 function arrivalAt(place: Place, recent: readonly Sample[], sinceStart: boolean): number {
@@ -60,6 +71,20 @@ function arrivalAt(place: Place, recent: readonly Sample[], sinceStart: boolean)
   const [still = recent.at(-1), before] = [recent[first], recent[first - 1]]
   // Indoors, the first fix at rest may come long after the last one on the way in.
   return before && isOnSpot(before, place) ? before.to : (still?.from ?? 0)
+}
+
+/** Whether all that happened since the last rest was a position wandering indoors. */
+function wasDrift(samples: readonly Sample[], index: number, { to, place }: Rest): boolean {
+  const first = countLeading(samples, ({ t }) => t <= to)
+  if (index - first > 2 * MOST_SAMPLES_BACK) return false
+  return samples
+    .slice(first, index + 1)
+    .every(
+      (sample) =>
+        sample.span === samples[first - 1]?.span &&
+        !isStriding(sample) &&
+        metresBetween(sample, place) <= WANDER_SPOTS * spotM(sample),
+    )
 }
 
 function stay(state: Rests, { place }: Rest, sample: Sample): Rests {
@@ -88,15 +113,13 @@ export function nextRests(samples: readonly Sample[], index: number, state?: Res
   )
   if (!place) return state
 
-  const from = Math.max(
-    last?.to ?? 0,
-    arrivalAt(place, recent, samples[oldest - 1]?.span !== sample.span),
-  )
-  // A position that wanders off and soon comes back was drift.
-  const resumes =
-    last && from - last.to < REST.ms / 2 && !isAway({ ...sample, ...place }, last.place)
-  const rests = resumes
-    ? [...state.rests.slice(0, -1), { ...last, to: Infinity }]
-    : [...state.rests, { from, to: Infinity, place }]
-  return { rests, stillAt: sample.to, away: 0 }
+  if (last && wasDrift(samples, index, last))
+    return {
+      rests: [...state.rests.slice(0, -1), { from: last.from, to: Infinity, place }],
+      stillAt: sample.to,
+      away: 0,
+    }
+  const arrivedAt = arrivalAt(place, recent, samples[oldest - 1]?.span !== sample.span)
+  const from = Math.max(last?.to ?? 0, arrivedAt)
+  return { rests: [...state.rests, { from, to: Infinity, place }], stillAt: sample.to, away: 0 }
 }

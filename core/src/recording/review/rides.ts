@@ -2,7 +2,7 @@ import { metresBetween } from '../../track'
 import { MOVING_MPS } from '../fix'
 import {
   endLast,
-  isGoingOn,
+  isPlaced,
   speedBetween,
   WALKING_CADENCE,
   type Period,
@@ -32,6 +32,8 @@ export interface Rides {
   /** No ride can have begun before this. */
   onFootUntil: number
   fastAt: number
+  /** The last three samples that were sharp enough to give a speed. */
+  placed: readonly Sample[]
 }
 
 const isAbove = (speedMps: number | null, limit: number) => speedMps !== null && speedMps > limit
@@ -50,57 +52,75 @@ function showsVehicle(sample: Sample, before?: Sample, earlier?: Sample): boolea
   return wasReported || (earlier !== undefined && isAbove(speedBetween(earlier, sample), limit))
 }
 
-const isUnseenRide = (from: Sample, to: Sample) =>
-  to.t - from.t >= UNSEEN_RIDE.ms &&
-  metresBetween(from, to) >= UNSEEN_RIDE.metres &&
-  isAbove(speedBetween(from, to), FASTEST_ON_FOOT_MPS)
+const isUnseenRide = (left: Sample, arrived: Sample, stayed: Sample) =>
+  arrived.t - left.t >= UNSEEN_RIDE.ms &&
+  [arrived, stayed].every((to) => metresBetween(left, to) >= UNSEEN_RIDE.metres) &&
+  isAbove(speedBetween(left, arrived), FASTEST_ON_FOOT_MPS)
 
 function isEven(sample: Sample, before: Sample): boolean {
   const { speedMps, cadence } = sample
-  if (speedMps === null || speedMps < MOVING_MPS || speedMps > FASTEST_ON_FOOT_MPS) return false
+  if (speedMps === null || speedMps < MOVING_MPS) return false
   if (cadence !== null && cadence >= WALKING_CADENCE) return true
   const change = Math.abs(speedMps - (before.speedMps ?? speedMps))
   return !hasNoSteps(sample) && change <= Math.max(0.5, speedMps / 4)
 }
 
-function inVehicle({ rides, onFootUntil }: Rides, since: number, t: number): Rides {
-  const from = Math.max(onFootUntil, since - REACH_MS)
-  const last = rides.at(-1)
-  const going =
+function inVehicle(state: Rides, since: number, t: number): Rides {
+  const from = Math.max(state.onFootUntil, since - REACH_MS)
+  const last = state.rides.at(-1)
+  const rides =
     last && last.to >= from
-      ? [...rides.slice(0, -1), { from: last.from, to: Infinity }]
-      : [...rides, { from, to: Infinity }]
-  return { rides: going, evenMs: 0, evenSince: t, onFootUntil, fastAt: t }
+      ? [...state.rides.slice(0, -1), { from: last.from, to: Infinity }]
+      : [...state.rides, { from, to: Infinity }]
+  return { ...state, rides, evenMs: 0, fastAt: t }
+}
+
+/** Whoever presses Start or Resume is probably on foot, so half the proof will do. */
+function setOff(rides: readonly Period[], sample: Sample): Rides {
+  const since = sample.from - 1
+  return {
+    rides: endLast(rides, since),
+    evenMs: ON_FOOT_MS / 2,
+    evenSince: since,
+    onFootUntil: since,
+    fastAt: 0,
+    placed: [],
+  }
+}
+
+function weighGoing(state: Rides, sample: Sample, before: Sample): Rides {
+  if (isAbove(sample.speedMps, FASTEST_ON_FOOT_MPS))
+    return { ...state, evenMs: 0, fastAt: sample.t }
+  const ms = Math.min(sample.t - before.t, ON_FOOT_MS / 2) * (isEven(sample, before) ? 1 : -1)
+  const evenMs = Math.max(0, Math.min(ON_FOOT_MS, state.evenMs + ms))
+  const evenSince = state.evenMs ? state.evenSince : before.from - 1
+  const next = { ...state, evenMs, evenSince }
+  if (evenMs === ON_FOOT_MS)
+    return { ...next, rides: endLast(state.rides, evenSince), onFootUntil: sample.to }
+  // With no speed to go by, as underground, the ride may well be going on.
+  if (sample.speedMps === null || sample.t - state.fastAt <= REACH_MS) return next
+  const to = Math.min(state.fastAt + REACH_MS, evenMs ? evenSince : Infinity)
+  return { ...next, rides: endLast(state.rides, to) }
 }
 
 /** What is known of rides once sample `index` is taken in. */
-export function nextRides(samples: readonly Sample[], index: number, state?: Rides): Rides {
+export function nextRides(samples: readonly Sample[], index: number, previous?: Rides): Rides {
   const sample = samples[index] as Sample
   const [before, earlier] = [samples[index - 1], samples[index - 2]].map((other) =>
     other?.span === sample.span ? other : undefined,
   )
-  if (!state || !before) {
-    // Whoever presses Start or Resume is probably on foot, so half the proof will do.
-    const rides = endLast(state?.rides ?? [], sample.from - 1)
-    const since = sample.from - 1
-    const fresh = { rides, evenMs: ON_FOOT_MS / 2, evenSince: since, onFootUntil: since, fastAt: 0 }
-    return showsVehicle(sample) ? inVehicle(fresh, sample.t, sample.t) : fresh
-  }
-  if (showsVehicle(sample, before, earlier)) return inVehicle(state, before.t, sample.t)
-  if (earlier && isUnseenRide(earlier, before) && isUnseenRide(earlier, sample))
-    return inVehicle(state, earlier.t, before.t)
+  const known = previous && before ? previous : setOff(previous?.rides ?? [], sample)
+  const placed = isPlaced(sample) ? [...known.placed.slice(-2), sample] : known.placed
+  const state = { ...known, placed }
 
-  const even = isEven(sample, before)
-  const ms = Math.min(sample.t - before.t, ON_FOOT_MS / 2)
-  const evenMs = Math.max(0, Math.min(ON_FOOT_MS, state.evenMs + (even ? ms : -ms)))
-  const evenSince = state.evenMs ? state.evenSince : before.from - 1
-  const fastAt = isAbove(sample.speedMps, FASTEST_ON_FOOT_MPS) ? sample.t : state.fastAt
-  const next = { ...state, evenMs, evenSince, fastAt }
-  if (evenMs === ON_FOOT_MS)
-    return { ...next, rides: endLast(state.rides, evenSince), onFootUntil: sample.to }
-  if (isGoingOn(state.rides) && sample.t - fastAt > REACH_MS) {
-    const to = Math.min(fastAt + REACH_MS, evenMs ? evenSince : Infinity)
-    return { ...next, rides: endLast(state.rides, to) }
+  const [left, arrived, stayed] = placed
+  if (left && arrived && stayed === sample && isUnseenRide(left, arrived, stayed))
+    return inVehicle(state, left.t, arrived.t)
+  if (showsVehicle(sample, before, earlier)) {
+    // Cadence lags, so what looked like running may already have been without steps.
+    const lastStepAt = before && hasNoSteps(before) ? before.stepCounts[0]?.t : undefined
+    const onFootUntil = Math.min(state.onFootUntil, lastStepAt ?? Infinity)
+    return inVehicle({ ...state, onFootUntil }, (before ?? sample).t, sample.t)
   }
-  return next
+  return before ? weighGoing(state, sample, before) : state
 }

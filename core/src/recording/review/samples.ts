@@ -57,8 +57,10 @@ export const medianPlace = (places: readonly Place[]): Place => ({
 
 type Located = Pick<Sample, 't' | 'lat' | 'lon' | 'accuracyM'>
 
+export const isPlaced = ({ accuracyM }: Located) => accuracyM <= ROUGHEST_FOR_SPEED_M
+
 export function speedBetween(from: Located, to: Located): number | null {
-  if (Math.max(from.accuracyM, to.accuracyM) > ROUGHEST_FOR_SPEED_M) return null
+  if (!isPlaced(from) || !isPlaced(to)) return null
   return (1000 * metresBetween(from, to)) / (to.t - from.t)
 }
 
@@ -78,7 +80,9 @@ export function sampleOf(fixes: NonEmpty<RunFix>, previous: Sample | undefined):
   const [{ t: from, span }] = fixes
   const before = previous?.span === span ? previous : undefined
   const accurate = fixes.filter(({ accuracyM }) => isAccurate(accuracyM))
-  const best = accurate.length ? accurate : fixes
+  const usable = accurate.length ? accurate : fixes
+  // An odd number, so that on a straight path the median place and time are one fix's.
+  const best = usable.slice(1 - (usable.length % 2))
   const located = {
     ...medianPlace(best),
     t: median(best.map(({ t }) => t)),

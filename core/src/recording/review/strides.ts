@@ -50,7 +50,7 @@ function learnPace(strides: Strides, metres: number, speedMps: number) {
 function followsOn(strides: Strides, from: Position, to: Position): boolean {
   const ms = to.t - from.t
   if (to.span !== from.span) return false
-  if (ms <= SIGNAL_GAP_MS) return to.link !== 'jump'
+  if (to.link === 'step') return true
   const metres = metresBetween(from, to) - from.accuracyM - to.accuracyM
   if (ms <= LONG_GAP_MS) return isPlausibleSpeed(metres, ms)
   const ownMps = GAP_PACE.times * (strides.paceMps ?? Infinity)

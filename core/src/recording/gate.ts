@@ -1,1 +1,0 @@
-export { SIGNAL_GAP_MS } from './fix'
