@@ -87,10 +87,10 @@ test('a kill partway keeps the runs that were added', async () => {
   const phone = syncingPhone()
   const dies = new Promise((resolve) => {
     const never = { name: 'next', size: 1, read: () => new Promise(resolve) }
-    void phone.importRuns([sourceOf('zip', archiveOf(25)), never], WATCHER)
+    void phone.importRuns([sourceOf('zip', archiveOf(55)), never], WATCHER)
   })
   await dies
-  expect(runsOn(phone.restart())).toHaveLength(20)
+  expect(runsOn(phone.restart())).toHaveLength(50)
 })
 
 test('a cancelled import keeps what it had read', async () => {

@@ -14,7 +14,7 @@ export type ImportResult = ImportReport & { isFull: boolean }
 /** The same outing, as another device saw it, began within this long. */
 const SAME_OUTING_WITHIN_MS = 24 * 3600_000
 /** Runs are stored in batches, because every change redraws the lists and recounts the badges. */
-const BATCH = { runs: 20, ms: 1000 }
+const BATCH = { runs: 50, ms: 1000 }
 
 function savedAround({ startedAt, endedAt }: Outing): Outing[] {
   const newestFirst = storedRunIndex.read()
