@@ -92,14 +92,14 @@ test('300 runs in three towns open on the latest town, and the others are a tap 
   await openMap(phone)
   await expect(routes(phone)).toHaveCount(300)
   await expect(phone.page.getByRole('radio')).toHaveText([
-    /Lately · 40 outings/,
-    /\d{4} · 10 outings/,
-    /\d{4} · 250 outings/,
+    /Lately \(40\)/,
+    /\d{4} \(10\)/,
+    /\d{4} \(250\)/,
   ])
   expect(await routesInView(phone)).toBeGreaterThanOrEqual(24)
   expect(await routesInView(phone)).toBeLessThanOrEqual(40)
 
-  await phone.choose(/· 10 outings/)
+  await phone.choose('(10 outings)')
   await expect.poll(() => routesInView(phone)).toBe(10)
   await tapLine(phone, highlight(phone))
   await expect(phone.page).toHaveURL(new RegExp(ids[40]))

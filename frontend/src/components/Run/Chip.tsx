@@ -9,22 +9,34 @@ interface Props {
   onPress(): void
   role?: 'checkbox' | 'radio' | 'button'
   icon?: IconName
+  /** For screen readers, when the label needs its context. */
+  spokenLabel?: string
+  /** Shares out the width of its row. */
+  stretch?: boolean
 }
 
 /** A small pill inside a full-sized target. */
-export function Chip({ label, checked, onPress, role = 'checkbox', icon }: Props) {
+export function Chip({
+  label,
+  checked,
+  onPress,
+  role = 'checkbox',
+  icon,
+  spokenLabel,
+  stretch,
+}: Props) {
   const { green, card, divider } = usePalette()
   const tone = checked ? 'onGreen' : 'text'
   const look = { backgroundColor: checked ? green : card, borderColor: checked ? green : divider }
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={spokenLabel ?? label}
       aria-checked={checked}
       onPress={onPress}
-      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.target, stretch && styles.stretch, pressed && styles.pressed]}
     >
-      <View style={[styles.pill, look]}>
+      <View style={[styles.pill, stretch && styles.snug, look]}>
         {icon && <Icon name={icon} tone={tone} size={16} />}
         <AppText variant="small" tone={tone} style={styles.label}>
           {label}
@@ -35,17 +47,24 @@ export function Chip({ label, checked, onPress, role = 'checkbox', icon }: Props
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 5,
+    gap: 4,
     paddingVertical: 7,
-    paddingHorizontal: 13,
+    paddingHorizontal: 11,
     borderWidth: 1,
     borderRadius: 100,
   },
-  label: { fontWeight: '500' },
+  stretch: { flexGrow: 1 },
+  snug: { paddingHorizontal: 4 },
+  label: { flexShrink: 1, fontWeight: '500' },
   pressed: { opacity: 0.6 },
 })

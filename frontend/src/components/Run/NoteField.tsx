@@ -2,7 +2,7 @@ import { LIMITS } from '@relaxed/core/limits'
 import { noteSchema } from '@relaxed/core/schemas/run'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native'
 import { fontSize, useTextScale } from '../../device/textScale'
 import { COLUMN, FONT_FAMILY, GAP, usePalette } from '../../theme'
 import { FieldError } from '../Form/FieldError'
@@ -56,27 +56,20 @@ export function NoteField({ note, onChange }: { note: string; onChange(note: str
         />
       </View>
       <FieldError error={error} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        role="group"
-        aria-label={t('run.note.feelings')}
-        style={styles.scroller}
-        contentContainerStyle={styles.words}
-      >
+      <View role="group" aria-label={t('run.note.feelings')} style={styles.words}>
         {FEELINGS.map((feeling) => {
           const word = t(`run.note.feeling.${feeling}`)
           return (
             <Chip
               key={feeling}
+              stretch
               label={word}
               checked={hasFeeling(note, word)}
               onPress={() => onChange(toggleFeeling(note, word))}
             />
           )
         })}
-      </ScrollView>
+      </View>
     </View>
   )
 }
@@ -94,6 +87,5 @@ const styles = StyleSheet.create({
     lineHeight: fontSize(LINE_HEIGHT),
     textAlignVertical: 'top',
   },
-  scroller: { marginHorizontal: -GAP, marginTop: 2 },
-  words: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: GAP, gap: 6 },
+  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginTop: 2 },
 })

@@ -26,7 +26,7 @@ test("the phone's map gets every route at once, moves between towns, and opens a
   expect([native('Polyline').length, map().native.redraws]).toEqual([26 + 1, 0])
   expect(map().initialRegion.latitude).toBeCloseTo(PARK.lat, 1)
 
-  await choose(/· 1 outing/)
+  await choose(/\(1 outing/)
   const region = map().native.moves.at(-1)
   expect([region.latitude, native('Polyline').length]).toEqual([expect.closeTo(MADRID.lat, 1), 27])
   await settle(() => map().onRegionChangeComplete(region))
