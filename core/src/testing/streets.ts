@@ -21,8 +21,8 @@ export function streetPoints({
 } = {}) {
   const random = seededRandom(seed)
   const heading = 2 * Math.PI * random()
-  const corners = [-0.7, 0, 0.7].map((turn) => {
-    const reach = blocks * (turn ? 0.5 + 0.3 * random() : 1)
+  const corners = [-0.9, -0.45, 0, 0.45, 0.9].map((turn) => {
+    const reach = blocks * (1 - 0.45 * Math.abs(turn)) * (0.75 + 0.4 * random())
     const angle = heading + turn
     return { x: Math.round(reach * Math.cos(angle)), y: Math.round(reach * Math.sin(angle)) }
   })
@@ -44,7 +44,7 @@ export function streetPoints({
   return path.map((offset, i) => {
     const from = path[i - 1] ?? offset
     t += Math.round((1000 * Math.hypot(offset.x - from.x, offset.y - from.y)) / speedMps)
-    const wobble = i ? 5 * (random() - 0.5) : 0
+    const wobble = i ? 3 * (random() - 0.5) : 0
     const place = toPlace({ x: offset.x + wobble, y: offset.y - wobble })
     return roundPoint({ ...place, t, accuracyM: 5, segment: 0 })
   })

@@ -47,8 +47,8 @@ export async function visitLookingBack(visit: Visit) {
   for (const [seed, daysAgo] of DAYS_AGO.entries())
     await runner.addRun(
       streetPoints({
-        seed,
-        blocks: 4 + (seed % 4),
+        seed: 36 + seed,
+        blocks: 5 + (seed % 4),
         startedAt: Date.now() - (24 * daysAgo + (seed % 3)) * HOUR_MS,
         ...(daysAgo > 55 && { origin: HOLIDAY }),
       }),

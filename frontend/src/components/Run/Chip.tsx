@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     maxWidth: '100%',
+    paddingVertical: 3,
     justifyContent: 'center',
   },
   pill: {

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
+import type { Day } from '@relaxed/core/calendar'
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -30,6 +32,13 @@ export function YourMap() {
   const sentence = useOutingsSentence()
   const { routes, areas, isWhole } = useAllRoutes(index)
   const focus = useMapFocus(index, areas)
+  const panel = useRef<ScrollView>(null)
+
+  function chooseDay(day: Day) {
+    focus.toggleDay(day)
+    // The day's runs are listed at the top, which a small screen may have scrolled past.
+    panel.current?.scrollTo({ y: 0 })
+  }
 
   if (!index.length)
     return (
@@ -50,6 +59,7 @@ export function YourMap() {
         onOpenRun={(id) => navigation.navigate('RunDetail', { id })}
       />
       <ScrollView
+        ref={panel}
         style={[styles.panel, { backgroundColor: card }]}
         contentContainerStyle={[COLUMN, { paddingBottom: bottom + 8 }]}
       >
@@ -74,12 +84,7 @@ export function YourMap() {
         {areas.length > 1 && (
           <AreaChoice areas={areas} index={index} chosen={focus.area} onChoose={focus.chooseArea} />
         )}
-        <DaysOutCalendar
-          index={index}
-          today={today}
-          chosen={focus.day}
-          onChoose={focus.toggleDay}
-        />
+        <DaysOutCalendar index={index} today={today} chosen={focus.day} onChoose={chooseDay} />
       </ScrollView>
     </View>
   )
