@@ -31,7 +31,7 @@ export const server = {
       ],
       'What the server keeps if you sign in': [
         'Your e-mail address, to send you sign-in codes. Your display name, units, weight if you give it, and daily message time.',
-        'Every run that you save or import, private ones included: its whole route, times, time zone, distance, steps, calories and note. Also the zones hidden round its ends, your badges, and your groups with their challenges.',
+        'Every run that you save or import, private ones included: its whole route, times, time zone, distance, steps, calories and note. Also the zones hidden round its ends, your badges, your groups with their challenges, and any members whom you hide.',
         'This is used to back up your runs, bring them to your other phones and run your groups. It is encrypted on its way. Whoever operates the server can read what is stored there.',
         'The server’s log has the kind, time and outcome of each request, without your address, name or location. Your IP address is used briefly, in memory, to limit repeated requests.',
       ],

@@ -32,7 +32,7 @@ export const server: typeof english = {
       ],
       'Qué guarda el servidor si inicias sesión': [
         'Tu correo electrónico, para enviarte códigos de acceso. Tu nombre visible, las unidades, tu peso si lo indicas y la hora del mensaje diario.',
-        'Cada salida que guardes o importes, incluidas las privadas: su ruta completa, horas, zona horaria, distancia, pasos, calorías y nota. También las zonas ocultas en torno a sus extremos, tus insignias y tus grupos con sus retos.',
+        'Cada salida que guardes o importes, incluidas las privadas: su ruta completa, horas, zona horaria, distancia, pasos, calorías y nota. También las zonas ocultas en torno a sus extremos, tus insignias, tus grupos con sus retos y los miembros que ocultes.',
         'Se usa para hacer copia de tus salidas, llevarlas a tus otros teléfonos y mantener tus grupos. Viaja cifrado. Quien gestiona el servidor puede leer lo que se guarda en él.',
         'El registro del servidor anota el tipo, la hora y el resultado de cada petición, sin tu correo, nombre ni ubicación. Tu dirección IP se usa un momento, en memoria, para limitar las peticiones repetidas.',
       ],
