@@ -122,6 +122,11 @@ test('a jump that persists starts a new segment, and is not counted', () => {
   expect(run.segments).toBe(2)
 })
 
+test('a short burst above 8 m/s is not made up for afterwards', () => {
+  const run = record([jog(200), { seconds: 9, speedMps: 14 }, jog(200)], noSpeed)
+  expect(errorOf(run.distanceM, 1000)).toBeLessThan(0.04)
+})
+
 test('a gap that a walker could not have covered is not counted', () => {
   const run = record(
     [walk(200), { seconds: 120, speedMps: 5 }, walk(200)],

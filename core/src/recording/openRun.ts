@@ -5,8 +5,8 @@ import { hasPosition, inTimeOrder, runFixOf, SIGNAL_GAP_MS } from './fix'
 import type { Fix, RawFix, RunFix } from './fix'
 import { abandonIfLeft, clockEnd, finish, newLiveRun, reopen, revive } from './liveRun'
 import type { LiveRun } from './liveRun'
-import { remindToResume } from './reminders'
-import { splitAt, lastOf } from './review/lists'
+import { remindToFinish, remindToResume } from './reminders'
+import { lastOf, splitAt } from './review/lists'
 import { createReview, type Review } from './review/review'
 import { dateFixes, readClock } from './runClock'
 import { stepsForFix } from './stepCount'
@@ -112,5 +112,6 @@ export function addFixes(open: OpenRun, delivery: readonly RawFix[], moment: Mom
     return keepFix(open, fix)
   })
   remindToResume(open, fixes)
+  remindToFinish(open, now)
   return kept
 }

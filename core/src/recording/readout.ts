@@ -9,8 +9,6 @@ import type { Reviewed } from './review/review'
 import { isGoingOn } from './review/samples'
 import { believableSteps } from './stepCount'
 
-export type { FinishedRun } from './finishedRun'
-
 const SEARCHING_ABOVE_M = 50
 const PACE_WINDOW_MS = 30_000
 /** A signal that has been lost for this long takes as long again to settle. */

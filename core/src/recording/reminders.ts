@@ -1,7 +1,7 @@
 import { metresBetween } from '../track'
 import { idleAtEnd } from './ending'
 import { isUsable, type Fix } from './fix'
-import { phaseOf } from './liveRun'
+import { phaseOf, type LiveRun, type Reminder } from './liveRun'
 import type { OpenRun } from './openRun'
 
 const RESUME_AFTER_M = 100
@@ -22,11 +22,18 @@ export function remindToResume(open: OpenRun, delivery: readonly Fix[]) {
 }
 
 /** Makes one reminder due when the outing seems to be over, and withdraws it if it goes on. */
-export function remindToFinish({ run, review }: OpenRun, now: number) {
-  if (phaseOf(run) !== 'recording' || now - run.reviewedAt < REVIEW_EVERY_MS) return
+export function remindToFinish({ run, review, restored }: OpenRun, now: number) {
+  if (restored || phaseOf(run) !== 'recording' || now - run.reviewedAt < REVIEW_EVERY_MS) return
   run.reviewedAt = now
   const idle = idleAtEnd(run, review.result(), now)
   if (!idle) run.reminder = null
   else if (idle.ms >= STILL_OUT_AFTER_MS.rest || idle.rideMs >= STILL_OUT_AFTER_MS.ride)
     run.reminder ??= { kind: 'stillOut', given: false }
+}
+
+/** The reminder that is due, if it has yet to be given. */
+export function takeReminder({ reminder }: LiveRun): Reminder | null {
+  if (!reminder || reminder.given) return null
+  reminder.given = true
+  return reminder.kind
 }

@@ -3,14 +3,12 @@ import type { RawFix, RunFix } from '@relaxed/core/recording/fix'
 import * as live from '@relaxed/core/recording/liveRun'
 import * as opened from '@relaxed/core/recording/openRun'
 import { readoutOf, SILENT_AFTER_MS } from '@relaxed/core/recording/readout'
-import { remindToFinish } from '@relaxed/core/recording/reminders'
+import { remindToFinish, takeReminder } from '@relaxed/core/recording/reminders'
 import { addSteps, setSteps } from '@relaxed/core/recording/stepCount'
 import { activeSpans } from '@relaxed/core/timeline'
 import { createEmitter } from '../storage/emitter'
 import type { Journal } from '../storage/journal'
 import { locationSwitch, type LocationUpdates } from './locationSwitch'
-
-export type { Reminder } from '@relaxed/core/recording/liveRun'
 
 /** How often a check with nothing else to store notes that the recorder is alive. */
 const STORE_EVERY_MS = 10_000
@@ -73,6 +71,7 @@ export function createRecorder(ports: RecorderPorts) {
   }
 
   function clear() {
+    location.endWait()
     ports.journal.clear()
     open = null
     emit()
@@ -82,11 +81,8 @@ export function createRecorder(ports: RecorderPorts) {
   return {
     async start(): Promise<StartOutcome> {
       if (open) return 'alreadyRunning'
-      open = opened.openRun(
-        live.newLiveRun(ports.newId(), ports.now(), ports.timeZone()),
-        [],
-        false,
-      )
+      const run = live.newLiveRun(ports.newId(), ports.now(), ports.timeZone())
+      open = opened.openRun(run, [], false)
       restartedAt = 0
       change(() => {})
       if (!storageFull && (await location.startOrStop())) return 'started'
@@ -98,7 +94,6 @@ export function createRecorder(ports: RecorderPorts) {
     addFixes(delivery: readonly RawFix[]) {
       if (open) {
         const fixes = opened.addFixes(open, delivery, moment())
-        remindToFinish(open, open.run.clock.readAt)
         store(open.run, fixes)
         emit()
       }
@@ -119,12 +114,12 @@ export function createRecorder(ports: RecorderPorts) {
     check() {
       if (!open || !needsLocation()) return location.stopIfUnneeded()
       const now = timeOf(open)
+      const silentMs = now - Math.max(live.silentSince(open.run), restartedAt)
       opened.keepAlive(open, now, inFront)
       if (!needsLocation() || now - storedAt >= STORE_EVERY_MS)
-        change((_, at, current) => current.restored || remindToFinish(current, at))
-      if (!open || !needsLocation()) return location.stopIfUnneeded()
-      if (!inFront || now - Math.max(live.silentSince(open.run), restartedAt) <= SILENT_AFTER_MS)
-        return
+        change((_run, _now, current) => remindToFinish(current, now))
+      if (!needsLocation()) return location.stopIfUnneeded()
+      if (!inFront || silentMs <= SILENT_AFTER_MS) return
       restartedAt = now
       return location.startOrStop()
     },
@@ -145,10 +140,7 @@ export function createRecorder(ports: RecorderPorts) {
     },
 
     /** Forgets the run, once it is saved or discarded. */
-    clear() {
-      location.endWait()
-      return clear()
-    },
+    clear,
 
     addSteps: (added: number) => change((run, now) => addSteps(run, added, now)),
     /** The steps of all active spans, or of those up to `until`. */
@@ -156,12 +148,10 @@ export function createRecorder(ports: RecorderPorts) {
       change((run, now) => setSteps(run, count, now, until)),
 
     /** Gives each reminder once, even across a restart. */
-    takeReminder(): live.Reminder | null {
-      const reminder = open?.run.reminder
-      if (!open || !reminder || reminder.given) return null
-      reminder.given = true
-      store(open.run)
-      return reminder.kind
+    takeReminder() {
+      const reminder = open && takeReminder(open.run)
+      if (open && reminder) store(open.run)
+      return reminder
     },
 
     subscribe,

@@ -1,8 +1,7 @@
 import { countLeading } from '../../search'
 import { metresBetween, type Place } from '../../track'
-import { MOVING_MPS } from '../fix'
 import { median } from './lists'
-import { endLast, medianPlace, type Period, type Sample } from './samples'
+import { endLast, medianPlace, SLOWEST_WALK_MPS, type Period, type Sample } from './samples'
 
 /** A rest is this long with most samples on one spot. */
 const REST = { ms: 120_000, share: 0.75 }
@@ -41,7 +40,7 @@ const isAway = (sample: Sample, place: Place) =>
 
 /** Leaves out the last steps to the spot and the first from it, which are part of the outing. */
 const isStill = (sample: Sample, place: Place) =>
-  isOnSpot(sample, place) && (sample.speedMps ?? 0) < 2 * MOVING_MPS
+  isOnSpot(sample, place) && (sample.speedMps ?? 0) < SLOWEST_WALK_MPS
 
 /** The spot, if the last two minutes of `recent` were spent on one. */
 function spotOf(recent: readonly Sample[], now: number): Place | null {

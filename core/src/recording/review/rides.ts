@@ -1,9 +1,9 @@
 import { metresBetween } from '../../track'
-import { MOVING_MPS } from '../fix'
 import {
   endLast,
   isPlaced,
   speedBetween,
+  SLOWEST_WALK_MPS,
   WALKING_CADENCE,
   type Period,
   type Sample,
@@ -59,7 +59,7 @@ const isUnseenRide = (left: Sample, arrived: Sample, stayed: Sample) =>
 
 function isEven(sample: Sample, before: Sample): boolean {
   const { speedMps, cadence } = sample
-  if (speedMps === null || speedMps < MOVING_MPS) return false
+  if (speedMps === null || speedMps < SLOWEST_WALK_MPS) return false
   if (cadence !== null && cadence >= WALKING_CADENCE) return true
   const change = Math.abs(speedMps - (before.speedMps ?? speedMps))
   return !hasNoSteps(sample) && change <= Math.max(0.5, speedMps / 4)
@@ -97,8 +97,8 @@ function weighGoing(state: Rides, sample: Sample, before: Sample): Rides {
   const next = { ...state, evenMs, evenSince }
   if (evenMs === ON_FOOT_MS)
     return { ...next, rides: endLast(state.rides, evenSince), onFootUntil: sample.to }
-  // With no speed to go by, as underground, the ride may well be going on.
-  if (sample.speedMps === null || sample.t - state.fastAt <= REACH_MS) return next
+  // Until the next fast part could no longer reach back, or with no speed to go by, it may go on.
+  if (sample.speedMps === null || sample.t - state.fastAt <= 2 * REACH_MS) return next
   const to = Math.min(state.fastAt + REACH_MS, evenMs ? evenSince : Infinity)
   return { ...next, rides: endLast(state.rides, to) }
 }

@@ -3,6 +3,8 @@ import type { RunFix } from '../fix'
 import { lastOf, median, type NonEmpty } from './lists'
 
 export const SAMPLE_MS = 10_000
+/** A sample that is slower than this may be drift. */
+export const SLOWEST_WALK_MPS = 0.5
 /** Steps a second, in the slowest walk that keeps going. */
 export const WALKING_CADENCE = 1.2
 /** Rougher fixes than this are too far out to give a speed. */

@@ -50,7 +50,7 @@ function learnPace(strides: Strides, metres: number, speedMps: number) {
 function followsOn(strides: Strides, from: Position, to: Position): boolean {
   const ms = to.t - from.t
   if (to.span !== from.span) return false
-  if (to.link === 'step') return true
+  if (to.link === 'step' && ms <= SIGNAL_GAP_MS) return true
   const metres = metresBetween(from, to) - from.accuracyM - to.accuracyM
   if (ms <= LONG_GAP_MS) return isPlausibleSpeed(metres, ms)
   const ownMps = GAP_PACE.times * (strides.paceMps ?? Infinity)
@@ -79,13 +79,17 @@ function endSegment(strides: Strides, points: TrackPoint[]) {
   strides.opened = false
 }
 
+/** The smoother does not reach across a gap, so there the speed is that of the straight line. */
+function speedSince(seen: Position | null, position: Position): number {
+  if (!seen || position.t - seen.t <= SIGNAL_GAP_MS) return speedAt(position)
+  return (1000 * metresBetween(seen, position)) / (position.t - seen.t)
+}
+
 /** False if the position is out of reach, for now. */
 function stride(strides: Strides, position: Position, points: TrackPoint[]): boolean {
   const { anchor, opened, tail, seen } = strides
   const point = pointOf(position, anchor?.segment ?? strides.segments)
-  const alone = !seen || position.t - seen.t > SIGNAL_GAP_MS
-  const speedMps =
-    alone && seen ? (1000 * metresBetween(seen, point)) / (point.t - seen.t) : speedAt(position)
+  const speedMps = speedSince(seen, position)
   const moving = speedMps >= MOVING_MPS
   // While the receiver warms up, a sharper fix corrects the start instead of adding distance.
   if (!anchor || (!opened && !moving && point.accuracyM < anchor.accuracyM)) {
@@ -99,7 +103,8 @@ function stride(strides: Strides, position: Position, points: TrackPoint[]): boo
 
   const metres = metresBetween(anchor, point)
   const driftM = Math.max(DRIFT_M, 2 * point.accuracyM, 2 * anchor.accuracyM)
-  if (metres >= (moving ? (opened ? STRIDE_M : DRIFT_M) : driftM)) {
+  const strideM = opened ? STRIDE_M : DRIFT_M
+  if (metres >= (moving ? strideM : driftM)) {
     if (moving) learnPace(strides, metres, speedMps)
     keep(strides, point, points)
   } else if (moving && opened) {
