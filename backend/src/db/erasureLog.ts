@@ -6,6 +6,14 @@ const erasureSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('run'), userId: z.string(), runId: z.string() }),
   /** Versions of the run from before `until` are no longer shared. */
   z.object({ kind: z.literal('sharing'), userId: z.string(), runId: z.string(), until: z.int() }),
+  /** These two apply to what began before `until`, since a member can rejoin and an id be reused. */
+  z.object({ kind: z.literal('group'), userId: z.string(), groupId: z.string(), until: z.int() }),
+  z.object({
+    kind: z.literal('membership'),
+    userId: z.string(),
+    groupId: z.string(),
+    until: z.int(),
+  }),
 ])
 export type Erasure = z.infer<typeof erasureSchema>
 

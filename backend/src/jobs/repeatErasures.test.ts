@@ -47,3 +47,30 @@ test('a run that was made Private and shared again stays shared', async () => {
   await keepHouse(server.api)
   expect((await detail()).runs).toMatchObject([{ id }])
 })
+
+test('nor a removed member, the code that they know, or a deleted group', async () => {
+  const server = await startApi()
+  const { creator, member, group, path, detail } = await server.startGroup()
+  const rejoiner = await server.signIn()
+  const deleted = await creator.ok('POST /groups', { name: 'Short-lived' })
+  for (const [user, { inviteCode }] of [
+    [rejoiner, group],
+    [member, deleted],
+  ])
+    await user.ok('POST /groups/join', { code: inviteCode })
+  server.clock.now += 1000
+  await rejoiner.ok(`DELETE ${path}/members/${rejoiner.id}`)
+  await rejoiner.ok('POST /groups/join', { code: group.inviteCode })
+  const backup = await server.dump()
+
+  await creator.ok(`DELETE ${path}/members/${member.id}`)
+  await member.ok(`DELETE /groups/${deleted.id}/members/${member.id}`)
+  await creator.ok(`DELETE /groups/${deleted.id}`)
+  await restore(server, backup)
+  expect(await member.ok('GET /groups')).toHaveLength(2)
+
+  await keepHouse(server.api)
+  expect((await detail()).members.map(({ userId }) => userId)).toEqual([creator.id, rejoiner.id])
+  expect(await creator.ok('GET /groups')).toMatchObject([{ id: group.id }])
+  expect((await member.call('POST /groups/join', { code: group.inviteCode })).status).toBe(404)
+})

@@ -1,5 +1,7 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises'
 import type { Api } from '../api'
 import { applyDeletion } from '../controllers/deletion'
+import * as groups from '../controllers/groups'
 import { eraseRun } from '../controllers/runs'
 import type { Erasure } from '../db/erasureLog'
 import { logChange } from '../db/runChanges'
@@ -8,7 +10,7 @@ import { updateFeedsAndTotals } from '../db/sharing'
 import type { Db } from '../db/tables'
 import { asUser } from '../db/users'
 
-const ERASURES_PER_QUERY = 500
+const ERASURES_PER_QUERY = 200
 
 function unshare(db: Db, userId: string, runId: string, until: number) {
   return asUser(db, userId, async (trx) => {
@@ -22,36 +24,68 @@ function unshare(db: Db, userId: string, runId: string, until: number) {
   })
 }
 
-/** The erasures that the database does not reflect, which is none unless it has been restored. */
-async function undone(db: Db, erasures: Erasure[]): Promise<Erasure[]> {
-  const users = await db
-    .selectFrom('users')
-    .select('id')
-    .where('email', 'is not', null)
-    .where('id', 'in', [...new Set(erasures.map(({ userId }) => userId))])
-    .execute()
-  const runs = await db
-    .selectFrom('runs')
-    .select(['id', 'visibility', 'updatedAt'])
-    .where('id', 'in', ['', ...erasures.flatMap((each) => ('runId' in each ? each.runId : []))])
-    .execute()
-  return erasures.filter((erasure) => {
-    if (!users.some(({ id }) => id === erasure.userId)) return false
-    if (erasure.kind === 'account') return true
-    const run = runs.find(({ id }) => id === erasure.runId)
-    if (!run || erasure.kind === 'run') return Boolean(run)
-    return run.visibility === 'groups' && run.updatedAt < erasure.until
-  })
+/** What the database holds now of the things that these erasures name. */
+async function lookUp(db: Db, erasures: Erasure[]) {
+  const userIds = erasures.map(({ userId }) => userId)
+  const runIds = erasures.map((each) => ('runId' in each ? each.runId : ''))
+  const groupIds = erasures.map((each) => ('groupId' in each ? each.groupId : ''))
+  return {
+    users: await db
+      .selectFrom('users')
+      .select('id')
+      .where('email', 'is not', null)
+      .where('id', 'in', userIds)
+      .execute(),
+    runs: await db
+      .selectFrom('runs')
+      .select(['id', 'visibility', 'updatedAt'])
+      .where('id', 'in', runIds)
+      .execute(),
+    memberships: await db
+      .selectFrom('memberships')
+      .innerJoin('groups', 'groups.id', 'memberships.groupId')
+      .select(['groupId', 'userId', 'joinedAt', 'creatorId'])
+      .where('groupId', 'in', groupIds)
+      .where('userId', 'in', userIds)
+      .where('leftAt', 'is', null)
+      .execute(),
+  }
+}
+
+/** Gives the work that repeats an erasure, unless the database already reflects it. */
+function repeatOf(api: Api, erasure: Erasure, held: Awaited<ReturnType<typeof lookUp>>) {
+  const { kind, userId } = erasure
+  if (!held.users.some(({ id }) => id === userId)) return null
+  if (kind === 'account') return () => applyDeletion(api, userId)
+  if (kind === 'run' || kind === 'sharing') {
+    const run = held.runs.find(({ id }) => id === erasure.runId)
+    if (kind === 'run') return run && (() => eraseRun(api.db, userId, run.id))
+    const isShared = run?.visibility === 'groups' && run.updatedAt < erasure.until
+    return isShared && (() => unshare(api.db, userId, run.id, erasure.until))
+  }
+  const { groupId, until } = erasure
+  const membership = held.memberships.find(
+    (each) => each.groupId === groupId && each.userId === userId && each.joinedAt < until,
+  )
+  if (!membership) return null
+  const then = { ...api, now: () => until }
+  if (kind === 'group') return () => groups.remove(then, userId, groupId)
+  return () => groups.removeMember(then, membership.creatorId, groupId, userId)
 }
 
 /** Takes away again whatever a restored backup has brought back. */
 export async function repeatErasures(api: Api) {
-  const { db } = api
   const erasures = await api.erasures.read()
-  for (let from = 0; from < erasures.length; from += ERASURES_PER_QUERY)
-    for (const erasure of await undone(db, erasures.slice(from, from + ERASURES_PER_QUERY))) {
-      if (erasure.kind === 'account') await applyDeletion(api, erasure.userId)
-      else if (erasure.kind === 'run') await eraseRun(db, erasure.userId, erasure.runId)
-      else await unshare(db, erasure.userId, erasure.runId, erasure.until)
+  for (let from = 0; from < erasures.length; from += ERASURES_PER_QUERY) {
+    const some = erasures.slice(from, from + ERASURES_PER_QUERY)
+    let held = await lookUp(api.db, some)
+    for (const erasure of some) {
+      const repeat = repeatOf(api, erasure, held)
+      if (!repeat) continue
+      await repeat()
+      held = await lookUp(api.db, some)
     }
+    // SQLite answers without ever letting a waiting request in.
+    await letOthersRun()
+  }
 }
