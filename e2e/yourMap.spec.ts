@@ -93,8 +93,8 @@ test('300 runs in three towns open on the latest town, and the others are a tap 
   await expect(routes(phone)).toHaveCount(300)
   await expect(phone.page.getByRole('radio')).toHaveText([
     /Lately \(40\)/,
-    /\d{4} \(10\)/,
-    /\d{4} \(250\)/,
+    /[a-z] \(10\)/,
+    /[a-z] \(250\)/,
   ])
   expect(await routesInView(phone)).toBeGreaterThanOrEqual(24)
   expect(await routesInView(phone)).toBeLessThanOrEqual(40)

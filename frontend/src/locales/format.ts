@@ -1,4 +1,4 @@
-import type { Day } from '@relaxed/core/calendar'
+import { daysBetween, type Day } from '@relaxed/core/calendar'
 import { MIN_RUN_M } from '@relaxed/core/figures'
 import { METRES_PER_UNIT, type Units } from '@relaxed/core/units'
 import { deviceRegion } from '../device/locale'
@@ -52,6 +52,7 @@ const DATE_STYLES = {
   month: { month: 'long', year: 'numeric' },
   monthName: { month: 'long' },
   shortMonth: { month: 'short', year: 'numeric' },
+  shortMonthName: { month: 'short' },
   dayAndMonth: { day: 'numeric', month: 'short' },
   datedMoment: {
     day: 'numeric',
@@ -82,6 +83,9 @@ export function formatDay(day: Day, style: DateStyle): string {
   // Spanish writes months and weekdays in lower case, but these begin a line.
   return text.charAt(0).toUpperCase() + text.slice(1)
 }
+
+/** Whether a month's name alone could mean either of two years. */
+export const needsYear = (day: Day, today: Day) => daysBetween(day, today) >= 300
 
 /** `time` is HH:mm. */
 export const formatTimeOfDay = (time: string) =>

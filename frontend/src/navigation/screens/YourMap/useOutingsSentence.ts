@@ -1,11 +1,7 @@
-import { daysBetween } from '@relaxed/core/calendar'
 import { useTranslation } from 'react-i18next'
-import { formatDayInSentence, formatNumber } from '../../../locales/format'
+import { formatDayInSentence, formatNumber, needsYear } from '../../../locales/format'
 import { useRunIndex } from '../../../stores/runs'
 import { useToday } from '../../../stores/today'
-
-/** Past this, a month's name alone could mean either of two years. */
-const SAME_NAME_DAYS = 300
 
 /** "24 outings since November". */
 export function useOutingsSentence(): string {
@@ -16,6 +12,6 @@ export function useOutingsSentence(): string {
   const outings = t('yourMap.outings', { count: index.length, shown: formatNumber(index.length) })
   if (index.length === 1 || first.slice(0, 7) >= today.slice(0, 7))
     return t('yourMap.soFar', { outings })
-  const style = daysBetween(first, today) < SAME_NAME_DAYS ? 'monthName' : 'month'
+  const style = needsYear(first, today) ? 'month' : 'monthName'
   return t('yourMap.since', { outings, month: formatDayInSentence(first, style) })
 }
