@@ -1,4 +1,4 @@
-import { loopPoints } from '@relaxed/core/testing/routes'
+import { streetPoints } from '@relaxed/core/testing/streets'
 import type { Visit } from './visit'
 
 export async function visitLiveRun({ phone, words, at, arrive }: Visit) {
@@ -13,9 +13,9 @@ export async function visitLiveRun({ phone, words, at, arrive }: Visit) {
 
   await tap(home.start)
   await text(live.signal.good).waitFor()
-  const lap = loopPoints({ metres: 2400, everySeconds: 8, seed: 3 }).slice(1)
+  const lap = streetPoints({ seed: 35, blocks: 6 }).slice(1)
   for (const [i, place] of lap.entries()) {
-    await phone.moveTo(place, Math.floor(i / 15) % 3 ? 7 : 12)
+    await phone.moveTo(place, Math.floor(i / 15) % 3 ? 10 : 15)
     if (i === 85) await at('live')
   }
   await tap(cues.mute)
