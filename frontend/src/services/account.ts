@@ -7,7 +7,7 @@ import {
   storedFormerAccounts,
 } from '../storage/device'
 import { guestOwner } from '../storage/owner'
-import { storedOnboarding } from '../storage/profile'
+import { storedOnboarding } from '../storage/onboarding'
 import { requestCode, verifyCode, type SignIn } from './authService'
 import { checkDeletions, forgetFormerAccount } from './formerAccounts'
 import { addGuestRuns, eraseGuestData } from './guestData'

@@ -10,9 +10,11 @@ import {
 } from '../storage/device'
 import { deviceStorage } from '../storage/files'
 import { clearGroupCache } from '../storage/groups'
-import { hasUnsentRuns, moveRunsFrom, removeBackedUpRuns } from '../storage/moveRuns'
+import { hasUnsentRuns, removeBackedUpRuns } from '../storage/backedUpRuns'
+import { moveRunsFrom } from '../storage/moveRuns'
 import { eraseOwner } from '../storage/owner'
-import { storedOnboarding, storedProfile } from '../storage/profile'
+import { storedOnboarding } from '../storage/onboarding'
+import { storedProfile } from '../storage/profile'
 import { readAllRuns, removeRuns } from '../storage/runs'
 import { revokeSession } from './authService'
 import { eraseFormerAccount, rememberFormerAccount } from './formerAccounts'
@@ -80,7 +82,7 @@ function eraseDeletedAccount(account: Account, hasRunToSave: boolean) {
   storedAccountNews.write('deleted')
 }
 
-export const hasUnsentChanges = () => hasUnsentRuns() || storedProfile.read().isUnsent
+const hasUnsentChanges = () => hasUnsentRuns() || storedProfile.read().isUnsent
 
 /** Whatever the server may lack waits on the phone for this account's return. */
 export function leaveAccount(ending: Ending) {

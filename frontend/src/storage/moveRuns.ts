@@ -1,13 +1,10 @@
-import { zoneKey } from '@relaxed/core/route/hiddenZones'
 import { z } from 'zod'
-import { deletions, readDeletions, removeDeletion, writeDeletion } from './deletions'
+import { deletions, readDeletions, writeDeletion } from './deletions'
 import { storedAccount } from './device'
-import { storedCursor, storedRestored } from './outbox'
 import { ownerStorage, routesStorage } from './owner'
 import { addRunWithPoints } from './points'
-import { changeRuns, readAllRuns, readRun, removeRuns } from './runs'
+import { changeRuns, readAllRuns, readRun } from './runs'
 import { INDEX_PREFIX, NEVER_SENT, RUN_PREFIX, type StoredRun } from './storedRun'
-import { accountZones, removeZones } from './zones'
 
 interface Move {
   only?(run: StoredRun): boolean
@@ -48,32 +45,4 @@ export function moveRunsFrom(owner: string, { only, makePrivate }: Move = {}) {
       }
   })
   compact()
-}
-
-const isBackedUp = (run: StoredRun) => run.syncState === 'synced' && !run.otherNotes?.length
-
-/** Whether erasing the current owner would lose a run, a change or a delete. */
-export function hasUnsentRuns(): boolean {
-  const backedUp = readAllRuns().filter(isBackedUp)
-  return (
-    backedUp.length < ownerStorage().keys(RUN_PREFIX).length ||
-    [...deletions().values()].some(({ pending }) => pending)
-  )
-}
-
-/** Removes what the server has, without deleting it there. The next sync fetches it afresh. */
-export function removeBackedUpRuns() {
-  for (const key of ['cursor', 'restored']) ownerStorage().remove(key)
-  storedCursor.reload()
-  storedRestored.reload()
-  const runs = readAllRuns()
-  const stillListed = new Set(
-    runs.flatMap((run) => (isBackedUp(run) ? [] : run.zones)).map(zoneKey),
-  )
-  changeRuns(() => {
-    removeRuns(runs.filter(isBackedUp).map(({ id }) => id))
-    removeZones(accountZones().filter((zone) => !stillListed.has(zoneKey(zone))))
-    for (const [id, { pending }] of deletions()) if (!pending) removeDeletion(id)
-  })
-  ownerStorage().compact()
 }

@@ -1,7 +1,6 @@
-import { z } from 'zod'
 import { deletions } from './deletions'
 import { storedAccount } from './device'
-import { createOwnerCache, createOwnerValue } from './owner'
+import { createOwnerCache } from './owner'
 import { onRunsChange, runIndex } from './runs'
 
 type Outbox = Record<string, 'put' | 'delete' | 'deleteShared'>
@@ -22,9 +21,3 @@ export const storedOutbox = {
   read: () => (cache().outbox ??= listWaiting()),
   subscribe: onRunsChange,
 }
-
-/** How far down the server's list of changes this phone has read. */
-export const storedCursor = createOwnerValue('cursor', z.int(), () => 0)
-
-/** Whether it has ever read that list to the end. */
-export const storedRestored = createOwnerValue('restored', z.boolean(), () => false)

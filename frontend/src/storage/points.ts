@@ -12,7 +12,7 @@ import type { StoredRun } from './storedRun'
 
 const isTrimmed = (run?: StoredRun): run is StoredRun => Boolean(run?.editCounts.route)
 
-export function pointsWithin(points: TrackPoint[], run: Pick<Run, 'startedAt' | 'endedAt'>) {
+function pointsWithin(points: TrackPoint[], run: Pick<Run, 'startedAt' | 'endedAt'>) {
   const [from, to] = [Date.parse(run.startedAt), Date.parse(run.endedAt)]
   return renumberSegments(points.filter(({ t }) => t >= from && t <= to))
 }

@@ -1,7 +1,6 @@
-import { earnedBadgesSchema } from '@relaxed/core/schemas/account'
 import { DEFAULT_MESSAGE_TIME, editTimesSchema, profileSchema } from '@relaxed/core/schemas/profile'
-import { UNITS, unitsForRegion } from '@relaxed/core/units'
-import { WEIGHT_UNITS, weightUnitForRegion } from '@relaxed/core/weight'
+import { unitsForRegion } from '@relaxed/core/units'
+import { weightUnitForRegion } from '@relaxed/core/weight'
 import { z } from 'zod'
 import { deviceRegion } from '../device/locale'
 import { createOwnerValue } from './owner'
@@ -34,32 +33,4 @@ export function writeProfile(profile: StoredProfile) {
   })
 }
 
-export const storedBadges = createOwnerValue('badges', earnedBadgesSchema, () => [])
-
-export const STARTING_POINTS = ['new', 'returning', 'calmer'] as const
-export type StartingPoint = (typeof STARTING_POINTS)[number]
-
-/** The profile form as typed, which need not be valid yet. */
-const profileTextSchema = z.object({
-  name: z.string(),
-  units: z.enum(UNITS),
-  weight: z.string(),
-  weightUnit: z.enum(WEIGHT_UNITS),
-})
-export type ProfileText = z.infer<typeof profileTextSchema>
-
-const onboardingSchema = z.object({
-  step: z.enum(['startingPoint', 'firstOuting', 'about', 'ready', 'permissionsOnly', 'done']),
-  /** It never leaves the phone. */
-  startingPoint: z.enum(STARTING_POINTS).nullable(),
-  typed: profileTextSchema.nullable(),
-  firstRunCardDismissed: z.boolean(),
-})
-export type Onboarding = z.infer<typeof onboardingSchema>
-
-export const storedOnboarding = createOwnerValue('onboarding', onboardingSchema, () => ({
-  step: 'startingPoint' as const,
-  startingPoint: null,
-  typed: null,
-  firstRunCardDismissed: false,
-}))
+export { storedBadges } from './badges'

@@ -40,7 +40,8 @@ test('format 1 opens whole: profile, run, route, zone, badge, queue and a paused
     figure('calories'),
     screen().getByRole('radio', { checked: true, name: 'Shared to my groups' }),
   ]).toEqual(['0.60', '36', expect.anything()])
-  const { accountZones, readRunOverview, storedRunIndex } = require('./runs')
+  const { accountZones } = require('./zones')
+  const { readRunOverview, storedRunIndex } = require('./runs')
   const [{ id, distanceM }] = storedRunIndex.read()
   const points = require('./points').readPoints(id)
   expect(require('@relaxed/core/track').trackDistanceM(points)).toBeCloseTo(distanceM, 3)

@@ -2,12 +2,8 @@ import type { Profile } from '@relaxed/core/schemas/profile'
 import { readWeightKg, weightIn } from '@relaxed/core/weight'
 import { editProfile } from '../services/profile'
 import { syncProfile } from '../services/sync/syncProfile'
-import {
-  storedOnboarding,
-  storedProfile,
-  type Onboarding,
-  type ProfileText,
-} from '../storage/profile'
+import { storedOnboarding, type Onboarding, type ProfileText } from '../storage/onboarding'
+import { storedProfile } from '../storage/profile'
 import { useStoredValue } from './useStoredValue'
 
 export const useProfile = () => useStoredValue(storedProfile)

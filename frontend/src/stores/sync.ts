@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { syncNotices } from '../services/sync/notices'
 import { sync, syncProblem } from '../services/sync/queue'
 import { storedAccount } from '../storage/device'
-import { storedRestored } from '../storage/outbox'
+import { storedRestored } from '../storage/cursor'
 import { useStoredValue } from './useStoredValue'
 
 /** True until an account's runs have all been fetched once. Till then, "no runs" may be untrue. */

@@ -3,7 +3,7 @@ import { readWeightKg, WEIGHT_UNITS, weightIn, type WeightUnit } from '@relaxed/
 import { revalidateLogic, useForm } from '@tanstack/react-form'
 import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { ProfileText } from '../../storage/profile'
+import type { ProfileText } from '../../storage/onboarding'
 import { ActionButton } from '../ActionButton'
 import { AppText } from '../AppText'
 import { Card } from '../Card'

@@ -1,6 +1,6 @@
 import { sumOfChecksums } from '@relaxed/core/runChecksum'
 import { deletions, writeDeletion } from '../../storage/deletions'
-import { storedCursor, storedRestored } from '../../storage/outbox'
+import { storedCursor, storedRestored } from '../../storage/cursor'
 import { changeRuns, runIndex } from '../../storage/runs'
 import { getRunChanges } from '../runService'
 import { acceptDeletions, acceptLoss, acceptRuns } from './acceptRuns'

@@ -1,7 +1,8 @@
 import { missingBadges } from '@relaxed/core/badges'
 import { fieldsIn, laterEdits, withEdits } from '@relaxed/core/profileEdits'
 import type { User } from '@relaxed/core/schemas/account'
-import { storedBadges, storedProfile, writeProfile } from '../../storage/profile'
+import { storedBadges } from '../../storage/badges'
+import { storedProfile, writeProfile } from '../../storage/profile'
 import { getMe, patchMe, putBadges } from '../meService'
 import { isRefusal } from './pushRuns'
 

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { Card } from '../../../components/Card'
 import { Illustration } from '../../../components/Illustrations/Illustration'
-import { STARTING_POINTS } from '../../../storage/profile'
+import { STARTING_POINTS } from '../../../storage/onboarding'
 import { useLargeText } from '../../../theme'
 import { saveProgress } from './saveProgress'
 

@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card'
 import { guardTaps } from '../../../components/DoubleTapGuard'
 import { Icon, type IconName } from '../../../components/Icon'
 import { IconButton } from '../../../components/IconButton'
-import type { StartingPoint } from '../../../storage/profile'
+import type { StartingPoint } from '../../../storage/onboarding'
 import { TOUCH_TARGET, useLargeText } from '../../../theme'
 
 type Name = Thought | `easingIn.${StartingPoint}`

@@ -1,0 +1,35 @@
+import { zoneKey } from '@relaxed/core/route/hiddenZones'
+import { storedCursor, storedRestored } from './cursor'
+import { deletions, removeDeletion } from './deletions'
+import { ownerStorage } from './owner'
+import { changeRuns, readAllRuns, removeRuns } from './runs'
+import { RUN_PREFIX, type StoredRun } from './storedRun'
+import { accountZones, removeZones } from './zones'
+
+const isBackedUp = (run: StoredRun) => run.syncState === 'synced' && !run.otherNotes?.length
+
+/** Whether erasing the current owner would lose a run, a change or a delete. */
+export function hasUnsentRuns(): boolean {
+  const backedUp = readAllRuns().filter(isBackedUp)
+  return (
+    backedUp.length < ownerStorage().keys(RUN_PREFIX).length ||
+    [...deletions().values()].some(({ pending }) => pending)
+  )
+}
+
+/** Removes what the server has, without deleting it there. The next sync fetches it afresh. */
+export function removeBackedUpRuns() {
+  for (const key of ['cursor', 'restored']) ownerStorage().remove(key)
+  storedCursor.reload()
+  storedRestored.reload()
+  const runs = readAllRuns()
+  const stillListed = new Set(
+    runs.flatMap((run) => (isBackedUp(run) ? [] : run.zones)).map(zoneKey),
+  )
+  changeRuns(() => {
+    removeRuns(runs.filter(isBackedUp).map(({ id }) => id))
+    removeZones(accountZones().filter((zone) => !stillListed.has(zoneKey(zone))))
+    for (const [id, { pending }] of deletions()) if (!pending) removeDeletion(id)
+  })
+  ownerStorage().compact()
+}

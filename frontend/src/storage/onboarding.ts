@@ -1,0 +1,32 @@
+import { UNITS } from '@relaxed/core/units'
+import { WEIGHT_UNITS } from '@relaxed/core/weight'
+import { z } from 'zod'
+import { createOwnerValue } from './owner'
+
+export const STARTING_POINTS = ['new', 'returning', 'calmer'] as const
+export type StartingPoint = (typeof STARTING_POINTS)[number]
+
+/** The profile form as typed, which need not be valid yet. */
+const profileTextSchema = z.object({
+  name: z.string(),
+  units: z.enum(UNITS),
+  weight: z.string(),
+  weightUnit: z.enum(WEIGHT_UNITS),
+})
+export type ProfileText = z.infer<typeof profileTextSchema>
+
+const onboardingSchema = z.object({
+  step: z.enum(['startingPoint', 'firstOuting', 'about', 'ready', 'permissionsOnly', 'done']),
+  /** It never leaves the phone. */
+  startingPoint: z.enum(STARTING_POINTS).nullable(),
+  typed: profileTextSchema.nullable(),
+  firstRunCardDismissed: z.boolean(),
+})
+export type Onboarding = z.infer<typeof onboardingSchema>
+
+export const storedOnboarding = createOwnerValue('onboarding', onboardingSchema, () => ({
+  step: 'startingPoint' as const,
+  startingPoint: null,
+  typed: null,
+  firstRunCardDismissed: false,
+}))
