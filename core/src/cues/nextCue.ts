@@ -38,6 +38,16 @@ export const withTurnForgotten = (progress: CueProgress): CueProgress => ({
   lastCueAt: null,
 })
 
+/** A time that has passed when it is chosen is not announced: the runner may be stepping past it. */
+export const withTurnHomeMoved = (
+  progress: CueProgress,
+  settings: CueSettings,
+  seconds: number,
+): CueProgress => ({
+  ...progress,
+  turnHomeAfter: isTimeToTurnHome(settings, seconds) ? settings.turnHomeAfter : null,
+})
+
 function kindOf({ kind, from }: Turn, seconds: number, progress: CueProgress): CueKind {
   const isRepeat = progress.turn === null && Object.keys(progress.counts).length > 0
   if (!isRepeat && seconds - from <= LATE_AFTER_SECONDS) return kind

@@ -1,4 +1,10 @@
-import { lineFor, nextCue, withTurnForgotten, type CueKind } from '@relaxed/core/cues/nextCue'
+import {
+  lineFor,
+  nextCue,
+  withTurnForgotten,
+  withTurnHomeMoved,
+  type CueKind,
+} from '@relaxed/core/cues/nextCue'
 import { hasCues } from '@relaxed/core/cues/settings'
 import { speak, stopSpeaking } from '../device/speech'
 import { vibrate } from '../device/vibration'
@@ -39,6 +45,8 @@ export function setCuesMuted(runId: string, muted: boolean) {
 export function connectCues(recorder: Recorder) {
   let timer: ReturnType<typeof setTimeout> | undefined
   let wasRecording = false
+  let { turnHomeAfter } = storedCueSettings.read()
+  const activeSeconds = () => Math.floor(recorder.activeMs() / 1000)
 
   function check() {
     clearTimeout(timer)
@@ -56,12 +64,25 @@ export function connectCues(recorder: Recorder) {
 
     // Keeps time without a signal. A locked Android phone has only the fixes to wake it.
     timer = setTimeout(check, TICK_MS)
-    const cue = nextCue(settings, cues.progress, Math.floor(recorder.activeMs() / 1000))
+    const cue = nextCue(settings, cues.progress, activeSeconds())
     if (!cue) return
     writeRunCues({ ...cues, progress: cue.progress })
     if (!cues.muted) playing = playCue(cue.kind, status.id, cue.count).catch(() => false)
   }
 
+  function followSettings() {
+    const [settings, status] = [storedCueSettings.read(), recorder.status()]
+    if (status && settings.turnHomeAfter !== turnHomeAfter) {
+      const cues = readRunCues(status.id)
+      writeRunCues({
+        ...cues,
+        progress: withTurnHomeMoved(cues.progress, settings, activeSeconds()),
+      })
+    }
+    turnHomeAfter = settings.turnHomeAfter
+    check()
+  }
+
   recorder.subscribe(check)
-  storedCueSettings.subscribe(check)
+  storedCueSettings.subscribe(followSettings)
 }

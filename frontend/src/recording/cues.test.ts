@@ -108,6 +108,18 @@ test('a restart repeats nothing, and Finish stops a line halfway', async () => {
   expect(kinds()).toHaveLength(3)
 })
 
+test('stepping the turn for home past times that have gone says nothing until the chosen one', async () => {
+  await startWithoutScreens({})
+  jest.setSystemTime(startedAt + 560_000)
+  for (const minutes of [5, 8, 10]) {
+    choose({ turnHomeAfter: minutes * 60 })
+    await move(10)
+  }
+  expect(kinds()).toEqual([])
+  await move(20)
+  expect(kinds()).toEqual(['turnHome'])
+})
+
 test('a full phone repeats no cue, and vibration alone says nothing', async () => {
   await startWithoutScreens({ ...SHORT_TURNS, output: 'vibration' })
   phone().diskFull = true

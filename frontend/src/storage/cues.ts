@@ -2,6 +2,7 @@ import { cueProgressSchema, NOTHING_GIVEN } from '@relaxed/core/cues/nextCue'
 import { z } from 'zod'
 import { createEmitter } from './emitter'
 import { liveRunStorage } from './files'
+import { ifThereIsRoom } from './ifThereIsRoom'
 
 const KEY = 'cues'
 
@@ -26,10 +27,7 @@ export function readRunCues(runId: string): RunCues {
 
 export function writeRunCues(cues: RunCues) {
   current = cues
-  try {
-    liveRunStorage().write(KEY, cues)
-  } catch {
-    // A full phone must still mute, and not repeat a cue. At worst a restart repeats one.
-  }
+  // A full phone must still mute, and not repeat a cue. At worst a restart repeats one.
+  ifThereIsRoom(() => liveRunStorage().write(KEY, cues))
   changed.emit()
 }
