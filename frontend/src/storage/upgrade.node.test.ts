@@ -1,3 +1,5 @@
+import { entersZone } from '@relaxed/core/route/sharedRoute'
+import { recordingOf } from '@relaxed/core/testing/routes'
 import { loadDisk, textOnDisk } from '../../testing/disk'
 import { EMAIL, idsOn, runAt, SHARED, twoPhones } from '../../testing/twoPhones'
 import format1 from './fixtures/format-1.json'
@@ -84,6 +86,24 @@ test('what 1.0.0 had yet to send or fetch is merged, and restored runs get their
   ])
   expect(b.readRun(crossed.id).otherNotes).toEqual(['By the river'])
   expect(b.readRunOverview(untouched.id)).toBe(runs[untouched.id].overview)
+})
+
+test("a guest's run from 1.0.0 gets a zone where a ride ended, as well as its overview", async () => {
+  const { b } = await twoPhones()
+  const [there, back] = [runAt(100), runAt(50)]
+  const afterRide = back.points.map((point) => ({ ...point, lat: point.lat + 0.1, segment: 1 }))
+  const run = recordingOf([...there.points, ...afterRide])
+  b.addRun(run, SHARED)
+  const { overview: _, zones, ...stored } = b.readRun(run.id)
+  b.phone.disk
+    .get('owner.guest-1')
+    .set(`run:${run.id}`, JSON.stringify({ ...stored, zones: zones.slice(0, 1) }))
+    .set('format', '1')
+  b.restart().fillOverviews()
+  await jest.advanceTimersByTimeAsync(1000)
+  const filled = b.readRun(run.id)
+  expect([filled.overview.length > 0, filled.zones[0]]).toEqual([true, zones[0]])
+  expect(filled.zones.some((zone) => entersZone(afterRide.slice(0, 1), zone))).toBe(true)
 })
 
 test('an erased file that is written again outlasts the next launch', async () => {

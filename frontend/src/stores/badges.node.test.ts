@@ -18,3 +18,13 @@ test('a save or an import makes a badge new to the runner, and a restore does no
     [],
   ])
 })
+
+test("badges that a guest's earlier runs deserve are theirs at launch", async () => {
+  const { b } = await twoPhones()
+  b.addRun(runAt(100), PRIVATE)
+  b.restart().connectBadges()
+  expect([b.storedBadges.read(), b.storedNewBadges.read()]).toMatchObject([
+    [{ badgeCode: 'firstRun' }],
+    [],
+  ])
+})

@@ -33,7 +33,7 @@ function awardBadges(): BadgeCode[] {
   return fresh.map(({ badgeCode }) => badgeCode)
 }
 
-function awardAfter(cause: LibraryChange | 'sync') {
+function awardAfter(cause: LibraryChange | 'sync' | 'launch') {
   // Without room, they are awarded after the next change.
   ifThereIsRoom(() => {
     const fresh = awardBadges()
@@ -44,8 +44,12 @@ function awardAfter(cause: LibraryChange | 'sync') {
 }
 
 /** The one place where badges are awarded. Gives the ways to stop. */
-export const connectBadges = () => [
-  onLibraryChange(awardAfter),
-  // Runs from two phones may together deserve a badge that neither did.
-  onSynced(() => awardAfter('sync')),
-]
+export function connectBadges() {
+  // A new release may have badges that earlier runs already deserve.
+  awardAfter('launch')
+  return [
+    onLibraryChange(awardAfter),
+    // Runs from two phones may together deserve a badge that neither did.
+    onSynced(() => awardAfter('sync')),
+  ]
+}

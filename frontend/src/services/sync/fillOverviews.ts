@@ -1,8 +1,11 @@
+import { zonesForRun } from '@relaxed/core/route/hiddenZones'
 import { overviewOf } from '@relaxed/core/route/overview'
+import { secureRandom } from '../../device/random'
 import { ifThereIsRoom } from '../../storage/ifThereIsRoom'
 import { ownerStorage } from '../../storage/owner'
 import { readPoints } from '../../storage/points'
 import { changeRuns, readRun, storedRunIndex, writeRuns } from '../../storage/runs'
+import { accountZones } from '../../storage/zones'
 
 const MARK = 'lacksOverviews'
 const SLICE_MS = 30
@@ -11,10 +14,15 @@ const REST_MS = 100
 function fillOverview(id: string) {
   const run = readRun(id)
   const points = run && !run.overview && readPoints(id)
-  if (points) writeRuns([{ ...run, overview: overviewOf(points) }])
+  if (!points) return
+  // 1.0.0 hid only the first and last point. The server adds the other ends of the runs that it has.
+  const zones = run.confirmed
+    ? run.zones
+    : zonesForRun({ points }, accountZones(), secureRandom, run.zones)
+  writeRuns([{ ...run, zones, overview: overviewOf(points) }])
 }
 
-/** Draws the overviews of runs saved by 1.0.0, a few at a time. Gives the way to stop. */
+/** Gives runs saved by 1.0.0 their overviews and zones, a few at a time. Gives the way to stop. */
 export function fillOverviews() {
   let timer: ReturnType<typeof setTimeout> | undefined
   let ids: string[] | undefined
