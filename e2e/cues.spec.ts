@@ -105,3 +105,19 @@ test('a cue can be heard in Spanish before choosing, and a voice that fails says
   await phone.tap(spanish.hear)
   await expect(phone.text(spanish.noVoice)).toBeVisible()
 })
+
+for (const [locale, own] of [
+  ['en-IE', 'My own lengths'],
+  ['es-ES', 'Mis propios tiempos'],
+])
+  test(`every choice of cues is in view, with the runner's own lengths too: ${locale}`, async ({
+    phone,
+    newPhone,
+  }) => {
+    await phone.beginAsGuest()
+    const storageState = await phone.context.storageState()
+    const { page, choose } = await newPhone({ locale, storageState })
+    await page.goto('/cues')
+    await choose(own)
+    await expect(page.getByRole('radio').last()).toBeInViewport({ ratio: 1 })
+  })

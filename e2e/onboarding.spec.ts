@@ -151,6 +151,7 @@ test('an outing brings a thought, and a return after a break leads with what is 
 
   await phone.tab('Profile')
   await phone.tap(/For the first weeks/)
+  await expect(phone.text('Easing back in')).toBeVisible()
   await expect(phone.text('You may feel it tomorrow')).toBeVisible()
 })
 

@@ -1,7 +1,7 @@
 export const profile = {
   name: {
     label: 'Display name',
-    hint: 'Seen only by groups that you join.',
+    hint: 'Optional. Seen only by groups that you join.',
     invisible: 'Use at least one character that can be seen.',
   },
   unsaved: 'What you typed is not saved yet.',

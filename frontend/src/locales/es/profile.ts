@@ -1,7 +1,7 @@
 export const profile = {
   name: {
     label: 'Nombre visible',
-    hint: 'Solo lo ven los grupos a los que te unas.',
+    hint: 'Opcional. Solo lo ven los grupos a los que te unas.',
     invisible: 'Usa al menos un carácter que se vea.',
   },
   unsaved: 'Lo que has escrito aún no se ha guardado.',

@@ -55,7 +55,9 @@ export function Cues() {
   ]
   return (
     <Page footer={<HearCueButton kind="second" />}>
-      <AppText tone="muted">{t('cues.intro')}</AppText>
+      <AppText variant="small" tone="muted">
+        {t('cues.intro')}
+      </AppText>
       <Card flush>
         <RhythmList />
         <RhythmDetails />
@@ -91,5 +93,5 @@ export function Cues() {
 
 const styles = StyleSheet.create({
   hinted: { gap: 6 },
-  details: { gap: 8, paddingHorizontal: 14, paddingTop: 8, paddingBottom: 12 },
+  details: { gap: 4, paddingHorizontal: 14, paddingVertical: 8 },
 })

@@ -49,7 +49,7 @@ export function RhythmList() {
             />
             <View style={styles.words}>
               <AppText variant="strong">{t(`cues.rhythm.${rhythm}`)}</AppText>
-              {lengths && (
+              {lengths && !(chosen && rhythm === 'own') && (
                 <AppText variant="small" tone="muted">
                   {describeTurns(lengths)}
                 </AppText>

@@ -15,6 +15,7 @@ export function Thoughts() {
       {THOUGHTS.map((name) => (
         <ThoughtCard key={name} name={name} />
       ))}
+      {startingPoint !== 'returning' && <ThoughtCard name="easingIn.returning" />}
     </Page>
   )
 }
