@@ -57,7 +57,7 @@ describe('guest data', () => {
     expect([idsOn(b).length, b.guestRunDays()]).toEqual([12, []])
   })
 
-  test('wherever the phone fills up, the error is thrown and a retry adds every run whole', async () => {
+  test('wherever the phone fills up, the error is thrown and a retry adds every run and the profile', async () => {
     const runs = [runAt(100), runAt(200)]
     const { b } = await twoPhones()
     for (let room = 0, failed = true; failed; room++) {
@@ -77,6 +77,59 @@ describe('guest data', () => {
       b.addGuestRuns()
       expect(runs.map(({ id }) => b.readPoints(id))).toEqual(runs.map(({ points }) => points))
       expect([idsOn(b).length, b.guestRunDays()]).toEqual([2, []])
+      expect([b.storedProfile.read().weightKg, b.storedOnboarding.read().step]).toEqual([
+        61.5,
+        'done',
+      ])
+    }
+  })
+
+  test('a profile that a full phone could not move follows at the next launch, into a new account only', async () => {
+    const { b } = await twoPhones()
+    for (const [email, weightKg] of [
+      [OTHER, 61.5],
+      [EMAIL, null],
+    ]) {
+      b.phone.disk.clear()
+      beAGuest(b.restart(), [])
+      await b.sendCode(email)
+      const verified = await b.checkCode(email, '123456')
+      verified.user.onboarded = email === EMAIL
+      b.phone.writesLeft = 1
+      await expect(b.enterAccount(verified, true)).rejects.toThrow(b.StorageFullError)
+      b.phone.writesLeft = undefined
+      b.restart().tidyUpAfterLastLaunch()
+      expect([b.storedAccount.read().email, b.storedProfile.read().weightKg]).toEqual([
+        email,
+        weightKg,
+      ])
+    }
+  })
+
+  test('a damaged run moves with the rest, and is rebuilt from its points', async () => {
+    const { b, serverRuns } = await twoPhones()
+    const [whole, damaged] = [runAt(100), runAt(200)]
+    beAGuest(b, [whole, damaged])
+    b.phone.disk.get('owner.guest-1').set(`run:${damaged.id}`, '{"cut')
+    await b.restart().signIn(OTHER)
+    expect(Object.keys(await serverRuns()).sort()).toEqual([whole.id, damaged.id].sort())
+    expect(b.readPoints(damaged.id)).toEqual(damaged.points)
+  })
+
+  test('deleting it also forgets the cues and figures that the runner chose', async () => {
+    const { a, b } = await twoPhones()
+    for (const [phone, leave] of [
+      [a, () => a.leaveAccount('deleted')],
+      [b, () => b.leaveGuest()],
+    ]) {
+      phone.storedQuietFigures.write(true)
+      phone.storedCueSettings.update((cues) => ({ ...cues, rhythm: 'halfAndHalf' }))
+      leave()
+      expect([phone.storedQuietFigures.read(), phone.storedCueSettings.read().rhythm]).toEqual([
+        false,
+        'none',
+      ])
+      expect(textOnDisk(phone.phone)).not.toContain('halfAndHalf')
     }
   })
 })
@@ -162,14 +215,17 @@ describe('deleting', () => {
   test('a run saved while the outcome is unknown stays, without the account', async () => {
     const { a, link } = await twoPhones()
     link.reply = (deliver, route) => (route.startsWith('put /runs') ? offline() : deliver())
-    a.addRun(runAt(100), noted('From before'))
+    const damaged = runAt(200)
+    for (const run of [runAt(100), damaged]) a.addRun(run, noted('From before'))
     cutOff(link, true)
     await expect(a.deleteAccount()).rejects.toBeInstanceOf(a.DeletionUnconfirmed)
     const later = runAt(50)
     a.restart().addRun(later, PRIVATE)
     link.reply = undefined
     await a.sync()
+    a.phone.disk.get(`owner.${a.currentOwner()}`).set(`run:${damaged.id}`, '{"cut')
     a.leaveAccount(a.storedAccount.read().ending)
+    expect(a.hasPoints(damaged.id)).toBe(false)
     expect([idsOn(a), a.readPoints(later.id), a.storedAccountNews.read()]).toEqual([
       [later.id],
       later.points,

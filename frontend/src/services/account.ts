@@ -62,13 +62,14 @@ function skipOnboarding(hasAskedPermissions: boolean) {
  * way, this throws with the account entered, and the runs not yet moved are still the guest's.
  */
 export async function enterAccount({ user, ...tokens }: SignIn, keepGuestData: boolean) {
-  const wasGuest = storedAsGuest.read()
+  // A guest's profile that was not in use may be someone else's.
+  const madeByGuest = storedAsGuest.read() && !user.onboarded
   const otherOwners = [guestOwner(), ...lostAccounts(user).map(({ id }) => id)]
   const hasAsked = otherOwners.some((owner) => storedOnboarding.readOf(owner).step === 'done')
   await writeTokens(tokens)
   // Before anything is stored, since a full phone needs the room.
   if (!keepGuestData) eraseGuestData()
-  storedAccount.write({ id: user.id, email: user.email, ending: null })
+  storedAccount.write({ id: user.id, email: user.email, ending: null, madeByGuest })
   void sync()
   forgetFormerAccount(user.id)
   forgetCode()
@@ -77,7 +78,5 @@ export async function enterAccount({ user, ...tokens }: SignIn, keepGuestData: b
   acceptProfile(user)
   if (user.onboarded) skipOnboarding(hasAsked)
   recoverLostAccounts()
-  // A guest's profile that was not in use may be someone else's.
-  if (wasGuest) takeOverProfile(guestOwner())
   addGuestRuns()
 }

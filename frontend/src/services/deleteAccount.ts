@@ -1,4 +1,5 @@
 import { storedAccount, storedAccountNews, type Account } from '../storage/device'
+import { ifThereIsRoom } from '../storage/ifThereIsRoom'
 import { readAllRuns } from '../storage/runs'
 import { failedWith } from './client'
 import { getMe, requestDeletion } from './meService'
@@ -10,11 +11,8 @@ export class DeletionUnconfirmed extends Error {}
 let isAsking = false
 
 function noteAsked(deletionAsked: Account['deletionAsked']) {
-  try {
-    storedAccount.update((account) => account && { ...account, deletionAsked })
-  } catch {
-    // A full phone must not stand in the way of deleting, and it can save no further run.
-  }
+  // A full phone must not stand in the way of deleting, and it can save no further run.
+  ifThereIsRoom(() => storedAccount.update((account) => account && { ...account, deletionAsked }))
 }
 
 const allRunsSoFar = () => ({

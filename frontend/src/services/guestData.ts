@@ -1,13 +1,21 @@
 import { dayOfRun } from '@relaxed/core/calendar'
+import { storedAccount } from '../storage/device'
 import { eraseOwner, guestOwner, hasData } from '../storage/owner'
 import { readAllRuns } from '../storage/runs'
-import { takeOverRuns } from './takeOver'
+import { takeOverProfile, takeOverRuns } from './takeOver'
 
 /** The day of each run made here without an account, oldest first. */
 export const guestRunDays = () => readAllRuns(guestOwner()).map(dayOfRun).sort()
 
-/** A run is shared only by someone who can see which groups it would go to. */
-export const addGuestRuns = () => takeOverRuns(guestOwner(), { makePrivate: true })
+export function addGuestProfile() {
+  if (storedAccount.read()?.madeByGuest) takeOverProfile(guestOwner())
+}
+
+export function addGuestRuns() {
+  addGuestProfile()
+  // A run is shared only by someone who can see which groups it would go to.
+  takeOverRuns(guestOwner(), { makePrivate: true })
+}
 
 export function eraseGuestData() {
   if (hasData(guestOwner())) eraseOwner(guestOwner())

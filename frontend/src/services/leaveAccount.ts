@@ -14,8 +14,9 @@ import { hasUnsentRuns, removeBackedUpRuns } from '../storage/backedUpRuns'
 import { moveRunsFrom } from '../storage/moveRuns'
 import { eraseOwner } from '../storage/owner'
 import { storedOnboarding } from '../storage/onboarding'
+import { forgetPreferences } from '../storage/preferences'
 import { storedProfile } from '../storage/profile'
-import { readAllRuns, removeRuns } from '../storage/runs'
+import { allRunIds, readAllRuns, removeRuns } from '../storage/runs'
 import { revokeSession } from './authService'
 import { eraseFormerAccount, rememberFormerAccount } from './formerAccounts'
 import { eraseGuestData } from './guestData'
@@ -62,15 +63,17 @@ function carryOnAsGuest(units: Units) {
   storedAccountNews.write('deletedRunKept')
 }
 
+const runsSavedSince = ({ unsentRunIds }: { unsentRunIds: string[] }) =>
+  readAllRuns().flatMap(({ id, confirmed }) => (confirmed || unsentRunIds.includes(id) ? [] : id))
+
 /** A run saved while the outcome of asking was unknown was never part of what was to be deleted. */
 function eraseDeletedAccount(account: Account, hasRunToSave: boolean) {
   const { id, deletionAsked } = account
   const { units } = storedProfile.read()
   if (deletionAsked) eraseGuestData()
-  const runs = deletionAsked ? readAllRuns() : []
-  const older = runs.filter((run) => run.confirmed || deletionAsked?.unsentRunIds.includes(run.id))
-  if (older.length < runs.length) {
-    removeRuns(older.map((run) => run.id))
+  const savedSince = deletionAsked ? runsSavedSince(deletionAsked) : []
+  if (savedSince.length) {
+    removeRuns(allRunIds().filter((runId) => !savedSince.includes(runId)))
     rememberFormerAccount(account)
     carryOnAsGuest(units)
     moveRunsFrom(id)
@@ -78,6 +81,7 @@ function eraseDeletedAccount(account: Account, hasRunToSave: boolean) {
   }
   eraseOwner(id)
   if (hasRunToSave) return carryOnAsGuest(units)
+  forgetPreferences()
   goToWelcome()
   storedAccountNews.write('deleted')
 }
@@ -107,6 +111,7 @@ export function leaveDeletedAccount() {
 
 export function leaveGuest() {
   eraseGuestData()
+  forgetPreferences()
   goToWelcome()
   storedAccountNews.write(null)
 }

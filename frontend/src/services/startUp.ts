@@ -4,7 +4,7 @@ import { currentOwner, hasData } from '../storage/owner'
 import { storageFileNames } from '../storage/ownerFiles'
 import { recoverLostAccounts } from './account'
 import { checkDeletions, isFormerAccount, rememberFormerAccount } from './formerAccounts'
-import { eraseGuestData, guestRunDays } from './guestData'
+import { addGuestProfile, eraseGuestData, guestRunDays } from './guestData'
 import { sync } from './sync/queue'
 import { removeTokens } from './tokens'
 
@@ -28,8 +28,10 @@ function findUnlistedAccounts() {
 }
 
 /** Runs are offered to the account. A name and weight alone are not worth a question. */
-function eraseHiddenGuestProfile() {
-  if (storedAccount.read() && !guestRunDays().length) eraseGuestData()
+function settleGuestProfile() {
+  if (!storedAccount.read() || guestRunDays().length) return
+  addGuestProfile()
+  eraseGuestData()
 }
 
 /** The iOS keychain outlives an uninstall, so tokens may be left from an earlier install. */
@@ -42,7 +44,7 @@ export function tidyUpAfterLastLaunch() {
     deleteEmptiedFiles,
     dropWhatHasExpired,
     findUnlistedAccounts,
-    eraseHiddenGuestProfile,
+    settleGuestProfile,
     recoverLostAccounts,
     removeStrayTokens,
   ])

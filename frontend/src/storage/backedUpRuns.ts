@@ -2,8 +2,8 @@ import { zoneKey } from '@relaxed/core/route/hiddenZones'
 import { storedCursor, storedRestored } from './cursor'
 import { deletions, removeDeletion } from './deletions'
 import { ownerStorage } from './owner'
-import { changeRuns, readAllRuns, removeRuns } from './runs'
-import { RUN_PREFIX, type StoredRun } from './storedRun'
+import { allRunIds, changeRuns, readAllRuns, removeRuns } from './runs'
+import type { StoredRun } from './storedRun'
 import { accountZones, removeZones } from './zones'
 
 const isBackedUp = (run: StoredRun) => run.syncState === 'synced' && !run.otherNotes?.length
@@ -12,8 +12,7 @@ const isBackedUp = (run: StoredRun) => run.syncState === 'synced' && !run.otherN
 export function hasUnsentRuns(): boolean {
   const backedUp = readAllRuns().filter(isBackedUp)
   return (
-    backedUp.length < ownerStorage().keys(RUN_PREFIX).length ||
-    [...deletions().values()].some(({ pending }) => pending)
+    backedUp.length < allRunIds().length || [...deletions().values()].some(({ pending }) => pending)
   )
 }
 

@@ -7,6 +7,8 @@ const accountSchema = z.object({
   email: z.string(),
   /** Set when the account is to be left as soon as no run is in progress. */
   ending: z.enum(['signOut', 'expired', 'deleted']).nullable(),
+  /** Set when a guest made this account, so that their profile follows even on a later try. */
+  madeByGuest: z.boolean().optional(),
   /** Set from asking for deletion until the outcome is known, with the runs not yet sent by then. */
   deletionAsked: z.object({ unsentRunIds: z.array(z.string()) }).optional(),
 })

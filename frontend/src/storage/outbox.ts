@@ -21,3 +21,5 @@ export const storedOutbox = {
   read: () => (cache().outbox ??= listWaiting()),
   subscribe: onRunsChange,
 }
+
+export { storedRestored } from './cursor'

@@ -17,3 +17,9 @@ export const storedCueSettings = createStoredValue(
   cueSettingsSchema,
   () => NO_CUES,
 )
+
+export function forgetPreferences() {
+  for (const key of ['quietFigures', 'cues']) deviceStorage().remove(key)
+  storedQuietFigures.reload()
+  storedCueSettings.reload()
+}

@@ -46,6 +46,12 @@ export function readRun(id: string): StoredRun | undefined {
   return runs.get(id)
 }
 
+/** Unreadable runs included. */
+export const allRunIds = (owner = currentOwner()) =>
+  ownerStorage(owner)
+    .keys(RUN_PREFIX)
+    .map((key) => key.slice(RUN_PREFIX.length))
+
 export function readAllRuns(owner = currentOwner()): StoredRun[] {
   const storage = ownerStorage(owner)
   return storage.keys(RUN_PREFIX).flatMap((key) => storage.read(key, storedRunSchema) ?? [])
