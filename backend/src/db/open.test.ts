@@ -7,47 +7,51 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { keepHouse } from '../jobs/housekeeping'
 import { startApi } from '../testing/harness'
+import { erasureLog } from './erasureLog'
 
 let folder
 beforeEach(() => (folder = mkdtempSync(join(tmpdir(), 'relaxed-data-'))) && undefined)
 afterEach(() => rmSync(folder, { recursive: true }))
 
-async function openFirstRelease(change = () => {}) {
+async function openFixture(name, change = () => {}) {
   const file = join(folder, 'data.sqlite')
   const database = new Sqlite(file)
-  change(database.exec(readFileSync(join(__dirname, 'fixtures/001-first-release.sql'), 'utf8')))
+  change(database.exec(readFileSync(join(__dirname, `fixtures/${name}.sql`), 'utf8')))
   database.close()
   const server = await startApi({}, file)
   return { ...server, runner: await server.signIn('Early bird', 'runner@example.org') }
 }
 
-test("the first release's database opens whole", async () => {
-  const { runner } = await openFirstRelease()
-  const { runs, deleted } = await runner.ok('GET /runs')
-  expect([runs, deleted.length]).toMatchObject([
-    [
-      {
-        note: 'First of many',
-        overview: expect.stringMatching(/.{50}/),
-        zones: [{ radiusM: 300 }],
-      },
-    ],
-    1,
-  ])
-  expect(trackDistanceM((await runner.ok(`GET /runs/${runs[0].id}`)).points)).toBeCloseTo(1500, 0)
-  expect((await runner.ok('PUT /me/badges', { badges: [] })).badges).toHaveLength(1)
-  const [group] = await runner.ok('GET /groups')
-  expect(await runner.ok(`GET /groups/${group.id}`)).toMatchObject({
-    name: 'Sunday strollers',
-    challenges: [{ total: expect.closeTo(1.5) }],
-    runs: [{ day: '2025-06-02', shape: [expect.any(Array)] }],
-  })
-})
+test.each(['001-first-release', '005-edit-counts'])(
+  'a database at %s opens whole',
+  async (name) => {
+    const { runner } = await openFixture(name)
+    const { runs, deleted } = await runner.ok('GET /runs')
+    expect([runs, deleted.length]).toMatchObject([
+      [
+        {
+          note: 'First of many',
+          overview: expect.stringMatching(/.{50}/),
+          zones: [{ radiusM: 300 }],
+        },
+      ],
+      1,
+    ])
+    expect(trackDistanceM((await runner.ok(`GET /runs/${runs[0].id}`)).points)).toBeCloseTo(1500, 0)
+    expect((await runner.ok('PUT /me/badges', { badges: [] })).badges).toHaveLength(1)
+    const [group] = await runner.ok('GET /groups')
+    expect(await runner.ok(`GET /groups/${group.id}`)).toMatchObject({
+      name: 'Sunday strollers',
+      challenges: [{ total: expect.closeTo(1.5) }],
+      runs: [{ day: '2025-06-02', shape: [expect.any(Array)] }],
+    })
+  },
+)
 
 test("the first release's runs get zones at the ends that it missed", async () => {
   const loop = loopPoints({ metres: 6000 })
   const points = loop.map((point, i) => (i > 600 ? { ...point, t: point.t + 600_000 } : point))
-  const { runner, dump } = await openFirstRelease((database) =>
+  const { runner, dump } = await openFixture('001-first-release', (database) =>
     database.prepare('update tracks set points = ?').run(Buffer.from(encodeTrack(points))),
   )
   const [{ zones }] = (await runner.ok('GET /runs')).runs
@@ -55,8 +59,19 @@ test("the first release's runs get zones at the ends that it missed", async () =
   expect((await dump()).zones.map(({ uses }) => uses)).toEqual(zones.map(() => 1))
 })
 
+test('every kind of entry in the first erasure log is read', async () => {
+  const entries = await erasureLog(join(__dirname, 'fixtures/erasures-1.log'), console.error).read()
+  expect(entries.map(({ kind }) => kind)).toEqual([
+    'sharing',
+    'run',
+    'membership',
+    'group',
+    'account',
+  ])
+})
+
 test('an erased user leaves no bytes behind in the files', async () => {
-  const { runner, api } = await openFirstRelease()
+  const { runner, api } = await openFixture('001-first-release')
   const bytes = () =>
     readdirSync(folder)
       .map((name) => readFileSync(join(folder, name), 'latin1'))

@@ -13,17 +13,17 @@ import {
 import { createPool } from 'mysql2'
 import * as firstRelease from './migrations/001-first-release'
 import * as overviewsAndHealth from './migrations/002-overviews-and-health'
-import * as editCounts from './migrations/003-edit-counts'
-import * as groups from './migrations/004-groups'
 import * as accounts from './migrations/003-accounts'
+import * as groups from './migrations/004-groups'
+import * as editCounts from './migrations/005-edit-counts'
 import type { Db, Tables } from './tables'
 
 const MIGRATIONS = {
   '001-first-release': firstRelease,
   '002-overviews-and-health': overviewsAndHealth,
   '003-accounts': accounts,
-  '003-edit-counts': editCounts,
   '004-groups': groups,
+  '005-edit-counts': editCounts,
 }
 
 /** The whole process stands still while SQLite waits for another program's lock. */
