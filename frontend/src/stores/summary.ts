@@ -7,7 +7,7 @@ import { useMemo } from 'react'
 import { secureRandom } from '../device/random'
 import { addDraftedRun, changeDraft, draftedRun } from '../services/finishedRun'
 import { storedRunDraft, type RunDraft } from '../storage/runDraft'
-import { accountZones } from '../storage/runs'
+import { accountZones } from '../storage/zones'
 import { clearRun, useLiveRun } from './liveRun'
 import { useStoredValue } from './useStoredValue'
 
