@@ -7,7 +7,7 @@ import { FileError } from '../fileError'
 // seconds. So a file is cut between messages, into small files that each stand alone.
 
 /** The first is small because it tells the kind of file, and most of Garmin's hold no activity. */
-const PIECE_BYTES = { first: 1024, later: 12 * 1024 }
+const PIECE_BYTES = { first: 128, later: 12 * 1024 }
 const [HEADER_BYTES, CHECKSUM_BYTES] = [12, 2]
 /** Some apps declare a little more than they write, and a device that dies leaves half a message. */
 const RAGGED_END_BYTES = 128
@@ -103,7 +103,7 @@ export async function* fitPieces(source: ByteSource, checkpoint: Checkpoint) {
       const block = await source.read(at, Math.min(size, end - at))
       const preamble = preambleOf(context)
       const length = passMessages(block, context)
-      if (!length) break
+      if (!length && size === PIECE_BYTES.later) break
       yield fileOf(header, preamble, block.subarray(0, length))
       at += length
       await checkpoint(at / source.size)

@@ -9,18 +9,23 @@ import { numberOf, timeOf } from './values'
 const STRAVA_ON_FOOT = ['4', '9', '10']
 /** Runkeeper gives the sport only in a name such as "Cycling 9/4/15 12:52 pm". */
 const RUNKEEPER_NAME = /^(\D+) \d+\/\d+\/\d+ /
+/** GPX 1.0 describes the file in its root, and 1.1 in `metadata`. */
+const DESCRIBING = ['gpx', 'metadata', 'trk']
+const EXTENSIONS = ['figures', 'activity']
 
-function sportOf(creator: string, { type = '', name = '' }: Record<string, string>) {
+/** OsmAnd and Locus Map give the sport in an extension, `activity`. */
+function sportOf(creator: string, { type = '', name = '', activity = '' }: Record<string, string>) {
   if (/strava/i.test(creator) && /^\d+$/.test(type))
     return STRAVA_ON_FOOT.includes(type) ? 'onFoot' : 'other'
   if (/runkeeper/i.test(creator) && !type) return sportListed(RUNKEEPER_NAME.exec(name)?.[1] ?? '')
-  return sportNamed(type)
+  return sportNamed(type) ?? sportNamed(activity)
 }
 
 export function gpxReader(): XmlReader {
   const activities: Activity[] = []
   const aboutFile: Record<string, string> = {}
-  let about: Record<string, string> = {}
+  /** Of the track that is open, or else of the file. */
+  let about = aboutFile
   let stretches: Sample[][] = []
   let sample: Sample | undefined
   let [creator, skippedPoints, hasRoute] = ['', 0, false]
@@ -38,12 +43,12 @@ export function gpxReader(): XmlReader {
     activities.push({
       stretches,
       skippedPoints,
-      sport: sportOf(creator, about),
+      sport: sportOf(creator, { activity: aboutFile.activity ?? '', ...about }),
       note: about.desc || about.name || aboutFile.desc || aboutFile.name,
       timeZone: figures?.timeZone,
       own: isOwn ? { figures } : undefined,
     })
-    ;[about, stretches, skippedPoints] = [{}, [], 0]
+    ;[about, stretches, skippedPoints] = [aboutFile, [], 0]
   }
 
   return {
@@ -53,6 +58,7 @@ export function gpxReader(): XmlReader {
         sample = { t: NaN, lat, lon, accuracyM: ASSUMED_ACCURACY_M }
       } else if (name === 'trkseg') stretches.push([])
       else if (name === 'gpx') creator = attributes.creator ?? ''
+      else if (name === 'trk') about = {}
       else if (name === 'rte') hasRoute = true
     },
     close(name, parent, text) {
@@ -61,8 +67,8 @@ export function gpxReader(): XmlReader {
         else if (name === 'time' && parent === 'trkpt') sample.t = timeOf(text)
         else if (name === 'hAcc' && numberOf(text) > 0) sample.accuracyM = numberOf(text)
       } else if (name === 'trk') endTrack()
-      else if (parent === 'trk' || name === 'figures') about[name] = text.trim()
-      else if (parent === 'metadata') aboutFile[name] = text.trim()
+      else if (DESCRIBING.includes(parent ?? '') || EXTENSIONS.includes(name))
+        about[name] = text.trim()
     },
     end() {
       if (hasRoute && !activities.length) throw new FileError('noTimes')

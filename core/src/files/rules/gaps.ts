@@ -1,3 +1,4 @@
+import { countLeading } from '../../search'
 import { metresBetween } from '../../track'
 import { hasPosition, type Sample } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
@@ -9,6 +10,8 @@ const ON_THE_SPOT_M = 50
 const GAP = { ms: 15_000, steps: 3 }
 const GAP_WITH_TIMER_RUNNING = { ...GAP, ms: 60_000 }
 const STALE = { ms: 60_000, steps: 10 }
+/** An old position may be repeated for a few seconds. That is stale if a pause follows it. */
+const END_SAMPLES = 16
 
 const shortest = ({ ms, steps }: typeof GAP, usualStepMs: number) =>
   Math.max(ms, steps * usualStepMs)
@@ -47,10 +50,13 @@ export async function cutAtGaps(samples: Sample[], gapMs: number, checkpoint: Ch
 
 /** Devices begin with the last position they had, and some add one when the run is saved. */
 export function withoutStaleEnds(samples: Sample[], usualStepMs: number): Sample[] {
-  const isStale = (end?: Sample, neighbour?: Sample) =>
-    end && neighbour && Math.abs(end.t - neighbour.t) > shortest(STALE, usualStepMs)
-  return samples.slice(
-    isStale(samples[0], samples[1]) ? 1 : 0,
-    isStale(samples.at(-1), samples.at(-2)) ? -1 : undefined,
-  )
+  const staleMs = shortest(STALE, usualStepMs)
+  function staleAtStartOf(end: Sample[]) {
+    const isAfterSilence = ({ t }: Sample, i: number) =>
+      Math.abs(t - (end[i - 1]?.t ?? t)) > Math.max(staleMs, i > 1 ? LONGEST_GAP_MS : 0)
+    const isBrief = ({ t }: Sample) => Math.abs(t - (end[0]?.t ?? t)) < GAP.ms
+    return Math.max(0, end.slice(0, countLeading(end, isBrief) + 1).findLastIndex(isAfterSilence))
+  }
+  const [first, last] = [samples.slice(0, END_SAMPLES), samples.slice(-END_SAMPLES).reverse()]
+  return samples.slice(staleAtStartOf(first), samples.length - staleAtStartOf(last))
 }

@@ -48,6 +48,12 @@ describe.each(Object.entries(FORMATS))('in %s', (_, write) => {
       1000,
     ],
     ['so is one minutes old', [moved(later(points, -200)[0], 400), ...points], 400, 1000],
+    [
+      'an old position that is repeated at each end is dropped',
+      [...later(points, -600).slice(0, 3), ...points, ...later(points, 86_400).slice(-3)],
+      400,
+      1000,
+    ],
     ['a late last point is dropped', [...points, moved(later(points, 200).at(-1), 400)], 400, 1000],
     ['a far first point is dropped', points.with(0, moved(points[0], 100)), 400, 995],
     ['a spike is not counted', points.with(50, moved(points[50], 500)), 400, 1000],
@@ -187,4 +193,25 @@ test.each([
   const outing = ([from, to, distanceM]) => ({ startedAt: at(from), endedAt: at(to), distanceM })
   const [a, b] = [outing([0, 60, 10_000]), outing(other)]
   expect([isSameOuting(a, b), isSameOuting(b, a)]).toEqual([same, same])
+})
+
+test.each([
+  ['longer', 4000],
+  ['shorter', 1500],
+])('a run is added, and a %s ride on another day of its track is not', async (_, metres) => {
+  const ride = loopPoints({ metres }).map((point, i) => ({ ...point, t: MONDAY_MORNING + i * 800 }))
+  const { runs, notOnFoot } = await importOne(gpxFile([...points, ...later(ride, 86_400)]))
+  expect([runs.map(({ activeSeconds }) => activeSeconds), notOnFoot]).toEqual([[400], 1])
+})
+
+test.each([
+  [
+    '<metadata><extensions><osmand:activity>cycling</osmand:activity></extensions></metadata><trk>',
+    1,
+  ],
+  ['<trk><extensions><locus:activity>cycling</locus:activity></extensions>', 1],
+  ['<trk><type>Run with strides</type>', 0],
+])('at a jog, %s leaves out %d', async (opening, notOnFoot) => {
+  const report = await importOne(gpxFile(points).replace('<trk>', opening))
+  expect(report).toMatchObject({ notOnFoot, added: 1 - notOnFoot })
 })

@@ -6,7 +6,7 @@ import type { Checkpoint } from '../checkpoint'
 import type { FileProblem } from '../fileError'
 import { cutAtGaps, shortestGapMs, withoutStaleEnds } from './gaps'
 import { measure } from './measure'
-import { movementOf } from './movement'
+import { isRide, usualStepMsOf } from './movement'
 import { outingsOf, type Stretch } from './outings'
 import { ownRun } from './ownRun'
 import { orderedStretches } from './timeOrder'
@@ -26,13 +26,12 @@ function outcomeOf(run: Measured, { note, timeZone }: Activity, now: number): Ou
   return { ...run, note: noteOf(note), timeZone: knownZone }
 }
 
-/** The stretches between an activity's pauses. Null if its speed shows that it was not on foot. */
-async function stretchesOnFoot(activity: Activity, checkpoint: Checkpoint) {
+/** The stretches between an activity's pauses, marked or not. */
+async function stretchesOf(activity: Activity, checkpoint: Checkpoint) {
   const marked = await orderedStretches(activity, checkpoint)
-  const { usualStepMs, isRide } = await movementOf(marked, activity.sport, checkpoint)
-  if (isRide) return null
   // This app stores no points while the runner stands, and only Pause stops its clock.
   if (activity.own) return marked
+  const usualStepMs = await usualStepMsOf(marked, checkpoint)
   const gapMs = shortestGapMs(marked, usualStepMs, activity.timerSeconds)
   const cut = []
   for (const samples of marked)
@@ -64,13 +63,18 @@ export async function runsOf(activities: Activity[], now: number, checkpoint: Ch
   const stretches: Stretch[] = []
   for (const activity of activities) {
     const own = await ownRun(activity, checkpoint)
-    if (own) {
-      outcomes.push(outcomeOf(own, activity, now))
-      continue
+    if (own) outcomes.push(outcomeOf(own, activity, now))
+    else if (activity.sport === 'other') outcomes.push('notOnFoot')
+    else {
+      // A logger's one track may hold a run on Monday and a ride on Friday.
+      const all = (await stretchesOf(activity, checkpoint)).map((samples) => ({
+        samples,
+        activity,
+      }))
+      for (const outing of outingsOf(all))
+        if (await isRide(outing, checkpoint)) outcomes.push('notOnFoot')
+        else for (const stretch of outing) stretches.push(stretch)
     }
-    const onFoot = activity.sport !== 'other' && (await stretchesOnFoot(activity, checkpoint))
-    if (!onFoot) outcomes.push('notOnFoot')
-    else for (const samples of onFoot) stretches.push({ samples, activity })
   }
   for (const outing of outingsOf(stretches)) {
     const run = await measure(
