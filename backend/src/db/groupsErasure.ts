@@ -1,10 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises'
+import { flushErasedRows } from './open'
 import type { Db } from './tables'
 import { inTransaction } from './transaction'
 
 // SQLite has one connection, so every other request waits while a batch is erased.
-const ROWS_PER_BATCH = 100
-const PAUSE_MS = 10
+const ROWS_PER_BATCH = 50
+const PAUSE_MS = 2
 
 /** Erases one batch of a deleted group's rows. True once nothing of it is left. */
 export async function eraseSomeOfGroup(db: Db, groupId: string): Promise<boolean> {
@@ -51,6 +52,11 @@ export async function eraseDeletedGroups(db: Db) {
         .executeTakeFirstOrThrow()
       return !numUpdatedRows || eraseSomeOfGroup(trx, id)
     }
-    while (!(await inTransaction(db, eraseBatch))) await sleep(PAUSE_MS)
+    while (!(await inTransaction(db, eraseBatch))) {
+      await sleep(PAUSE_MS)
+      // Left alone, SQLite would fold in the log of many batches at once, inside one commit.
+      await flushErasedRows(db)
+      await sleep(PAUSE_MS)
+    }
   }
 }
