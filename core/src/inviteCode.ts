@@ -2,8 +2,9 @@
 export const INVITE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789'
 export const INVITE_LENGTH = 8
 
-// A link that was shared, or the web app's own address, to which the server's page leads.
-const INVITE_LINK = /\/join(?:\/|\?code=)([^/?#&\s]+)/i
+// A link that was shared, or the web app's own address, to which the server's page leads. It may
+// have the end of a sentence stuck to it.
+const INVITE_LINK = /\/join(?:\/|\?code=)([^/?#&\s.,;!)]+)/i
 
 export const isInviteLink = (url: string) => INVITE_LINK.test(url)
 

@@ -68,3 +68,10 @@ test('the app-link files come from settings, and are absent without them', async
   const { call } = await startApi()
   for (const file of files) expect((await call(file)).status).toBe(404)
 })
+
+test.each(['/', '.', ').'])('a link still works with %s after it', async (ending) => {
+  const { app } = await startApi()
+  expect(linksIn(await app.inject(`/join/ABCD2345${ending}`))).toEqual([
+    'relaxedrunning://join/ABCD2345',
+  ])
+})

@@ -9,11 +9,11 @@ export function addInvitePages(app: FastifyInstance, config: Config, hasWebApp: 
   const hidden = { schema: { hide: true } }
   app.get('/.well-known/apple-app-site-association', hidden, async () => appleAppLinks(config))
   app.get('/.well-known/assetlinks.json', hidden, async () => androidAppLinks(config))
-  app.get<{ Params: { code: string } }>('/join/:code', hidden, ({ params, headers }, reply) => {
+  app.get<{ Params: { '*': string } }>('/join/*', hidden, ({ params, headers }, reply) => {
     const language = chooseLanguage(headers['accept-language']?.split(',') ?? [])
     return reply
       .type('text/html')
       .headers({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex' })
-      .send(joinPage(config, { code: params.code, language, hasWebApp }))
+      .send(joinPage(config, { link: `/join/${params['*']}`, language, hasWebApp }))
   })
 }

@@ -4,15 +4,15 @@ import type { Config } from '../config'
 import { html, page } from './page'
 
 interface Visit {
-  code: string
+  link: string
   language: Language
   hasWebApp: boolean
 }
 
 /** Never looks the code up, so the page tells nobody whether it is valid. */
-export function joinPage(config: Config, { code: given, language, hasWebApp }: Visit) {
+export function joinPage(config: Config, { link, language, hasWebApp }: Visit) {
   const { invited: title, page: words } = TEXTS[language].app.groups
-  const code = readInviteCode(given)
+  const code = readInviteCode(link)
   const button = (href: string | false | undefined, label: string) =>
     href && html`<a class="button" href="${href}">${label}</a>`
   const stores = [
