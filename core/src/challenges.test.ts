@@ -63,14 +63,16 @@ test('sharing reaches the groups joined before the run, and their open challenge
       ],
     },
     { name: 'Late', joinedAt: '2025-06-20T00:00:00Z', challenges: [challenge('Too late')] },
-  ]
+  ].map((group) => ({ ...group, earlierMemberships: [] }))
   expect(sharingEffect(groups, Date.parse('2025-06-10T16:00:00Z'))).toEqual({
     inAnyGroup: true,
+    wasMember: true,
     groups: ['Early'],
     challenges: ['June', 'Begun since'],
   })
   expect(sharingEffect(groups, Date.parse('2025-05-31T23:59:59Z'))).toEqual({
     inAnyGroup: true,
+    wasMember: false,
     groups: [],
     challenges: [],
   })

@@ -105,13 +105,17 @@ export const isOpen = ({ state }: Pick<Challenge, 'state'>) =>
 /** Which of a runner's groups would see a run once shared, and which open challenges it would add to. */
 export function sharingEffect(groups: readonly Group[], startedAt: number) {
   const run = { startedAt, visibility: 'groups' } as const
-  const seeing = groups.filter(({ joinedAt }) =>
-    isSharedDuring(run, { joinedAt: Date.parse(joinedAt), leftAt: null }),
-  )
+  const isDuring = ({ joinedAt, leftAt }: { joinedAt: string; leftAt?: string }) =>
+    isSharedDuring(run, {
+      joinedAt: Date.parse(joinedAt),
+      leftAt: leftAt ? Date.parse(leftAt) : null,
+    })
+  const counting = groups.filter((group) => [group, ...group.earlierMemberships].some(isDuring))
   return {
     inAnyGroup: groups.length > 0,
-    groups: seeing.map(({ name }) => name),
-    challenges: seeing
+    wasMember: counting.length > 0,
+    groups: groups.filter(isDuring).map(({ name }) => name),
+    challenges: counting
       .flatMap(({ challenges }) => challenges)
       .filter((challenge) => isOpen(challenge) && isInside(startedAt, periodOf(challenge)))
       .map(({ title }) => title),

@@ -5,7 +5,7 @@ import type { GroupDetail } from '@relaxed/core/schemas/group'
 import { decodeTrack } from '@relaxed/core/trackCodec'
 import { notFound, type Api } from '../api'
 import { closedChallenges, openChallenges } from '../db/challenges'
-import { membersOf } from '../db/groups'
+import { endedMemberships, membersOf } from '../db/groups'
 import { hiddenBy } from '../db/hiddenMembers'
 import { feedPage, findFeedEntry } from '../db/sharing'
 import type { Db } from '../db/tables'
@@ -66,7 +66,7 @@ export async function showGroup(
     members.some((member) => member.userId === id),
   )
   return {
-    ...presentGroup(group, challenges, userId, at),
+    ...presentGroup(group, challenges, { userId, ended: await endedMemberships(db, userId) }, at),
     members,
     hiddenUserIds,
     ...(await readFeed(db, groupId, { members, hiddenUserIds }, cursor)),

@@ -144,3 +144,15 @@ test('wrong invite codes are limited, looked up or joined with, and right ones a
   }
   expect(statuses).toEqual([...Array(30).fill(200), ...Array(20).fill(404), 429, 429])
 })
+
+test('a name or title that cannot be seen is refused, though one stored earlier is served', async () => {
+  const { startGroup, api } = await startApi()
+  const { creator, path, draft, challenge, detail } = await startGroup()
+  const blank = '\u200b\u3164'
+  for (const route of ['POST /groups', `POST ${path}/challenges`])
+    expect((await creator.call(route, { ...draft, name: blank, title: blank })).status).toBe(400)
+  await challenge()
+  await api.db.updateTable('groups').set({ name: blank }).execute()
+  await api.db.updateTable('challenges').set({ title: blank }).execute()
+  expect(await detail()).toMatchObject({ name: blank, challenges: [{ title: blank }] })
+})

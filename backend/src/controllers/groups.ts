@@ -43,16 +43,10 @@ export async function list({ db, now }: Api, userId: string) {
     rows.map(({ id }) => id),
     at,
   )
+  const reader = { userId, ended: await groups.endedMemberships(db, userId) }
   return rows
     .sort((a, b) => alphabetically(a.name, b.name))
-    .map((group) =>
-      presentGroup(
-        group,
-        open.filter(({ groupId }) => groupId === group.id),
-        userId,
-        at,
-      ),
-    )
+    .map((group) => presentGroup(group, open, reader, at))
 }
 
 export async function create(api: Api, userId: string, { id = randomUUID(), name }: GroupDraft) {
@@ -91,8 +85,9 @@ export async function join(api: Api, userId: string, code: string) {
   return showGroup(api, userId, groupId)
 }
 
-export async function remove({ db }: Api, userId: string, groupId: string) {
+export async function remove({ db, now, erasures }: Api, userId: string, groupId: string) {
   await asCreator(db, userId, groupId, (trx) => groups.removeGroup(trx, groupId))
+  await erasures.add({ kind: 'group', userId, groupId, until: now() })
   return {}
 }
 
@@ -108,12 +103,20 @@ function leave({ db, now }: Api, userId: string, groupId: string) {
   })
 }
 
-export function removeMember(api: Api, userId: string, groupId: string, memberId: string) {
-  if (memberId === userId) return leave(api, userId, groupId)
+function expel(api: Api, userId: string, groupId: string, memberId: string) {
   return asCreator(api.db, userId, groupId, async (trx) => {
     if (!(await groups.wasEverMember(trx, groupId, memberId))) throw notFound('member')
     await groups.endMembership(trx, groupId, memberId, api.now())
     // Otherwise they could walk straight back in, even if they had just left by themselves.
     return replaceInviteCode(trx, groupId)
   })
+}
+
+export async function removeMember(api: Api, userId: string, groupId: string, memberId: string) {
+  const until = api.now()
+  const reply = await (memberId === userId
+    ? leave(api, userId, groupId)
+    : expel(api, userId, groupId, memberId))
+  await api.erasures.add({ kind: 'membership', userId: memberId, groupId, until })
+  return reply
 }

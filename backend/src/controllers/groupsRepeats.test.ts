@@ -1,3 +1,4 @@
+import { sharingEffect } from '@relaxed/core/challenges'
 import { randomUUID } from 'node:crypto'
 import { keepHouse } from '../jobs/housekeeping'
 import { startApi } from '../testing/harness'
@@ -72,4 +73,27 @@ test('a large group is out of reach once deleted, and the job erases what is lef
 
   await Promise.all([keepHouse(api), keepHouse(api)])
   expect(JSON.stringify(await dump())).not.toMatch(new RegExp(`${group.id}|${challengeId}`))
+})
+
+test('someone who rejoins is told what their runs from an earlier membership count toward', async () => {
+  const { startGroup, clock } = await startApi()
+  const { member, group, path, challenge, detail } = await startGroup()
+  await challenge({ metric: 'runs' })
+  const during = clock.now
+  clock.now += 60_000
+  await member.ok(`DELETE ${path}/members/${member.id}`)
+  const between = clock.now
+  clock.now += 60_000
+  await member.ok('POST /groups/join', { code: group.inviteCode })
+  for (const startedAt of [during, between]) await member.run({ startedAt })
+  expect(await detail()).toMatchObject({
+    runs: [],
+    challenges: [{ total: 1 }],
+    earlierMemberships: [],
+  })
+  const groups = await member.ok('GET /groups')
+  expect([during, between].map((startedAt) => sharingEffect(groups, startedAt))).toMatchObject([
+    { wasMember: true, groups: [], challenges: ['June'] },
+    { wasMember: false, groups: [], challenges: [] },
+  ])
 })

@@ -1,6 +1,7 @@
 import { challengeState, endedEarlyOn, roundTotal, totalOf } from '@relaxed/core/challenges'
 import type { Challenge, Group } from '@relaxed/core/schemas/group'
 import { isoOf } from '../api'
+import type { endedMemberships } from '../db/groups'
 import type { ChallengeRow, GroupRow } from '../db/tables'
 
 export const alphabetically = new Intl.Collator('en', { sensitivity: 'accent' }).compare
@@ -15,17 +16,27 @@ export function presentChallenge(challenge: ChallengeRow, now: number): Challeng
   }
 }
 
+interface Reader {
+  userId: string
+  ended: Awaited<ReturnType<typeof endedMemberships>>
+}
+
+/** `challenges` may hold other groups' too. */
 export function presentGroup(
   group: GroupRow & { joinedAt: number },
   challenges: ChallengeRow[],
-  readerId: string,
+  { userId, ended }: Reader,
   now: number,
 ): Group {
+  const isOfGroup = ({ groupId }: { groupId: string }) => groupId === group.id
   return {
     ...group,
     createdAt: isoOf(group.createdAt),
     joinedAt: isoOf(group.joinedAt),
-    challenges: challenges.map((challenge) => presentChallenge(challenge, now)),
-    inviteCode: group.creatorId === readerId ? group.inviteCode : undefined,
+    earlierMemberships: ended
+      .filter(isOfGroup)
+      .map(({ joinedAt, leftAt }) => ({ joinedAt: isoOf(joinedAt), leftAt: isoOf(leftAt) })),
+    challenges: challenges.filter(isOfGroup).map((challenge) => presentChallenge(challenge, now)),
+    inviteCode: group.creatorId === userId ? group.inviteCode : undefined,
   }
 }

@@ -53,6 +53,17 @@ export async function wasEverMember(db: Db, groupId: string, userId: string) {
   return Boolean(stay)
 }
 
+/** A user's memberships that have ended, in any group. */
+export function endedMemberships(db: Db, userId: string) {
+  return db
+    .selectFrom('memberships')
+    .select(['groupId', 'joinedAt', 'leftAt'])
+    .where('userId', '=', userId)
+    .where('leftAt', 'is not', null)
+    .$narrowType<{ leftAt: number }>()
+    .execute()
+}
+
 export function membersOf(db: Db, groupId: string) {
   return db
     .selectFrom('memberships')

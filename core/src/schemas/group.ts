@@ -3,7 +3,7 @@ import { readInviteCode } from '../inviteCode'
 import { LIMITS } from '../limits'
 import { SHAPE_SIZE } from '../route/shape'
 import { instantSchema, timeZoneSchema } from './run'
-import { boundedText } from './text'
+import { visibleText } from './text'
 
 export const METRICS = ['distance', 'runs', 'minutes'] as const
 export const LARGEST_TARGET = 1_000_000
@@ -12,7 +12,7 @@ const idSchema = z.uuid().toLowerCase()
 /** Chosen by the sender, so that a create repeated after a lost reply makes only one. */
 const draftId = idSchema.optional()
 
-export const groupDraftSchema = z.object({ id: draftId, name: boundedText(1, LIMITS.groupName) })
+export const groupDraftSchema = z.object({ id: draftId, name: visibleText(LIMITS.groupName) })
 export type GroupDraft = z.infer<typeof groupDraftSchema>
 
 export const joinRequestSchema = z.object({ code: z.string().max(300).overwrite(readInviteCode) })
@@ -29,7 +29,7 @@ export type HideRequest = z.infer<typeof hideRequestSchema>
 const daySchema = z.iso.date().regex(/^2/, 'Must be a date from the year 2000 on')
 
 const challengeFields = z.object({
-  title: boundedText(1, LIMITS.challengeTitle),
+  title: z.string(),
   metric: z.enum(METRICS),
   /** Kilometres, runs or minutes. */
   target: z.number().positive().max(LARGEST_TARGET),
@@ -42,7 +42,7 @@ export const isCountable = ({ metric, target }: z.infer<typeof challengeFields>)
   metric === 'distance' || Number.isInteger(target)
 
 export const challengeDraftSchema = challengeFields
-  .extend({ id: draftId })
+  .extend({ id: draftId, title: visibleText(LIMITS.challengeTitle) })
   .refine(({ startsOn, endsOn }) => endsOn >= startsOn, {
     path: ['endsOn'],
     message: 'Must not be before startsOn',
@@ -61,12 +61,17 @@ export const challengeSchema = challengeFields.extend({
 })
 export type Challenge = z.infer<typeof challengeSchema>
 
-export const groupSchema = groupDraftSchema.extend({
+export const groupSchema = z.object({
   id: z.uuid(),
+  name: z.string(),
   creatorId: z.uuid(),
   createdAt: instantSchema,
   /** When the reader joined. */
   joinedAt: instantSchema,
+  /** The reader's memberships before that. Runs from them count, but are not in the feed. */
+  earlierMemberships: z
+    .array(z.object({ joinedAt: instantSchema, leftAt: instantSchema }))
+    .default([]),
   memberCount: z.int(),
   /** A list of groups holds only the open ones. */
   challenges: z.array(challengeSchema),

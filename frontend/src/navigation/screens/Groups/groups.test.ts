@@ -2,6 +2,7 @@ import {
   choose,
   holdToFinish,
   jog,
+  openAsGuest,
   screen,
   settle,
   shows,
@@ -63,4 +64,11 @@ test('Run summary names the challenge that a run would add to, with Groups never
   await holdToFinish()
   await choose('Shared to my groups')
   expect(shows(/“June”/)).toBe(true)
+})
+
+test('Groups asks a guest to sign in, and leads there', async () => {
+  await openAsGuest()
+  await tab('Groups')
+  await tap('Sign in')
+  expect(screen().getByLabelText('E-mail address')).toBeTruthy()
 })
