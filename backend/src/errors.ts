@@ -34,6 +34,8 @@ export const errorHandler =
     if (!refusal) api.log(loggable(error))
     const { status, code, message, more } =
       refusal ?? new Refusal('server_error', 'Something went wrong on the server. Try again.')
+    // The rest of the body is left unread, so the connection cannot carry another request.
+    if (code === 'too_large') reply.header('Connection', 'close')
     if (more.retryAfterSeconds) reply.header('Retry-After', more.retryAfterSeconds)
     return reply.status(status).send({ code, message, receipt: more.receipt })
   }

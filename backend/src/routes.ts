@@ -1,4 +1,3 @@
-import { LIMITS } from '@relaxed/core/limits'
 import { aboutSchema } from '@relaxed/core/schemas/about'
 import * as account from '@relaxed/core/schemas/account'
 import { errorSchema } from '@relaxed/core/schemas/errors'
@@ -8,6 +7,7 @@ import { runChangesQuerySchema, runChangesSchema } from '@relaxed/core/schemas/r
 import * as sync from '@relaxed/core/schemas/sync'
 import type { FastifyInstance } from 'fastify'
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod'
+import { Readable } from 'node:stream'
 import { z } from 'zod'
 import type { Api } from './api'
 import { contactOf } from './config'
@@ -88,21 +88,19 @@ function addOpenRoutes(server: FastifyInstance, api: Api) {
   )
 }
 
-/** The body stays bytes until `readUpload` checks it, against the schema that is published here. */
+/** The body stays a stream until `readUpload` checks it, against the schema that is published here. */
 function addUploadRoute(server: FastifyInstance, api: Api, readUpload: UploadReader) {
   server.removeAllContentTypeParsers()
-  server.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_, body, done) =>
-    done(null, body),
-  )
-  server.put<{ Params: { id: string }; Body: Buffer | undefined }>(
+  server.addContentTypeParser('application/json', async (_: unknown, payload: Readable) => payload)
+  server.put<{ Params: { id: string }; Body: Readable | undefined }>(
     '/runs/:id',
     {
       ...takes({ params: byId, body: sync.runUploadSchema }, sync.serverRunSchema),
-      bodyLimit: LIMITS.requestBytes,
       validatorCompiler: (part) =>
         part.httpPart === 'body' ? () => true : validatorCompiler({ ...part, schema: byId }),
     },
-    async (r) => runs.upload(api, r.userId, r.params.id, await readUpload(r.body ?? Buffer.of())),
+    async (r) =>
+      runs.upload(api, r.userId, r.params.id, await readUpload(r.body ?? Readable.from([]))),
   )
 }
 

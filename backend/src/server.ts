@@ -4,11 +4,11 @@ import swagger from '@fastify/swagger'
 import Fastify from 'fastify'
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod'
 import { compile, type ZodType } from 'zod'
-import { notFound, type Api } from './api'
+import { notFound, Refusal, type Api } from './api'
 import { errorHandler } from './errors'
 import { addInvitePages } from './pages/invitePages'
 import { addRoutes } from './routes'
-import { refusalOfJson } from './security/jsonBody'
+import { jsonCounter } from './security/jsonBody'
 import { guardTransport, tlsOptions } from './security/transport'
 import { uploadReader } from './uploads/uploadReader'
 import { serveWebApp } from './web'
@@ -47,8 +47,9 @@ export async function buildServer(api: Api, { webRoot, uploadWorker }: BuiltFile
     'application/json',
     { parseAs: 'buffer' },
     (request, body, done) => {
-      const refusal = refusalOfJson(body, JSON_LIMITS, 'A body holds at most 5,000 values')
-      return refusal || !body.length ? done(refusal) : parseJson(request, body.toString(), done)
+      if (!jsonCounter(JSON_LIMITS)(body))
+        return done(new Refusal('invalid_request', 'A body holds at most 5,000 values'))
+      return !body.length ? done(null) : parseJson(request, body.toString(), done)
     },
   )
 

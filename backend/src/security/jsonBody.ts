@@ -1,5 +1,3 @@
-import { Refusal } from '../api'
-
 const [QUOTE, BACKSLASH, COMMA, LIST, OBJECT] = Buffer.from('"\\,[{')
 
 /** Parsed, an empty object takes twenty times its text, so size alone does not bound a body. */
@@ -8,19 +6,19 @@ export interface JsonLimits {
   values: number
 }
 
-function isWithin(bytes: Uint8Array, limits: JsonLimits): boolean {
-  let { containers, values } = limits
-  let inText = false
-  for (let i = 0; i < bytes.length; i++) {
-    const byte = bytes[i]
-    if (byte === QUOTE) inText = !inText
-    else if (inText) i += Number(byte === BACKSLASH)
-    else if (byte === COMMA && --values < 0) return false
-    else if ((byte === LIST || byte === OBJECT) && --containers < 0) return false
+/** Gives a function that takes a body's chunks in order, and says whether it is still within limits. */
+export function jsonCounter(limits: JsonLimits) {
+  let left = { ...limits, inText: false, skip: 0 }
+  return (bytes: Uint8Array): boolean => {
+    let { containers, values, inText, skip: i } = left
+    for (; i < bytes.length; i++) {
+      const byte = bytes[i]
+      if (byte === QUOTE) inText = !inText
+      else if (inText) i += Number(byte === BACKSLASH)
+      else if (byte === COMMA) values--
+      else if (byte === LIST || byte === OBJECT) containers--
+    }
+    left = { containers, values, inText, skip: i - bytes.length }
+    return containers >= 0 && values >= 0
   }
-  return true
 }
-
-/** Null unless the body would be too costly to parse. */
-export const refusalOfJson = (bytes: Uint8Array, limits: JsonLimits, limitInWords: string) =>
-  isWithin(bytes, limits) ? null : new Refusal('invalid_request', limitInWords)

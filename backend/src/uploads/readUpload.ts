@@ -7,11 +7,7 @@ import { runUploadSchema, TOO_MANY_POINTS, type RunUpload } from '@relaxed/core/
 import { roundPoint, type TrackPoint } from '@relaxed/core/track'
 import { decodeTrack, encodeTrack } from '@relaxed/core/trackCodec'
 import { compile } from 'zod'
-import { refusalOfJson } from '../security/jsonBody'
 import { invalidRun, measure } from './checkUpload'
-
-// Room for the most points, as many pauses, and a few fields that the server ignores.
-const JSON_LIMITS = { containers: 2.01 * LIMITS.pointsPerRun, values: 12 * LIMITS.pointsPerRun }
 
 const schema = compile(runUploadSchema)
 
@@ -56,8 +52,6 @@ function readRoute(sent: string | TrackPoint[]) {
 
 /** All the work on an upload that needs no database. What it gives is small, and holds no list of points. */
 export function readUpload(body: Uint8Array) {
-  const refusal = refusalOfJson(body, JSON_LIMITS, TOO_MANY_POINTS)
-  if (refusal) throw refusal
   const { points, pauses, ...fields } = parse(body)
   return {
     ...fields,

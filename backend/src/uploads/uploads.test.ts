@@ -6,9 +6,10 @@ import { randomUUID } from 'node:crypto'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { Readable } from 'node:stream'
 import { gzipSync } from 'node:zlib'
 import { Refusal } from '../api'
-import { refusalOfJson } from '../security/jsonBody'
+import { jsonCounter } from '../security/jsonBody'
 import { startApi } from '../testing/harness'
 import { editOf, packedUploadOf, uploadOf } from '../testing/uploads'
 import { readUpload } from './readUpload'
@@ -16,6 +17,7 @@ import { uploadReader } from './uploadReader'
 
 const GZIP = { 'content-type': 'application/json', 'content-encoding': 'gzip' }
 const bytesOf = (body) => Buffer.from(JSON.stringify(body))
+const streamOf = (body) => Readable.from([bytesOf(body)])
 const repeated = (item, count) => `[${`${item},`.repeat(count)}${item}]`
 
 test('packed points and a list make the same run, and either can be read back', async () => {
@@ -72,6 +74,7 @@ test('an edit leaves the route unread, and one for a run that is not there asks 
   expect(await member.ok(`PUT /runs/${id}`, edit)).toEqual({
     ...saved,
     ...{ note: 'Windy', visibility: 'groups', updatedAt: edit.updatedAt },
+    editCounts: { note: { server: 1 }, visibility: { server: 1 } },
   })
   expect((await detail()).runs[0].shape).toHaveLength(1)
   expect((await member.call(`PUT /runs/${randomUUID()}`, edit)).body.code).toBe('points_required')
@@ -94,12 +97,14 @@ test.each(['{}', '[]', '0', '""'])('a body of millions of %s is refused unparsed
   parse.mockRestore()
 })
 
-test('brackets and commas inside text are not counted', () => {
-  const limits = { containers: 1, values: 0 }
+test('brackets and commas inside text are not counted, wherever the chunks end', () => {
+  function isWithin(value, at) {
+    const [count, bytes] = [jsonCounter({ containers: 1, values: 0 }), bytesOf(value)]
+    return count(bytes.subarray(0, at)) && count(bytes.subarray(at))
+  }
   fc.assert(
-    fc.property(fc.string({ unit: fc.constantFrom(...'"\\,[{é') }), (text) => {
-      expect(refusalOfJson(bytesOf([text]), limits, '')).toBeNull()
-      expect(refusalOfJson(bytesOf([text, 1]), limits, '')).not.toBeNull()
+    fc.property(fc.string({ unit: fc.constantFrom(...'"\\,[{é') }), fc.nat(20), (text, at) => {
+      expect([isWithin([text], at), isWithin([text, 1], at)]).toEqual([true, false])
     }),
     { seed: 1 },
   )
@@ -124,10 +129,20 @@ test('a large upload is read on another thread, with the same result or refusal'
   const read = uploadReader(outfile)
   const long = uploadOf(loopPoints({ metres: 40_000 }))
   const [refused, accepted] = await Promise.allSettled([
-    read(bytesOf({ ...long, visibility: 'public' })),
-    read(bytesOf(long)),
+    read(streamOf({ ...long, visibility: 'public' })),
+    read(streamOf(long)),
   ])
   rmSync(folder, { recursive: true })
   expect(refused.reason).toMatchObject({ status: 400, message: expect.stringMatching(/^visib/) })
   expect(JSON.stringify(accepted.value)).toBe(JSON.stringify(readUpload(bytesOf(long))))
+})
+
+test('large uploads that arrive together are turned away past the memory for them', async () => {
+  const long = uploadOf(loopPoints({ metres: 40_000 }))
+  const read = uploadReader(undefined, 1.5 * bytesOf(long).length)
+  const outcomes = await Promise.allSettled(
+    [long, long, uploadOf()].map((run) => read(streamOf(run))),
+  )
+  expect(outcomes.map(({ reason }) => reason?.status)).toEqual([undefined, 503, undefined])
+  await expect(read(streamOf(long))).resolves.toHaveProperty('route')
 })
