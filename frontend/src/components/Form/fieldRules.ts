@@ -1,3 +1,4 @@
+import { countCharacters } from '@relaxed/core/schemas/text'
 import type { ZodType } from 'zod'
 import { i18n } from '../../locales/i18n'
 
@@ -16,8 +17,11 @@ export const bind = (field: TextFieldApi) => ({
   error: errorOf(field),
 })
 
-/** Says in words why text fails one of the length rules in `core`. */
+/** Says in words why text fails one of the rules for text in `core`. */
 export function textProblem(schema: ZodType, limit: number, text: string): string | undefined {
   if (schema.safeParse(text).success) return undefined
-  return text.trim() ? i18n.t('common.tooLong', { limit }) : i18n.t('common.required')
+  if (!text.trim()) return i18n.t('common.required')
+  return countCharacters(text.trim()) > limit
+    ? i18n.t('common.tooLong', { limit })
+    : i18n.t('profile.name.invisible')
 }
