@@ -27,9 +27,11 @@ export function useVisibilityHint(startedAt: string, visibility: Visibility, has
   const seen = t(hasShape ? 'run.visibility.withShape' : 'run.visibility.withoutShape')
   if (effect === 'unknown') return t('run.visibility.anyGroupsSee', { seen })
   if (!effect.inAnyGroup) return t('run.visibility.noGroup')
-  if (!effect.groups.length) return t('run.visibility.beforeJoining')
+  if (!effect.wasMember) return t('run.visibility.beforeJoining')
   return [
-    t('run.visibility.groupsSee', { seen }),
+    effect.groups.length
+      ? t('run.visibility.groupsSee', { seen })
+      : t('run.visibility.beforeRejoining'),
     challenge && t('run.visibility.adds', { challenge }),
   ]
     .join(' ')

@@ -115,6 +115,7 @@ export const run = {
     withoutShape: 'your name, the day and your note, but none of the route',
     noGroup: 'You are in no group, so nobody sees it.',
     beforeJoining: 'This run is from before you joined, so your groups do not see it or count it.',
+    beforeRejoining: 'This run is from before you rejoined, so your groups do not see it.',
     guest: {
       private: 'Nobody else sees it. It stays on this phone.',
       groups:

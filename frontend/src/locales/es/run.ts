@@ -115,6 +115,7 @@ export const run = {
     withoutShape: 'tu nombre, el día y tu nota, pero nada de la ruta',
     noGroup: 'No estás en ningún grupo, así que nadie la ve.',
     beforeJoining: 'Esta salida es de antes de unirte, así que tus grupos no la ven ni la cuentan.',
+    beforeRejoining: 'Esta salida es de antes de volver a unirte, así que tus grupos no la ven.',
     guest: {
       private: 'Nadie más la ve. Se queda en este teléfono.',
       groups:
