@@ -28,6 +28,8 @@ test('a double tap is one action, from Start to Delete', async ({ phone }) => {
   await tapTwice(button('Save'))
   await expect(button('Lovely')).toBeVisible()
   await tapTwice(button('Lovely'))
+  await phone.field('Note').fill('Windy')
+  await tapTwice(button('Save changes'))
   await expect(page).toHaveURL(/\/run\/[\w-]+$/)
 
   await page.goto('/history')

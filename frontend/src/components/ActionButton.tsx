@@ -35,12 +35,15 @@ export function ActionButton({
 }: Props) {
   const palette = usePalette()
   const { type, tone } = LOOKS[kind]
-  // A button that turns into another, as Pause does into Resume, is something new under the finger.
+  // A button that goes, or turns into another as Pause does, leaves something new under the finger.
   const pressed = useRef(false)
-  useLayoutEffect(() => {
-    if (pressed.current) guardTaps()
-    pressed.current = false
-  }, [label])
+  useLayoutEffect(
+    () => () => {
+      if (pressed.current) guardTaps()
+      pressed.current = false
+    },
+    [label],
+  )
   function press() {
     pressed.current = true
     if (!busy) onPress()
