@@ -65,3 +65,15 @@ test('a run saved after asking to sign out is backed up first', async ({ phone, 
   expect((await (await server.account(email)).call('GET /runs')).runs).toHaveLength(1)
   expect(await ownersFiles(phone)).toEqual([])
 })
+
+test('Back from the first step says that it is signing out, while the server is slow', async ({
+  phone,
+}) => {
+  await phone.page.goto('/')
+  await phone.signIn(newEmail())
+  await phone.page.route('**/me', () => {})
+  await phone.tap('Back')
+  await expect(phone.text('then signing out')).toBeVisible()
+  await phone.context.clock.fastForward(10_000)
+  await expect(phone.text('Run at your own pace')).toBeVisible()
+})

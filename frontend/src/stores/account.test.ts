@@ -1,4 +1,14 @@
-import { holdToFinish, openApp, openAsGuest, settle, shows, tab, tap } from '../../testing/app'
+import {
+  fire,
+  holdToFinish,
+  openApp,
+  openAsGuest,
+  screen,
+  settle,
+  shows,
+  tab,
+  tap,
+} from '../../testing/app'
 import { loadDisk, textOnDisk } from '../../testing/disk'
 import { currentPhone as phone } from '../../testing/phone'
 
@@ -45,6 +55,14 @@ test('an account deleted during a run is explained, and the run stays with its r
   expect([shows(WELCOME), shows(/on this phone only, without an account/)]).toEqual([false, true])
   expect(require('../storage/runs').readAllRuns()).toHaveLength(1)
   expect(textOnDisk(phone())).not.toMatch(/Early bird|First of many|example\.org/)
+})
+
+test('pulling History down asks the server, and says if it could not be reached', async () => {
+  await openSignedIn({ 'live-run': {} })
+  await tab('History')
+  expect(shows(/could not be reached. The runs on this phone are safe/)).toBe(false)
+  await fire(screen().UNSAFE_getByType(require('react-native').RefreshControl), 'refresh')
+  expect(shows(/could not be reached. The runs on this phone are safe/)).toBe(true)
 })
 
 test('guest runs that release 1.0.0 hid are offered, with an error and a retry when full', async () => {

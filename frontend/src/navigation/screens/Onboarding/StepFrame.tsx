@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackHandler, Platform, StyleSheet, View } from 'react-native'
+import { AccountNotice } from '../../../components/AccountNotice'
 import { AppText } from '../../../components/AppText'
 import { IconButton } from '../../../components/IconButton'
 import { Page } from '../../../components/Page'
@@ -54,6 +55,7 @@ export function StepFrame({ step, title, body, onBack, footer, children }: Props
         </AppText>
         {body && <AppText tone="muted">{body}</AppText>}
       </View>
+      <AccountNotice />
       {children}
     </Page>
   )
