@@ -21,5 +21,3 @@ export const storedOutbox = {
   read: () => (cache().outbox ??= listWaiting()),
   subscribe: onRunsChange,
 }
-
-export { storedRestored } from './cursor'

@@ -32,5 +32,3 @@ export function writeProfile(profile: StoredProfile) {
     lastMessageTime: profile.messageTime ?? profile.lastMessageTime,
   })
 }
-
-export { storedBadges } from './badges'

@@ -6,7 +6,6 @@ import { RUN_PREFIX, storedRunSchema, type StoredRun } from './storedRun'
 import { addZones, removeZones } from './zones'
 
 export type { StoredRun } from './storedRun'
-export { accountZones } from './zones'
 
 export interface RunEntry {
   id: string
