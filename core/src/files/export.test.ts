@@ -104,6 +104,9 @@ test.each([
   ['@home', "'@home"],
   ['-5 degrees', "'-5 degrees"],
   ['3/4', "'3/4"],
+  ['TRUE', "'TRUE"],
+  ['6:30 pm', "'6:30 pm"],
+  ['1e5', "'1e5"],
   ['5k, "easy"; año', '5k, "easy"; año'],
 ])('in the CSV the note %j stays text', async (note, cell) => {
   const csv = unzipSync(await archiveOf([runOf(points, { note, points: null })]))['runs.csv']

@@ -12,8 +12,8 @@ const HEADINGS = [
 ]
 /** Without it, Excel does not read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF'
-/** What a spreadsheet would run as a formula, or turn into a number or a date. */
-const NOT_TAKEN_AS_TEXT = /^\s*[=+\-@]|^[\d\s.,/:%-]+$/
+/** What a spreadsheet would run as a formula, or turn into a number, a date or a truth value. */
+const NOT_TAKEN_AS_TEXT = /^\s*[=+\-@]|^(true|false)$|^(?=.*\d)[\d\s.,/:%()$€£e+-]+([ap]m)?$/i
 
 export interface ExportPorts {
   /** Null leaves the run's GPX out. It is still listed in the CSV. */
