@@ -2,12 +2,13 @@ import type { Recording } from '../schemas/run'
 import { metresBetween, type Place, type TrackPoint } from '../track'
 
 /** Anything shorter may be a stale first fix, or the walk from a car. */
-const SUBSTANTIAL_M = 150
+export const SUBSTANTIAL_M = 150
 /** A longer step was not seen being walked. */
 const LONGEST_STEP_M = 100
 /** A segment that begins farther than this from the one before follows a ride or a jump. */
-const RIDE_M = 200
-const STOP = { ms: 5 * 60_000, withinM: 60 }
+export const RIDE_M = 200
+export const LONG_STOP_MS = 5 * 60_000
+const STOP = { ms: LONG_STOP_MS, withinM: 60 }
 /** No outing has this many. A route that seems to keeps those nearest its start and finish. */
 const MOST_STOPS = 200
 
