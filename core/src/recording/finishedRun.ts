@@ -2,12 +2,11 @@ import { isLongEnough } from '../figures'
 import type { Recording } from '../schemas/run'
 import { countLeading } from '../search'
 import { activeMsAt } from '../timeline'
-import { isAccurate, type Place } from '../track'
+import { isAccurate } from '../track'
 import { outingEnd } from './ending'
-import type { RunFix } from './fix'
 import { seemsIndoors } from './indoors'
 import { clockEnd, type LiveRun } from './liveRun'
-import { ROUGHEST_M } from './review/rests'
+import { realEndsOf } from './realEnds'
 import { distanceAt, type Review, type Reviewed } from './review/review'
 import { isWithin } from './review/samples'
 import { believableSteps, stepsUntil } from './stepCount'
@@ -16,7 +15,6 @@ import { believableSteps, stepsUntil } from './stepCount'
 const NOTABLE_SILENCE_MS = 3 * 60_000
 /** Less poor signal than this is bridged with little loss. */
 const NOTABLY_POOR = { ms: 60_000, share: 0.1 }
-const LONG_REST_MS = 5 * 60_000
 
 export interface FinishedRun extends Recording {
   abandoned: boolean
@@ -28,17 +26,6 @@ export interface FinishedRun extends Recording {
   seemsIndoors: boolean
   /** Set when the run was ended where the outing did, before Finish was pressed. */
   endedEarly: { reason: 'ride' | 'rest'; whole: Recording } | null
-}
-
-/** Places that may be the runner's home, though no point need be near them. */
-function realEndsOf(fixes: readonly RunFix[], { samples, rides, rests }: Reviewed, end: number) {
-  const isNear = ({ accuracyM }: RunFix) => accuracyM <= ROUGHEST_M
-  const firstAfter = (t: number) => countLeading(samples, ({ from }) => from <= t)
-  return [
-    ...[fixes[0], fixes.find(isNear), fixes.findLast(isNear), fixes.at(-1)],
-    ...rides.flatMap(({ from, to }) => [samples[firstAfter(from) - 1], samples[firstAfter(to)]]),
-    ...rests.map(({ from, to, place }) => Math.min(to, end) - from >= LONG_REST_MS && place),
-  ].flatMap((place): Place[] => (place ? [{ lat: place.lat, lon: place.lon }] : []))
 }
 
 /** How the signal fared up to `end`, while the runner was on foot. */

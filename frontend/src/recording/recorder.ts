@@ -5,15 +5,15 @@ import * as opened from '@relaxed/core/recording/openRun'
 import { readoutOf, SILENT_AFTER_MS } from '@relaxed/core/recording/readout'
 import { remindToFinish, takeReminder } from '@relaxed/core/recording/reminders'
 import { addSteps, setSteps } from '@relaxed/core/recording/stepCount'
-import { activeSpans } from '@relaxed/core/timeline'
+import { activeMsAt, activeSpans } from '@relaxed/core/timeline'
 import { createEmitter } from '../storage/emitter'
 import type { Journal } from '../storage/journal'
 import { locationSwitch, type LocationUpdates } from './locationSwitch'
 
 /** How often a check with nothing else to store notes that the recorder is alive. */
 const STORE_EVERY_MS = 10_000
-/** Fixes that are further behind than this at Finish may still be queued. */
-const CAUGHT_UP_MS = 2000
+/** At Finish, a longer wait than this among the last fixes may be a delivery that is still queued. */
+const CAUGHT_UP = { withinMs: 2000, fixes: 60 }
 
 export interface RecorderPorts {
   journal: Journal
@@ -33,6 +33,16 @@ function restore({ journal, newId, timeZone }: RecorderPorts) {
   return found && opened.openRun(found, fixes, true)
 }
 
+/** A fresh delivery can overtake older ones, so a recent last fix does not show that all have come. */
+function mayHaveQueuedFixes({ run, review }: opened.OpenRun) {
+  const isLong = (ms: number) => ms > CAUGHT_UP.withinMs
+  const last = [{ t: run.startedAt }, ...review.fixes].slice(-CAUGHT_UP.fixes)
+  return (
+    isLong(live.clockEnd(run, Infinity) - live.silentSince(run)) ||
+    last.some(({ t }, i) => isLong(activeMsAt(run, t) - activeMsAt(run, last[i - 1]?.t ?? t)))
+  )
+}
+
 /** Keeps one run at a time safe on disk, with location on exactly while that run needs it. */
 export function createRecorder(ports: RecorderPorts) {
   const { emit, subscribe } = createEmitter()
@@ -47,8 +57,6 @@ export function createRecorder(ports: RecorderPorts) {
     inFront,
   })
   const timeOf = (current: opened.OpenRun) => opened.timeAt(current, moment())
-  const isCaughtUp = () =>
-    !open || live.clockEnd(open.run, Infinity) - live.silentSince(open.run) <= CAUGHT_UP_MS
 
   function store(run: live.LiveRun, fixes: readonly RunFix[] = []) {
     storedAt = run.clock.readAt
@@ -97,7 +105,6 @@ export function createRecorder(ports: RecorderPorts) {
         store(open.run, fixes)
         emit()
       }
-      if (isCaughtUp()) location.endWait()
       return needsLocation() ? undefined : location.stopIfUnneeded()
     },
 
@@ -135,7 +142,7 @@ export function createRecorder(ports: RecorderPorts) {
     finish() {
       const wasOn = needsLocation()
       change(live.finish)
-      if (wasOn && !isCaughtUp()) location.waitForQueue()
+      if (wasOn && open && mayHaveQueuedFixes(open)) location.waitForQueue()
       return location.stopIfUnneeded()
     },
 
