@@ -6,7 +6,9 @@ import { useSharingEffect } from '../../stores/sharingEffect'
 /** Who would see a run and what it would add to. It claims only what the phone knows. */
 export function useVisibilityHint(startedAt: string, visibility: Visibility, hasShape: boolean) {
   const { t } = useTranslation()
-  const isGuest = !useAccount()
+  const account = useAccount()
+  // A run that outlives its account is saved as a guest's.
+  const isGuest = !account || account.ending === 'deleted'
   const effect = useSharingEffect(startedAt)
   const [title, ...others] = effect === 'unknown' ? [] : effect.challenges
   const challenge =
