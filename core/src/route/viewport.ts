@@ -27,35 +27,35 @@ export interface Viewport extends Size {
   seenBy(camera: Camera): Viewport
 }
 
-/** Fits places into a picture with north up and true proportions, above any `footer`. */
+/** Fits places into a picture with north up and true proportions, clear of any buttons at its edges. */
 export function viewportFor(
   places: readonly Place[],
   { width, height }: Size,
   padding: number,
-  footer = 0,
+  { bottom = 0, right = 0 } = {},
 ): Viewport {
   const origin = places[0] ?? { lat: 0, lon: 0 }
   const plane = planeAround(origin)
   const extent = extentOf([origin, ...places].map(plane.toOffset))
   const fit = (room: number, metres: number) =>
     Math.max(1, room - 2 * padding) / Math.max(metres, NARROWEST_VIEW_M)
-  const middle = (height - footer) / 2
+  const middle = { x: (width - right) / 2, y: (height - bottom) / 2 }
 
   function seenBy({ zoom, pan }: Camera): Viewport {
     const pixelsPerM =
-      zoom * Math.min(fit(width, extent.width), fit(height - footer, extent.height))
+      zoom * Math.min(fit(width - right, extent.width), fit(height - bottom, extent.height))
     const centre = { x: extent.centre.x + pan.x, y: extent.centre.y + pan.y }
     function toPixel(place: Place): Offset {
       const { x, y } = plane.toOffset(place)
       return {
-        x: width / 2 + (x - centre.x) * pixelsPerM,
-        y: middle - (y - centre.y) * pixelsPerM,
+        x: middle.x + (x - centre.x) * pixelsPerM,
+        y: middle.y - (y - centre.y) * pixelsPerM,
       }
     }
     function toPlace({ x, y }: Offset): Place {
       return plane.toPlace({
-        x: centre.x + (x - width / 2) / pixelsPerM,
-        y: centre.y - (y - middle) / pixelsPerM,
+        x: centre.x + (x - middle.x) / pixelsPerM,
+        y: centre.y - (y - middle.y) / pixelsPerM,
       })
     }
     return { width, height, pixelsPerM, origin, toPixel, toPlace, seenBy }

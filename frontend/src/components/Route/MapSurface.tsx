@@ -13,7 +13,8 @@ import type { NativeDrawing, OnMapPress } from './nativeDrawing'
 import { TileMap } from './TileMap'
 
 const PADDING = 36
-const BUTTONS_ROOM = 30
+/** For the zoom buttons, or else for a button in the top corner, which must not hide the flag. */
+const ROOM = { movable: { bottom: 30 }, still: { right: 20 } }
 
 interface Props {
   /** What to fit. A new list also undoes any dragging and zooming. */
@@ -45,7 +46,7 @@ export function MapSurface(props: Props) {
   const camera = cameraOf(moved)
 
   const fitted = useMemo(
-    () => size && viewportFor(places, size, PADDING, movable ? BUTTONS_ROOM : 0),
+    () => size && viewportFor(places, size, PADDING, movable ? ROOM.movable : ROOM.still),
     [places, size, movable],
   )
   const viewport = fitted?.seenBy(camera)

@@ -47,6 +47,6 @@ export function RouteStage({ run, minHeight, animated }: Props) {
 }
 
 const styles = StyleSheet.create({
-  expand: { position: 'absolute', top: 8, right: 12, padding: 7, borderRadius: 16 },
+  expand: { position: 'absolute', top: 8, right: 8, padding: 6, borderRadius: 16 },
   pressed: { opacity: 0.8 },
 })

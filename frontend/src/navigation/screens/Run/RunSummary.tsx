@@ -22,7 +22,7 @@ import { useProfile } from '../../../stores/profile'
 import { saveRun, shapeForOthers, updateDraft, useRunDraft } from '../../../stores/summary'
 import { GAP } from '../../../theme'
 import { OutingHeading } from './OutingHeading'
-import { SummaryNotices } from './SummaryNotices'
+import { SummaryNotices, UncountedNotice } from './SummaryNotices'
 import { TooShort } from './TooShort'
 
 /** With fewer lines' worth of height than this, only Save stays in view, and the rest scrolls. */
@@ -90,7 +90,7 @@ function SavableRun({ run, onDiscard }: Props) {
   )
   return (
     <Page raisedFooter footer={footer}>
-      <RouteStage animated run={run} minHeight={190} />
+      <RouteStage animated run={run} minHeight={165} />
       <View style={styles.words}>
         <OutingHeading run={run} />
         <SummaryNotices run={run} />
@@ -100,6 +100,7 @@ function SavableRun({ run, onDiscard }: Props) {
           onShowAll={onShowAll}
         />
         <NoteField note={draft.note} onChange={(note) => choose.run({ note })} />
+        <UncountedNotice run={run} />
         {!roomy && visibility}
         {!roomy && discard}
       </View>

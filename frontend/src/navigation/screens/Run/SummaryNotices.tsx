@@ -30,6 +30,7 @@ function EndedEarly({ reason }: { reason: 'ride' | 'rest' }) {
   )
 }
 
+/** What bears on the choices that follow. */
 export function SummaryNotices({ run }: { run: FinishedRun }) {
   const { t } = useTranslation()
   const isSample = useLiveRun((state) => state.isSample)
@@ -37,12 +38,25 @@ export function SummaryNotices({ run }: { run: FinishedRun }) {
     <>
       {isSample && <Notice attention text={t('live.sampleNote')} />}
       <AccountNotice />
-      {run.abandoned && <Notice text={t('recording.abandoned')} />}
       {run.endedEarly && <EndedEarly reason={run.endedEarly.reason} />}
-      {run.leftOutRide && <Notice icon="bus-outline" text={t('recording.leftOutRide')} />}
-      {run.wentSilent && <Notice text={t('recording.wentSilent')} />}
+    </>
+  )
+}
+
+/** What was not counted, and why. It asks nothing, so it comes after all that does. */
+export function UncountedNotice({ run }: { run: FinishedRun }) {
+  const { t } = useTranslation()
+  const reasons = [
+    run.abandoned && t('recording.abandoned'),
+    run.leftOutRide && t('recording.leftOutRide'),
+    run.wentSilent
+      ? t('recording.wentSilent')
+      : run.missedDistance && t('recording.missedDistance'),
+  ].filter(Boolean)
+  return (
+    <>
+      {reasons.length > 0 && <Notice text={reasons.join(' ')} />}
       {run.wentSilent && <BatteryAdvice />}
-      {run.missedDistance && !run.wentSilent && <Notice text={t('recording.missedDistance')} />}
     </>
   )
 }

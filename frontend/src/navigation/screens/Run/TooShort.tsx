@@ -7,7 +7,7 @@ import { Message } from '../../../components/Message'
 import { Notice } from '../../../components/Notice'
 import { Page } from '../../../components/Page'
 import { useProfile } from '../../../stores/profile'
-import { SummaryNotices } from './SummaryNotices'
+import { SummaryNotices, UncountedNotice } from './SummaryNotices'
 
 /** Someone out for this long has not just tapped the wrong button. */
 const REAL_EFFORT_SECONDS = 180
@@ -33,6 +33,7 @@ export function TooShort({ run, onDiscard }: { run: FinishedRun; onDiscard(): vo
         body={t(`recording.${reason}.body`, figures)}
       />
       {run.seemsIndoors && <Notice text={t('recording.hint.indoors')} />}
+      <UncountedNotice run={run} />
       <SummaryNotices run={run} />
     </Page>
   )

@@ -8,6 +8,8 @@ import {
   openApp,
   openAsGuest,
   screen,
+  settle,
+  standStill,
   tab,
   tap,
 } from '../../../../testing/app'
@@ -62,6 +64,20 @@ test('a trim on Run summary is there on reopening, after a restart too, and can 
   await slide('ends', slider('ends').props.maximumValue)
   await tap('Leave it untrimmed')
   expect([figure('distance'), figure('steps')]).toEqual(['0.60', '720'])
+})
+
+test('a trim that falls outside a run which is then ended early is let go', async () => {
+  await openAsGuest()
+  await tap('Start')
+  await jog(300)
+  await standStill(400)
+  await holdToFinish()
+  await tap('Keep it whole')
+  const { updateDraft } = require('../../../stores/summary')
+  await settle(() => updateDraft({ trimFrom: Date.now() - 60_000 }))
+  await tap('End where I stopped')
+  await tap(/Trim the run/)
+  expect(slider('starts').props.value).toBe(0)
 })
 
 test('a shared run is saved hidden just as its preview was, through a trim and a restart', async () => {

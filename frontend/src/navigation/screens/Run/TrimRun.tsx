@@ -8,12 +8,7 @@ import { Notice } from '../../../components/Notice'
 import { useAction } from '../../../components/useAction'
 import { formatDistance } from '../../../locales/format'
 import { useProfile } from '../../../stores/profile'
-import {
-  replaceWithTrimmed,
-  updateDraft,
-  useFinishedRun,
-  useRunDraft,
-} from '../../../stores/summary'
+import { replaceWithTrimmed, updateDraft, useFinishedRun } from '../../../stores/summary'
 import { WithRecording, type RunScreenProps } from '../History/WithRecording'
 import { TrimEditor } from './TrimEditor'
 
@@ -23,7 +18,8 @@ const ifMoved = (to: string, from: string) => (to === from ? null : Date.parse(t
 function TrimUnsaved({ run }: { run: Recording }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { trimFrom, trimAt } = useRunDraft()
+  // Not the draft's own ends, which count for nothing once they fall outside the run.
+  const kept = useFinishedRun() ?? run
   const mark = useAction(({ startedAt, endedAt }: Recording) => {
     updateDraft({
       trimFrom: ifMoved(startedAt, run.startedAt),
@@ -41,7 +37,14 @@ function TrimUnsaved({ run }: { run: Recording }) {
       />
     </>
   )
-  return <TrimEditor run={run} from={trimFrom} to={trimAt} footer={footer} />
+  return (
+    <TrimEditor
+      run={run}
+      from={ifMoved(kept.startedAt, run.startedAt)}
+      to={ifMoved(kept.endedAt, run.endedAt)}
+      footer={footer}
+    />
+  )
 }
 
 /** A saved run is cut for good, so it asks first. */

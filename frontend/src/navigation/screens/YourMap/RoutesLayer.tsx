@@ -18,7 +18,7 @@ export const opacityFor = (routeCount: number) => Math.max(0.35, routeCount ** -
 
 /** Many routes on the grid. Their paths are made once, and dragging only moves the group. */
 export function RoutesLayer({ routes, highlighted, viewport, fitted, lineWidth }: Props) {
-  const { green, accent, card } = usePalette()
+  const { green, accent, onAccent, card } = usePalette()
   const paths = useMemo(
     () =>
       routes.map(({ id, lines }) => <Path key={id} testID="map-route" d={pathOf(lines, fitted)} />),
@@ -42,7 +42,9 @@ export function RoutesLayer({ routes, highlighted, viewport, fitted, lineWidth }
       </G>
       {highlighted.length > 0 && (
         <>
-          <Path d={highlight} stroke={card} strokeWidth={(2.5 * lineWidth) / zoom} />
+          <Path d={highlight} stroke={card} strokeWidth={(3.2 * lineWidth) / zoom} />
+          {/* Orange alone is too faint on the pale ground. */}
+          <Path d={highlight} stroke={onAccent} strokeWidth={(2 * lineWidth) / zoom} />
           <Path
             testID="map-highlight"
             d={highlight}

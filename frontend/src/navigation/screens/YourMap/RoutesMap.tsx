@@ -25,7 +25,7 @@ const linesOf = (routes: MapRoute[], color: string, width: number) =>
 
 export function RoutesMap({ routes, highlighted, places, isWhole, onOpenRun }: Props) {
   const { t } = useTranslation()
-  const { green, accent } = usePalette()
+  const { green, accent, onAccent } = usePalette()
   useMapHeader()
   const drawNative = useCallback(() => {
     const alpha = Math.round(255 * opacityFor(routes.length)).toString(16)
@@ -33,10 +33,11 @@ export function RoutesMap({ routes, highlighted, places, isWhole, onOpenRun }: P
       pins: [],
       lines: [
         ...linesOf(routes, green + alpha, LINE_WIDTH),
+        ...linesOf(highlighted, onAccent, 2 * LINE_WIDTH),
         ...linesOf(highlighted, accent, 1.5 * LINE_WIDTH),
       ],
     }
-  }, [routes, highlighted, green, accent])
+  }, [routes, highlighted, green, accent, onAccent])
 
   function openRunAt(place: Place, metresPerPoint: number) {
     const reachM = (metresPerPoint * TOUCH_TARGET) / 2

@@ -6,7 +6,7 @@ import { currentPhone as phone } from '../../../../testing/phone'
 const MADRID = { lat: 40.415, lon: -3.684 }
 const native = (type) => screen().UNSAFE_root.findAllByType(type)
 
-test("the phone's map gets every route at once, moves between towns, and opens a tapped line", async () => {
+test("the phone's map gets every route at once, moves between towns, stays put through an edit, and opens a tapped line", async () => {
   phone().settings.hasAndroidMapsKey = true
   const runs = Array.from({ length: 26 }, (_, seed) => {
     const [origin, startedAt] = [
@@ -23,13 +23,20 @@ test("the phone's map gets every route at once, moves between towns, and opens a
   await settle(undefined, 500)
   const map = () => native('MapView')[0].props
   await settle(map().onMapReady ?? map().onMapLoaded)
-  expect([native('Polyline').length, map().native.redraws]).toEqual([26 + 1, 0])
+  expect([native('Polyline').length, map().native.redraws]).toEqual([26 + 2, 0])
   expect(map().initialRegion.latitude).toBeCloseTo(PARK.lat, 1)
 
   await choose(/\(1 outing/)
   const region = map().native.moves.at(-1)
-  expect([region.latitude, native('Polyline').length]).toEqual([expect.closeTo(MADRID.lat, 1), 27])
+  expect([region.latitude, native('Polyline').length]).toEqual([expect.closeTo(MADRID.lat, 1), 28])
   await settle(() => map().onRegionChangeComplete(region))
+
+  const { native: shown } = map()
+  const moves = shown.moves.length
+  const { editRun } = require('../../../services/runLibrary')
+  await settle(() => editRun(runs[3].id, { note: 'Windy' }), 500)
+  expect([map().native === shown, shown.moves.length]).toEqual([true, moves])
+
   const { lat, lon } = runs[25].points[5]
   await settle(
     () => map().onPress({ nativeEvent: { coordinate: { latitude: lat, longitude: lon } } }),

@@ -22,7 +22,7 @@ export const useRecentRoutes = (index: readonly RunEntry[], count: number) =>
 export function useAllRoutes(index: readonly RunEntry[]) {
   const recent = useRecentRoutes(index, RECENT_RUNS)
   const hasOlder = index.length > RECENT_RUNS
-  const [drawn, setDrawn] = useState<{ index: typeof index; all: AllRoutes }>()
+  const [drawn, setDrawn] = useState<AllRoutes>()
 
   useEffect(() => {
     if (!hasOlder) return
@@ -32,20 +32,14 @@ export function useAllRoutes(index: readonly RunEntry[]) {
       const until = performance.now() + SLICE_MS
       let step = steps.next()
       while (!step.done && performance.now() < until) step = steps.next()
-      if (step.done) setDrawn({ index, all: step.value })
+      if (step.done) setDrawn(step.value)
       else timer = setTimeout(work)
     }, 100)
     return () => clearTimeout(timer)
   }, [index, hasOlder])
 
-  const all = drawn?.index === index ? drawn.all : undefined
-  const areas = useMemo(
-    // The first area keeps the places it opened on, so that the map stays where it was dragged.
-    () =>
-      all?.areas.map((area, i) =>
-        i === 0 && recent.areas[0] ? { ...area, recentPlaces: recent.areas[0].recentPlaces } : area,
-      ) ?? recent.areas.slice(0, hasOlder ? 1 : undefined),
-    [all, recent, hasOlder],
-  )
+  // After an edit or a sync, the last drawing stays until the next is ready.
+  const all = hasOlder ? drawn : undefined
+  const areas = all?.areas ?? recent.areas.slice(0, hasOlder ? 1 : undefined)
   return { routes: (all ?? recent).routes, areas, isWhole: !hasOlder || Boolean(all) }
 }

@@ -5,7 +5,11 @@ import { useMemo, useState } from 'react'
 import type { RunEntry } from '../../../storage/runs'
 import { drawRuns } from './useAllRoutes'
 
-const NOWHERE: Place[] = []
+/** The same list for as long as it holds the same places, since a new one moves the map. */
+function useSteady(places: Place[] | undefined) {
+  const text = useMemo(() => JSON.stringify(places ?? []), [places])
+  return useMemo((): Place[] => JSON.parse(text), [text])
+}
 
 /** What the map is looking at: an area with its newest run, or the runs of a chosen day. */
 export function useMapFocus(index: readonly RunEntry[], areas: Area[]) {
@@ -24,7 +28,7 @@ export function useMapFocus(index: readonly RunEntry[], areas: Area[]) {
     runsOfDay,
     day: runsOfDay[0]?.day,
     highlighted: picked.routes,
-    places: (runsOfDay.length ? picked.areas[0] : area)?.recentPlaces ?? NOWHERE,
+    places: useSteady((runsOfDay.length ? picked.areas[0] : area)?.recentPlaces),
     chooseArea: ({ runIds }: Area) => setFocus({ runId: runIds[0] }),
     toggleDay: (day: Day) =>
       setFocus({
