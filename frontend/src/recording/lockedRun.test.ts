@@ -16,7 +16,7 @@ import {
   tap,
 } from '../../testing/app'
 import { currentPhone as phone } from '../../testing/phone'
-import { runQueuedJobs } from '../../testing/sensors'
+import { callTask, runQueuedJobs } from '../../testing/sensors'
 
 const MINUTE = 60_000
 
@@ -56,9 +56,28 @@ if (phone().os === 'android') {
     await setAppState('active')
     await holdToFinish()
     expect(figure('distance')).toBe('0.10')
-    await settle(runQueuedJobs, 1000)
+    await settle(runQueuedJobs, 3100)
     expect([figure('distance'), phone().locationTask]).toEqual(['0.50', null])
   })
+
+  test.each(['before', 'after'])(
+    'queued fixes count though a fresh job overtakes them %s Finish',
+    async (when) => {
+      const overtake = () => callTask(phone().queuedJobs.pop())
+      await startAndLock()
+      phone().jobsHeld = true
+      await jog(400)
+      await setAppState('active')
+      phone().jobsHeld = when === 'after'
+      await jog(10)
+      await holdToFinish()
+      if (when === 'after') await settle(overtake)
+      expect(phone().locationTask).not.toBeNull()
+      await settle(runQueuedJobs)
+      const { points } = recorder().finishedRun()
+      expect(Math.max(...points.slice(1).map(({ t }, i) => t - points[i].t))).toBeLessThan(10_000)
+    },
+  )
 
   test('jobs that never run keep location on for only a few seconds after Finish', async () => {
     await startAndLock()
