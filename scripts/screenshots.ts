@@ -7,7 +7,7 @@ import { enlargeText, tour } from '../e2e/support/tour'
 import { chromiumOptions } from './chromium'
 import { startLocalServer } from './localServer'
 
-const IN_README = ['home', 'live', 'summary', 'history']
+const IN_README = ['home', 'live', 'summary', 'your-map']
 
 async function shoot() {
   const flag = { type: 'boolean' } as const

@@ -107,10 +107,9 @@ function addUploadRoute(server: FastifyInstance, api: Api, readUpload: UploadRea
 function addSignedInRoutes(server: FastifyInstance, api: Api, readUpload: UploadReader) {
   const app = server.withTypeProvider<ZodTypeProvider>()
   app.decorateRequest('userId', '')
-  app.addHook(
-    'onRoute',
-    ({ schema }) => void Object.assign(schema ?? {}, { security: [{ bearer: [] }] }),
-  )
+  app.addHook('onRoute', ({ schema }) => {
+    if (schema) schema.security = [{ bearer: [] }]
+  })
   app.addHook('onRequest', async (request, reply) => {
     reply.header('Cache-Control', 'no-store')
     request.userId = await auth.identify(api, request.headers.authorization)

@@ -64,7 +64,6 @@ export const serverRunSchema = runSchema.extend({
 })
 export type ServerRun = z.infer<typeof serverRunSchema>
 
-export const runWithPointsSchema = serverRunSchema.extend({ points: z.array(trackPointSchema) })
 export const runWithPackedPointsSchema = serverRunSchema.extend({ points: z.string() })
 export const runInEitherFormSchema = serverRunSchema.extend({
   points: z.union([z.string(), z.array(trackPointSchema)]),

@@ -59,7 +59,6 @@ export const storedReceipts = createStoredValue(
 )
 
 const accountNewsSchema = z.enum(['expired', 'deleted', 'deletedRunKept', 'notDeleted'])
-export type AccountNews = z.infer<typeof accountNewsSchema>
 
 /** What became of the account, for the screens to explain. */
 export const storedAccountNews = createStoredValue(
