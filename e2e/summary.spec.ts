@@ -1,4 +1,5 @@
-import { loopPoints } from '@relaxed/core/testing/routes'
+import { planeAround } from '@relaxed/core/route/plane'
+import { loopPoints, PARK } from '@relaxed/core/testing/routes'
 import { expect, newEmail, test } from './support/fixtures'
 
 const DAY_MS = 86_400_000
@@ -27,12 +28,21 @@ test('everything to decide is in view, and sharing names the challenge that it a
     timeZone: 'UTC',
   })
   await signInAs(phone, runner)
-  await phone.record(200)
+  // A jog, a stretch of weak signal, another jog and then the sofa.
+  const east = (x, y = 0) => planeAround(PARK).toPlace({ x, y })
+  await phone.start()
+  await phone.jog(200)
+  for (let x = 220; x <= 440; x += 20) await phone.moveTo(east(x), 8, 40)
+  await phone.jog(200)
+  for (let i = 0; i < 45; i++) await phone.moveTo(east(640, i % 2), 9)
+  await phone.finish()
+  await expect(phone.text('The signal was too weak')).toBeVisible()
 
   const wouldAdd = phone.text('The server keeps your backup. Sharing would add it to “To the sea”.')
   const isPrivate = phone.page.getByRole('radio', { name: 'Private', checked: true })
   for (const part of [
     wouldAdd,
+    phone.button('Keep it whole'),
     isPrivate,
     phone.field('Note'),
     feeling(phone, 'Proud'),

@@ -4,6 +4,7 @@ import { metresBetween } from '../track'
 import { drawRoute, placesOf, spacedMarks } from './drawing'
 import { paceRange, paceSeries } from './paceSeries'
 import { extentOf, planeAround } from './plane'
+import { viewportFor } from './viewport'
 
 const pointsAlong = (legs) =>
   simulateFixes(legs)
@@ -108,4 +109,12 @@ test('on an out-and-back, no mark covers another or the start', () => {
     [1, 2, 3],
     [1, 2, 3, 4, 5, 6],
   ])
+})
+
+test('a fitted route leaves the room that is asked for at the right and the bottom', () => {
+  const { toPlace } = planeAround(loopPoints()[0])
+  const corners = [toPlace({ x: 0, y: 1000 }), toPlace({ x: 1000, y: 0 })]
+  const view = viewportFor(corners, { width: 320, height: 330 }, 36, { right: 20, bottom: 30 })
+  const near = (x, y) => ({ x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) })
+  expect(corners.map(view.toPixel)).toEqual([near(36, 36), near(264, 264)])
 })

@@ -8,7 +8,7 @@ import { ShapeLayer } from './ShapeLayer'
 
 const SIZE = { width: 320, height: 160 }
 
-/** A route as other people see it, in the feed and in the runner's own preview alike. */
+/** A route as other people see it in a group's feed. */
 export function SharedRouteMap({ shape, label }: { shape: Shape; label: string }) {
   const { t } = useTranslation()
   const frame = [styles.frame, { backgroundColor: usePalette().mapGround }]
