@@ -54,7 +54,8 @@ export async function buildServer(api: Api, { webRoot, uploadWorker }: BuiltFile
   )
 
   await guardTransport(app, api.config)
-  await app.register(compress, { encodings: ['gzip'] })
+  // A smaller reply fits in the first packets either way.
+  await app.register(compress, { encodings: ['gzip'], threshold: 4096 })
   await app.register(rateLimit, { global: false })
   await app.register(swagger, {
     transform: jsonSchemaTransform,

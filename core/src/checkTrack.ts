@@ -13,15 +13,17 @@ const isPossible = ({ lat, lon, t, accuracyM, segment }: TrackPoint) =>
   Math.abs(lat) <= 90 &&
   Math.abs(lon) <= 180 &&
   t <= LATEST_INSTANT &&
-  Math.min(t, accuracyM, segment) >= 0
+  t >= 0 &&
+  accuracyM >= 0 &&
+  segment >= 0
 
 /** The distance of rounded points, or the first rule that they break. */
 export function checkTrack(
   points: readonly TrackPoint[],
 ): { distanceM: number } | { fault: string } {
   let distanceM = 0
-  for (const [i, point] of points.entries()) {
-    const previous = points[i - 1] ?? point
+  for (let i = 0, point; (point = points[i]); i++) {
+    const previous = points[Math.max(0, i - 1)] ?? point
     if (!isPossible(point)) return { fault: `Point ${i} has an impossible place, time or segment` }
     const metres = stepM(previous, point)
     if (!isAccurate(point.accuracyM))

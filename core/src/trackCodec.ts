@@ -8,7 +8,7 @@ const FORMAT = 1
 const MOST_BYTES_A_POINT = 5 * 8
 
 const zigzag = (value: number) => (value < 0 ? -2 * value - 1 : 2 * value)
-const unzigzag = (value: number) => (value % 2 ? -(value + 1) / 2 : value / 2)
+const unzigzag = (value: number) => (value & 1 ? -(value + 1) / 2 : value / 2)
 
 export function encodeTrack(points: readonly TrackPoint[]): Uint8Array {
   const bytes = new Uint8Array(1 + points.length * MOST_BYTES_A_POINT)
@@ -55,7 +55,7 @@ export function decodeTrack(bytes: Uint8Array, most = Infinity): TrackPoint[] {
     lon += unzigzag(take())
     const flagged = take()
     accuracy += unzigzag(Math.floor(flagged / 2))
-    if (flagged % 2) segment += unzigzag(take())
+    if (flagged & 1) segment += unzigzag(take())
     points.push({
       t,
       lat: lat / STEPS_PER_DEGREE,

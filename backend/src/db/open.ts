@@ -10,6 +10,7 @@ import {
   SqliteDialect,
   type Dialect,
 } from 'kysely'
+import { LRUCache } from 'lru-cache'
 import { createPool } from 'mysql2'
 import * as firstRelease from './migrations/001-first-release'
 import * as overviewsAndHealth from './migrations/002-overviews-and-health'
@@ -35,7 +36,20 @@ function sqliteDialect(path: string): Dialect {
   // An acknowledged run must outlast a power cut, and a deleted one must not linger in the file.
   database.pragma('synchronous = FULL')
   database.pragma('secure_delete = ON')
-  return new SqliteDialect({ database })
+  // Kysely prepares every statement afresh, which costs more than running most of them.
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 200,
+    memoMethod: (text) => database.prepare(text),
+  })
+  return new SqliteDialect({
+    database: {
+      prepare: (text) => statements.memo(text),
+      close: () => database.close(),
+      get inTransaction() {
+        return database.inTransaction
+      },
+    },
+  })
 }
 
 export function mariaDbOptions(address: string) {

@@ -1,4 +1,5 @@
 import { errors, jwtVerify, SignJWT } from 'jose'
+import { webcrypto } from 'node:crypto'
 import { Refusal, type Api } from '../api'
 import { keyedHash, randomToken } from './secrets'
 
@@ -11,17 +12,29 @@ export interface Bearer {
 
 export const invalidToken = () => new Refusal('token_invalid', 'Sign in to do this')
 
-export function signAccessToken({ secret, now }: Api, { userId, sessionId }: Bearer) {
+const keys = new Map<string, Promise<webcrypto.CryptoKey>>()
+
+/** Importing a key takes longer than checking a token with it. */
+function keyOf(secret: string) {
+  const hmac = { name: 'HMAC', hash: 'SHA-256' }
+  const key =
+    keys.get(secret) ??
+    webcrypto.subtle.importKey('raw', Buffer.from(secret), hmac, false, ['sign', 'verify'])
+  keys.set(secret, key)
+  return key
+}
+
+export async function signAccessToken({ secret, now }: Api, { userId, sessionId }: Bearer) {
   return new SignJWT({ sub: userId, sid: sessionId })
     .setProtectedHeader({ alg: 'HS256' })
     .setExpirationTime(Math.floor(now() / 1000) + ACCESS_TOKEN_SECONDS)
-    .sign(Buffer.from(secret))
+    .sign(await keyOf(secret))
 }
 
 export async function readAccessToken({ secret, now }: Api, token: string): Promise<Bearer> {
   try {
     const options = { algorithms: ['HS256'], currentDate: new Date(now()) }
-    const { payload } = await jwtVerify(token, Buffer.from(secret), options)
+    const { payload } = await jwtVerify(token, await keyOf(secret), options)
     return { userId: String(payload.sub), sessionId: String(payload.sid) }
   } catch (error) {
     throw error instanceof errors.JWTExpired

@@ -4,6 +4,7 @@ import { planeAround, type Offset } from './plane'
 
 // Simplifying is quadratic at worst, so long lines are done a window at a time.
 const WINDOW = 200
+const SAMPLES_PER_VERTEX = 4
 
 function simplifyLine<T extends Offset>(line: T[], toleranceM: number): T[] {
   const kept = line.slice(0, 1)
@@ -21,13 +22,17 @@ export function simplifyLines<T extends Place>(lines: T[][], mostVertices: numbe
   const plane = planeAround(origin)
   // A line needs two vertices, so a route in very many pieces keeps an even sample of them.
   const every = Math.ceil((3 * lines.length) / mostVertices)
+  // Far more points than will be kept tell nothing more, and are most of the work.
+  const step = Math.ceil(countOf(lines) / (SAMPLES_PER_VERTEX * mostVertices))
   let flat = lines
     .filter((_, i) => i % every === 0)
     .map((line) =>
-      line.map((place) => {
-        const { x, y } = plane.toOffset(place)
-        return { x, y, place }
-      }),
+      line
+        .filter((_, i) => i % step === 0 || i === line.length - 1)
+        .map((place) => {
+          const { x, y } = plane.toOffset(place)
+          return { x, y, place }
+        }),
     )
   let toleranceM = 1
   do {
