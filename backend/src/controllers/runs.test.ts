@@ -84,6 +84,19 @@ test('the server makes a missing zone, reuses it, and drops it with its last run
   expect((await dump()).zones).toEqual([])
 })
 
+test('a deleted run leaves its zone to a run that passes through it, and lists that change', async () => {
+  const { runner, dump } = await start()
+  const passing = await runner.run()
+  const fromDoor = await runner.run({ origin: loopPoints()[300], metres: 300 })
+  const { cursor } = await runner.ok('GET /runs')
+  await runner.ok(`DELETE /runs/${fromDoor.id}`)
+  expect(await runner.ok(`GET /runs?cursor=${cursor}`)).toMatchObject({
+    runs: [{ id: passing.id, zones: [...passing.saved.zones, ...fromDoor.saved.zones] }],
+    deleted: [fromDoor.id],
+  })
+  expect(new Set((await dump()).run_changes.map(({ revision }) => revision)).size).toBe(2)
+})
+
 const withPoint = (changes) => ({
   points: loopPoints().map((point, i) => (i === 5 ? { ...point, ...changes } : point)),
 })

@@ -38,7 +38,8 @@ export function readUser(db: Db, id: string): Promise<UserRow> {
     .executeTakeFirstOrThrow(accountDeleted)
 }
 
-async function lockUser(db: Db, id: string) {
+/** It locks by raising the user's revision. */
+export async function lockUser(db: Db, id: string) {
   const { numUpdatedRows } = await db
     .updateTable('users')
     .set((eb) => ({ revision: eb('revision', '+', 1) }))

@@ -3,6 +3,7 @@ import { handOverZones } from '@relaxed/core/route/zoneHeirs'
 import type { HiddenZone } from '@relaxed/core/schemas/run'
 import { logChange } from './runChanges'
 import type { Db, RunRow } from './tables'
+import { lockUser } from './users'
 
 export const zonesIn = (run?: Pick<RunRow, 'zones'>): HiddenZone[] => JSON.parse(run?.zones ?? '[]')
 
@@ -52,11 +53,7 @@ async function handOver(db: Db, userId: string, unlisted: HiddenZone[]) {
       .execute()
     await addZoneUses(db, userId, zones.slice(had))
     // Each change needs a revision of its own, or a page of changes could end between two.
-    await db
-      .updateTable('users')
-      .set((eb) => ({ revision: eb('revision', '+', 1) }))
-      .where('id', '=', userId)
-      .execute()
+    await lockUser(db, userId)
     await logChange(db, userId, id)
   }
 }
