@@ -7,7 +7,7 @@ export type KeyValues = Pick<
 >
 
 /** The layout in docs/storage.md. A change to it raises this and adds a step to `migrations.ts`. */
-export const STORAGE_FORMAT = 2
+export const STORAGE_FORMAT = 3
 export const FORMAT_KEY = 'format'
 const UNREADABLE_PREFIX = 'unreadable:'
 

@@ -11,7 +11,7 @@ const rename = (from, to) => ({
   },
 })
 const STEPS = [rename('a', 'b'), rename('x', 'y'), { to: 1, run: (storage) => storage.empty() }]
-const MIGRATED = { format: '2', b: '1', y: '2' }
+const MIGRATED = { format: '3', b: '1', y: '2' }
 
 function oldFile(values = { format: '1', a: '1', x: '2' }) {
   const disk = { values: new Map(Object.entries(values)), writesLeft: Infinity }
@@ -52,23 +52,23 @@ test('a file that has lost its format number is migrated from the start', () => 
 })
 
 test('an unreadable value is told from a missing one, and kept until its key is removed', () => {
-  const disk = oldFile({ format: '2', b: '{"cut' })
+  const disk = oldFile({ format: '3', b: '{"cut' })
   const storage = disk.open()
   expect(['b', 'c'].map((key) => storage.lookUp(key, z.number()).status)).toEqual([
     'unreadable',
     'missing',
   ])
   storage.write('b', 1)
-  expect(disk.contents()).toEqual({ format: '2', b: '1', 'unreadable:b': '{"cut' })
+  expect(disk.contents()).toEqual({ format: '3', b: '1', 'unreadable:b': '{"cut' })
   storage.remove('b')
-  expect(disk.contents()).toEqual({ format: '2' })
+  expect(disk.contents()).toEqual({ format: '3' })
 })
 
 test('a file from a newer app opens, but is neither read nor changed', () => {
-  const disk = oldFile({ format: '3', b: '1' })
+  const disk = oldFile({ format: '4', b: '1' })
   const storage = disk.open()
   expect([storage.isFromNewerApp, storage.read('b', z.number())]).toEqual([true, undefined])
   for (const change of [() => storage.write('b', 2), () => storage.remove('b'), storage.empty])
     expect(change).toThrow('needs a newer app')
-  expect(disk.contents()).toEqual({ format: '3', b: '1' })
+  expect(disk.contents()).toEqual({ format: '4', b: '1' })
 })

@@ -23,7 +23,7 @@ test('an upgrade cut off at any write shows the same run, and finishes at the ne
   }
   const shown = upgrade(100)
   const [upgraded, writes] = [contents(b), 100 - b.phone.writesLeft]
-  expect(Object.values(upgraded).map(({ format }) => format)).toEqual(['2', '2', '2', '2'])
+  expect(Object.values(upgraded).map(({ format }) => format)).toEqual(['3', '3', '3', '3'])
   for (let done = 0; done < writes; done++) {
     expect(upgrade(done)).toEqual(shown)
     b.phone.writesLeft = undefined
