@@ -15,6 +15,11 @@ export const LIMITS = {
   membersPerGroup: 50,
   groupsPerUser: 100,
   openChallengesPerGroup: 20,
+  runsPerAccount: 20_000,
+  /** Deleted runs too, since the server keeps their ids. */
+  runIdsPerAccount: 100_000,
+  bytesPerAccount: 500 * MEGABYTE,
+  zonesPerAccount: 5000,
   minWeightKg: 20,
   maxWeightKg: 400,
 } as const

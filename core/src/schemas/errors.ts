@@ -11,6 +11,7 @@ export const ERROR_STATUS = {
   token_invalid: 401,
   token_expired: 401,
   account_deleted: 401,
+  account_full: 403,
   creator_only: 403,
   creator_cannot_leave: 403,
   host_not_allowed: 403,
