@@ -1,7 +1,7 @@
 import { editOf } from './testing/uploads'
 import { startApi } from './testing/harness'
 
-const OPEN = /^\/(health|about|auth\/)/
+const OPEN = /^\/(health|about|auth\/|groups\/preview)/
 
 async function start() {
   const server = await startApi()
@@ -14,9 +14,11 @@ async function start() {
       const path = pattern
         .replace('{id}', pattern.startsWith('/runs') ? run.id : group.group.id)
         .replace('{userId}', group.creator.id)
+        .replace('{runId}', run.id)
         .replace('{challengeId}', challenge.id)
       const body = {
         put: editOf(run.upload, { note: 'Mine now' }),
+        patch: { name: 'Mine now', creatorId: group.member.id },
         post: { ...group.draft, userId: group.creator.id },
       }[method]
       return {
@@ -34,10 +36,10 @@ async function start() {
 const withoutLocks = (tables) =>
   JSON.stringify(tables, (key, value) => (['revision', 'version'].includes(key) ? 0 : value))
 
-test('a stranger gets 401 from every route but health and sign-in', async () => {
+test('a stranger gets 401 from every route but health, sign-in and an invitation’s name', async () => {
   const { routes, call, creator } = await start()
   const guarded = routes.filter(({ pattern }) => !OPEN.test(pattern))
-  expect(guarded.length).toBeGreaterThanOrEqual(17)
+  expect(guarded.length).toBeGreaterThanOrEqual(21)
   const [, claims] = creator.tokens.accessToken.split('.')
   const unsigned = `${Buffer.from('{"alg":"none"}').toString('base64url')}.${claims}.`
   for (const { route, body } of guarded)
@@ -61,14 +63,16 @@ test("another user can neither read nor change someone's run or group", async ()
 })
 
 test("only the creator can do the creator's actions", async () => {
-  const { routes, member } = await start()
+  const { routes, member, dump } = await start()
+  const before = withoutLocks(await dump())
   const actions = routes.filter(
     ({ pattern, route }) =>
       /^\/groups\/\{id\}(?!\/hidden-members)/.test(pattern) && !route.startsWith('GET'),
   )
-  expect(actions).toHaveLength(5)
+  expect(actions).toHaveLength(9)
   for (const { route, body } of actions)
     expect([route, (await member.call(route, body)).status]).toEqual([route, 403])
+  expect(withoutLocks(await dump())).toBe(before)
 })
 
 test('a malformed body gets 400 from every route that takes one, and changes nothing', async () => {

@@ -13,6 +13,7 @@ import type { Api } from './api'
 import { contactOf } from './config'
 import * as auth from './controllers/auth'
 import * as challenges from './controllers/challenges'
+import * as creator from './controllers/creatorActions'
 import * as deletion from './controllers/deletion'
 import { showGroup } from './controllers/groupDetail'
 import * as groups from './controllers/groups'
@@ -23,8 +24,10 @@ import { listChanges } from './controllers/runChanges'
 import * as runs from './controllers/runs'
 import * as signIn from './controllers/signIn'
 import { deletionPage } from './pages/deletion'
+import { addInvitePages } from './pages/invitePages'
 import { privacyPage } from './pages/privacy'
-import { limitWrongGuesses, perNetwork } from './security/rateLimits'
+import { limitJoins, limitLookups } from './security/inviteGuesses'
+import { perNetwork } from './security/rateLimits'
 import type { UploadReader } from './uploads/uploadReader'
 
 declare module 'fastify' {
@@ -35,13 +38,15 @@ declare module 'fastify' {
 
 const id = z.uuid().toLowerCase()
 const byId = z.object({ id })
+const byChallenge = byId.extend({ challengeId: id })
+const byRun = byId.extend({ runId: id })
 const done = z.object({})
 
 const takes = <Parts extends object, Reply extends z.ZodType>(parts: Parts, reply: Reply) => ({
   schema: { ...parts, response: { 200: reply, '4xx': errorSchema } },
 })
 
-function addOpenRoutes(server: FastifyInstance, api: Api) {
+function addOpenRoutes(server: FastifyInstance, api: Api, hasWebApp: boolean) {
   const app = server.withTypeProvider<ZodTypeProvider>()
   const hidden = { schema: { hide: true } }
 
@@ -85,6 +90,14 @@ function addOpenRoutes(server: FastifyInstance, api: Api) {
       config: perNetwork,
     },
     (r) => deletion.checkDeletions(api, r.body),
+  )
+
+  const limitLookup = limitLookups(app)
+  addInvitePages(app, api, limitLookup, hasWebApp)
+  app.post(
+    '/groups/preview',
+    takes({ body: group.inviteLookupSchema }, group.invitePreviewSchema),
+    (r) => limitLookup(r, () => groups.previewInvite(api, r.body.code)),
   )
 }
 
@@ -143,21 +156,19 @@ function addSignedInRoutes(server: FastifyInstance, api: Api, readUpload: Upload
   app.post('/groups', takes({ body: group.groupDraftSchema }, group.groupDetailSchema), (r) =>
     groups.create(api, r.userId, r.body),
   )
-  const guessLimit = limitWrongGuesses(app)
-  app.post(
-    '/groups/preview',
-    { ...takes({ body: group.joinRequestSchema }, group.invitePreviewSchema), ...guessLimit },
-    (r) => groups.previewInvite(api, r.body.code),
-  )
-  app.post(
-    '/groups/join',
-    { ...takes({ body: group.joinRequestSchema }, group.groupDetailSchema), ...guessLimit },
-    (r) => groups.join(api, r.userId, r.body.code),
+  const limitJoin = limitJoins(app)
+  app.post('/groups/join', takes({ body: group.joinRequestSchema }, group.groupDetailSchema), (r) =>
+    limitJoin(r, () => groups.join(api, r.userId, r.body)),
   )
   app.get(
     '/groups/:id',
     takes({ params: byId, querystring: group.groupDetailQuerySchema }, group.groupDetailSchema),
     (r) => showGroup(api, r.userId, r.params.id, r.query.cursor),
+  )
+  app.patch(
+    '/groups/:id',
+    takes({ params: byId, body: group.groupPatchSchema }, group.groupDetailSchema),
+    (r) => creator.editGroup(api, r.userId, r.params.id, r.body),
   )
   app.delete('/groups/:id', takes({ params: byId }, done), (r) =>
     groups.remove(api, r.userId, r.params.id),
@@ -187,12 +198,28 @@ function addSignedInRoutes(server: FastifyInstance, api: Api, readUpload: Upload
   )
   app.post(
     '/groups/:id/challenges/:challengeId/end',
-    takes({ params: byId.extend({ challengeId: id }) }, group.challengeSchema),
+    takes({ params: byChallenge }, group.challengeSchema),
     (r) => challenges.end(api, r.userId, r.params.id, r.params.challengeId),
+  )
+  app.delete('/groups/:id/challenges/:challengeId', takes({ params: byChallenge }, done), (r) =>
+    creator.removeChallenge(api, r.userId, r.params.id, r.params.challengeId),
+  )
+  app.delete('/groups/:id/runs/:runId', takes({ params: byRun }, done), (r) =>
+    creator.takeOutRun(api, r.userId, r.params.id, r.params.runId),
+  )
+  app.delete(
+    '/groups/:id/runs/:runId/runner',
+    takes({ params: byRun }, group.runnerRemovalSchema),
+    (r) => creator.removeRunner(api, r.userId, r.params.id, r.params.runId),
   )
 }
 
-export async function addRoutes(app: FastifyInstance, api: Api, readUpload: UploadReader) {
-  addOpenRoutes(app, api)
+export async function addRoutes(
+  app: FastifyInstance,
+  api: Api,
+  readUpload: UploadReader,
+  hasWebApp: boolean,
+) {
+  addOpenRoutes(app, api, hasWebApp)
   await app.register(async (signedIn) => addSignedInRoutes(signedIn, api, readUpload))
 }

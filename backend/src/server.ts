@@ -6,7 +6,6 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 import { compile, type ZodType } from 'zod'
 import { notFound, Refusal, type Api } from './api'
 import { errorHandler } from './errors'
-import { addInvitePages } from './pages/invitePages'
 import { addRoutes } from './routes'
 import { jsonCounter } from './security/jsonBody'
 import { guardTransport, tlsOptions } from './security/transport'
@@ -71,8 +70,7 @@ export async function buildServer(api: Api, { webRoot, uploadWorker }: BuiltFile
       api.log({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }),
     )
 
-  await addRoutes(app, api, uploadReader(uploadWorker))
-  addInvitePages(app, api.config, Boolean(webRoot))
+  await addRoutes(app, api, uploadReader(uploadWorker), Boolean(webRoot))
   const sendPage = webRoot && (await serveWebApp(app, webRoot))
   app.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html')

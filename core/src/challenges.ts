@@ -49,6 +49,16 @@ export interface Membership {
   leftAt: number | null
 }
 
+const SLOWEST_CLOCK_MS = 15 * 60_000
+
+/**
+ * Runs are dated by the phone, so a membership starts by the phone's clock too if that is a little
+ * slow. It never overlaps an earlier one, or a run would count twice.
+ */
+export function membershipStart(now: number, phoneTime: number, lastLeftAt: number): number {
+  return Math.min(now, Math.max(phoneTime, now - SLOWEST_CLOCK_MS, lastLeftAt))
+}
+
 export interface SharedStart {
   startedAt: number
   visibility: Visibility
@@ -101,6 +111,12 @@ export function challengeState(
 
 export const isOpen = ({ state }: Pick<Challenge, 'state'>) =>
   state === 'active' || state === 'upcoming'
+
+/** For this long, a completed challenge is listed with the open ones. */
+export const DAYS_COMPLETION_IS_RECENT = 14
+
+export const isRecentlyCompleted = ({ completedOn }: Challenge, today: Day) =>
+  completedOn !== undefined && today <= addDays(completedOn, DAYS_COMPLETION_IS_RECENT)
 
 /** Which of a runner's groups would see a run once shared, and which open challenges it would add to. */
 export function sharingEffect(groups: readonly Group[], startedAt: number) {

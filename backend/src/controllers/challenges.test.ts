@@ -34,6 +34,28 @@ test('completed is final, even if the total falls', async () => {
   expect(await first()).toMatchObject({ state: 'completed', total: 0 })
 })
 
+test('a long challenge that completes after two shorter ones ended comes first, and is listed for 14 days', async () => {
+  const { member, challenge, detail, clock } = await start()
+  await challenge({ title: 'Season', metric: 'runs', target: 1 })
+  for (const endsOn of ['2025-06-04', '2025-06-03']) {
+    clock.now += 1000
+    await challenge({ title: endsOn, endsOn })
+  }
+  clock.now = Date.parse('2025-06-10T12:00:00Z')
+  await member.run()
+  clock.now += 86_400_000
+  await member.run()
+  const season = { title: 'Season', state: 'completed', completedOn: '2025-06-10' }
+  expect((await detail()).challenges).toMatchObject([
+    season,
+    { title: '2025-06-04' },
+    { title: '2025-06-03' },
+  ])
+  expect(await member.ok('GET /groups')).toMatchObject([{ challenges: [season] }])
+  clock.now += 14 * 86_400_000
+  expect(await member.ok('GET /groups')).toMatchObject([{ challenges: [] }])
+})
+
 test.each([
   ['Pacific/Kiritimati', '2025-06-09T10:00:00Z'],
   ['Pacific/Pago_Pago', '2025-06-10T11:00:00Z'],

@@ -32,6 +32,7 @@ export function create({ db, now }: Api, userId: string, groupId: string, draft:
       summedBefore: createdAt - SETTLED_AFTER_MS,
       parts: 0,
       completed: 0,
+      completedAt: null,
     }
     await addChallenge(trx, challenge)
     return presentChallenge(await countEarlierRuns(trx, challenge), createdAt)

@@ -3,7 +3,7 @@ import { distinctZones } from '@relaxed/core/route/hiddenZones'
 import { sharedShape } from '@relaxed/core/route/shape'
 import type { GroupDetail } from '@relaxed/core/schemas/group'
 import { decodeTrack } from '@relaxed/core/trackCodec'
-import { notFound, type Api } from '../api'
+import { isoOf, notFound, type Api } from '../api'
 import { closedChallenges, openChallenges } from '../db/challenges'
 import { endedMemberships, membersOf } from '../db/groups'
 import { hiddenBy } from '../db/hiddenMembers'
@@ -16,11 +16,31 @@ import { alphabetically, presentGroup } from './groupsReplies'
 
 const RUNS_PER_PAGE = 20
 
+async function readMembers(db: Db, groupId: string) {
+  return (await membersOf(db, groupId))
+    .map((member) => ({ ...member, displayName: nameOf(member), hasName: !!member.displayName }))
+    .sort(
+      (a, b) => alphabetically(a.displayName, b.displayName) || alphabetically(a.userId, b.userId),
+    )
+}
+
+type Member = Awaited<ReturnType<typeof readMembers>>[number]
+
+const namesakesAmong = (members: Member[]) =>
+  members
+    .filter(({ displayName }, i) =>
+      [members[i - 1], members[i + 1]].some(
+        (neighbour) => neighbour && !alphabetically(neighbour.displayName, displayName),
+      ),
+    )
+    .map(({ userId, joinedAt }) => ({ userId, joinedAt: isoOf(joinedAt) }))
+
 // The cursor is a run's id, not its start, because the feed gives away no time of day.
 async function readFeed(
   db: Db,
   groupId: string,
-  { members, hiddenUserIds }: Pick<GroupDetail, 'members' | 'hiddenUserIds'>,
+  members: Member[],
+  hiddenUserIds: string[],
   cursor?: string,
 ) {
   const olderThan = cursor ? await findFeedEntry(db, groupId, cursor) : undefined
@@ -35,12 +55,13 @@ async function readFeed(
   const runs = page.flatMap(({ id, userId, startedAt, timeZone, note, outline, ownZones }) => {
     const member = members.find((candidate) => candidate.userId === userId)
     if (!member || !outline) return []
+    const { displayName, hasName } = member
     // Its own zones are read with the run, so they hold even if it is deleted meanwhile.
     const shape = sharedShape(
       decodeTrack(outline),
       distinctZones([...JSON.parse(ownZones), ...(zones.get(userId) ?? [])]),
     )
-    return [{ id, displayName: member.displayName, day: dayIn(startedAt, timeZone), note, shape }]
+    return [{ id, displayName, hasName, day: dayIn(startedAt, timeZone), note, shape }]
   })
   return { runs, nextCursor: rows.length > RUNS_PER_PAGE ? (page.at(-1)?.id ?? null) : null }
 }
@@ -52,11 +73,7 @@ export async function showGroup(
   cursor?: string,
 ): Promise<GroupDetail> {
   const group = await requireMember(db, userId, groupId)
-  const members = (await membersOf(db, groupId))
-    .map((member) => ({ userId: member.userId, displayName: nameOf(member) }))
-    .sort(
-      (a, b) => alphabetically(a.displayName, b.displayName) || alphabetically(a.userId, b.userId),
-    )
+  const members = await readMembers(db, groupId)
   const at = now()
   const challenges = [
     ...(await openChallenges(db, [groupId], at)),
@@ -65,10 +82,16 @@ export async function showGroup(
   const hiddenUserIds = (await hiddenBy(db, userId)).filter((id) =>
     members.some((member) => member.userId === id),
   )
+  const feed = await readFeed(db, groupId, members, hiddenUserIds, cursor)
   return {
     ...presentGroup(group, challenges, { userId, ended: await endedMemberships(db, userId) }, at),
     members,
     hiddenUserIds,
-    ...(await readFeed(db, groupId, { members, hiddenUserIds }, cursor)),
+    namelessIds: [
+      ...members.filter(({ hasName }) => !hasName).map((member) => member.userId),
+      ...feed.runs.filter(({ hasName }) => !hasName).map(({ id }) => id),
+    ],
+    namesakes: group.creatorId === userId ? namesakesAmong(members) : [],
+    ...feed,
   }
 }

@@ -1,11 +1,12 @@
+import { membershipStart } from '@relaxed/core/challenges'
 import { INVITE_ALPHABET, INVITE_LENGTH } from '@relaxed/core/inviteCode'
 import { LIMITS } from '@relaxed/core/limits'
-import type { GroupDraft } from '@relaxed/core/schemas/group'
+import type { GroupDraft, JoinRequest } from '@relaxed/core/schemas/group'
 import { randomUUID } from 'node:crypto'
 import { notFound, Refusal, type Api } from '../api'
-import { openChallenges } from '../db/challenges'
+import { openChallenges, recentlyCompletedChallenges } from '../db/challenges'
 import * as groups from '../db/groups'
-import { shareRunsAheadOfClock } from '../db/sharing'
+import { shareRunsSinceJoining } from '../db/sharing'
 import type { Db } from '../db/tables'
 import { asUser } from '../db/users'
 import { randomText } from '../security/secrets'
@@ -27,29 +28,35 @@ async function requireInvited(db: Db, code: string) {
   return group
 }
 
-async function admitMember(db: Db, groupId: string, userId: string, now: number) {
+async function admitMember(db: Db, groupId: string, userId: string, now: number, sentAt?: string) {
   if ((await groups.groupsOf(db, userId).execute()).length >= LIMITS.groupsPerUser)
     throw new Refusal('too_many_groups', `A user is in at most ${LIMITS.groupsPerUser} groups`)
-  if (!(await groups.addMember(db, groupId, userId, now)))
+  const departures = (await groups.endedMemberships(db, userId))
+    .filter((ended) => ended.groupId === groupId)
+    .map(({ leftAt }) => leftAt)
+  const phoneTime = sentAt ? Date.parse(sentAt) : now
+  const joinedAt = membershipStart(now, phoneTime, Math.max(...departures))
+  if (!(await groups.addMember(db, groupId, userId, joinedAt)))
     throw new Refusal('group_full', `A group has at most ${LIMITS.membersPerGroup} members`)
-  await shareRunsAheadOfClock(db, userId, now)
+  await shareRunsSinceJoining(db, userId, joinedAt, now)
 }
 
 export async function list({ db, now }: Api, userId: string) {
   const rows = await groups.groupsOf(db, userId).execute()
   const at = now()
-  const open = await openChallenges(
-    db,
-    rows.map(({ id }) => id),
-    at,
-  )
+  const ids = rows.map(({ id }) => id)
+  const challenges = [
+    ...(await openChallenges(db, ids, at)),
+    ...(await recentlyCompletedChallenges(db, ids, at)),
+  ]
   const reader = { userId, ended: await groups.endedMemberships(db, userId) }
   return rows
     .sort((a, b) => alphabetically(a.name, b.name))
-    .map((group) => presentGroup(group, open, reader, at))
+    .map((group) => presentGroup(group, challenges, reader, at))
 }
 
-export async function create(api: Api, userId: string, { id = randomUUID(), name }: GroupDraft) {
+export async function create(api: Api, userId: string, draft: GroupDraft) {
+  const { id = randomUUID(), name, sentAt } = draft
   await asUser(api.db, userId, async (trx) => {
     const existing = await groups.findGroup(trx, id)
     if (existing && existing.creatorId !== userId) throw notFound('group')
@@ -63,8 +70,10 @@ export async function create(api: Api, userId: string, { id = randomUUID(), name
       createdAt,
       memberCount: 0,
       version: 0,
+      renamedAt: 0,
+      handedOverAt: 0,
     })
-    await admitMember(trx, id, userId, createdAt)
+    await admitMember(trx, id, userId, createdAt, sentAt)
   })
   return showGroup(api, userId, id)
 }
@@ -73,13 +82,13 @@ export async function previewInvite({ db }: Api, code: string) {
   return { name: (await requireInvited(db, code)).name }
 }
 
-export async function join(api: Api, userId: string, code: string) {
+export async function join(api: Api, userId: string, { code, sentAt }: JoinRequest) {
   const groupId = await asUser(api.db, userId, async (trx) => {
     await groups.lockGroups(trx, [(await requireInvited(trx, code)).id])
     // Looked up again, since the code may have been replaced while waiting for the lock.
     const { id } = await requireInvited(trx, code)
     if (!(await groups.findGroupOfMember(trx, userId, id)))
-      await admitMember(trx, id, userId, api.now())
+      await admitMember(trx, id, userId, api.now(), sentAt)
     return id
   })
   return showGroup(api, userId, groupId)
@@ -97,7 +106,7 @@ export const renewInvite = ({ db }: Api, userId: string, groupId: string) =>
 function leave({ db, now }: Api, userId: string, groupId: string) {
   return asMember(db, userId, groupId, async (trx, { creatorId }) => {
     if (creatorId === userId)
-      throw new Refusal('creator_cannot_leave', 'A creator deletes the group instead')
+      throw new Refusal('creator_cannot_leave', 'A creator hands over or deletes the group')
     await groups.endMembership(trx, groupId, userId, now())
     return {}
   })

@@ -25,9 +25,13 @@ async function everyReplyTo(role) {
   const { paths } = (await server.call('GET /openapi.json')).body
   // What takes something away comes last, so that the rest still have something to show.
   const rank = (route) =>
-    [/hidden|invite-code/, /DELETE.*members/, /DELETE \/groups\/\{id\}$/, /deletion/].findLastIndex(
-      (pattern) => pattern.test(route),
-    )
+    [
+      /hidden|invite-code/,
+      /DELETE \/groups.*(challengeId|runId)/,
+      /DELETE.*(members|runner)/,
+      /DELETE \/groups\/\{id\}$/,
+      /deletion/,
+    ].findLastIndex((pattern) => pattern.test(route))
   const routes = Object.entries(paths)
     .flatMap(([path, methods]) =>
       Object.keys(methods).map((verb) => `${verb.toUpperCase()} ${path}`),
@@ -36,7 +40,8 @@ async function everyReplyTo(role) {
   const replies = []
   for (const route of routes) {
     const call = route
-      .replace('{id}', route.includes('/runs') ? run.id : group.id)
+      .replace('{id}', route.includes(' /runs') ? run.id : group.id)
+      .replace('{runId}', run.id)
       .replace('{userId}', member.id)
       .replace('{challengeId}', challenge.id)
     const payload = { POST: body, PATCH: {}, PUT: { ...run.upload, ...body } }[route.split(' ')[0]]
@@ -83,8 +88,9 @@ describe.each(['creator', 'member'])("no route gives a group's %s", (role) => {
 
     const repliesWith = (words) =>
       replies.filter(({ text }) => text.includes(words)).map(({ route }) => route)
-    expect(repliesWith(NOTE).sort()).toEqual(['GET /groups/{id}', 'POST /groups/join'])
-    expect(repliesWith('"total":4.3')).toHaveLength(role === 'creator' ? 5 : 3)
+    const renaming = role === 'creator' ? ['PATCH /groups/{id}'] : []
+    expect(repliesWith(NOTE).sort()).toEqual(['GET /groups/{id}', ...renaming, 'POST /groups/join'])
+    expect(repliesWith('"total":4.3')).toHaveLength(role === 'creator' ? 6 : 3)
     const { challenges, runs } = replies.find(({ route }) => route === 'GET /groups/{id}').body
     expect(challenges.find(({ metric }) => metric === 'minutes').total).toBe(
       Math.round(run.upload.activeSeconds / 60),

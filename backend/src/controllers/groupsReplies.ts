@@ -1,3 +1,4 @@
+import { dayIn } from '@relaxed/core/calendar'
 import { challengeState, endedEarlyOn, roundTotal, totalOf } from '@relaxed/core/challenges'
 import type { Challenge, Group } from '@relaxed/core/schemas/group'
 import { isoOf } from '../api'
@@ -7,12 +8,13 @@ import type { ChallengeRow, GroupRow } from '../db/tables'
 export const alphabetically = new Intl.Collator('en', { sensitivity: 'accent' }).compare
 
 export function presentChallenge(challenge: ChallengeRow, now: number): Challenge {
-  const { metric, parts, target, completed } = challenge
+  const { metric, parts, target, completed, completedAt, timeZone } = challenge
   return {
     ...challenge,
     total: roundTotal(metric, totalOf(metric, parts), target),
     state: challengeState(challenge, Boolean(completed), now),
     endedOn: endedEarlyOn(challenge),
+    completedOn: completedAt === null ? undefined : dayIn(completedAt, timeZone),
   }
 }
 

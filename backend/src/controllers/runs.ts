@@ -86,7 +86,7 @@ export async function upload({ db, now, erasures }: Api, userId: string, id: str
     if (sent.route) await writeTrack(trx, run, sent.route)
     await logChange(trx, userId, id)
     await addZoneUses(trx, userId, zones.slice(zonesIn(before).length))
-    await updateFeedsAndTotals(trx, before, run)
+    await updateFeedsAndTotals(trx, before, run, now())
     return { run, before }
   })
   if (before?.visibility === 'groups' && run.visibility === 'private')

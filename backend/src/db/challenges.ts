@@ -1,6 +1,8 @@
+import { DAYS_COMPLETION_IS_RECENT } from '@relaxed/core/challenges'
 import type { ChallengeRow, Db } from './tables'
 
 const CLOSED_CHALLENGES_SHOWN = 30
+const DAY_MS = 86_400_000
 
 /** The challenges of these groups. The empty id keeps an empty list valid SQL. */
 export const challengesOf = (db: Db, groupIds: string[]) =>
@@ -22,9 +24,19 @@ export function openChallenges(db: Db, groupIds: string[], now: number) {
     .execute()
 }
 
+export function recentlyCompletedChallenges(db: Db, groupIds: string[], now: number) {
+  return challengesOf(db, groupIds)
+    .where('completedAt', '>', now - DAYS_COMPLETION_IS_RECENT * DAY_MS)
+    .orderBy('completedAt', 'desc')
+    .limit(CLOSED_CHALLENGES_SHOWN)
+    .execute()
+}
+
+/** The latest to complete or end comes first, whenever it was made. */
 export function closedChallenges(db: Db, groupId: string, now: number) {
   return challengesOf(db, [groupId])
     .where((eb) => eb('completed', '=', 1).or('closesAt', '<=', now))
+    .orderBy((eb) => eb.fn.coalesce('completedAt', 'closesAt'), 'desc')
     .orderBy('createdAt', 'desc')
     .limit(CLOSED_CHALLENGES_SHOWN)
     .execute()

@@ -61,15 +61,21 @@ async function summedParts(db: Db, challenge: ChallengeRow, userId?: string) {
   return parts ?? 0
 }
 
-async function addParts(db: Db, challenge: ChallengeRow, added: number): Promise<ChallengeRow> {
+async function addParts(
+  db: Db,
+  challenge: ChallengeRow,
+  added: number,
+  now: number,
+): Promise<ChallengeRow> {
   const parts = challenge.parts + added
   const completed = Number(isCompleted(challenge, Boolean(challenge.completed), parts))
+  const completedAt = completed > challenge.completed ? now : challenge.completedAt
   await db
     .updateTable('challenges')
-    .set({ parts, completed })
+    .set({ parts, completed, completedAt })
     .where('id', '=', challenge.id)
     .execute()
-  return { ...challenge, parts, completed }
+  return { ...challenge, parts, completed, completedAt }
 }
 
 async function subtractParts(db: Db, challengeId: string, parts: number) {
@@ -122,7 +128,13 @@ export async function withdrawUser(db: Db, userId: string, stays: Stay[]) {
 }
 
 /** Adds a run to each challenge that it counts toward, and to those in `alreadyCountedIn`. */
-export async function countRun(db: Db, run: CountedRun, stays: Stay[], alreadyCountedIn: string[]) {
+export async function countRun(
+  db: Db,
+  run: CountedRun,
+  stays: Stay[],
+  alreadyCountedIn: string[],
+  now: number,
+) {
   for (const challenge of await challengesCounting(db, run, stays, alreadyCountedIn)) {
     const parts = partsContributed(challenge.metric, run)
     if (run.startedAt >= challenge.summedBefore)
@@ -130,13 +142,13 @@ export async function countRun(db: Db, run: CountedRun, stays: Stay[], alreadyCo
         .insertInto('contributions')
         .values({ challengeId: challenge.id, runId: run.id, userId: run.userId, parts })
         .execute()
-    await addParts(db, challenge, parts)
+    await addParts(db, challenge, parts, now)
   }
 }
 
 /** Gives a new challenge the runs that were shared inside its dates before it was made. */
 export async function countEarlierRuns(db: Db, challenge: ChallengeRow): Promise<ChallengeRow> {
-  const { id, metric, summedBefore, closesAt } = challenge
+  const { id, metric, summedBefore, closesAt, createdAt } = challenge
   const recent = runsCounting(db, challenge, summedBefore, closesAt)
   await db
     .insertInto('contributions')
@@ -155,5 +167,5 @@ export async function countEarlierRuns(db: Db, challenge: ChallengeRow): Promise
     .select((eb) => eb.fn.sum<number | null>('parts').as('parts'))
     .where('challengeId', '=', id)
     .executeTakeFirstOrThrow()
-  return addParts(db, challenge, (parts ?? 0) + (await summedParts(db, challenge)))
+  return addParts(db, challenge, (parts ?? 0) + (await summedParts(db, challenge)), createdAt)
 }

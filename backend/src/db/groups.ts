@@ -68,7 +68,7 @@ export function membersOf(db: Db, groupId: string) {
   return db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['userId', 'displayName'])
+    .select(['userId', 'displayName', 'joinedAt'])
     .where('groupId', '=', groupId)
     .where('leftAt', 'is', null)
     .execute()
@@ -89,14 +89,14 @@ const changeMemberCount = (db: Db, groupId: string, change: number) =>
     .where('id', '=', groupId)
 
 /** False if the group is full. Only a conditional update holds that line on every database. */
-export async function addMember(db: Db, groupId: string, userId: string, now: number) {
+export async function addMember(db: Db, groupId: string, userId: string, joinedAt: number) {
   const { numUpdatedRows } = await changeMemberCount(db, groupId, 1)
     .where('memberCount', '<', LIMITS.membersPerGroup)
     .executeTakeFirstOrThrow()
   if (!numUpdatedRows) return false
   await db
     .insertInto('memberships')
-    .values({ id: randomUUID(), groupId, userId, joinedAt: now, leftAt: null })
+    .values({ id: randomUUID(), groupId, userId, joinedAt, leftAt: null })
     .execute()
   return true
 }

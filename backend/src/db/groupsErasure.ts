@@ -11,7 +11,7 @@ const PAUSE_MS = 2
 export async function eraseSomeOfGroup(db: Db, groupId: string): Promise<boolean> {
   let room = ROWS_PER_BATCH
   async function erase(
-    table: 'feed_entries' | 'contributions',
+    table: 'feed_entries' | 'feed_removals' | 'contributions',
     column: 'groupId' | 'challengeId',
     id: string,
   ) {
@@ -29,6 +29,7 @@ export async function eraseSomeOfGroup(db: Db, groupId: string): Promise<boolean
   }
 
   if (!(await erase('feed_entries', 'groupId', groupId))) return false
+  if (!(await erase('feed_removals', 'groupId', groupId))) return false
   const challenges = db.selectFrom('challenges').select('id').where('groupId', '=', groupId)
   for (const { id } of await challenges.execute()) {
     if (!(await erase('contributions', 'challengeId', id))) return false

@@ -17,6 +17,7 @@ import * as overviewsAndHealth from './migrations/002-overviews-and-health'
 import * as accounts from './migrations/003-accounts'
 import * as groups from './migrations/004-groups'
 import * as editCounts from './migrations/005-edit-counts'
+import * as leadingAGroup from './migrations/007-leading-a-group'
 import type { Db, Tables } from './tables'
 
 const MIGRATIONS = {
@@ -25,6 +26,7 @@ const MIGRATIONS = {
   '003-accounts': accounts,
   '004-groups': groups,
   '005-edit-counts': editCounts,
+  '007-leading-a-group': leadingAGroup,
 }
 
 /** The whole process stands still while SQLite waits for another program's lock. */

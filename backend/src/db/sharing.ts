@@ -1,5 +1,6 @@
 import { isSharedDuring } from '@relaxed/core/challenges'
 import { countRun, withdrawRun, withdrawUser, type CountedRun } from './contributions'
+import { feedsWithout } from './creatorActions'
 import { endMembership, groupsOf, lockGroupsOfUser, removeGroup } from './groups'
 import { removeHidingsOf } from './hiddenMembers'
 import type { Db } from './tables'
@@ -9,6 +10,7 @@ export async function updateFeedsAndTotals(
   db: Db,
   before: CountedRun | undefined,
   after: CountedRun | undefined,
+  now = Date.now(),
 ) {
   const [was, is] = [before, after].map((run) => (run?.visibility === 'groups' ? run : undefined))
   const userId = (was ?? is)?.userId
@@ -20,22 +22,26 @@ export async function updateFeedsAndTotals(
   if (!is) return
 
   // Leaving, or an early end, takes back nothing that was counted.
-  await countRun(db, is, memberships, was?.startedAt === is.startedAt ? countedIn : [])
-  const entries = memberships
+  await countRun(db, is, memberships, was?.startedAt === is.startedAt ? countedIn : [], now)
+  const groupIds = memberships
     .filter((membership) => membership.leftAt === null && isSharedDuring(is, membership))
-    .map(({ groupId }) => ({ groupId, runId: is.id, userId, startedAt: is.startedAt }))
+    .map(({ groupId }) => groupId)
+  const takenOutOf = await feedsWithout(db, is.id, groupIds)
+  const entries = groupIds
+    .filter((groupId) => !takenOutOf.includes(groupId))
+    .map((groupId) => ({ groupId, runId: is.id, userId, startedAt: is.startedAt }))
   if (entries.length) await db.insertInto('feed_entries').values(entries).execute()
 }
 
-/** For a new member, whose phone may be ahead and have sent a run that starts after this moment. */
-export async function shareRunsAheadOfClock(db: Db, userId: string, now: number) {
+/** For a new member, whose phone may be ahead and have sent a run that starts after they join. */
+export async function shareRunsSinceJoining(db: Db, userId: string, joinedAt: number, now: number) {
   const runs = await db
     .selectFrom('runs')
     .selectAll()
     .where((eb) => eb.and({ userId, visibility: 'groups' }))
-    .where('startedAt', '>=', now)
+    .where('startedAt', '>=', joinedAt)
     .execute()
-  for (const run of runs) await updateFeedsAndTotals(db, run, run)
+  for (const run of runs) await updateFeedsAndTotals(db, run, run, now)
 }
 
 /** For a deleted account: its runs leave every total and feed, and the groups it created go. */

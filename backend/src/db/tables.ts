@@ -57,6 +57,9 @@ export interface GroupRow {
   memberCount: number
   /** Raising it is how a transaction locks the group. */
   version: number
+  /** When `name` and `creatorId` last changed, or 0. A change dated earlier is ignored. */
+  renamedAt: number
+  handedOverAt: number
 }
 
 export interface ChallengeRow extends ChallengeDraft, Period {
@@ -66,6 +69,8 @@ export interface ChallengeRow extends ChallengeDraft, Period {
   /** The sum of its contributions, kept up to date so that reading it costs nothing. */
   parts: number
   completed: number
+  /** Null until then, and for a challenge that was completed before 1.2.0. */
+  completedAt: number | null
   /** Runs that started before this are in `parts` without a row in `contributions`. */
   summedBefore: number
 }
@@ -105,6 +110,8 @@ export interface Tables {
   challenges: ChallengeRow
   contributions: { challengeId: string; runId: string; userId: string; parts: number }
   feed_entries: { groupId: string; runId: string; userId: string; startedAt: number }
+  /** Runs that the creator took out of a feed. They stay out, however often they are shared. */
+  feed_removals: { groupId: string; runId: string }
   /** `userId` has chosen not to see the runs of `memberId`, in any group. */
   hidden_members: { userId: string; memberId: string }
 }

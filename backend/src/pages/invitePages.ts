@@ -1,19 +1,43 @@
-import type { FastifyInstance } from 'fastify'
+import { looksLikeInviteCode, readInviteCode } from '@relaxed/core/inviteCode'
+import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { chooseLanguage } from '../../../frontend/src/locales/languages'
-import type { Config } from '../config'
+import type { Api } from '../api'
+import { previewInvite } from '../controllers/groups'
+import { isWrongCode, type GuessLimit } from '../security/inviteGuesses'
 import { androidAppLinks, appleAppLinks } from './appLinks'
-import { joinPage } from './join'
+import { joinPage, type Invitation } from './join'
 
 /** What an invite link needs of the server, with or without the app on the phone. */
-export function addInvitePages(app: FastifyInstance, config: Config, hasWebApp: boolean) {
+export function addInvitePages(
+  app: FastifyInstance,
+  api: Api,
+  limit: GuessLimit,
+  hasWebApp: boolean,
+) {
+  const { config } = api
+
+  async function lookUp(request: FastifyRequest, code: string): Promise<Invitation> {
+    if (!looksLikeInviteCode(code)) return { problem: 'incomplete' }
+    try {
+      return { code, ...(await limit(request, () => previewInvite(api, code))) }
+    } catch (error) {
+      // Past the limit, or without the database, the code may still be good.
+      return isWrongCode(error) ? { problem: 'old' } : { code }
+    }
+  }
+
   const hidden = { schema: { hide: true } }
   app.get('/.well-known/apple-app-site-association', hidden, async () => appleAppLinks(config))
   app.get('/.well-known/assetlinks.json', hidden, async () => androidAppLinks(config))
-  app.get<{ Params: { '*': string } }>('/join/*', hidden, ({ params, headers }, reply) => {
+  // Always 200, since chat apps draw no preview of an error.
+  app.get<{ Params: { '*': string } }>('/join/*', hidden, async (request, reply) => {
+    const { params, headers } = request
+    const invitation = await lookUp(request, readInviteCode(`/join/${params['*']}`))
     const language = chooseLanguage(headers['accept-language']?.split(',') ?? [])
+    const userAgent = headers['user-agent'] ?? ''
     return reply
       .type('text/html')
       .headers({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex' })
-      .send(joinPage(config, { link: `/join/${params['*']}`, language, hasWebApp }))
+      .send(joinPage(config, invitation, { language, userAgent, hasWebApp }))
   })
 }

@@ -1,36 +1,61 @@
-import { looksLikeInviteCode, readInviteCode } from '@relaxed/core/inviteCode'
 import { TEXTS, type Language } from '../../../frontend/src/locales/languages'
 import type { Config } from '../config'
+import { invitationPicture } from './invitationPicture'
 import { html, page } from './page'
 
+/** Without a name, the code could not be looked up. */
+export type Invitation = { code: string; name?: string } | { problem: 'incomplete' | 'old' }
+
 interface Visit {
-  link: string
   language: Language
+  userAgent: string
   hasWebApp: boolean
 }
 
-/** Never looks the code up, so the page tells nobody whether it is valid. */
-export function joinPage(config: Config, { link, language, hasWebApp }: Visit) {
-  const { invited: title, page: words } = TEXTS[language].app.groups
-  const code = readInviteCode(link)
-  const button = (href: string | false | undefined, label: string) =>
-    href && html`<a class="button" href="${href}">${label}</a>`
-  const stores = [
-    button(config.APP_STORE_URL, words.appStore),
-    button(config.PLAY_STORE_URL, words.playStore),
-  ]
-  const ways = looksLikeInviteCode(code)
-    ? html`<a class="button main" href="relaxedrunning://join/${code}">${words.open}</a>
-        ${stores} ${button(hasWebApp && `/join?code=${code}`, words.web)}
+/** Best first for someone without the app, since an installed one opens the link by itself. */
+function waysToJoin(config: Config, code: string, { language, userAgent, hasWebApp }: Visit) {
+  const words = TEXTS[language].app.groups.page
+  const apple = { href: config.APP_STORE_URL, label: words.appStore }
+  const google = { href: config.PLAY_STORE_URL, label: words.playStore }
+  const web = { href: hasWebApp && `/join?code=${code}`, label: words.web }
+  const app = { href: `relaxedrunning://join/${code}`, label: words.open }
+  if (/iPhone|iPad/.test(userAgent)) return [apple, web, app]
+  return /Android/.test(userAgent) ? [google, web, app] : [web, apple, google, app]
+}
+
+export function joinPage(config: Config, invitation: Invitation, visit: Visit) {
+  const { language } = visit
+  const { invited, join, invitationProblem, page: words } = TEXTS[language].app.groups
+  const show = (title: string, description: string, rest?: ReturnType<typeof html>) =>
+    page(
+      language,
+      title,
+      html`<section class="card">
+          ${rest && invitationPicture}
+          <h1>${title}</h1>
+          <p>${description}</p>
+        </section>
+        ${rest}`,
+      description,
+    )
+
+  if ('problem' in invitation) {
+    const { title, body } = invitationProblem[invitation.problem]
+    return show(title, body)
+  }
+  const { code, name } = invitation
+  const buttons = waysToJoin(config, code, visit)
+    .filter(({ href }) => href)
+    .map(
+      ({ href, label }, i) => html`<a class="button ${!i && 'main'}" href="${href}">${label}</a>`,
+    )
+  return show(
+    name ? join.invitedTo.replace('{{name}}', () => name) : invited,
+    words.about,
+    html`${buttons}
+      <section class="card">
         <p>${words.code}</p>
-        <p class="code">${code}</p>`
-    : html`<p>${words.incomplete}</p>
-        ${stores}`
-  return page(
-    language,
-    title,
-    html`<h1>${title}</h1>
-      <p>${words.about}</p>
-      ${ways}`,
+        <p class="code">${code}</p>
+      </section>`,
   )
 }

@@ -17,8 +17,18 @@ function render(part: Part): string {
 export const html = (strings: TemplateStringsArray, ...parts: Part[]) =>
   new Markup(String.raw({ raw: strings }, ...parts.map(render)))
 
-/** A whole page, for someone who may not have the app. */
-export function page(language: string, title: string, body: Part): string {
+const MARK = html`<svg viewBox="0 0 100 100" fill="none" stroke="#fff" aria-hidden="true">
+  <path
+    d="M37 72H58a9.5 9.5 0 0 0 0-19H42a9.5 9.5 0 0 1 0-19h8"
+    stroke-width="7"
+    stroke-linecap="round"
+  />
+  <circle cx="28" cy="72" r="5.5" stroke-width="4.5" />
+  <circle cx="68" cy="32" r="10" fill="#ffa500" stroke="none" />
+</svg>`
+
+/** A whole page, for someone who may not have the app. A chat shows its title and description. */
+export function page(language: string, title: string, body: Part, description?: string): string {
   return html`<!doctype html>
     <html lang="${language}">
       <meta charset="utf-8" />
@@ -26,35 +36,77 @@ export function page(language: string, title: string, body: Part): string {
       <meta name="color-scheme" content="light dark" />
       <link rel="icon" href="data:," />
       <title>${title} · Relaxed Running</title>
+      <meta property="og:site_name" content="Relaxed Running" />
+      <meta property="og:title" content="${title}" />
+      ${description && html`<meta property="og:description" content="${description}" />`}
       <style>
         :root {
           --green: #008000;
           --ground: #f9f9f9;
+          --header: #008000;
+          --card: #ffffff;
+          --sky: #e1f1f7;
+          --far-hill: #c5e3bd;
+          --near-hill: #8cc883;
+          --path: #fffaf0;
         }
         @media (prefers-color-scheme: dark) {
           :root {
             --green: #4caf50;
             --ground: #121212;
+            --header: #1b5e20;
+            --card: #1e201e;
+            --sky: #1f333b;
+            --far-hill: #2b4a30;
+            --near-hill: #38663c;
+            --path: #8fa98a;
           }
         }
         body {
+          margin: 0;
           font:
             1.1rem/1.5 system-ui,
             sans-serif;
           background: var(--ground);
           overflow-wrap: anywhere;
         }
+        header {
+          display: flex;
+          align-items: center;
+          padding: 0.25rem max(0.5rem, 50% - 18.5rem);
+          background: var(--header);
+          color: #fff;
+          font-weight: 700;
+        }
+        header svg {
+          flex: none;
+          width: 3rem;
+        }
         main {
           max-width: 36rem;
-          margin: 2rem auto;
+          margin: 1rem auto 2rem;
           padding: 0 1rem;
         }
         h1 {
-          font-size: min(1.8rem, 11vw);
+          font-size: min(1.6rem, 9vw);
           line-height: 1.2;
         }
         a {
           color: var(--green);
+        }
+        .card {
+          margin: 1rem 0;
+          padding: 0 1rem;
+          overflow: hidden;
+          border-radius: 14px;
+          background: var(--card);
+          box-shadow: 0 2px 10px rgba(20, 40, 20, 0.09);
+          text-align: center;
+        }
+        .picture {
+          display: block;
+          width: calc(100% + 2rem);
+          margin: 0 -1rem;
         }
         .button {
           display: block;
@@ -71,13 +123,14 @@ export function page(language: string, title: string, body: Part): string {
           color: var(--ground);
         }
         .code {
-          font-size: 2rem;
+          margin-top: 0;
+          font-size: min(2rem, 10vw);
           font-weight: 700;
           letter-spacing: 0.15em;
-          text-align: center;
           user-select: all;
         }
       </style>
+      <header>${MARK} Relaxed Running</header>
       <main>${body}</main>
     </html>`.text
 }

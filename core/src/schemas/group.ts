@@ -12,14 +12,26 @@ const idSchema = z.uuid().toLowerCase()
 /** Chosen by the sender, so that a create repeated after a lost reply makes only one. */
 const draftId = idSchema.optional()
 
-export const groupDraftSchema = z.object({ id: draftId, name: visibleText(LIMITS.groupName) })
+/** The time on the joiner's phone, which is the clock that their runs will be dated by. */
+const sentAt = instantSchema.optional()
+
+export const groupNameSchema = visibleText(LIMITS.groupName)
+
+export const groupDraftSchema = z.object({ id: draftId, name: groupNameSchema, sentAt })
 export type GroupDraft = z.infer<typeof groupDraftSchema>
 
-export const joinRequestSchema = z.object({ code: z.string().max(300).overwrite(readInviteCode) })
+export const groupPatchSchema = z.object({ name: groupNameSchema, creatorId: idSchema }).partial()
+export type GroupPatch = z.infer<typeof groupPatchSchema>
+
+export const inviteLookupSchema = z.object({ code: z.string().max(300).overwrite(readInviteCode) })
+export const joinRequestSchema = inviteLookupSchema.extend({ sentAt })
+export type JoinRequest = z.infer<typeof joinRequestSchema>
 export const inviteSchema = z.object({ inviteCode: z.string() })
 export const invitePreviewSchema = z.object({ name: z.string() })
 /** Removing a member gives the code that replaced the old one. Leaving gives nothing. */
 export const removalSchema = inviteSchema.partial()
+/** Removing a run's runner also says who that was. */
+export const runnerRemovalSchema = removalSchema.extend({ userId: idSchema })
 
 export const hiddenMemberSchema = z.object({ userId: idSchema })
 /** The feed does not say whose a run is, so its runner can be named by the run. */
@@ -58,6 +70,8 @@ export const challengeSchema = challengeFields.extend({
   state: z.enum(['upcoming', 'active', 'completed', 'ended']),
   /** Only if the creator ended it early. */
   endedOn: daySchema.optional(),
+  /** Missing for one that was completed before 1.2.0, when the day was not kept. */
+  completedOn: daySchema.optional(),
 })
 export type Challenge = z.infer<typeof challengeSchema>
 
@@ -73,7 +87,7 @@ export const groupSchema = z.object({
     .array(z.object({ joinedAt: instantSchema, leftAt: instantSchema }))
     .default([]),
   memberCount: z.int(),
-  /** A list of groups holds only the open ones. */
+  /** A list of groups holds only those that are open or were completed lately. */
   challenges: z.array(challengeSchema),
   /** Only the creator gets this. */
   inviteCode: z.string().optional(),
@@ -100,6 +114,10 @@ export const groupDetailSchema = groupSchema.extend({
   members: z.array(z.object({ userId: z.uuid(), displayName: z.string() })),
   /** The members whose runs the reader has hidden. */
   hiddenUserIds: z.array(z.uuid()),
+  /** Members, and runs of theirs, whose `displayName` is a stand-in for the app to translate. */
+  namelessIds: z.array(z.uuid()).default([]),
+  /** For the creator alone: the members who share a name, so that they can be told apart. */
+  namesakes: z.array(z.object({ userId: z.uuid(), joinedAt: instantSchema })).default([]),
   runs: z.array(sharedRunSchema),
   /** Pass it as `cursor` for older runs. */
   nextCursor: z.string().nullable(),

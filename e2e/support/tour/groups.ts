@@ -7,7 +7,7 @@ export async function visitGroups({ phone, words, server, at, arrive, back }: Vi
   const host = await server.account(undefined, 'Park host')
   const { code } = await makeGroup(server, host, { others: 3, runs: 1 })
   await page.goto(`/join/${code}`)
-  await arrive('invite-page', groups.invited)
+  await arrive('invite-page', 'Sunday strollers')
   await page.getByRole('link', { name: groups.page.web }).click()
   await arrive('join', 'Sunday strollers')
   await tap(groups.join.action)

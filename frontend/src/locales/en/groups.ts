@@ -26,12 +26,18 @@ export const groups = {
     notAnInvite: 'That QR code is not an invitation.',
   },
   yourName: { label: 'Your name', hint: 'What the group will call you. A first name is plenty.' },
+  invitationProblem: {
+    old: { title: 'This invitation is old', body: 'Ask the person who invited you for a new one.' },
+    incomplete: {
+      title: 'This link is incomplete',
+      body: 'Ask the person who invited you to send it again.',
+    },
+  },
   page: {
     about: 'Relaxed Running is for running together, never against each other.',
-    open: 'Open the app',
+    open: 'I already have the app',
     web: 'Continue in this browser',
-    code: 'Or open Groups in the app, choose “Join a group” and type this code:',
-    incomplete: 'This link is incomplete. Ask the person who invited you for the code.',
+    code: 'Once you have the app, open Groups, choose “Join a group” and type this code:',
     appStore: 'Get it on the App Store',
     playStore: 'Get it on Google Play',
   },

@@ -27,12 +27,18 @@ export const groups = {
     notAnInvite: 'Ese código QR no es una invitación.',
   },
   yourName: { label: 'Tu nombre', hint: 'Así te verá el grupo. Basta con el nombre de pila.' },
+  invitationProblem: {
+    old: { title: 'Esta invitación es antigua', body: 'Pide una nueva a quien te invitó.' },
+    incomplete: {
+      title: 'Este enlace está incompleto',
+      body: 'Pide a quien te invitó que lo envíe otra vez.',
+    },
+  },
   page: {
     about: 'Relaxed Running es para correr en compañía, nunca en contra.',
-    open: 'Abrir la app',
+    open: 'Ya tengo la app',
     web: 'Seguir en este navegador',
-    code: 'O abre Grupos en la app, elige «Unirse a un grupo» y escribe este código:',
-    incomplete: 'Este enlace está incompleto. Pide el código a quien te invitó.',
+    code: 'Cuando tengas la app, abre Grupos, elige «Unirse a un grupo» y escribe este código:',
     appStore: 'Descargar en App Store',
     playStore: 'Descargar en Google Play',
   },
