@@ -9,7 +9,10 @@ export const SchedulableTriggerInputTypes = { DATE: 'date' }
 
 export const setNotificationHandler = (handler) =>
   void (phone.process.notificationHandler = handler)
-export const setNotificationChannelAsync = async (id) => void phone.channels.add(id)
+/** A channel keeps the settings that it was made with. */
+export const setNotificationChannelAsync = async (id, settings) =>
+  void phone.channels.set(id, phone.channels.get(id) ?? settings)
+export const deleteNotificationChannelAsync = async (id) => void phone.channels.delete(id)
 export const getPermissionsAsync = async () => permissionOf(phone, 'notifications')
 
 export async function requestPermissionsAsync() {
@@ -29,8 +32,11 @@ export async function scheduleNotificationAsync({ identifier, content, trigger }
   const listed =
     phone.appState !== 'active' ||
     (await phone.process.notificationHandler?.handleNotification())?.shouldShowList
-  if (listed && phone.permissions.notifications === 'granted')
-    phone.presented.set(identifier, content)
+  if (!listed || phone.permissions.notifications !== 'granted') return identifier
+  phone.presented.set(identifier, content)
+  // ExpoNotificationBuilder.kt silences one that has neither a sound nor a pattern.
+  if (content.vibrate && phone.channels.get(trigger?.channelId)?.enableVibrate)
+    phone.notificationVibrations++
   return identifier
 }
 

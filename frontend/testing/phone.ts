@@ -45,11 +45,14 @@ export function newPhone(os = 'ios') {
     hasPedometer: true,
     scheduled: new Map(),
     presented: new Map(),
-    channels: new Set(),
+    channels: new Map(),
+    notificationVibrations: 0,
     haptics: [],
     opened: [],
     shared: [],
     pickedFile: null,
+    /** Where Android's picked files come from. */
+    provider: { streams: false, knowsSize: true },
     crashOptions: null,
 
     /** What the running process has registered. It dies with the process. */
@@ -65,6 +68,7 @@ export const newProcess = () => ({
   links: new Set(),
   deferredFixes: [],
   splashShowing: true,
+  screenKeptOn: false,
   notificationHandler: null,
 })
 
@@ -72,6 +76,12 @@ export const newProcess = () => ({
 export const currentPhone = () => globalThis.fakePhone
 
 export const switchToPhone = (phone) => (globalThis.fakePhone = phone)
+
+export function endCall() {
+  const phone = currentPhone()
+  phone.inCall = false
+  phone.process.afterCall?.()
+}
 
 export function listen(listeners, listener) {
   listeners.add(listener)

@@ -1,10 +1,16 @@
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 import { i18n } from '../locales/i18n'
+import { PULSE_MS } from './vibration'
 
-export const CHANNELS = { daily: 'daily-message', reminder: 'resume-reminder' }
+export const CHANNELS = { daily: 'daily-message', reminder: 'run-reminders' }
 
-/** Both are silent. The reminder's one vibration is made by the app, so that iOS has it too. */
+/** Android keeps a channel's first settings, and this one, of 1.1.0, does not vibrate. */
+const FORMER_REMINDER_CHANNEL = 'resume-reminder'
+
+export const REMINDER_PULSE = [0, PULSE_MS]
+
+/** None makes a sound. The reminders' vibrates, as battery saving drops the app's own pulse. */
 export async function createChannels() {
   if (Platform.OS !== 'android') return
   const quiet = {
@@ -19,5 +25,8 @@ export async function createChannels() {
   await Notifications.setNotificationChannelAsync(CHANNELS.reminder, {
     ...quiet,
     name: i18n.t('recording.reminder.channel'),
+    enableVibrate: true,
+    vibrationPattern: REMINDER_PULSE,
   })
+  await Notifications.deleteNotificationChannelAsync(FORMER_REMINDER_CHANNEL)
 }

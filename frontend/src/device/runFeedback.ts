@@ -1,8 +1,9 @@
 import * as Haptics from 'expo-haptics'
 import * as Notifications from 'expo-notifications'
-import { Platform, Vibration } from 'react-native'
+import { Platform } from 'react-native'
 import { i18n } from '../locales/i18n'
-import { CHANNELS, createChannels } from './notificationChannels'
+import { CHANNELS, createChannels, REMINDER_PULSE } from './notificationChannels'
+import { vibrate } from './vibration'
 
 const RUNNING = 'run-in-progress'
 const REMINDER = 'run-reminder'
@@ -31,6 +32,8 @@ const post = (identifier: string, text: 'notification' | `reminder.${'resume' | 
       title: i18n.t(`recording.${text}.title`),
       body: i18n.t(`recording.${text}.body`),
       sound: false,
+      // Without a pattern of its own, Android posts it silently whatever the channel says.
+      vibrate: REMINDER_PULSE,
     },
     trigger: Platform.OS === 'android' ? { channelId: CHANNELS.reminder } : null,
   })
@@ -44,7 +47,7 @@ export const dismissRunNotification = () => quietly(Notifications.dismissNotific
 
 /** One vibration, and a notification that replaces any earlier reminder. */
 export function showReminder(reminder: 'resume' | 'stillOut') {
-  Vibration.vibrate()
+  vibrate(1)
   return quietly(createChannels().then(() => post(REMINDER, `reminder.${reminder}`)))
 }
 

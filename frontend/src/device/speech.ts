@@ -1,9 +1,13 @@
 import * as Speech from 'expo-speech'
 import { i18n } from '../locales/i18n'
+import { monotonicNow } from './clock'
+import { onForeground } from './foreground'
 import { lowerOtherAudio, restoreOtherAudio } from './speechSession'
 
 /** A voice that is interrupted or missing may never report that it has ended. */
 const LONGEST_LINE_MS = 10_000
+
+const RELEASE_EVERY_MS = 5000
 
 /** Counts lines and stops, so that one which was overtaken leaves the audio to its successor. */
 let latest = 0
@@ -53,4 +57,19 @@ export function stopSpeaking() {
   if (!isSpeaking) return
   latest++
   void release()
+}
+
+/**
+ * When a phone call ends, expo-audio takes the audio again for a line that fell in it, and keeps
+ * it. Nothing tells of that, so once a line has been said, the audio is released over and over.
+ */
+export function keepAudioReleased(onTick: (listener: () => void) => unknown) {
+  let releasedAt = -Infinity
+  function releaseIfIdle() {
+    if (!latest || isSpeaking) return
+    releasedAt = monotonicNow()
+    restoreOtherAudio().catch(() => {})
+  }
+  onTick(() => monotonicNow() - releasedAt >= RELEASE_EVERY_MS && releaseIfIdle())
+  onForeground(releaseIfIdle)
 }

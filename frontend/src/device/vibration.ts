@@ -1,8 +1,10 @@
 import { Platform, Vibration } from 'react-native'
 
 /** The only length that iOS has. */
-const PULSE_MS = 400
+export const PULSE_MS = 400
 const GAP_MS = 300
+/** Android takes a pattern of a second or less for touch feedback, which the runner may have off. */
+const CLOSING_SILENCE_MS = 700
 
 export function vibrate(pulses: number) {
   const afterFirst = (step: number[]) => Array.from({ length: pulses - 1 }, () => step).flat()
@@ -11,7 +13,7 @@ export function vibrate(pulses: number) {
   Vibration.vibrate(
     Platform.select({
       ios: [0, ...afterFirst([PULSE_MS + GAP_MS])],
-      android: [0, ...onAndOff],
+      android: [0, ...onAndOff, CLOSING_SILENCE_MS],
       default: onAndOff,
     }),
   )

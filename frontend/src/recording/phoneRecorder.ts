@@ -8,6 +8,7 @@ import {
 } from '../device/locationUpdates'
 import { newId } from '../device/random'
 import { dismissRunNotification, showRunNotification } from '../device/runFeedback'
+import { keepAudioReleased } from '../device/speech'
 import { liveRunStorage } from '../storage/files'
 import { journalOn } from '../storage/journal'
 import { connectCues, whenCueEnds } from './cuePlayer'
@@ -37,4 +38,5 @@ export function registerRecorder() {
   deliverFixesTo((fixes) => Promise.all([phoneRecorder().addFixes(fixes), whenCueEnds()]))
   superviseRun(phoneRecorder())
   connectCues(phoneRecorder())
+  keepAudioReleased(phoneRecorder().subscribe)
 }
