@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { Children, createElement, useImperativeHandle, useState } from 'react'
 import { currentPhone } from '../testing/phone'
 
@@ -34,7 +35,24 @@ function countRedraws(map, children) {
   }
 }
 
+/**
+ * Android detaches a covered screen. On its return the map adds each line that it had then, from
+ * the options of that line's first add (MapView.java, MapPolyline.java).
+ */
+function afterCovering(map, children, isCovered) {
+  if (isCovered) map.wasCovered = true
+  if (map.wasCovered) return [...map.firstAdded.values()]
+  map.firstAdded = new Map(
+    children.map((child) => [
+      child.key,
+      (child.type === Polyline && map.firstAdded.get(child.key)) || child,
+    ]),
+  )
+  return children
+}
+
 const newMap = () => ({
+  firstAdded: new Map(),
   keys: [],
   features: [],
   drawn: new Set(),
@@ -55,6 +73,8 @@ export default function MapView({ ref, children, ...props }) {
     all.map(({ key }) => key),
   )
   countRedraws(map, all)
-  const shown = all.filter(({ key }) => phone.os === 'ios' || map.drawn.has(key))
+  const isCovered = !useIsFocused()
+  const drawn = all.filter(({ key }) => map.drawn.has(key))
+  const shown = phone.os === 'ios' ? all : afterCovering(map, drawn, isCovered)
   return createElement('MapView', { ...props, native: map }, shown)
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { metresPerDegree } from '@relaxed/core/ellipsoid'
 import type { Viewport } from '@relaxed/core/route/viewport'
 import type { Place } from '@relaxed/core/track'
@@ -120,9 +121,11 @@ function LoadingMap({ drawing, viewport, visible, movable, onReadyChange, onPres
 
 /** The phone's own map. It loads unseen, over the grid, and says when it has something to show. */
 export function TileMap(props: Props) {
-  // Android crashes without a key, and across longitude 180 a map may join the line the long way.
+  const isUncovered = useIsFocused()
+  // Android crashes without a key, and brings a covered map back with the lines that it began with.
+  // Across longitude 180 a map may join the line the long way.
   const possible =
-    (Platform.OS === 'ios' || buildSettings().hasAndroidMapsKey) &&
+    (Platform.OS === 'ios' || (buildSettings().hasAndroidMapsKey && isUncovered)) &&
     regionOf(props.viewport).longitudeDelta > 0
   return possible && <LoadingMap key={props.drawing.pins.length} {...props} />
 }
