@@ -83,6 +83,9 @@ export async function swipeAway() {
   await setAppState('background')
   await screens.cleanupAsync()
   currentPhone().process.steps.clear()
+  currentPhone().process.screenKeptOn = false
+  // The next window is opened from the launcher, with no link.
+  currentPhone().launchUrl = null
 }
 
 /** Opens the app again after `swipeAway`, in the same process. */
@@ -148,6 +151,7 @@ export function setOnline(online) {
 
 /** A link is tapped elsewhere while the app is running. */
 export async function openLink(url) {
+  currentPhone().process.lastLink = url
   await settle(() => currentPhone().process.links.forEach((listener) => listener({ url })), 200)
   await layOut()
 }

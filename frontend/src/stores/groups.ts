@@ -71,6 +71,8 @@ export const useOperator = () => useQuery({ queryKey: ['about'], queryFn: getAbo
 
 function noteInvite(url: string | null) {
   if (url && isInviteLink(url)) setPendingInvite(readInviteCode(url))
+  // Android would give it again to the screens that open after a swipe-away.
+  Linking.clearInitialURL()
 }
 
 /** Listens for invite links, and keeps the groups in step with each sync. */

@@ -3,10 +3,12 @@ import {
   fire,
   jog,
   openLink,
+  openSwipedApp,
   recorder,
   screen,
   settle,
   shows,
+  swipeAway,
   tab,
   tap,
 } from '../../../../testing/app'
@@ -65,6 +67,15 @@ test('a link opens over whatever is showing, and a run carries on under it', asy
   await settle(() => answer(group), 100)
   expect([Boolean(button('Pause')), shows('Sunday strollers')]).toEqual([true, false])
   expect(recorder().points().length).toBeGreaterThan(5)
+})
+
+test('an invitation that was put aside does not open again after a swipe-away', async () => {
+  await cannedServer().signIn()
+  await openLink(LINK)
+  await swipeBack()
+  await swipeAway()
+  await openSwipedApp()
+  expect([shows(INVITED), Boolean(button('Start'))]).toEqual([false, true])
 })
 
 test('the camera is asked for on a tap, and only an invitation fills in the code', async () => {
