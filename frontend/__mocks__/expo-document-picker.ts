@@ -8,7 +8,11 @@ export async function getDocumentAsync({ multiple, copyToCacheDirectory }) {
   const assets = Object.entries(phone.pickedFiles).map(([name, content], i) => {
     const size = Buffer.byteLength(content)
     if (phone.os === 'android' && !copyToCacheDirectory)
-      return { name, size, uri: `content://documents/${encodeURIComponent(name)}` }
+      return {
+        name,
+        size: phone.provider.knowsSize ? size : null,
+        uri: `content://documents/${encodeURIComponent(name)}`,
+      }
     const uri = `file:///${copyToCacheDirectory ? 'cache/DocumentPicker' : 'tmp/Inbox'}/${i}`
     phone.files.set(uri, Buffer.from(content))
     return { name, size, uri }

@@ -17,6 +17,11 @@ function contentOf(uri) {
   return Buffer.from(bytes)
 }
 
+const isPipe = (uri) => uri.startsWith('content://') && phone.provider.streams
+
+/** From expo-file-system/legacy, which reads a stream to its end. */
+export const copyAsync = async ({ from, to }) => store(to, contentOf(from))
+
 export const Paths = { cache: { uri: 'file:///cache' }, document: { uri: 'file:///documents' } }
 
 const storageUris = () =>
@@ -76,7 +81,7 @@ export class File {
     return this.uri.split('/').at(-1)
   }
   get size() {
-    return contentOf(this.uri).length
+    return isPipe(this.uri) ? 0 : contentOf(this.uri).length
   }
   create() {
     if (phone.files.has(this.uri)) throw new Error('The file already exists')
@@ -85,7 +90,8 @@ export class File {
   open = (mode) => handleOf(this.uri, mode)
   async copy({ uri }, { overwrite }) {
     if (phone.files.has(uri) && !overwrite) throw new Error('The destination already exists')
-    store(uri, contentOf(this.uri))
+    // fsops/Utilities.kt copies as many bytes as the source's size, and reports success.
+    store(uri, contentOf(this.uri).subarray(0, this.size))
   }
   delete() {
     if (!phone.files.delete(this.uri)) throw new Error('The file does not exist')

@@ -6,6 +6,7 @@ require('react-native-gesture-handler/jestSetup')
 // The preset mocks the native side of these itself, which would otherwise win over __mocks__.
 jest.mock('expo-constants', () => jest.requireActual('../__mocks__/expo-constants'))
 jest.mock('expo-file-system', () => jest.requireActual('../__mocks__/expo-file-system'))
+jest.mock('expo-file-system/legacy', () => require('expo-file-system'))
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

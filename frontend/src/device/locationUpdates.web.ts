@@ -1,11 +1,12 @@
 import type { RawFix } from '@relaxed/core/recording/fix'
+import { keepScreenOn } from './screenAwake'
 
 export const TRACKS_WHILE_LOCKED = false
 export const REVIVES_IN_BACKGROUND = false
 export const QUEUE_WAIT_MS = 0
 
 let receiver: (fixes: RawFix[]) => unknown = () => {}
-let watch: number | undefined
+let stopWatching: (() => void) | undefined
 
 export function deliverFixesTo(receive: typeof receiver) {
   receiver = receive
@@ -14,7 +15,7 @@ export function deliverFixesTo(receive: typeof receiver) {
 export async function startLocationUpdates() {
   await stopLocationUpdates()
   // Errors come and go with the signal, and the recorder notices the silence by itself.
-  watch = navigator.geolocation.watchPosition(
+  const watch = navigator.geolocation.watchPosition(
     ({ timestamp, coords }) =>
       receiver([
         {
@@ -29,9 +30,15 @@ export async function startLocationUpdates() {
     null,
     { enableHighAccuracy: true, maximumAge: 0 },
   )
+  // A page gets no fixes once the phone has locked itself.
+  const letScreenSleep = keepScreenOn()
+  stopWatching = () => {
+    navigator.geolocation.clearWatch(watch)
+    letScreenSleep()
+  }
 }
 
 export async function stopLocationUpdates() {
-  if (watch !== undefined) navigator.geolocation.clearWatch(watch)
-  watch = undefined
+  stopWatching?.()
+  stopWatching = undefined
 }

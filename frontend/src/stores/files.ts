@@ -2,6 +2,7 @@ import type { BadgeCode } from '@relaxed/core/badges'
 import { Stopped } from '@relaxed/core/files/checkpoint'
 import { create } from 'zustand'
 import { withPickedFiles } from '../device/files'
+import { keepScreenOn } from '../device/screenAwake'
 import type { Watcher } from '../services/files/checkpoints'
 import { downloadData, IncompleteData } from '../services/files/downloadData'
 import { importRuns, type ImportResult } from '../services/files/importRuns'
@@ -33,6 +34,8 @@ function createJob<Result>() {
     const owner = currentOwner()
     const isOwners = () => currentOwner() === owner
     useJob.setState({ progress: { percent: 0, cancelled: false }, result: null })
+    // Android's timers, and the job with them, would stop when the screen timed out.
+    const letScreenSleep = keepScreenOn()
     try {
       const watcher: Watcher = {
         isCancelled: () => !isOwners() || Boolean(useJob.getState().progress?.cancelled),
@@ -44,6 +47,7 @@ function createJob<Result>() {
       const result = await work(watcher)
       if (isOwners()) useJob.setState({ result })
     } finally {
+      letScreenSleep()
       useJob.setState({ progress: null })
     }
   }

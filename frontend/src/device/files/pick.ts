@@ -2,6 +2,7 @@ import type { NamedSource } from '@relaxed/core/files/bytes/byteSource'
 import { FileError } from '@relaxed/core/files/fileError'
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker'
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system'
+import { copyAsync } from 'expo-file-system/legacy'
 import { Platform } from 'react-native'
 
 /** Where the picker puts its copies. */
@@ -19,11 +20,12 @@ export function removePickedFiles() {
 // address be read in place, since a cloud provider's file allows no seeking.
 const copiesItself = () => Platform.OS !== 'android'
 
-async function copyOf(uri: string): Promise<File> {
+async function copyOf(uri: string, name = 'picked'): Promise<File> {
   if (copiesItself()) return new File(uri)
   copiesFolder().create({ idempotent: true })
-  const copy = new File(copiesFolder(), 'picked')
-  await new File(uri).copy(copy, { overwrite: true })
+  const copy = new File(copiesFolder(), name)
+  // `File.copy` makes an empty file of one that its provider streams.
+  await copyAsync({ from: uri, to: copy.uri })
   return copy
 }
 
@@ -36,22 +38,29 @@ export async function withPickedFiles<T>(
     open?.handle.close()
     open = undefined
   }
-  const sourceOf = ({ uri, name, size }: DocumentPickerAsset): NamedSource => ({
-    name,
-    size: size ?? new File(uri).size,
-    async read(offset, length) {
-      try {
-        if (open?.uri !== uri) {
-          close()
-          open = { uri, handle: (await copyOf(uri)).open(FileMode.ReadOnly) }
+
+  async function sourceOf({ uri, name, size }: DocumentPickerAsset, index: number) {
+    // A provider that streams a file may not know its size, which then only a copy shows.
+    const earlyCopy = size ? undefined : await copyOf(uri, `early-${index}`).catch(() => undefined)
+    return {
+      name,
+      // One that could not be copied is still read, so that it is reported as such, not as empty.
+      size: size || (earlyCopy?.size ?? 1),
+      async read(offset: number, length: number) {
+        try {
+          if (open?.uri !== uri) {
+            close()
+            const copy = earlyCopy ?? (await copyOf(uri))
+            open = { uri, handle: copy.open(FileMode.ReadOnly) }
+          }
+          open.handle.offset = offset
+          return open.handle.readBytes(length)
+        } catch {
+          throw new FileError('cannotOpen')
         }
-        open.handle.offset = offset
-        return open.handle.readBytes(length)
-      } catch {
-        throw new FileError('cannotOpen')
-      }
-    },
-  })
+      },
+    }
+  }
 
   removePickedFiles()
   reading = true
@@ -59,7 +68,7 @@ export async function withPickedFiles<T>(
     // Phones disagree on these formats' media types, so every file is offered.
     const options = { multiple: true, copyToCacheDirectory: copiesItself() }
     const { assets } = await getDocumentAsync(options)
-    return assets && (await read(assets.map(sourceOf)))
+    return assets && (await read(await Promise.all(assets.map(sourceOf))))
   } finally {
     reading = false
     close()

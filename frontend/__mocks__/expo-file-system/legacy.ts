@@ -1,0 +1,1 @@
+export { copyAsync } from '../expo-file-system'
