@@ -1,6 +1,7 @@
 import { planeAround } from '@relaxed/core/route/plane'
 import { loopPoints, PARK } from '@relaxed/core/testing/routes'
 import { expect, newEmail, test } from './support/fixtures'
+import { enlargeText } from './support/tour'
 
 const DAY_MS = 86_400_000
 const dayAfter = (days) => new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10)
@@ -65,6 +66,29 @@ test('everything to decide is in view, and sharing names the challenge that it a
   await phone.choose('Shared to my groups')
   await expect(phone.text('from before you joined')).toBeVisible()
   await expect(phone.text('To the sea')).toBeHidden()
+})
+
+test('on a small phone or in large text, the map gives way to the note and how it felt', async ({
+  phone,
+}) => {
+  await phone.beginAsGuest()
+  await phone.start()
+  await phone.jog(200)
+  // A rest at the end brings a notice.
+  const end = planeAround(PARK).toPlace({ x: 200, y: 0 })
+  for (let i = 0; i < 40; i++) await phone.moveTo(planeAround(end).toPlace({ x: 0, y: i % 2 }), 9)
+  await phone.finish()
+  for (const [width, height, textScale] of [
+    [375, 667, 1],
+    [390, 844, 1.375],
+    [375, 667, 1.375],
+  ]) {
+    await phone.page.setViewportSize({ width, height })
+    await enlargeText(phone, textScale)
+    await phone.page.reload()
+    for (const part of [phone.field('Note'), feeling(phone, 'Proud'), phone.button('Save')])
+      await expect(part).toBeInViewport({ ratio: 0.95 })
+  }
 })
 
 test('a new badge leaves the route uncovered, and waits through Back and a restart', async ({

@@ -1,4 +1,4 @@
-import { viewportFor, WHOLE_ROUTE, type Viewport } from '@relaxed/core/route/viewport'
+import { viewportFor, WHOLE_ROUTE, type Size, type Viewport } from '@relaxed/core/route/viewport'
 import type { Place } from '@relaxed/core/track'
 import { useMemo, useState, type ReactNode } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
@@ -12,7 +12,7 @@ import { GridLayer } from './GridLayer'
 import type { NativeDrawing, OnMapPress } from './nativeDrawing'
 import { TileMap } from './TileMap'
 
-const PADDING = 36
+const paddingFor = ({ height }: Size) => Math.min(36, height / 4)
 /** For the zoom buttons, or else for a button in the top corner, which must not hide the flag. */
 const ROOM = { movable: { bottom: 30 }, still: { right: 20 } }
 
@@ -46,7 +46,7 @@ export function MapSurface(props: Props) {
   const camera = cameraOf(moved)
 
   const fitted = useMemo(
-    () => size && viewportFor(places, size, PADDING, movable ? ROOM.movable : ROOM.still),
+    () => size && viewportFor(places, size, paddingFor(size), movable ? ROOM.movable : ROOM.still),
     [places, size, movable],
   )
   const viewport = fitted?.seenBy(camera)

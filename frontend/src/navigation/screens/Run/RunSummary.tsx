@@ -25,8 +25,10 @@ import { OutingHeading } from './OutingHeading'
 import { SummaryNotices, UncountedNotice } from './SummaryNotices'
 import { TooShort } from './TooShort'
 
-/** With fewer lines' worth of height than this, only Save stays in view, and the rest scrolls. */
+/** With fewer lines' worth of height than this, the note goes first, and only Save stays put. */
 const ROOMY_HEIGHT = 600
+/** The map takes the room that the words leave, and gives way to them down to this. */
+const SMALLEST_MAP = 120
 
 interface Props {
   run: FinishedRun
@@ -57,12 +59,11 @@ function SavableRun({ run, onDiscard }: Props) {
 
   const problem = noteProblem(draft.note)
   const error = save.error ?? choose.error
-  const visibility = (
-    <VisibilityChoice
-      startedAt={run.startedAt}
-      visibility={draft.visibility}
-      shape={shape}
-      onChange={(chosen) => choose.run({ visibility: chosen })}
+  const figures = (
+    <RunFigures
+      run={run}
+      calories={estimateCalories(run.distanceM, weightKg)}
+      onShowAll={onShowAll}
     />
   )
   const discard = (
@@ -76,12 +77,12 @@ function SavableRun({ run, onDiscard }: Props) {
   const footer = (
     <>
       {error && <Notice attention text={error} />}
-      {roomy && visibility}
       <View style={styles.buttons}>
         {roomy && discard}
         <View style={styles.save}>
           <ActionButton
             label={t('common.save')}
+            icon={isShared ? 'people' : undefined}
             onPress={() => (problem ? toast(problem) : save.run())}
           />
         </View>
@@ -90,18 +91,20 @@ function SavableRun({ run, onDiscard }: Props) {
   )
   return (
     <Page raisedFooter footer={footer}>
-      <RouteStage animated run={run} minHeight={165} />
+      <RouteStage animated run={run} minHeight={SMALLEST_MAP} />
       <View style={styles.words}>
         <OutingHeading run={run} />
-        <SummaryNotices run={run} />
-        <RunFigures
-          run={run}
-          calories={estimateCalories(run.distanceM, weightKg)}
-          onShowAll={onShowAll}
-        />
+        {roomy && figures}
         <NoteField note={draft.note} onChange={(note) => choose.run({ note })} />
+        {!roomy && figures}
+        <SummaryNotices run={run} />
+        <VisibilityChoice
+          startedAt={run.startedAt}
+          visibility={draft.visibility}
+          shape={shape}
+          onChange={(visibility) => choose.run({ visibility })}
+        />
         <UncountedNotice run={run} />
-        {!roomy && visibility}
         {!roomy && discard}
       </View>
     </Page>
@@ -119,8 +122,7 @@ export function RunSummary({ run }: { run: FinishedRun }) {
 }
 
 const styles = StyleSheet.create({
-  // The last row's targets are taller than they look, which is margin enough.
-  words: { gap: 14, marginBottom: 6 - GAP },
+  words: { gap: 10, marginBottom: 8 - GAP },
   buttons: { flexDirection: 'row', gap: 12 },
   save: { flex: 1 },
 })
