@@ -1,13 +1,16 @@
 import type { Shape } from '@relaxed/core/route/shape'
 import { visibilitySchema, type Visibility } from '@relaxed/core/schemas/run'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
 import Svg from 'react-native-svg'
 import { fontSize } from '../../device/textScale'
+import { useSharingEffect } from '../../stores/sharingEffect'
 import { TOUCH_TARGET, useLargeText, usePalette } from '../../theme'
 import { AppText } from '../AppText'
 import { Icon } from '../Icon'
 import { ShapeLayer } from '../Route/ShapeLayer'
+import { PrivateLine } from './PrivateLine'
 import { useVisibilityHint } from './useVisibilityHint'
 
 const ICONS = { private: 'lock-closed', groups: 'people' } as const
@@ -27,6 +30,11 @@ export function VisibilityChoice({ startedAt, visibility, shape, onChange }: Pro
   const { green, greenSoft, card, mapGround } = usePalette()
   const stacked = useLargeText()
   const hint = useVisibilityHint(startedAt, visibility, shape?.length !== 0)
+  const effect = useSharingEffect(startedAt)
+  const [opened, setOpened] = useState(visibility === 'groups')
+  const hasNoGroup = effect !== 'unknown' && !effect.inAnyGroup
+  if (hasNoGroup && visibility === 'private' && !opened)
+    return <PrivateLine hint={hint} onOpen={() => setOpened(true)} />
   return (
     <View style={styles.choice}>
       <View

@@ -117,7 +117,7 @@ export const run = {
     beforeJoining: 'This run is from before you joined, so your groups do not see it or count it.',
     beforeRejoining: 'This run is from before you rejoined, so your groups do not see it.',
     guest: {
-      private: 'Nobody else sees it. It stays on this phone.',
+      private: 'It stays on this phone.',
       groups:
         'You have no account, so nobody sees it. Runs added to an account later start as Private.',
     },

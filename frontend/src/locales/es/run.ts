@@ -117,7 +117,7 @@ export const run = {
     beforeJoining: 'Esta salida es de antes de unirte, así que tus grupos no la ven ni la cuentan.',
     beforeRejoining: 'Esta salida es de antes de volver a unirte, así que tus grupos no la ven.',
     guest: {
-      private: 'Nadie más la ve. Se queda en este teléfono.',
+      private: 'Se queda en este teléfono.',
       groups:
         'No tienes cuenta, así que nadie la ve. Las salidas que añadas luego a una cuenta empiezan como privadas.',
     },

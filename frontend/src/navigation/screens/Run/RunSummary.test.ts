@@ -23,7 +23,7 @@ test("the route draws itself on the grid, and the phone's map only ever gets it 
   await tap('Start')
   await jog(1200)
   await settle(() => recorder().finish())
-  await choose('Private')
+  await tap('Private. It stays on this phone.')
   const [{ props: map }] = native('MapView')
   await settle(map.onMapReady ?? map.onMapLoaded, 100)
   expect(gridShows()).toBe(true)
@@ -37,6 +37,18 @@ test("the route draws itself on the grid, and the phone's map only ever gets it 
     1,
     0,
   ])
+})
+
+test('with no group, sharing is one line, which opens the choice and leaves it open', async () => {
+  await openAsGuest()
+  await tap('Start')
+  await jog(200)
+  await holdToFinish()
+  expect(screen().queryAllByRole('radio')).toEqual([])
+  await tap('Private. It stays on this phone.')
+  await choose('Shared to my groups')
+  await choose('Private')
+  expect(screen().getAllByRole('radio')).toHaveLength(2)
 })
 
 test('quiet figures leave out pace and calories, on each screen until asked for there', async () => {
