@@ -12,6 +12,8 @@ const ANDROID_MAPS_KEY = process.env.ANDROID_MAPS_KEY || undefined
 const SENTRY_DSN = process.env.SENTRY_DSN || undefined
 // A development build loads its JavaScript from the local network.
 const IS_DEV_BUILD = Boolean(process.env.DEV_BUILD)
+// A free Apple account cannot sign an app that has them.
+const HAS_APP_LINKS = !IS_DEV_BUILD && !process.env.NO_APP_LINKS
 
 if (API_URL && !API_URL.startsWith('https://')) throw new Error('API_URL must start with https://')
 
@@ -47,8 +49,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(buildNumber),
-    // A free Apple account cannot sign an app that has these.
-    associatedDomains: invites && !IS_DEV_BUILD ? [`applinks:${invites.host}`] : undefined,
+    associatedDomains: invites && HAS_APP_LINKS ? [`applinks:${invites.host}`] : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSPhotoLibraryAddUsageDescription: english.NSPhotoLibraryAddUsageDescription,
