@@ -16,6 +16,8 @@ export interface RouteDrawing {
   /** Stretches without signal, drawn dashed. */
   gaps: Place[][]
   ends: { start: Place; finish: Place } | null
+  /** The run is not over, so its finish is where the runner is now. */
+  isGoing?: boolean
   /** Whole kilometres or miles. */
   marks: { place: Place; count: number }[]
 }

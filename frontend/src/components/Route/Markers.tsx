@@ -24,6 +24,16 @@ function FinishMarker() {
   )
 }
 
+function HereMarker() {
+  const { accent, card } = usePalette()
+  return (
+    <G testID="here-marker">
+      <Circle r={16} fill={accent} opacity={0.25} />
+      <Circle r={8} fill={accent} stroke={card} strokeWidth={3} />
+    </G>
+  )
+}
+
 function DistanceMarker({ count }: { count: number }) {
   const { card, green, muted } = usePalette()
   return (
@@ -53,6 +63,6 @@ export function pinsOf(drawing: RouteDrawing, { pixelsPerM }: Viewport) {
   return [
     ...pins,
     { place: drawing.ends.start, marker: <StartMarker /> },
-    { place: drawing.ends.finish, marker: <FinishMarker /> },
+    { place: drawing.ends.finish, marker: drawing.isGoing ? <HereMarker /> : <FinishMarker /> },
   ]
 }

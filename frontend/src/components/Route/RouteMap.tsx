@@ -1,6 +1,6 @@
 import { placesOf, type RouteDrawing } from '@relaxed/core/route/drawing'
 import type { Viewport } from '@relaxed/core/route/viewport'
-import { useCallback, useMemo } from 'react'
+import { memo, useCallback, useMemo } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
 import { usePalette } from '../../theme'
 import { MapSurface } from './MapSurface'
@@ -16,15 +16,21 @@ interface Props {
   style: StyleProp<ViewStyle>
   /** The route to fit, if not the one drawn. */
   framing?: RouteDrawing
-  /** Use the phone's map where it can work. Only for a drawing that has stopped changing. */
+  /** Use the phone's map where it can work. Only for a drawing that seldom changes. */
   tiles?: boolean
   /** The route draws itself on the grid, before the phone's map takes over. */
   animated?: boolean
   movable?: boolean
 }
 
-/** One run's route, with its start, finish and distance marks. */
-export function RouteMap({ drawing, framing = drawing, tiles, animated, ...surface }: Props) {
+/** One run's route, with its start, finish and distance marks. A live tick does not redraw it. */
+export const RouteMap = memo(function RouteMap({
+  drawing,
+  framing = drawing,
+  tiles,
+  animated,
+  ...surface
+}: Props) {
   const { green } = usePalette()
   const shown = useReveal(drawing, animated)
   const places = useMemo(() => placesOf(framing), [framing])
@@ -48,4 +54,4 @@ export function RouteMap({ drawing, framing = drawing, tiles, animated, ...surfa
       {(viewport) => <RouteLayer drawing={shown} viewport={viewport} />}
     </MapSurface>
   )
-}
+})

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Recording } from '@relaxed/core/schemas/run'
-import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, View } from 'react-native'
-import { GAP, usePalette } from '../../theme'
-import { Icon } from '../Icon'
+import { StyleSheet } from 'react-native'
+import { GAP } from '../../theme'
+import { MapButton } from '../Route/MapButton'
 import { RouteMap } from '../Route/RouteMap'
 import { useMapHeader } from '../Route/useMapHeader'
 import { useRunDrawing } from '../Route/useRunDrawing'
@@ -26,27 +25,15 @@ interface Props {
 
 /** The route from edge to edge at the top of a `Page`, running on into the header. */
 export function RouteStage({ run, minHeight, animated }: Props) {
-  const { t } = useTranslation()
   const navigation = useNavigation()
-  const { card } = usePalette()
   const map = useRunDrawing(run)
   useMapHeader()
   return (
-    <Pressable
-      role="button"
-      accessibilityHint={t('run.map.open')}
+    <MapButton
       onPress={() => navigation.navigate('FullMap', { id: run.id })}
-      style={({ pressed }) => [STAGE, { minHeight, flexGrow: 1 }, pressed && styles.pressed]}
+      style={[STAGE, { minHeight, flexGrow: 1 }]}
     >
       <RouteMap {...map} tiles animated={animated} style={StyleSheet.absoluteFill} />
-      <View style={[styles.expand, { backgroundColor: card }]}>
-        <Icon name="expand-outline" tone="muted" size={18} />
-      </View>
-    </Pressable>
+    </MapButton>
   )
 }
-
-const styles = StyleSheet.create({
-  expand: { position: 'absolute', top: 8, right: 8, padding: 6, borderRadius: 16 },
-  pressed: { opacity: 0.8 },
-})

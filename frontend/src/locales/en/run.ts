@@ -23,6 +23,16 @@ export const run = {
     fit: 'Show the whole route',
     unavailable: 'The full route is backed up, and will show when you are online.',
   },
+  wayBack: {
+    now: {
+      away: 'The start is about {{distance}} away, in a straight line.',
+      closeBy: 'The start is close by.',
+    },
+    earlier: {
+      away: 'The start is about {{distance}} from the end of the line.',
+      closeBy: 'The start is close to the end of the line.',
+    },
+  },
   summary: {
     title: 'Run summary',
     first: 'You showed up. That is the whole idea.',

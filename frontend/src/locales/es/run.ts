@@ -23,6 +23,16 @@ export const run = {
     fit: 'Ver toda la ruta',
     unavailable: 'La ruta completa tiene copia de seguridad y se verá cuando tengas conexión.',
   },
+  wayBack: {
+    now: {
+      away: 'El inicio está a {{distance}} en línea recta, más o menos.',
+      closeBy: 'El inicio está muy cerca.',
+    },
+    earlier: {
+      away: 'El inicio está a {{distance}} del final de la línea, más o menos.',
+      closeBy: 'El inicio está cerca del final de la línea.',
+    },
+  },
   summary: {
     title: 'Resumen',
     first: 'Has salido. De eso se trata.',

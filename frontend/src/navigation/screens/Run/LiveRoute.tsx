@@ -1,73 +1,35 @@
-import { placesOf } from '@relaxed/core/route/drawing'
-import { viewportFor } from '@relaxed/core/route/viewport'
-import { useMemo } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import type { Readout } from '@relaxed/core/recording/readout'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import Svg, { Circle, G } from 'react-native-svg'
-import { AppText } from '../../../components/AppText'
-import { GridLayer } from '../../../components/Route/GridLayer'
-import { RouteLayer } from '../../../components/Route/RouteLayer'
-import { pixelOf } from '../../../components/Route/svgPath'
-import { useSize } from '../../../components/useSize'
+import { StyleSheet } from 'react-native'
+import { MapButton } from '../../../components/Route/MapButton'
+import { RouteMap } from '../../../components/Route/RouteMap'
 import { useLiveRoute } from '../../../stores/liveRoute'
 import { RADIUS, usePalette } from '../../../theme'
-
-const PADDING = 24
+import { WayBack } from './WayBack'
 
 /** The route so far on the grid, with a dot where the runner is. It takes the room that is left. */
-export function LiveRoute() {
+export function LiveRoute({ readout }: { readout: Readout }) {
   const { t } = useTranslation()
-  const { mapGround, accent, card, green } = usePalette()
-  const drawing = useLiveRoute()
-  const [size, onLayout] = useSize()
-
-  const map = useMemo(() => {
-    if (!size) return null
-    const viewport = viewportFor(placesOf(drawing), size, PADDING)
-    return (
-      <Svg {...size} style={StyleSheet.absoluteFill}>
-        <GridLayer viewport={viewport} />
-        <RouteLayer drawing={{ ...drawing, ends: null, marks: [] }} viewport={viewport} />
-        {drawing.ends && (
-          <>
-            <G transform={`translate(${pixelOf(drawing.ends.start, viewport)})`}>
-              <Circle r={6} fill={card} stroke={green} strokeWidth={3} />
-            </G>
-            <G transform={`translate(${pixelOf(drawing.ends.finish, viewport)})`}>
-              <Circle r={16} fill={accent} opacity={0.25} />
-              <Circle r={8} fill={accent} stroke={card} strokeWidth={3} />
-            </G>
-          </>
-        )}
-      </Svg>
-    )
-  }, [drawing, size, accent, card, green])
-
+  const navigation = useNavigation()
+  const { mapGround } = usePalette()
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t(drawing.ends ? 'live.routeSoFar' : 'live.routeComing')}
-      onLayout={onLayout}
-      style={[styles.map, { backgroundColor: mapGround }]}
+    <MapButton
+      onPress={() => navigation.navigate('LiveMap')}
+      style={[styles.frame, { backgroundColor: mapGround }]}
     >
-      {map}
-      {!drawing.ends && (
-        <AppText variant="small" tone="muted" centred>
-          {t('live.routeComing')}
-        </AppText>
-      )}
-    </View>
+      <RouteMap
+        drawing={useLiveRoute()}
+        label={t('live.routeSoFar')}
+        emptyLabel={t('live.routeComing')}
+        style={styles.map}
+      />
+      <WayBack readout={readout} />
+    </MapButton>
   )
 }
 
 const styles = StyleSheet.create({
-  map: {
-    flexGrow: 1,
-    minHeight: 150,
-    justifyContent: 'center',
-    padding: 16,
-    borderRadius: RADIUS,
-    overflow: 'hidden',
-  },
+  frame: { flexGrow: 1, borderRadius: RADIUS, overflow: 'hidden' },
+  map: { flexGrow: 1, minHeight: 120 },
 })

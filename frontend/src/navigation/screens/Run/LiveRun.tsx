@@ -50,7 +50,7 @@ function Readings() {
       </View>
       <LiveProblem readout={readout} />
       {!paused && <LiveTurn activeSeconds={activeSeconds} />}
-      <LiveRoute />
+      <LiveRoute readout={readout} />
       <LiveFigures readout={readout} />
       <LiveHints minute={Math.floor(activeSeconds / 60)} />
     </>
