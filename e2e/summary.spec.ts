@@ -103,6 +103,8 @@ test('a new badge leaves the route uncovered, and waits through Back and a resta
   expect((await phone.text('A new badge').boundingBox()).y).toBeGreaterThan(map.y + map.height)
   await phone.back()
   await phone.tab('Badges')
+  await expect(badge).toBeVisible()
+  await expect(phone.page.getByTestId('badge-animation')).toHaveCount(0)
   await phone.page.reload()
   await expect(badge).toBeVisible()
   await phone.tap('Lovely')

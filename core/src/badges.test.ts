@@ -1,5 +1,12 @@
 import fc from 'fast-check'
-import { badgeProgress, BADGES, deservedBadges, shownProgress, shownThreshold } from './badges'
+import {
+  badgeProgress,
+  BADGES,
+  deservedBadges,
+  nextBadges,
+  shownProgress,
+  shownThreshold,
+} from './badges'
 import { addDays, dayIn } from './calendar'
 import { messageFor } from './dailyMessage'
 import { earnedBadgesSchema } from './schemas/account'
@@ -59,7 +66,18 @@ test.each(['km', 'mi'])('progress in %s shows the threshold only once it is reac
   )
 })
 
-test('a name in miles never claims more than was covered', () => {
+test('only the next badge of each kind is offered, and none of a kind that is complete', () => {
+  const next = (...earned) => nextBadges(earned).map(({ code }) => code)
+  expect(next()).toEqual(['firstRun', 'threeInAWeek', 'fourWeeks', 'fiftyKm'])
+  expect(next('firstRun', 'threeInAWeek', 'fourWeeks')).toEqual([
+    'fiftyKm',
+    'eightWeeks',
+    'twentyFiveRuns',
+  ])
+  expect(next(...BADGES.map(({ code }) => code))).toEqual([])
+})
+
+test('an amount in miles never claims more than was covered', () => {
   const distances = BADGES.filter(({ rule }) => rule === 'totalKm')
   expect(distances.map((badge) => shownThreshold(badge, 'mi'))).toEqual([31, 62, 155, 310])
 })

@@ -59,7 +59,7 @@ export function badgeProgress(
 const inUnits = ({ rule }: Badge, amount: number, units: Units) =>
   Math.floor(rule === 'totalKm' ? (amount * METRES_PER_UNIT.km) / METRES_PER_UNIT[units] : amount)
 
-/** The whole number in a badge's name: 50 km is 31 miles. */
+/** The whole number that progress counts to: 50 km is 31 miles. */
 export const shownThreshold = (badge: Badge, units: Units) => inUnits(badge, badge.threshold, units)
 
 /** Progress in the same units. It shows the threshold only once that is reached. */
@@ -67,6 +67,12 @@ export function shownProgress(badge: Badge, reached: number, units: Units): numb
   const threshold = shownThreshold(badge, units)
   if (reached >= badge.threshold) return threshold
   return Math.min(inUnits(badge, reached, units), threshold - 1)
+}
+
+/** The next badge of each kind. */
+export function nextBadges(earned: readonly BadgeCode[]): Badge[] {
+  const locked = BADGES.filter(({ code }) => !earned.includes(code))
+  return locked.filter((badge) => badge === locked.find(({ rule }) => rule === badge.rule))
 }
 
 /** The badges that these runs deserve. Any week counts, as a run may be saved after its week. */

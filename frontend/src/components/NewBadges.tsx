@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native'
 import type { BadgeCode } from '@relaxed/core/badges'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -9,7 +8,7 @@ import Animated, {
   withDelay,
   withSpring,
 } from 'react-native-reanimated'
-import { markBadgesSeen, useNewBadges } from '../stores/badges'
+import { markBadgesSeen, useBadgesOfSave, useNewBadges } from '../stores/badges'
 import { useProfile } from '../stores/profile'
 import { RADIUS, useLargeText, usePalette } from '../theme'
 import { AppText } from './AppText'
@@ -20,11 +19,11 @@ import { Chip } from './Run/Chip'
 
 /** Lets the screen slide in first. */
 const DELAY_MS = 300
+const MOST_NAMED = 3
+const MEDAL_SIZE = 64
 
 // Reanimated jumps straight to the end when motion is reduced.
-function ArrivingBadge({ code }: { code: BadgeCode }) {
-  const { t } = useTranslation()
-  const { title, done } = badgeWords(code, useProfile().units)
+function ArrivingMedal({ code }: { code: BadgeCode }) {
   const arrived = useSharedValue(0)
   useEffect(
     () => arrived.set(withDelay(DELAY_MS, withSpring(1, { duration: 900, dampingRatio: 0.55 }))),
@@ -34,35 +33,45 @@ function ArrivingBadge({ code }: { code: BadgeCode }) {
     transform: [{ scale: arrived.get() }, { rotate: `${(arrived.get() - 1) * 60}deg` }],
   }))
   return (
-    <View accessible style={[styles.badge, !useLargeText() && styles.row]}>
-      <Animated.View testID="badge-animation" style={motion}>
-        <BadgeMedal code={code} earned size={64} />
-      </Animated.View>
-      <View style={styles.words}>
-        <AppText variant="small">{t('badges.celebrate')}</AppText>
-        <AppText variant="subtitle">{title}</AppText>
-        <AppText variant="small">{done}</AppText>
-      </View>
-    </View>
+    <Animated.View testID="badge-animation" style={motion}>
+      <BadgeMedal code={code} earned size={MEDAL_SIZE} />
+    </Animated.View>
   )
 }
 
-/** Badges that the runner has not yet seen. They cover nothing, and stay until they are thanked. */
-export function NewBadges() {
+/** One card, however many badges. It covers nothing, and stays until it is thanked. */
+function NewBadgesCard({ codes, animated }: { codes: BadgeCode[]; animated?: boolean }) {
   const { t } = useTranslation()
   const { accentSoft } = usePalette()
-  const codes = useNewBadges()
-  // Only on the screen in front, so that the animation is not spent behind another.
-  if (!useIsFocused() || !codes.length) return null
+  const { units } = useProfile()
+  const largeText = useLargeText()
+  const code = codes.at(-1)
+  if (!code) return null
+
+  const named = codes.slice(0, MOST_NAMED).map((each) => badgeWords(each, units).title)
+  const [titles, more] = [named.join(', '), codes.length - named.length]
+  const isOne = codes.length === 1
+  const allTitles = more ? t('badges.andMore', { titles, more }) : titles
   function thank() {
     guardTaps()
     markBadgesSeen(codes)
   }
   return (
     <View role="status" style={[styles.card, { backgroundColor: accentSoft }]}>
-      {codes.map((code) => (
-        <ArrivingBadge key={code} code={code} />
-      ))}
+      <View accessible style={[styles.badge, !largeText && styles.row]}>
+        {animated ? (
+          <ArrivingMedal code={code} />
+        ) : (
+          <BadgeMedal code={code} earned size={MEDAL_SIZE} />
+        )}
+        <View style={styles.words}>
+          {isOne && <AppText variant="small">{t('badges.celebrate')}</AppText>}
+          <AppText variant="subtitle">
+            {isOne ? titles : t('badges.celebrateMany', { amount: codes.length })}
+          </AppText>
+          <AppText variant="small">{isOne ? badgeWords(code, units).done : allTitles}</AppText>
+        </View>
+      </View>
       <View style={styles.thanks}>
         <Chip role="button" icon="checkmark" label={t('badges.thanks')} onPress={thank} />
       </View>
@@ -70,10 +79,16 @@ export function NewBadges() {
   )
 }
 
+/** What the Save that led to this screen earned. This is a badge's one animation. */
+export const BadgesOfSave = () => <NewBadgesCard animated codes={useBadgesOfSave()} />
+
+/** Every badge that is yet to be thanked. */
+export const NewBadges = () => <NewBadgesCard codes={useNewBadges()} />
+
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS, padding: 14, paddingBottom: 6, gap: 12 },
+  card: { borderRadius: RADIUS, padding: 14, paddingBottom: 6 },
   badge: { gap: 14 },
   row: { flexDirection: 'row', alignItems: 'center' },
   words: { flexShrink: 1 },
-  thanks: { alignSelf: 'flex-end', marginTop: -12 },
+  thanks: { alignSelf: 'flex-end' },
 })

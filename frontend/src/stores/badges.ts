@@ -1,4 +1,5 @@
 import { deservedBadges, missingBadges, type BadgeCode } from '@relaxed/core/badges'
+import { useEffect, useState } from 'react'
 import { onLibraryChange, type LibraryChange } from '../services/runLibrary'
 import { onSynced } from '../services/sync/queue'
 import { storedBadges, storedNewBadges } from '../storage/badges'
@@ -15,6 +16,15 @@ export const useNewBadges = () => useStoredValue(storedNewBadges)
 
 export const markBadgesSeen = (codes: readonly BadgeCode[]) =>
   ifThereIsRoom(() => storedNewBadges.update((all) => all.filter((code) => !codes.includes(code))))
+
+const savedBadges = createOwnerCache((): BadgeCode[] => [])
+
+/** The new badges that the last Save earned. Only the first screen to ask gets them. */
+export function useBadgesOfSave() {
+  const [codes] = useState(() => [...savedBadges()])
+  useEffect(() => void savedBadges().splice(0), [])
+  return useNewBadges().filter((code) => codes.includes(code))
+}
 
 const importedBadges = createOwnerCache((): BadgeCode[] => [])
 
@@ -38,7 +48,8 @@ function awardAfter(cause: LibraryChange | 'sync' | 'launch') {
   ifThereIsRoom(() => {
     const fresh = awardBadges()
     if (!fresh.length || (cause !== 'save' && cause !== 'import')) return
-    if (cause === 'import') importedBadges().push(...fresh)
+    const toAnnounce = cause === 'import' ? importedBadges() : savedBadges()
+    toAnnounce.push(...fresh)
     storedNewBadges.update((unseen) => [...unseen, ...fresh])
   })
 }

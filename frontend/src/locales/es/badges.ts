@@ -1,7 +1,10 @@
 export const badges = {
   intro: 'Las insignias premian salir. Una vez tuyas, lo son para siempre.',
   earned: 'Conseguida',
+  next: 'Por el camino',
   celebrate: 'Una insignia nueva',
+  celebrateMany: '{{amount}} insignias nuevas',
+  andMore: '{{titles}} y {{more}} más',
   thanks: 'Qué bien',
   unit: { km: 'kilómetros', mi: 'millas' },
   title: {
@@ -13,6 +16,17 @@ export const badges = {
     thirteenWeeks: 'Una estación entera',
     twentySixWeeks: 'Medio año',
     hundredRuns: '100 salidas',
+    fiftyKm: 'Caminos de cerca',
+    hundredKm: 'Hasta otra ciudad',
+    twoHundredFiftyKm: 'Tras los montes',
+    fiveHundredKm: 'Más allá del horizonte',
+  },
+  about: {
+    first: 'Caminar también cuenta',
+    firstRun: 'Duren lo que duren',
+    weeklyRuns: 'Vale cualquier semana',
+    weekStreak: 'Basta una vez por semana',
+    totalKm: '{{amount}} {{unit}} en total',
   },
   done: {
     first: 'Has salido y has guardado tu primera ruta.',
@@ -22,7 +36,6 @@ export const badges = {
     totalKm: 'Tus salidas suman {{amount}} {{unit}}.',
   },
   progress: {
-    first: '{{done}}/{{of}} salida',
     firstRun: '{{done}}/{{of}} salidas',
     weeklyRuns: '{{done}}/{{of}} salidas esta semana',
     weekStreak: '{{done}}/{{of}} semanas',

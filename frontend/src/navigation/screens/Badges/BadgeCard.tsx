@@ -1,40 +1,68 @@
 import { shownProgress, shownThreshold, type Badge } from '@relaxed/core/badges'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { BadgeMedal } from '../../../components/BadgeMedal'
 import { Card } from '../../../components/Card'
 import { badgeWords } from '../../../components/badgeWords'
+import { deviceTimeZone } from '../../../device/locale'
+import { formatInstant } from '../../../locales/format'
 import { useProfile } from '../../../stores/profile'
 
 interface Props {
   badge: Badge
   earned: boolean
-  /** Where the runner stands on the badge's rule, if that is known. */
-  reached: number | undefined
+  children: ReactNode
 }
 
-export function BadgeCard({ badge, earned, reached }: Props) {
-  const { t } = useTranslation()
+function BadgeCard({ badge, earned, children }: Props) {
   const { units } = useProfile()
-  const { title } = badgeWords(badge.code, units)
-  const progress =
-    reached !== undefined &&
-    t(`badges.progress.${badge.code === 'firstRun' ? 'first' : badge.rule}`, {
-      done: shownProgress(badge, reached, units),
-      of: shownThreshold(badge, units),
-      unit: units,
-    })
   return (
     <Card accessible testID={`badge-${badge.code}`} style={styles.card}>
       <BadgeMedal code={badge.code} earned={earned} />
       <AppText variant="strong" centred>
-        {title}
+        {badgeWords(badge.code, units).title}
       </AppText>
-      <AppText variant="small" tone={earned ? 'green' : 'muted'} centred>
-        {earned ? t('badges.earned') : progress}
-      </AppText>
+      {children}
     </Card>
+  )
+}
+
+const Detail = ({ text }: { text: string }) => (
+  <AppText variant="small" tone="muted" centred>
+    {text}
+  </AppText>
+)
+
+export function EarnedBadgeCard({ badge, earnedAt }: { badge: Badge; earnedAt: string }) {
+  const { t } = useTranslation()
+  const { units } = useProfile()
+  return (
+    <BadgeCard earned badge={badge}>
+      {badge.rule === 'totalKm' && <Detail text={badgeWords(badge.code, units).about} />}
+      <AppText variant="small" tone="green" centred>
+        {t('badges.earned')}
+      </AppText>
+      <Detail text={formatInstant(Date.parse(earnedAt), deviceTimeZone(), 'dated')} />
+    </BadgeCard>
+  )
+}
+
+/** `reached` is where the runner stands on the badge's rule. A zero is never shown. */
+export function NextBadgeCard({ badge, reached }: { badge: Badge; reached: number }) {
+  const { t } = useTranslation()
+  const { units } = useProfile()
+  const done = shownProgress(badge, reached, units)
+  const progress = t(`badges.progress.${badge.rule}`, {
+    done,
+    of: shownThreshold(badge, units),
+    unit: units,
+  })
+  return (
+    <BadgeCard earned={false} badge={badge}>
+      <Detail text={done ? progress : badgeWords(badge.code, units).about} />
+    </BadgeCard>
   )
 }
 

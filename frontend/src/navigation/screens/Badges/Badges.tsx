@@ -1,38 +1,47 @@
-import { badgeProgress, BADGES } from '@relaxed/core/badges'
+import { badgeProgress, BADGES, nextBadges } from '@relaxed/core/badges'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '../../../components/AppText'
 import { CardGrid } from '../../../components/CardGrid'
 import { NewBadges } from '../../../components/NewBadges'
 import { Page } from '../../../components/Page'
+import { Section } from '../../../components/Section'
 import { RestoreNotice } from '../../../components/Sync/RestoreNotice'
 import { useEarnedBadges } from '../../../stores/badges'
 import { useRunIndex } from '../../../stores/runs'
 import { useIsRestoring } from '../../../stores/sync'
 import { useToday } from '../../../stores/today'
-import { BadgeCard } from './BadgeCard'
+import { EarnedBadgeCard, NextBadgeCard } from './BadgeCard'
 
 export function Badges() {
   const { t } = useTranslation()
-  const earnedBadges = useEarnedBadges()
+  const earned = useEarnedBadges()
   const [runs, today] = [useRunIndex(), useToday()]
   const progress = useMemo(() => badgeProgress(runs, today), [runs, today])
-  const isRestoring = useIsRestoring()
+  // Until a new phone has the account's runs, any progress would be false.
+  const next = useIsRestoring() ? [] : nextBadges(earned.map(({ badgeCode }) => badgeCode))
   return (
     <Page>
       <RestoreNotice />
       <NewBadges />
       <AppText tone="muted">{t('badges.intro')}</AppText>
-      <CardGrid>
-        {BADGES.map((badge) => (
-          <BadgeCard
-            key={badge.code}
-            badge={badge}
-            earned={earnedBadges.some(({ badgeCode }) => badgeCode === badge.code)}
-            reached={isRestoring ? undefined : progress[badge.rule]}
-          />
-        ))}
-      </CardGrid>
+      {earned.length > 0 && (
+        <CardGrid>
+          {BADGES.map((badge) => {
+            const { earnedAt } = earned.find(({ badgeCode }) => badgeCode === badge.code) ?? {}
+            return earnedAt && <EarnedBadgeCard key={badge.code} {...{ badge, earnedAt }} />
+          })}
+        </CardGrid>
+      )}
+      {next.length > 0 && (
+        <Section title={t('badges.next')}>
+          <CardGrid>
+            {next.map((badge) => (
+              <NextBadgeCard key={badge.code} badge={badge} reached={progress[badge.rule]} />
+            ))}
+          </CardGrid>
+        </Section>
+      )}
     </Page>
   )
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
-import { NewBadges } from '../../../components/NewBadges'
+import { BadgesOfSave } from '../../../components/NewBadges'
 import { Notice } from '../../../components/Notice'
 import { Page } from '../../../components/Page'
 import { NoteField } from '../../../components/Run/NoteField'
@@ -67,7 +67,7 @@ function SavedRun({ run, recording, ...awaited }: Props) {
         <RouteOverview overview={run.overview} height={mapHeight} />
       )}
       {!recording && awaited.failed && <AwaitedRoute {...awaited} />}
-      <NewBadges />
+      <BadgesOfSave />
       <View style={styles.group}>
         <AppText variant="strong">
           {formatInstant(Date.parse(run.startedAt), run.timeZone, 'datedMoment')}
