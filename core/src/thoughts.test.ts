@@ -1,4 +1,11 @@
-import { isAfterBreak, thoughtAfter, THOUGHTS } from './thoughts'
+import {
+  isAfterBreak,
+  mayOfferHeavyDays,
+  thoughtAfter,
+  THOUGHTS,
+  thoughtsFor,
+  toughKey,
+} from './thoughts'
 
 const outing = (day, hour = 10) => {
   const startedAt = Date.UTC(2026, 2, day, hour)
@@ -18,6 +25,21 @@ test('going out two days running brings rest days forward, and the evening being
     'restDays',
     'beingSeen',
     'easyPace',
+  ])
+})
+
+test('someone who already runs is never told of stiffness', () => {
+  const outings = Array.from({ length: THOUGHTS.length }, (_, i) => outing(30 - 3 * i))
+  const thoughts = outings.map((_, i) => thoughtAfter(outings.slice(i), 'UTC', thoughtsFor(true)))
+  expect(thoughts.reverse()).toEqual([...THOUGHTS.slice(1), undefined])
+})
+
+test('once put away, heavy days are not offered again for four weeks', () => {
+  const dismissed = ['soreLegs', 'yourOwnWay', '2026-02-20', toughKey('2026-03-01')]
+  expect([2, 29, 30].map((day) => mayOfferHeavyDays(outing(day), dismissed))).toEqual([
+    false,
+    false,
+    true,
   ])
 })
 

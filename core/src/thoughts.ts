@@ -1,4 +1,4 @@
-import { daysBetween, wallClock, type Day } from './calendar'
+import { addDays, daysBetween, wallClock, type Day } from './calendar'
 
 /** In the order that they are offered, unless an outing calls for one sooner. */
 export const THOUGHTS = [
@@ -14,6 +14,7 @@ export const THOUGHTS = [
 export type Thought = (typeof THOUGHTS)[number]
 
 const BREAK_AFTER_DAYS = 14
+const QUIET_DAYS = 28
 
 interface Outing {
   startedAt: number
@@ -31,16 +32,31 @@ function thoughtsCalledFor(outing: Outing, previous: Outing, timeZone: string): 
   return called
 }
 
-/** The thought that fits the latest of the first few outings, which come newest first. */
-export function thoughtAfter(outings: readonly Outing[], timeZone: string): Thought | undefined {
-  if (outings.length > THOUGHTS.length) return undefined
+/** Someone who already runs is doing nothing new to their legs. */
+export const thoughtsFor = (alreadyRuns: boolean) =>
+  THOUGHTS.filter((thought) => !(alreadyRuns && thought === 'soreLegs'))
+
+/** The one of `thoughts` that fits the latest of the first few outings, which come newest first. */
+export function thoughtAfter(
+  outings: readonly Outing[],
+  timeZone: string,
+  thoughts: readonly Thought[] = THOUGHTS,
+): Thought | undefined {
+  if (outings.length > thoughts.length) return undefined
   const offered: Thought[] = []
   const oldestFirst = [...outings].reverse()
   oldestFirst.forEach((outing, i) => {
     const previous = oldestFirst[i - 1]
     const called = previous ? thoughtsCalledFor(outing, previous, timeZone) : []
-    const thought = [...called, ...THOUGHTS].find((each) => !offered.includes(each))
+    const thought = [...called, ...thoughts].find((each) => !offered.includes(each))
     if (thought) offered.push(thought)
   })
   return offered.at(-1)
 }
+
+/** How the thought after a tough outing is listed, once it is put away. */
+export const toughKey = (day: Day) => `tough ${day}`
+
+/** A tough outing brings the thought about heavy days, unless that was put away in the weeks before. */
+export const mayOfferHeavyDays = ({ day }: Outing, dismissed: readonly string[]) =>
+  !dismissed.some((key) => key >= toughKey(addDays(day, -QUIET_DAYS)) && key < toughKey(day))

@@ -1,11 +1,22 @@
-import { isAfterBreak, thoughtAfter } from '@relaxed/core/thoughts'
+import { hasFeeling } from '@relaxed/core/feelings'
+import {
+  isAfterBreak,
+  mayOfferHeavyDays,
+  thoughtAfter,
+  thoughtsFor,
+  toughKey,
+} from '@relaxed/core/thoughts'
 import { deviceTimeZone } from '../device/locale'
+import { i18n } from '../locales/i18n'
 import { storedDismissedThoughts } from '../storage/thoughts'
 import { updateOnboarding, useOnboarding } from './profile'
-import { useRunIndex } from './runs'
+import { useRun, useRunIndex } from './runs'
 import { useToday } from './today'
 import { toastIfNotStored } from './toastIfNotStored'
 import { useStoredValue } from './useStoredValue'
+
+/** The thoughts that suit the runner's starting point. */
+export const useSuitableThoughts = () => thoughtsFor(useOnboarding().startingPoint === 'calmer')
 
 /** The one thought that Home offers now, if any, and how to put it away. */
 export function useThought() {
@@ -13,7 +24,9 @@ export function useThought() {
   const today = useToday()
   const { startingPoint, firstRunCardDismissed } = useOnboarding()
   const dismissed = useStoredValue(storedDismissedThoughts)
+  const suitable = useSuitableThoughts()
   const [latest] = runs
+  const note = useRun(latest?.id ?? '')?.note ?? ''
 
   if (!latest)
     return firstRunCardDismissed
@@ -23,12 +36,16 @@ export function useThought() {
           dismiss: toastIfNotStored(() => updateOnboarding({ firstRunCardDismissed: true })),
         }
 
-  const afterBreak = isAfterBreak(latest, today)
-  const name = afterBreak ? ('easingIn.returning' as const) : thoughtAfter(runs, deviceTimeZone())
-  const key = afterBreak ? latest.day : name
-  if (!name || !key || dismissed.includes(key)) return null
-  return {
-    name,
-    dismiss: toastIfNotStored(() => storedDismissedThoughts.write([...dismissed, key])),
+  function offer<Name extends string>(name: Name | undefined, key: string | undefined = name) {
+    if (!name || !key || dismissed.includes(key)) return null
+    return {
+      name,
+      dismiss: toastIfNotStored(() => storedDismissedThoughts.write([...dismissed, key])),
+    }
   }
+
+  if (isAfterBreak(latest, today)) return offer('easingIn.returning', latest.day)
+  if (hasFeeling(note, i18n.t('run.note.feeling.tough')) && mayOfferHeavyDays(latest, dismissed))
+    return offer('heavyDays', toughKey(latest.day))
+  return offer(thoughtAfter(runs, deviceTimeZone(), suitable))
 }

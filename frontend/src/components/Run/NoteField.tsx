@@ -1,3 +1,4 @@
+import { FEELINGS, hasFeeling, toggleFeeling } from '@relaxed/core/feelings'
 import { LIMITS } from '@relaxed/core/limits'
 import { noteSchema } from '@relaxed/core/schemas/run'
 import { useState } from 'react'
@@ -9,7 +10,6 @@ import { FieldError } from '../Form/FieldError'
 import { textProblem } from '../Form/fieldRules'
 import { Icon } from '../Icon'
 import { Chip } from './Chip'
-import { FEELINGS, hasFeeling, toggleFeeling } from './feelings'
 
 const LINE_HEIGHT = 22
 const PADDING = 12

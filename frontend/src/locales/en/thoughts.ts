@@ -2,7 +2,7 @@ export const thoughts = {
   title: 'For the first weeks',
   screen: 'First weeks',
   onProfile: 'Short thoughts, to read again',
-  intro: 'Home offers one of these after each of your first outings. Take what is useful.',
+  intro: 'Home offers one of these after each of your first runs. Take what is useful.',
   dismiss: 'Put this away',
   safety: 'If anything hurts or feels wrong, stop and ask a health professional.',
   easingIn: {
@@ -12,7 +12,7 @@ export const thoughts = {
     },
     returning: {
       title: 'Easing back in',
-      body: 'Begin with a walk, and keep it short. Jog only while you could still talk.',
+      body: 'Begin with a walk, and keep it short. Walking all the way is plenty.',
     },
     calmer: {
       title: 'Just you and the route',
@@ -21,7 +21,7 @@ export const thoughts = {
   },
   soreLegs: {
     title: 'You may feel it tomorrow',
-    body: 'Many people feel stiff a day or two after something new. Take the stairs gently, and go again when you feel like it.',
+    body: 'Many people feel stiff a day or two after a first run, or the first in a while. Take the stairs gently, and go again when you feel like it.',
   },
   easyPace: {
     title: 'Gentler than feels natural',
@@ -29,7 +29,7 @@ export const thoughts = {
   },
   restDays: {
     title: 'Rest days are part of it',
-    body: 'A day off between outings takes nothing away. Enjoy it, and the path will be there afterwards.',
+    body: 'A day off between runs takes nothing away. Enjoy it, and the path will be there afterwards.',
   },
   walking: {
     title: 'Walking is not a step back',
@@ -41,7 +41,7 @@ export const thoughts = {
   },
   heavyDays: {
     title: 'Some days feel heavy',
-    body: 'Sleep, weather and the day you had all come along. It says nothing about you, and turning back early is still an outing.',
+    body: 'Sleep, weather and the day you had all come along. It says nothing about you, and turning back early still counts.',
   },
   shoes: {
     title: 'You have what you need',
@@ -49,6 +49,6 @@ export const thoughts = {
   },
   yourOwnWay: {
     title: 'It can stay just like this',
-    body: 'An outing does not have to grow. The same small loop, whenever it suits you, is a fine way to run for years.',
+    body: 'A run does not have to grow. The same small loop, whenever it suits you, is a fine way to run for years.',
   },
 }

@@ -13,7 +13,7 @@ export const thoughts = {
     },
     returning: {
       title: 'Volver poco a poco',
-      body: 'Empieza caminando y hazlo corto. Trota solo mientras puedas hablar.',
+      body: 'Empieza caminando y hazlo corto. Con caminar todo el rato basta.',
     },
     calmer: {
       title: 'Solo tú y la ruta',
@@ -22,7 +22,7 @@ export const thoughts = {
   },
   soreLegs: {
     title: 'Mañana quizá notes las piernas',
-    body: 'Mucha gente las nota cargadas un día o dos después de algo nuevo. Baja las escaleras con calma y repite cuando te apetezca.',
+    body: 'Mucha gente las nota cargadas un día o dos después de empezar o de volver. Baja las escaleras con calma y repite cuando te apetezca.',
   },
   easyPace: {
     title: 'Más suave de lo que parece',

@@ -47,7 +47,7 @@ export function ThoughtCard({ name, dismiss }: { name: Name; dismiss?(): void })
         )}
       </View>
       <AppText>{t(`thoughts.${name}.body`)}</AppText>
-      {(name.startsWith('easingIn') || name === 'soreLegs') && (
+      {(name.startsWith('easingIn') || name === 'soreLegs' || name === 'heavyDays') && (
         <AppText variant="small" tone="muted">
           {t('thoughts.safety')}
         </AppText>
