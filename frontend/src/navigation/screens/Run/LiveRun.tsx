@@ -49,7 +49,7 @@ function Readings() {
         </AppText>
       </View>
       <LiveProblem readout={readout} />
-      {!paused && <LiveTurn activeSeconds={activeSeconds} />}
+      <LiveTurn activeSeconds={activeSeconds} />
       <LiveRoute readout={readout} />
       <LiveFigures readout={readout} />
       <LiveHints minute={Math.floor(activeSeconds / 60)} />
