@@ -1,7 +1,9 @@
+import { createMmkvLog } from '../testing/mmkvLog'
 import { currentPhone } from '../testing/phone'
 
 // Besides `phone.diskFull`, a test can set `phone.writesLeft`, after which the disk is full, or
-// `phone.diskQuota`, in characters over all files, as a browser has. `phone.bytesWritten` counts up.
+// `phone.diskQuota`, in characters over all files, as a browser has. `phone.bytesWritten` counts up,
+// and `phone.onDiskChange` is called at each point where the process could die.
 
 const phone = currentPhone()
 const opened = new Set()
@@ -16,34 +18,44 @@ function hasRoomFor(growth) {
   return used + growth <= phone.diskQuota
 }
 
+const changing =
+  (change) =>
+  (...args) => {
+    const result = change(...args)
+    phone.onDiskChange?.()
+    return result
+  }
+
 export function createMMKV({ id, recoveryStrategy }) {
   if (recoveryStrategy !== 'recover-on-error')
     throw new Error('A damaged file would be discarded whole')
   if (!phone.disk.has(id)) phone.disk.set(id, new Map())
   opened.add(id)
   const values = phone.disk.get(id)
-  // The file is a log: what is removed or replaced stays in it until it is rewritten.
-  values.leftovers ??= []
-  const leaveBehind = (key) => values.has(key) && values.leftovers.push(values.get(key))
+  const log = createMmkvLog(values, phone.pageBytes)
   return {
+    get byteSize() {
+      return log.usedBytes()
+    },
     getString: (key) => values.get(key),
-    set(key, value) {
+    contains: (key) => values.has(key),
+    getAllKeys: () => [...values.keys()],
+    set: changing((key, value) => {
       if (!hasRoomFor(sizeOf(key, value) - sizeOf(key, values.get(key))))
         throw new Error(`Failed to set value for key "${key}"!`)
       phone.bytesWritten = (phone.bytesWritten ?? 0) + sizeOf(key, value)
-      leaveBehind(key)
+      log.append(key, value)
       values.set(key, value)
-    },
-    remove(key) {
-      leaveBehind(key)
+    }),
+    remove: changing((key) => {
+      if (values.has(key)) log.append(key, '')
       return values.delete(key)
-    },
-    getAllKeys: () => [...values.keys()],
-    clearAll() {
+    }),
+    clearAll: changing(() => {
       values.clear()
-      values.leftovers = []
-    },
-    trim: () => void (values.leftovers = []),
+      log.clear()
+    }),
+    trim: changing(log.trim),
   }
 }
 

@@ -1,5 +1,5 @@
 import { zoneKey } from '@relaxed/core/route/hiddenZones'
-import { handOverZones } from '@relaxed/core/route/zoneHeirs'
+import { settleZones } from '@relaxed/core/route/zoneRelease'
 import type { HiddenZone } from '@relaxed/core/schemas/run'
 import { logChange } from './runChanges'
 import type { Db, RunRow } from './tables'
@@ -44,17 +44,17 @@ async function handOver(db: Db, userId: string, unlisted: HiddenZone[]) {
     .select(['id', 'overview', 'distanceM', 'zones'])
     .where('userId', '=', userId)
     .execute()
-  const runs = rows.map((row) => ({ ...row, zones: zonesIn(row), had: zonesIn(row).length }))
-  for (const { id, zones, had } of handOverZones(unlisted, runs)) {
+  const runs = rows.map((row) => ({ ...row, zones: zonesIn(row) }))
+  for (const { run, inherited } of settleZones(unlisted, runs).heirs) {
     await db
       .updateTable('runs')
-      .set({ zones: JSON.stringify(zones) })
-      .where('id', '=', id)
+      .set({ zones: JSON.stringify([...run.zones, ...inherited]) })
+      .where('id', '=', run.id)
       .execute()
-    await addZoneUses(db, userId, zones.slice(had))
+    await addZoneUses(db, userId, inherited)
     // Each change needs a revision of its own, or a page of changes could end between two.
     await lockUser(db, userId)
-    await logChange(db, userId, id)
+    await logChange(db, userId, run.id)
   }
 }
 

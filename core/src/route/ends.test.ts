@@ -8,7 +8,7 @@ import { overviewOf } from './overview'
 import { planeAround } from './plane'
 import { sharedShape } from './shape'
 import { sharedRoute } from './sharedRoute'
-import { handOverZones } from './zoneHeirs'
+import { settleZones } from './zoneRelease'
 
 const DOOR = { lat: 48.85, lon: 2.35 }
 const { toPlace } = planeAround(DOOR)
@@ -99,8 +99,10 @@ test('nothing shown comes within 200 m of the door, however the run got there or
         expect(nearestM(shown(run, zones), DOOR)).toBeGreaterThanOrEqual(200)
         expect(sharedShape(outlineOf(run.points), zones).length).toBeGreaterThan(0)
 
-        const [heir] = handOverZones(zones, [earlier])
-        expect(nearestM(shown(earlier, heir.zones), DOOR)).toBeGreaterThanOrEqual(200)
+        const [{ inherited }] = settleZones(zones, [earlier]).heirs
+        expect(
+          nearestM(shown(earlier, [...earlier.zones, ...inherited]), DOOR),
+        ).toBeGreaterThanOrEqual(200)
         checked++
       },
     ),
@@ -117,7 +119,7 @@ test('a wait at a crossing, or a short pause, hides nothing', () => {
 test('a zone that no other run comes near has no heir', () => {
   const [home, away] = [route().to(500, 0), route(0, 2000).to(500, 2000)]
   const zones = zonesForRun(home, [], seededRandom())
-  expect(handOverZones(zones, [saved(away, [])])).toEqual([])
+  expect(settleZones(zones, [saved(away, [])])).toEqual({ heirs: [], unused: zones })
 })
 
 test('a shape is the same wherever and however large the route, and a stub is left out', () => {

@@ -14,6 +14,7 @@ import {
   tap,
   type,
 } from '../../testing/app'
+import { keysIn } from '../../testing/disk'
 import { currentPhone as phone } from '../../testing/phone'
 
 const MINUTE = 60_000
@@ -106,7 +107,7 @@ test('a task that the system restarts with no run is stopped, and stores nothing
   expect(phone().locationTask).toBeNull()
   stray()
   await jog(5)
-  expect([phone().locationTask, phone().disk.get('live-run').size]).toEqual([null, 0])
+  expect([phone().locationTask, keysIn(phone(), 'live-run')]).toEqual([null, []])
 })
 
 test('a damaged run record still gives back its route', async () => {

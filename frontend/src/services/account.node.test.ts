@@ -37,6 +37,7 @@ describe('guest data', () => {
     await b.enterAccount(await b.checkCode(EMAIL, '123456'), false)
     b.leaveAccount('signOut')
     await b.signIn(OTHER)
+    b.restart().tidyUpAfterLastLaunch()
     expect(textOnDisk(b.phone) + JSON.stringify(await dump())).not.toMatch(/Guest n|:61\.5/)
   })
 

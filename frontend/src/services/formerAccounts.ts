@@ -16,7 +16,7 @@ export function forgetFormerAccount(id: string) {
   if (!isFormerAccount(id)) return
   storedFormerAccounts.update((accounts) => accounts.filter((former) => former.id !== id))
   // Otherwise its address would stay in the file.
-  deviceStorage().compact()
+  deviceStorage().wipe()
 }
 
 export function rememberFormerAccount({ id, email }: Pick<Account, 'id' | 'email'>) {

@@ -49,7 +49,7 @@ function goToWelcome() {
   storedAccount.write(null)
   storedCodeRequest.write(null)
   // Otherwise the address would stay in the file.
-  deviceStorage().compact()
+  deviceStorage().wipe()
   // Offline, the server's session is left to expire: its tokens are gone from here either way.
   endSession().catch(() => {})
 }

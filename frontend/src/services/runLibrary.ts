@@ -7,10 +7,11 @@ import { secureRandom } from '../device/random'
 import { writeDeletion } from '../storage/deletions'
 import { storedAccount } from '../storage/device'
 import { createEmitter } from '../storage/emitter'
-import { replacePoints } from '../storage/points'
+import { ifThereIsRoom } from '../storage/ifThereIsRoom'
+import { writeTrimmedRun } from '../storage/points'
 import { changeRuns, readRun, runIndex, writeRuns } from '../storage/runs'
 import { accountZones } from '../storage/zones'
-import { forgetRuns } from './sync/forgetRuns'
+import { removeDeletedRuns } from './finishErasures'
 import { prepareRun, storeNewRun, type PreparedRun } from './sync/newRuns'
 import { sync } from './sync/queue'
 import { mayBeShared } from './sync/reconcile'
@@ -75,10 +76,7 @@ export function replaceWithTrimmed(trimmed: Recording) {
     calories: scaleCalories(run, trimmed.distanceM),
     zones: zonesForRun(trimmed, accountZones(), secureRandom, run.zones),
   }
-  change('edit', () => {
-    writeRuns([withEdit(run, changes)])
-    replacePoints(run.id, trimmed.points)
-  })
+  change('edit', () => writeTrimmedRun(withEdit(run, changes), trimmed.points))
 }
 
 export function removeRun(id: string) {
@@ -86,8 +84,11 @@ export function removeRun(id: string) {
   if (!entry) return
   change('delete', () => {
     const pending = !run || mayBeShared(run) ? 'deleteShared' : 'delete'
-    if (storedAccount.read()) writeDeletion(id, { pending, checksum: entry.checksum })
-    forgetRuns([id])
+    const note = () => writeDeletion(id, { pending, checksum: entry.checksum })
+    // A guest has no server to tell, and so can delete on a full phone too.
+    if (storedAccount.read()) note()
+    else ifThereIsRoom(note)
+    removeDeletedRuns([id])
   })
   removeSharedFiles()
 }

@@ -1,8 +1,8 @@
 import { storedAccount, storedCodeRequest, storedReceipts } from '../storage/device'
 import { deleteEmptiedFiles } from '../storage/files'
-import { currentOwner, hasData } from '../storage/owner'
-import { storageFileNames } from '../storage/ownerFiles'
+import { currentOwner, hasData, ownersWithFile } from '../storage/owner'
 import { recoverLostAccounts } from './account'
+import { finishErasures } from './finishErasures'
 import { checkDeletions, isFormerAccount, rememberFormerAccount } from './formerAccounts'
 import { addGuestProfile, eraseGuestData, guestRunDays } from './guestData'
 import { sync } from './sync/queue'
@@ -20,11 +20,9 @@ function dropWhatHasExpired() {
 
 /** Release 1.0.0 kept the files of a signed-out account, but no list of them, nor its address. */
 function findUnlistedAccounts() {
-  for (const name of storageFileNames()) {
-    const id = /^owner\.([\da-f-]{36})$/.exec(name)?.[1]
-    if (id && id !== currentOwner() && !isFormerAccount(id) && hasData(id))
+  for (const id of ownersWithFile('owner'))
+    if (!id.startsWith('guest-') && id !== currentOwner() && !isFormerAccount(id) && hasData(id))
       rememberFormerAccount({ id, email: '' })
-  }
 }
 
 /** Runs are offered to the account. A name and weight alone are not worth a question. */
@@ -39,6 +37,15 @@ function removeStrayTokens() {
   if (!storedAccount.read()) removeTokens().catch(() => {})
 }
 
+function attempt(step: () => void) {
+  try {
+    step()
+  } catch {
+    // A full phone must still open. The next launch tries again.
+  }
+}
+
+/** Gives the way to call off the part that waits. */
 export function tidyUpAfterLastLaunch() {
   for (const step of [
     deleteEmptiedFiles,
@@ -48,11 +55,10 @@ export function tidyUpAfterLastLaunch() {
     recoverLostAccounts,
     removeStrayTokens,
   ])
-    try {
-      step()
-    } catch {
-      // A full phone must still open. The next launch tries again.
-    }
+    attempt(step)
+  // It opens every file, which the first screen should not wait for.
+  const timer = setTimeout(() => attempt(finishErasures))
+  return () => clearTimeout(timer)
 }
 
 /** At launch, on coming to the front and on reconnecting. */

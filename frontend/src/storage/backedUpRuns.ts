@@ -1,4 +1,4 @@
-import { zoneKey } from '@relaxed/core/route/hiddenZones'
+import { settleZones } from '@relaxed/core/route/zoneRelease'
 import { storedCursor, storedRestored } from './cursor'
 import { deletions, removeDeletion } from './deletions'
 import { ownerStorage } from './owner'
@@ -22,13 +22,11 @@ export function removeBackedUpRuns() {
   storedCursor.reload()
   storedRestored.reload()
   const runs = readAllRuns()
-  const stillListed = new Set(
-    runs.flatMap((run) => (isBackedUp(run) ? [] : run.zones)).map(zoneKey),
-  )
+  const staying = runs.filter((run) => !isBackedUp(run))
   changeRuns(() => {
     removeRuns(runs.filter(isBackedUp).map(({ id }) => id))
-    removeZones(accountZones().filter((zone) => !stillListed.has(zoneKey(zone))))
+    removeZones(settleZones(accountZones(), staying).unused)
     for (const [id, { pending }] of deletions()) if (!pending) removeDeletion(id)
   })
-  ownerStorage().compact()
+  ownerStorage().wipe()
 }

@@ -4,16 +4,20 @@ import { ifThereIsRoom } from './ifThereIsRoom'
 import { createJsonStore, type JsonStore } from './jsonStore'
 import { migrate } from './migrate'
 import { MIGRATIONS, type FileKind } from './migrations'
+import { storageFileNames } from './ownerFiles'
+import { withWiping } from './wiping'
 
 const opened = new Map<string, JsonStore>()
+
+const kindOf = (id: string) => id.split('.')[0] as FileKind
 
 /** An id is a kind of file, with `.OWNER` after it for an owner's. Opening migrates the file. */
 export function openStorage(id: string): JsonStore {
   let storage = opened.get(id)
   if (!storage) {
     // The default is to discard the whole file on finding any damage.
-    const file = createMMKV({ id, recoveryStrategy: 'recover-on-error' })
-    const steps = MIGRATIONS[id.split('.')[0] as FileKind]
+    const file = withWiping(createMMKV({ id, recoveryStrategy: 'recover-on-error' }))
+    const steps = MIGRATIONS[kindOf(id)]
     storage = createJsonStore(migrate(file, steps), () => unmarkEmptied([id]))
     opened.set(id, storage)
   }
@@ -49,4 +53,12 @@ export function deleteEmptiedFiles() {
   const closed = emptiedIds().filter((id) => !opened.has(id))
   for (const id of closed) deleteMMKV(id)
   ifThereIsRoom(() => unmarkEmptied(closed))
+}
+
+export const storageIds = () =>
+  storageFileNames().filter((name) => kindOf(name) in MIGRATIONS && !name.endsWith('.crc'))
+
+/** Wipes whatever is owed, be it from an edit, an erasure that was cut short or an older release. */
+export function wipeEveryFile() {
+  for (const id of storageIds()) openStorage(id).wipe()
 }

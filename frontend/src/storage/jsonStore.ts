@@ -90,11 +90,12 @@ export function createJsonStore(file: KeyValues, beforeFirstWrite?: () => void) 
       return file.remove(key)
     },
     keys: (prefix: string) => file.getAllKeys().filter((key) => key.startsWith(prefix)),
-    /** MMKV only appends, so removed values stay in the file until this rewrites it. */
-    compact: () => file.trim(),
+    /** Clears the bytes of what was removed or replaced, which otherwise waits for the next launch. */
+    wipe: () => void (isFromNewerApp || file.trim()),
     empty() {
       checkWritable()
       file.clearAll()
+      file.trim()
       unreadableTexts.clear()
       hasFormat = false
     },

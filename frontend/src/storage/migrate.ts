@@ -41,8 +41,6 @@ function withDraft(file: KeyValues, draft: Draft): KeyValues {
 
 function commit(file: KeyValues, draft: Draft) {
   for (const [key, text] of draft) {
-    // Before the new number, so that no interruption leaves removed values in the file for good.
-    if (key === FORMAT_KEY) file.trim()
     if (text === undefined) file.remove(key)
     else file.set(key, text)
     draft.delete(key)
@@ -66,6 +64,7 @@ export function migrate(file: KeyValues, steps: readonly Migration[]): KeyValues
     commit(file, draft)
     return file
   } catch {
+    // What has been removed so far may make the room.
     file.trim()
     return {
       ...migrated,

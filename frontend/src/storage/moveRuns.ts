@@ -20,7 +20,7 @@ function addDamaged(id: string, packed: string | undefined) {
  */
 export function moveRunsFrom(owner: string, { makePrivate = false } = {}) {
   const [source, routes] = [ownerStorage(owner), routesStorage(owner)]
-  const compact = () => [source, routes].forEach((storage) => storage.compact())
+  const wipe = () => [source, routes].forEach((storage) => storage.wipe())
 
   function add(id: string) {
     const run = source.read(RUN_PREFIX + id, storedRunSchema)
@@ -48,9 +48,9 @@ export function moveRunsFrom(owner: string, { makePrivate = false } = {}) {
         move(id)
       } catch {
         // The runs moved so far take up room until their files are rewritten.
-        compact()
+        wipe()
         move(id)
       }
   })
-  compact()
+  wipe()
 }

@@ -1,6 +1,6 @@
 import { z, type ZodType } from 'zod'
 import { storedAccount } from './device'
-import { deviceStorage, eraseStorage, openStorage } from './files'
+import { deviceStorage, eraseStorage, openStorage, storageIds } from './files'
 import { createEmitter } from './emitter'
 import { createStoredValue, type StoredValue } from './storedValue'
 
@@ -64,13 +64,22 @@ export function createOwnerValue<T>(
   }
 }
 
+export const ownersWithFile = (kind: 'owner' | 'routes') =>
+  storageIds().flatMap((id) => (id.startsWith(`${kind}.`) ? id.slice(kind.length + 1) : []))
+
 export const hasData = (owner: string) => ownerStorage(owner).keys('').length > 0
 
 export function eraseOwner(owner: string) {
   const isCurrent = owner === currentOwner()
   // The files go first, which makes room on a full phone for whatever is written next.
-  eraseStorage(`routes.${owner}`)
   eraseStorage(`owner.${owner}`)
+  eraseStorage(`routes.${owner}`)
   if (owner === guestOwner()) storedGuest.update((count) => count + 1)
   if (isCurrent) resetOwnerState()
+}
+
+/** They are left if the app dies between an owner's two files. */
+export function eraseOwnerlessRoutes() {
+  for (const owner of ownersWithFile('routes'))
+    if (routesStorage(owner).keys('').length && !hasData(owner)) eraseOwner(owner)
 }

@@ -10,6 +10,8 @@ import type { StoredRun } from './storedRun'
 // A trim is complete once the run is written: its points are those within its times. Cutting the
 // stored ones comes after, so that no failure can leave a run's figures with another route.
 
+const UNCUT_PREFIX = 'uncut:'
+
 const isTrimmed = (run?: StoredRun): run is StoredRun => Boolean(run?.editCounts.route)
 
 function pointsWithin(points: TrackPoint[], run: Pick<Run, 'startedAt' | 'endedAt'>) {
@@ -40,15 +42,29 @@ export const writePackedPoints = (id: string, packed: string) => routesStorage()
 
 export function removePoints(id: string) {
   routesStorage().remove(id)
-  routesStorage().compact()
+  routesStorage().wipe()
 }
 
-/** After a trim, removes the part that was cut, bytes and all. */
-export function replacePoints(id: string, points: TrackPoint[]) {
-  ifThereIsRoom(() => writePackedPoints(id, packPoints(points)))
-  routesStorage().compact()
+/** Without room the mark stays, for the next launch. */
+function cutPoints(id: string, points = readPoints(id)) {
+  ifThereIsRoom(() => {
+    if (points) writePackedPoints(id, packPoints(points))
+    ownerStorage().remove(UNCUT_PREFIX + id)
+  })
+  routesStorage().wipe()
   // The run's earlier overview shows that part too.
-  ownerStorage().compact()
+  ownerStorage().wipe()
+}
+
+/** Writes a run that was trimmed, and erases the part that was cut. */
+export function writeTrimmedRun(run: StoredRun, points: TrackPoint[]) {
+  ownerStorage().write(UNCUT_PREFIX + run.id, true)
+  writeRuns([run])
+  cutPoints(run.id, points)
+}
+
+export function cutUncutPoints() {
+  for (const key of ownerStorage().keys(UNCUT_PREFIX)) cutPoints(key.slice(UNCUT_PREFIX.length))
 }
 
 /** Adds both or neither. A run from the server may have no points here. */

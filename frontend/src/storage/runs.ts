@@ -45,6 +45,8 @@ export function readRun(id: string): StoredRun | undefined {
   return runs.get(id)
 }
 
+export const isRunStored = (id: string) => ownerStorage().has(RUN_PREFIX + id)
+
 /** Unreadable runs included. */
 export const allRunIds = (owner = currentOwner()) =>
   ownerStorage(owner)
@@ -120,11 +122,10 @@ export function unlistRun(id: string) {
   })
 }
 
-/** Removes runs with their points, bytes and all. Their zones stay until `removeZones`. */
+/** Removes runs with their points, bytes and all. Their zones are left to `removeZones`. */
 export function removeRuns(ids: string[]) {
-  const stored = ids.filter((id) => ownerStorage().has(RUN_PREFIX + id))
+  const stored = ids.filter(isRunStored)
   if (!stored.length) return
-  const withPoints = stored.filter((id) => routesStorage().has(id))
   changeRuns(() => {
     for (const id of stored) {
       unlistRun(id)
@@ -133,7 +134,6 @@ export function removeRuns(ids: string[]) {
       memory().runs.delete(id)
     }
   })
-  ownerStorage().compact()
-  // Compacting rewrites every route, so it is done only when one has gone.
-  if (withPoints.length) routesStorage().compact()
+  ownerStorage().wipe()
+  routesStorage().wipe()
 }

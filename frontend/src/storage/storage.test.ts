@@ -11,7 +11,7 @@ import {
   tab,
   tap,
 } from '../../testing/app'
-import { loadDisk } from '../../testing/disk'
+import { keysIn, loadDisk, textOnDisk } from '../../testing/disk'
 import { currentPhone as phone } from '../../testing/phone'
 
 async function saveARun() {
@@ -86,7 +86,8 @@ test('a run that History finds unreadable comes back by itself', async () => {
 })
 
 test('erased files are emptied at once and deleted at the next launch, sparing newer runs', async () => {
-  const oldFiles = () => ['owner.guest-1', 'routes.guest-1'].map((id) => phone().disk.get(id)?.size)
+  const oldFiles = () =>
+    ['owner.guest-1', 'routes.guest-1'].map((id) => keysIn(phone(), id)?.length)
   await openAsGuest()
   await saveARun()
   await openApp()
@@ -98,4 +99,15 @@ test('erased files are emptied at once and deleted at the next launch, sparing n
   await saveARun()
   await openApp()
   expect([oldFiles(), shows('1 run this week')]).toEqual([[undefined, undefined], true])
+})
+
+test('a discarded run leaves none of its fixes in the file', async () => {
+  await openAsGuest()
+  await tap('Start')
+  await jog(200)
+  const firstFixes = JSON.parse(phone().disk.get('live-run').get('fixes:0')).points.slice(0, 24)
+  await holdToFinish()
+  await tap('Discard')
+  await tap('Discard')
+  expect(textOnDisk(phone())).not.toContain(firstFixes)
 })

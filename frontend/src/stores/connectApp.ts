@@ -27,7 +27,7 @@ function catchUp() {
 
 /** Ties the stores to the phone for as long as there are screens. Gives the way to undo it. */
 export function connectApp() {
-  tidyUpAfterLastLaunch()
+  const stopTidying = tidyUpAfterLastLaunch()
   const calendarTimer = setInterval(() => isInFront() && refreshCalendar(), CALENDAR_CHECK_MS)
   const stops = [
     connectLiveRun(),
@@ -40,6 +40,7 @@ export function connectApp() {
     onOwnerChange(forgetLeftGuestRuns),
     storedAccount.subscribe(settleAccount),
     useLiveRun.subscribe(settleAccount),
+    stopTidying,
     () => clearInterval(calendarTimer),
   ]
   // iOS also starts the screens in the background, for a fix, with nobody looking.

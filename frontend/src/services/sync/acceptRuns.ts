@@ -8,8 +8,8 @@ import {
   readPackedPoints,
   readPoints,
   removePoints,
-  replacePoints,
   unpackFor,
+  writeTrimmedRun,
 } from '../../storage/points'
 import { changeRuns, readRun, runIndex, writeRuns } from '../../storage/runs'
 import { NEVER_SENT, storedRunSchema, type StoredRun } from '../../storage/storedRun'
@@ -26,9 +26,9 @@ const textOf = (run: StoredRun) => JSON.stringify(storedRunSchema.parse(run))
 function writeWithNewRoute(run: StoredRun) {
   const points = unpackFor(run, readPackedPoints(run.id))
   const fits = points && Math.abs(trackDistanceM(points) - run.distanceM) < SAME_ROUTE_WITHIN_M
-  if (!fits) removePoints(run.id)
+  if (fits) return writeTrimmedRun(run, points)
+  removePoints(run.id)
   writeRuns([run])
-  if (fits) replacePoints(run.id, points)
 }
 
 function acceptRun(remote: ServerRun) {

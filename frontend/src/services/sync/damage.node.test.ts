@@ -95,6 +95,8 @@ test.each([0, 1, 2])('a save that fails at write %d leaves nothing of the run', 
   a.phone.writesLeft = writes
   expect(() => a.addRun(elsewhere, SHARED)).toThrow(a.StorageFullError)
   expect([idsOn(a.restart()), a.accountZones()]).toEqual([[first.id], zones])
+  a.phone.writesLeft = undefined
+  a.wipeEveryFile()
   expect(textOnDisk(a.phone)).not.toContain(elsewhere.id)
 })
 

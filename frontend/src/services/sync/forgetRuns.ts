@@ -1,42 +1,38 @@
-import { zoneKey } from '@relaxed/core/route/hiddenZones'
 import { overviewOf } from '@relaxed/core/route/overview'
-import { handOverZones } from '@relaxed/core/route/zoneHeirs'
-import type { HiddenZone } from '@relaxed/core/schemas/run'
+import { settleZones } from '@relaxed/core/route/zoneRelease'
 import { ifThereIsRoom } from '../../storage/ifThereIsRoom'
-import { ownerStorage } from '../../storage/owner'
 import { readPoints } from '../../storage/points'
-import { readRun, readRunPlace, removeRuns, storedRunIndex, writeRuns } from '../../storage/runs'
+import {
+  isRunStored,
+  readRun,
+  readRunPlace,
+  removeRuns,
+  storedRunIndex,
+  writeRuns,
+} from '../../storage/runs'
 import { removeZones } from '../../storage/zones'
 import { withEdit } from './versions'
 
-/** Each of these zones stays if a run lists it, goes to a run that passes through it, or goes. */
-function releaseZones(zones: HiddenZone[]) {
-  const unlisted = new Map(zones.map((zone) => [zoneKey(zone), zone]))
-  const strike = (run: { zones: HiddenZone[] }) =>
-    run.zones.forEach((zone) => unlisted.delete(zoneKey(zone)))
-  const others = []
+function* placesOfRunsOtherThan(ids: Set<string>) {
   for (const { id } of storedRunIndex.read()) {
-    const run = readRunPlace(id)
-    if (!run) continue
-    strike(run)
-    if (!unlisted.size) return
-    others.push({ ...run, overview: run.overview || overviewOf(readPoints(id) ?? []) })
-  }
-
-  const heirs = handOverZones([...unlisted.values()], others)
-  heirs.forEach(strike)
-  removeZones([...unlisted.values()])
-  ownerStorage().compact()
-  for (const { id, zones } of heirs) {
-    const run = readRun(id)
-    // Without room, the zone stays on the phone's list all the same.
-    if (run) ifThereIsRoom(() => writeRuns([withEdit(run, { zones })]))
+    const run = !ids.has(id) && readRunPlace(id)
+    if (run) yield { ...run, overview: run.overview || overviewOf(readPoints(id) ?? []) }
   }
 }
 
 /** Removes deleted runs from the phone, with the zones that no other run touches. */
-export function forgetRuns(ids: string[]) {
+export function forgetRuns(deletedIds: string[]) {
+  const ids = deletedIds.filter(isRunStored)
+  if (!ids.length) return
+  // The zones go first, since after a crash only the runs could tell which they were.
   const zones = ids.flatMap((id) => readRunPlace(id)?.zones ?? [])
+  const { heirs, unused } = settleZones(zones, placesOfRunsOtherThan(new Set(ids)))
+  for (const { run: place, inherited } of heirs) {
+    const run = readRun(place.id)
+    // Without room, the zone stays on the phone's list all the same.
+    if (run)
+      ifThereIsRoom(() => writeRuns([withEdit(run, { zones: [...run.zones, ...inherited] })]))
+  }
+  removeZones(unused)
   removeRuns(ids)
-  if (zones.length) releaseZones(zones)
 }

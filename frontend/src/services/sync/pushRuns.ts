@@ -1,4 +1,5 @@
 import { hasUnseenEdit } from '@relaxed/core/editCounts'
+import { zonesPassedBy } from '@relaxed/core/route/zoneRelease'
 import { runSchema } from '@relaxed/core/schemas/run'
 import { deletions, removeDeletion } from '../../storage/deletions'
 import { StorageFullError } from '../../storage/jsonStore'
@@ -6,6 +7,7 @@ import { storedOutbox } from '../../storage/outbox'
 import { packedFor, readPackedPoints } from '../../storage/points'
 import { readRun, runIndex, writeRuns } from '../../storage/runs'
 import { isWaiting, type StoredRun } from '../../storage/storedRun'
+import { accountZones } from '../../storage/zones'
 import { ApiError, failedWith } from '../client'
 import { deleteRun, getRun, putRun } from '../runService'
 import { acceptDeletions, acceptLoss, acceptRuns } from './acceptRuns'
@@ -36,12 +38,17 @@ async function pointsToSend(run: StoredRun) {
   return packedFor(run, readPackedPoints(id)) ?? packedFor(run, (await getRun(id)).points)
 }
 
+/** Until the server has the run, another phone can delete a zone that only this run still needs. */
+const zonesToSend = (run: StoredRun) =>
+  run.confirmed ? run.zones : [...run.zones, ...zonesPassedBy(run, accountZones())]
+
 async function upload(run: StoredRun) {
   // Noted first, since groups may see it even if the reply gets lost.
   if (run.visibility === 'groups' && !run.sent.some((version) => sameVersion(version, run)))
     writeRuns([{ ...run, sent: [...run.sent, versionOf(run)] }])
   const saved = await putRun(run.id, {
     ...uploadedFields.parse(run),
+    zones: zonesToSend(run),
     editCounts: run.editCounts,
     baseUpdatedAt: run.confirmed?.updatedAt ?? null,
     points: await pointsToSend(run),

@@ -1,3 +1,4 @@
+import { keysIn } from '../../../testing/disk'
 import { EMAIL, offline, PRIVATE, runAt, SHARED, twoPhones } from '../../../testing/twoPhones'
 
 test('a new phone gets profile, runs, zones and badges, and keeps its own newer runs', async () => {
@@ -15,7 +16,7 @@ test('a new phone gets profile, runs, zones and badges, and keeps its own newer 
   expect(b.accountZones()).toEqual(expect.arrayContaining(a.accountZones()))
   expect([b.readPoints(older.id), await b.pointsOf(older.id)]).toEqual([undefined, older.points])
   expect(b.readRun(newer.id)).toMatchObject({ syncState: 'synced', visibility: 'private' })
-  expect(['owner.guest-1', 'routes.guest-1'].map((id) => b.phone.disk.get(id).size)).toEqual([0, 0])
+  expect(['owner.guest-1', 'routes.guest-1'].map((id) => keysIn(b.phone, id))).toEqual([[], []])
 })
 
 test('failures retry with backoff, and only a refusal from the API drops the upload', async () => {

@@ -1,5 +1,6 @@
 import { loopPoints, recordingOf } from '@relaxed/core/testing/routes'
 import { openAsGuest, screen, settle, shows, tab, tap } from '../../../../testing/app'
+import { keysIn } from '../../../../testing/disk'
 import { currentPhone as phone } from '../../../../testing/phone'
 
 const isIos = () => phone().os === 'ios'
@@ -80,7 +81,7 @@ test('the full map, the picture and the GPX file work, and deleting clears the s
   expect([
     shows('No runs yet.'),
     phone().files.size,
-    phone().disk.get('routes.guest-1').size,
+    keysIn(phone(), 'routes.guest-1').length,
   ]).toEqual([true, 0, 1])
   await openRun()
   await tap(/Map of your route/)
