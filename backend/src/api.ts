@@ -1,7 +1,7 @@
 import { ERROR_STATUS, type ErrorCode } from '@relaxed/core/schemas/errors'
 import type { Config } from './config'
-import type { ErasureLog } from './db/erasureLog'
 import type { Db } from './db/tables'
+import type { ErasureLog } from './erasures/erasureLog'
 import type { CodeSender } from './security/codeSender'
 
 /** What every controller works with. */

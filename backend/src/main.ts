@@ -6,11 +6,10 @@ import { parseArgs } from 'node:util'
 import type { Api } from './api'
 import { isStandIn, readConfig } from './config'
 import { logIfMailIsDown } from './controllers/signIn'
-import { erasureLog } from './db/erasureLog'
 import { openDatabase } from './db/open'
-import { loggable } from './errors'
+import { erasureLog } from './erasures/erasureLog'
 import { scheduleHousekeeping } from './jobs/housekeeping'
-import { repeatErasures } from './jobs/repeatErasures'
+import { followErasures, repeatErasures } from './jobs/repeatErasures'
 import { codeSenderFor, STAND_IN_CODE } from './security/codeSender'
 import { localSecret } from './security/secrets'
 import { buildServer } from './server'
@@ -30,15 +29,15 @@ async function serve() {
   const config = readConfig(process.env)
   mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 })
   const log = (entry: object) => console.log(JSON.stringify({ time: new Date(), ...entry }))
-  const api: Api = {
+  const server = {
     config,
-    db: await openDatabase(config.DATABASE_URL ?? join(config.DATA_DIR, 'data.sqlite')),
-    erasures: erasureLog(join(config.DATA_DIR, 'erasures.log'), (error) => log(loggable(error))),
+    db: await openDatabase(config.DATABASE_URL ?? join(config.DATA_DIR, 'data.sqlite'), log),
     secret: config.TOKEN_SECRET ?? localSecret(config.DATA_DIR),
     codeSender: codeSenderFor(config),
     now: Date.now,
     log,
   }
+  const api: Api = { ...server, erasures: erasureLog(server, config.DATA_DIR) }
   const webRoot = values['api-only'] ? undefined : fileURLToPath(new URL('web', import.meta.url))
   await repeatErasures(api)
   const app = await buildServer(api, {
@@ -47,6 +46,7 @@ async function serve() {
   })
   const address = await app.listen({ host: config.HOST, port: config.PORT })
   const stopHousekeeping = scheduleHousekeeping(api)
+  const stopFollowing = followErasures(api)
   void logIfMailIsDown(api)
 
   console.log(`Relaxed Running Tracker is at ${address}`)
@@ -56,6 +56,7 @@ async function serve() {
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.once(signal, async () => {
       await Promise.all([app.close(), stopHousekeeping()])
+      await stopFollowing()
       await api.db.destroy()
     })
 }

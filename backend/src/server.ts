@@ -5,9 +5,10 @@ import Fastify from 'fastify'
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod'
 import { compile, type ZodType } from 'zod'
 import { notFound, Refusal, type Api } from './api'
-import { errorHandler } from './errors'
+import { errorHandler, loggable } from './errors'
 import { addRoutes } from './routes'
-import { jsonCounter } from './security/jsonBody'
+import { takeTurnsByAccount } from './security/accountTurns'
+import { jsonCounter, TOO_MANY_FIELDS } from './security/jsonBody'
 import { guardTransport, tlsOptions } from './security/transport'
 import { uploadReader } from './uploads/uploadReader'
 import { serveWebApp } from './web'
@@ -15,6 +16,7 @@ import { serveWebApp } from './web'
 const REQUEST_TIMEOUT_MS = 120_000
 
 const JSON_LIMITS = { containers: 1000, values: 5000 }
+const TOO_MANY = { values: 'A body holds at most 5,000 values', fields: TOO_MANY_FIELDS }
 
 interface BuiltFiles {
   /** The folder of the web build. Without it, this is the API alone. */
@@ -28,6 +30,7 @@ export async function buildServer(api: Api, { webRoot, uploadWorker }: BuiltFile
     https: tlsOptions(api.config),
     trustProxy: api.config.TLS_PROXY,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: errorHandler(api),
   })
   // Compiled, since checking a run's points is otherwise the largest cost of sending it either way.
@@ -46,8 +49,8 @@ export async function buildServer(api: Api, { webRoot, uploadWorker }: BuiltFile
     'application/json',
     { parseAs: 'buffer' },
     (request, body, done) => {
-      if (!jsonCounter(JSON_LIMITS)(body))
-        return done(new Refusal('invalid_request', 'A body holds at most 5,000 values'))
+      const passed = jsonCounter(JSON_LIMITS)(body)
+      if (passed) return done(new Refusal('invalid_request', TOO_MANY[passed]))
       return !body.length ? done(null) : parseJson(request, body.toString(), done)
     },
   )
@@ -69,6 +72,13 @@ export async function buildServer(api: Api, { webRoot, uploadWorker }: BuiltFile
     app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) =>
       api.log({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }),
     )
+
+  takeTurnsByAccount(app)
+  // What is erased is in the log before the reply says so, unless the log cannot be written.
+  app.addHook('onSend', async ({ method }) => {
+    if (method !== 'GET' && api.erasures.isBehind())
+      await api.erasures.catchUp().catch((error) => api.log(loggable(error)))
+  })
 
   await addRoutes(app, api, uploadReader(uploadWorker), Boolean(webRoot))
   const sendPage = webRoot && (await serveWebApp(app, webRoot))

@@ -1,3 +1,4 @@
+import { LARGEST_COUNT } from './limits'
 import { LATEST_INSTANT } from './schemas/run'
 import {
   isAccurate,
@@ -9,13 +10,14 @@ import {
 } from './track'
 
 // Packed points have been through no schema.
-const isPossible = ({ lat, lon, t, accuracyM, segment }: TrackPoint) =>
+export const isPossiblePoint = ({ lat, lon, t, accuracyM, segment }: TrackPoint) =>
   Math.abs(lat) <= 90 &&
   Math.abs(lon) <= 180 &&
   t <= LATEST_INSTANT &&
   t >= 0 &&
   accuracyM >= 0 &&
-  segment >= 0
+  segment >= 0 &&
+  Number.isSafeInteger(segment)
 
 /** The distance of rounded points, or the first rule that they break. */
 export function checkTrack(
@@ -24,7 +26,8 @@ export function checkTrack(
   let distanceM = 0
   for (let i = 0, point; (point = points[i]); i++) {
     const previous = points[Math.max(0, i - 1)] ?? point
-    if (!isPossible(point)) return { fault: `Point ${i} has an impossible place, time or segment` }
+    if (!isPossiblePoint(point) || point.segment > LARGEST_COUNT)
+      return { fault: `Point ${i} has an impossible place, time or segment` }
     const metres = stepM(previous, point)
     if (!isAccurate(point.accuracyM))
       return { fault: `Point ${i} is less accurate than ${MAX_ACCURACY_M} m` }

@@ -10,6 +10,7 @@ export type EditableField = (typeof EDITABLE_FIELDS)[number]
 const countsSchema = z
   .record(z.string().regex(/^\w{1,16}$/), z.int().positive())
   .refine((counts) => Object.keys(counts).length <= MOST_EDITORS, 'Too many editors')
+  .meta({ maxProperties: MOST_EDITORS })
 
 /**
  * A version vector for each field: how many times each phone has changed it. Clocks cannot tell

@@ -1,5 +1,8 @@
 const MEGABYTE = 1024 * 1024
 
+/** What an integer column holds. */
+export const LARGEST_COUNT = 2 ** 31 - 1
+
 /** Text limits count code points. */
 export const LIMITS = {
   displayName: 30,

@@ -2,13 +2,14 @@ import { accountDeleted, Refusal, type Api } from '../api'
 import { wasDeleted } from '../db/deletions'
 import { removeSession, rotateSession, sessionExists } from '../db/sessions'
 import { inTransaction } from '../db/transaction'
-import { receiptFor } from '../security/receipts'
+import { seal } from '../security/sealing'
 import * as tokens from '../security/tokens'
 
 async function deadSession(api: Api, { userId }: tokens.Bearer) {
   if (!(await wasDeleted(api.db, userId))) return tokens.invalidToken()
   const { code, message } = accountDeleted()
-  return new Refusal(code, message, { receipt: await receiptFor(api, userId) })
+  // Sealed, so that the phone that keeps this proof holds no id.
+  return new Refusal(code, message, { receipt: await seal(api.secret, 'receipt', userId) })
 }
 
 export async function refresh(api: Api, usedToken: string) {
@@ -22,7 +23,10 @@ export async function refresh(api: Api, usedToken: string) {
 
 export async function signOut(api: Api, refreshToken: string) {
   const used = tokens.readRefreshToken(api, refreshToken)
-  await inTransaction(api.db, (trx) => removeSession(trx, used))
+  await inTransaction(api.db, async (trx) => {
+    if (await removeSession(trx, used))
+      await api.erasures.add(trx, { kind: 'session', sessionId: used.sessionId })
+  })
   return {}
 }
 

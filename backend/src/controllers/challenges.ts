@@ -39,12 +39,13 @@ export function create({ db, now }: Api, userId: string, groupId: string, draft:
   })
 }
 
-export function end({ db, now }: Api, userId: string, groupId: string, id: string) {
+export function end({ db, now, erasures }: Api, userId: string, groupId: string, id: string) {
   return asCreator(db, userId, groupId, async (trx) => {
     const challenge = await findChallenge(trx, id)
     if (challenge?.groupId !== groupId) throw notFound('challenge')
     const closesAt = Math.min(challenge.closesAt, now())
     await closeChallenge(trx, id, closesAt)
+    await erasures.add(trx, { kind: 'challengeEnd', groupId, challengeId: id, until: closesAt })
     return presentChallenge({ ...challenge, closesAt }, now())
   })
 }

@@ -1,9 +1,7 @@
 import { dayIn } from '@relaxed/core/calendar'
-import { distinctZones } from '@relaxed/core/route/hiddenZones'
-import { sharedShape } from '@relaxed/core/route/shape'
 import type { GroupDetail } from '@relaxed/core/schemas/group'
-import { decodeTrack } from '@relaxed/core/trackCodec'
 import { isoOf, notFound, type Api } from '../api'
+import { decodeStored, unlessDamaged } from '../damage'
 import { closedChallenges, openChallenges } from '../db/challenges'
 import { endedMemberships, membersOf } from '../db/groups'
 import { hiddenBy } from '../db/hiddenMembers'
@@ -11,6 +9,7 @@ import { feedPage, findFeedEntry } from '../db/sharing'
 import type { Db } from '../db/tables'
 import { nameOf } from '../db/users'
 import { zonesOfUsers } from '../db/zones'
+import { feedShape } from './feedShape'
 import { requireMember } from './groupsAccess'
 import { alphabetically, presentGroup } from './groupsReplies'
 
@@ -37,7 +36,7 @@ const namesakesAmong = (members: Member[]) =>
 
 // The cursor is a run's id, not its start, because the feed gives away no time of day.
 async function readFeed(
-  db: Db,
+  { db, log }: Api,
   groupId: string,
   members: Member[],
   hiddenUserIds: string[],
@@ -56,22 +55,23 @@ async function readFeed(
     const member = members.find((candidate) => candidate.userId === userId)
     if (!member || !outline) return []
     const { displayName, hasName } = member
-    // Its own zones are read with the run, so they hold even if it is deleted meanwhile.
-    const shape = sharedShape(
-      decodeTrack(outline),
-      distinctZones([...JSON.parse(ownZones), ...(zones.get(userId) ?? [])]),
-    )
-    return [{ id, displayName, hasName, day: dayIn(startedAt, timeZone), note, shape }]
+    const shown = unlessDamaged(log, id, () => ({
+      day: dayIn(startedAt, timeZone),
+      // Its own zones are read with the run, so they hold even if it is deleted meanwhile.
+      shape: feedShape(decodeStored(outline), JSON.parse(ownZones).concat(zones.get(userId) ?? [])),
+    }))
+    return shown ? [{ id, displayName, hasName, note, ...shown }] : []
   })
   return { runs, nextCursor: rows.length > RUNS_PER_PAGE ? (page.at(-1)?.id ?? null) : null }
 }
 
 export async function showGroup(
-  { db, now }: Api,
+  api: Api,
   userId: string,
   groupId: string,
   cursor?: string,
 ): Promise<GroupDetail> {
+  const { db, now } = api
   const group = await requireMember(db, userId, groupId)
   const members = await readMembers(db, groupId)
   const at = now()
@@ -82,7 +82,7 @@ export async function showGroup(
   const hiddenUserIds = (await hiddenBy(db, userId)).filter((id) =>
     members.some((member) => member.userId === id),
   )
-  const feed = await readFeed(db, groupId, members, hiddenUserIds, cursor)
+  const feed = await readFeed(api, groupId, members, hiddenUserIds, cursor)
   return {
     ...presentGroup(group, challenges, { userId, ended: await endedMemberships(db, userId) }, at),
     members,

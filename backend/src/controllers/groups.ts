@@ -1,5 +1,4 @@
 import { membershipStart } from '@relaxed/core/challenges'
-import { INVITE_ALPHABET, INVITE_LENGTH } from '@relaxed/core/inviteCode'
 import { LIMITS } from '@relaxed/core/limits'
 import type { GroupDraft, JoinRequest } from '@relaxed/core/schemas/group'
 import { randomUUID } from 'node:crypto'
@@ -9,16 +8,15 @@ import * as groups from '../db/groups'
 import { shareRunsSinceJoining } from '../db/sharing'
 import type { Db } from '../db/tables'
 import { asUser } from '../db/users'
-import { randomText } from '../security/secrets'
+import { newInviteCode } from '../security/secrets'
 import { showGroup } from './groupDetail'
 import { asCreator, asMember } from './groupsAccess'
 import { alphabetically, presentGroup } from './groupsReplies'
 
-const newInviteCode = () => randomText(INVITE_ALPHABET, INVITE_LENGTH)
-
-async function replaceInviteCode(db: Db, groupId: string) {
+async function replaceInviteCode({ erasures }: Api, db: Db, groupId: string) {
   const inviteCode = newInviteCode()
   await groups.setInviteCode(db, groupId, inviteCode)
+  await erasures.add(db, { kind: 'invite', groupId, sealedCode: await erasures.seal(inviteCode) })
   return { inviteCode }
 }
 
@@ -95,19 +93,27 @@ export async function join(api: Api, userId: string, { code, sentAt }: JoinReque
 }
 
 export async function remove({ db, now, erasures }: Api, userId: string, groupId: string) {
-  await asCreator(db, userId, groupId, (trx) => groups.removeGroup(trx, groupId))
-  await erasures.add({ kind: 'group', userId, groupId, until: now() })
+  await asCreator(db, userId, groupId, async (trx) => {
+    await groups.removeGroup(trx, groupId)
+    await erasures.add(trx, { kind: 'group', groupId, until: now() })
+  })
   return {}
 }
 
-export const renewInvite = ({ db }: Api, userId: string, groupId: string) =>
-  asCreator(db, userId, groupId, (trx) => replaceInviteCode(trx, groupId))
+export const renewInvite = (api: Api, userId: string, groupId: string) =>
+  asCreator(api.db, userId, groupId, (trx) => replaceInviteCode(api, trx, groupId))
 
-function leave({ db, now }: Api, userId: string, groupId: string) {
-  return asMember(db, userId, groupId, async (trx, { creatorId }) => {
+async function depart({ erasures, now }: Api, db: Db, groupId: string, userId: string) {
+  const until = now()
+  await groups.endMembership(db, groupId, userId, until)
+  await erasures.add(db, { kind: 'departure', groupId, userId, until })
+}
+
+function leave(api: Api, userId: string, groupId: string) {
+  return asMember(api.db, userId, groupId, async (trx, { creatorId }) => {
     if (creatorId === userId)
       throw new Refusal('creator_cannot_leave', 'A creator hands over or deletes the group')
-    await groups.endMembership(trx, groupId, userId, now())
+    await depart(api, trx, groupId, userId)
     return {}
   })
 }
@@ -115,17 +121,11 @@ function leave({ db, now }: Api, userId: string, groupId: string) {
 function expel(api: Api, userId: string, groupId: string, memberId: string) {
   return asCreator(api.db, userId, groupId, async (trx) => {
     if (!(await groups.wasEverMember(trx, groupId, memberId))) throw notFound('member')
-    await groups.endMembership(trx, groupId, memberId, api.now())
+    await depart(api, trx, groupId, memberId)
     // Otherwise they could walk straight back in, even if they had just left by themselves.
-    return replaceInviteCode(trx, groupId)
+    return replaceInviteCode(api, trx, groupId)
   })
 }
 
-export async function removeMember(api: Api, userId: string, groupId: string, memberId: string) {
-  const until = api.now()
-  const reply = await (memberId === userId
-    ? leave(api, userId, groupId)
-    : expel(api, userId, groupId, memberId))
-  await api.erasures.add({ kind: 'membership', userId: memberId, groupId, until })
-  return reply
-}
+export const removeMember = (api: Api, userId: string, groupId: string, memberId: string) =>
+  memberId === userId ? leave(api, userId, groupId) : expel(api, userId, groupId, memberId)

@@ -1,16 +1,24 @@
+import { removeFromAllGroups } from './sharing'
 import type { Db } from './tables'
 
-/** Frees the address and ends every session. What is left waits for the job. */
-export async function addDeletionRequest(db: Db, userId: string, now: number) {
+/**
+ * Frees the address, ends every session and takes the user out of everyone's view. What is left
+ * waits for the job. An account that is newer than a restored backup gets only the request, so that
+ * its other phones are still told.
+ */
+export async function deleteAccount(db: Db, userId: string, now: number) {
+  // Also the lock on the user.
+  const { numUpdatedRows } = await db
+    .updateTable('users')
+    .set({ email: null, displayName: null, weightKg: null })
+    .where('id', '=', userId)
+    .where('email', 'is not', null)
+    .executeTakeFirstOrThrow()
+  if (numUpdatedRows) await removeFromAllGroups(db, userId, now)
   await db
     .insertInto('deletion_requests')
     .ignore()
     .values({ userId, requestedAt: now, state: 'pending' })
-    .execute()
-  await db
-    .updateTable('users')
-    .set({ email: null, displayName: null, weightKg: null })
-    .where('id', '=', userId)
     .execute()
   await db.deleteFrom('sessions').where('userId', '=', userId).execute()
 }
@@ -23,6 +31,13 @@ export async function wasDeleted(db: Db, userId: string) {
       .where('userId', '=', userId)
       .executeTakeFirst(),
   )
+}
+
+/** Those of the users that the database has, and who have not asked to be deleted. */
+export async function liveUsers(db: Db, ids: string[]): Promise<Set<string>> {
+  const live = db.selectFrom('users').select('id').where('email', 'is not', null)
+  const rows = ids.length ? await live.where('id', 'in', ids).execute() : []
+  return new Set(rows.map(({ id }) => id))
 }
 
 export async function pendingDeletions(db: Db): Promise<string[]> {
@@ -39,6 +54,7 @@ const TABLES_BY_USER = [
   'runs',
   'run_changes',
   'zones',
+  'account_sizes',
   'badges',
   'memberships',
   'sessions',

@@ -12,12 +12,14 @@ import {
 } from 'kysely'
 import { LRUCache } from 'lru-cache'
 import { createPool } from 'mysql2'
+import type { Log } from '../progress'
 import * as firstRelease from './migrations/001-first-release'
 import * as overviewsAndHealth from './migrations/002-overviews-and-health'
 import * as accounts from './migrations/003-accounts'
 import * as groups from './migrations/004-groups'
 import * as editCounts from './migrations/005-edit-counts'
 import * as leadingAGroup from './migrations/007-leading-a-group'
+import * as erasuresAndQuotas from './migrations/008-erasures-and-quotas'
 import type { Db, Tables } from './tables'
 
 const MIGRATIONS = {
@@ -27,6 +29,7 @@ const MIGRATIONS = {
   '004-groups': groups,
   '005-edit-counts': editCounts,
   '007-leading-a-group': leadingAGroup,
+  '008-erasures-and-quotas': erasuresAndQuotas,
 }
 
 /** The whole process stands still while SQLite waits for another program's lock. */
@@ -80,14 +83,20 @@ function mariaDbDialect(address: string): Dialect {
 }
 
 /** Opens a MariaDB URL or a SQLite file, and brings it up to date. */
-export async function openDatabase(location: string): Promise<Db> {
+export async function openDatabase(location: string, log: Log = () => {}): Promise<Db> {
   const isMariaDb = /^(mariadb|mysql):/.test(location)
   const db = new Kysely<Tables>({ dialect: (isMariaDb ? mariaDbDialect : sqliteDialect)(location) })
   // MariaDB's default collation would take "á" for "a".
   const tableOptions = sql.raw(isMariaDb ? 'collate utf8mb4_nopad_bin' : '')
+  const isUpgrade = (await db.introspection.getTables()).length > 0
   const migrations = Object.entries(MIGRATIONS).map(([name, { up }]) => [
     name,
-    { up: (schema: Db) => up(schema, tableOptions) },
+    {
+      up(schema: Db) {
+        if (isUpgrade) log({ progress: 'Upgrading the database', migration: name })
+        return up(schema, tableOptions, log)
+      },
+    },
   ])
   const provider = { getMigrations: async () => Object.fromEntries(migrations) }
   const { error } = await new Migrator({ db, provider }).migrateToLatest()

@@ -1,3 +1,4 @@
+import { bytesIn } from './accountSizes'
 import type { Db } from './tables'
 
 /** Who has, or once had, a run with this id. */
@@ -21,26 +22,29 @@ export async function logChange(db: Db, userId: string, runId: string) {
   await db.insertInto('run_changes').values({ runId, userId, revision }).execute()
 }
 
-/** A deleted run comes with nulls for its columns. */
-export function changesSince(db: Db, userId: string, revision: number, limit: number) {
-  return db
+const changesAfter = (db: Db, userId: string, revision: number) =>
+  db
     .selectFrom('run_changes')
     .leftJoin('runs', 'runs.id', 'run_changes.runId')
     .select(['runId', 'revision'])
-    .selectAll('runs')
     .where('run_changes.userId', '=', userId)
     .where('revision', '>', revision)
     .orderBy('revision')
+
+/** How large each of the next changes is, without reading them. */
+export const sizesSince = (db: Db, userId: string, revision: number, limit: number) =>
+  changesAfter(db, userId, revision)
+    .select(bytesIn(['pauses', 'zones', 'editCounts']).as('bytes'))
     .limit(limit)
     .execute()
-}
 
-/** What the checksum covers, for every run that the user has or had. */
-export function versionsOf(db: Db, userId: string) {
-  return db
-    .selectFrom('run_changes')
-    .leftJoin('runs', 'runs.id', 'run_changes.runId')
-    .select(['runId', 'revision', 'updatedAt', 'endedAt', 'visibility', 'note'])
-    .where('run_changes.userId', '=', userId)
+/** A deleted run comes with nulls for its columns. */
+export const changesBetween = (db: Db, userId: string, after: number, upTo: number) =>
+  changesAfter(db, userId, after).where('revision', '<=', upTo).selectAll('runs').execute()
+
+/** What the checksum covers, for runs that the user has or had. */
+export const versionsSince = (db: Db, userId: string, revision: number, limit: number) =>
+  changesAfter(db, userId, revision)
+    .select(['updatedAt', 'endedAt', 'visibility', 'note'])
+    .limit(limit)
     .execute()
-}

@@ -1,4 +1,7 @@
+import type { EditCounts } from '@relaxed/core/editCounts'
 import type { Db, RunRow } from './tables'
+
+export const editCountsIn = (run?: RunRow): EditCounts => JSON.parse(run?.editCounts ?? '{}')
 
 export function findRun(db: Db, id: string) {
   return db.selectFrom('runs').selectAll().where('id', '=', id).executeTakeFirst()

@@ -51,7 +51,8 @@ export async function rotateSession(db: Db, used: RefreshToken, next: RefreshTok
 }
 
 export async function removeSession(db: Db, used: RefreshToken) {
-  await db.deleteFrom('sessions').where(isOpenedBy(used)).execute()
+  const removed = await db.deleteFrom('sessions').where(isOpenedBy(used)).executeTakeFirstOrThrow()
+  return removed.numDeletedRows > 0
 }
 
 export async function removeStaleSessions(db: Db, now: number) {

@@ -5,6 +5,9 @@ import { endMembership, groupsOf, lockGroupsOfUser, removeGroup } from './groups
 import { removeHidingsOf } from './hiddenMembers'
 import type { Db } from './tables'
 
+/** More than anyone runs in the day by which a phone's clock may be ahead. */
+const MOST_RUNS_AHEAD = 10
+
 /** Brings feeds and totals in line with a run that was added, changed or deleted. */
 export async function updateFeedsAndTotals(
   db: Db,
@@ -37,9 +40,11 @@ export async function updateFeedsAndTotals(
 export async function shareRunsSinceJoining(db: Db, userId: string, joinedAt: number, now: number) {
   const runs = await db
     .selectFrom('runs')
-    .selectAll()
+    .select(['id', 'userId', 'startedAt', 'visibility', 'distanceM', 'activeSeconds'])
     .where((eb) => eb.and({ userId, visibility: 'groups' }))
     .where('startedAt', '>=', joinedAt)
+    .orderBy('startedAt')
+    .limit(MOST_RUNS_AHEAD)
     .execute()
   for (const run of runs) await updateFeedsAndTotals(db, run, run, now)
 }

@@ -100,9 +100,20 @@ export interface Tables {
   runs: RunRow
   /** One row for every run id ever seen. With no run beside it, the run was deleted. */
   run_changes: { runId: string; userId: string; revision: number }
-  tracks: { runId: string; userId: string; points: Buffer; outline: Buffer }
+  tracks: { runId: string; userId: string; points: Buffer; outline: Buffer | null }
   /** `zone` is JSON, and `uses` counts the runs that list it. */
   zones: { userId: string; zone: string; uses: number }
+  /** What counts toward an account's limits. `runIds` includes deleted runs. */
+  account_sizes: { userId: string; runs: number; runIds: number; bytes: number }
+  /** The latest entry about each thing. `line` is as the log has it, and `place` is its order. */
+  erasures: { key: string; place: number; at: number; line: string }
+  /** One row. Entries from before `forgottenBefore` have been dropped. The backup sets the last. */
+  erasure_state: {
+    id: number
+    lastPlace: number
+    forgottenBefore: number
+    oldestBackupAt: number | null
+  }
   health_checks: { id: number; checkedAt: number }
   groups: GroupRow
   /** One row for each stay in a group. */

@@ -6,14 +6,13 @@ import { removeStaleSessions } from '../db/sessions'
 import { removeStaleCodes } from '../db/signInCodes'
 import { inTransaction } from '../db/transaction'
 import { loggable } from '../errors'
-import { repeatErasures } from './repeatErasures'
 
 const EVERY_MS = 10 * 60_000
 
 /** Finishes deletions and drops what has expired. Any number of processes may run it at once. */
 export async function keepHouse(api: Api) {
   const { db, now } = api
-  await repeatErasures(api)
+  await api.erasures.tidy()
   await eraseDeletedGroups(db)
   for (const userId of await pendingDeletions(db))
     await inTransaction(db, (trx) => eraseUser(trx, userId))

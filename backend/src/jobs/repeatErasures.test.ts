@@ -34,7 +34,7 @@ test('a restored backup brings back no deleted run or account, and no share that
   })
   expect((await creator.ok('GET /runs')).deleted).toEqual([deleted.id])
   expect((await member.call('GET /me')).body.code).toBe('account_deleted')
-  expect(server.logged).toEqual([])
+  expect(server.logged).toEqual([{ erasureLog: 'Unreadable line', line: 3 }])
 })
 
 test('a run that was made Private and shared again stays shared', async () => {

@@ -1,3 +1,4 @@
+import { INVITE_ALPHABET, INVITE_LENGTH } from '@relaxed/core/inviteCode'
 import { createHmac, randomBytes, randomInt } from 'node:crypto'
 import { existsSync, readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
@@ -7,6 +8,8 @@ export const randomToken = () => randomBytes(32).toString('base64url')
 export function randomText(alphabet: string, length: number): string {
   return Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('')
 }
+
+export const newInviteCode = () => randomText(INVITE_ALPHABET, INVITE_LENGTH)
 
 /** From 0 up to 1, and unguessable. */
 export const secureRandom = () => randomInt(2 ** 47) / 2 ** 47

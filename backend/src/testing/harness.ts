@@ -4,8 +4,8 @@ import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { readConfig } from '../config'
-import { erasureLog } from '../db/erasureLog'
 import { openDatabase } from '../db/open'
+import { erasureLog } from '../erasures/erasureLog'
 import { codeSenderFor } from '../security/codeSender'
 import { buildServer } from '../server'
 import { freshMariaDb } from './database'
@@ -20,17 +20,18 @@ export async function startApi(env = {}, database = undefined) {
   const config = readConfig({ DATA_DIR: scratch, ...env })
   const clock = { now: MONDAY_MORNING }
   const logged = []
-  const db = await openDatabase(database ?? (await freshMariaDb()) ?? ':memory:')
+  const log = (entry) => logged.push(entry)
+  const db = await openDatabase(database ?? (await freshMariaDb()) ?? ':memory:', log)
   const secret = 'a secret for tests, which is long enough'
-  const api = {
+  const server = {
     config,
     db,
-    erasures: erasureLog(join(config.DATA_DIR, 'erasures.log'), (error) => logged.push(error)),
     secret,
     codeSender: codeSenderFor(config),
     now: () => clock.now,
-    log: (entry) => logged.push(entry),
+    log,
   }
+  const api = { ...server, erasures: erasureLog(server, config.DATA_DIR) }
   const app = await buildServer(api)
   stops.push(() =>
     app

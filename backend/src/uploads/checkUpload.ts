@@ -1,6 +1,7 @@
 import { checkTrack } from '@relaxed/core/checkTrack'
 import { isLongEnough, MIN_RUN_M, MIN_RUN_SECONDS } from '@relaxed/core/figures'
 import { LIMITS } from '@relaxed/core/limits'
+import type { RunUpload } from '@relaxed/core/schemas/sync'
 import type { TrackPoint } from '@relaxed/core/track'
 import { Refusal } from '../api'
 import type { RunRow } from '../db/tables'
@@ -19,6 +20,20 @@ export function checkFigures(run: RunRow, now: number) {
     throw invalidRun('activeSeconds: Must fit between startedAt and endedAt')
   if (!isLongEnough(run))
     throw invalidRun(`A run is at least ${MIN_RUN_SECONDS} s and ${MIN_RUN_M} m`)
+}
+
+export function hasStrayPause({ startedAt, endedAt, pauses = [] }: RunUpload): boolean {
+  const [first, last] = [
+    Date.parse(startedAt) - CLOCK_SLACK_MS,
+    Date.parse(endedAt) + CLOCK_SLACK_MS,
+  ]
+  return pauses.some(({ from, to }) => Math.min(from, to) < first || Math.max(from, to) > last)
+}
+
+/** A point that is repeated packs to zeros, and a backup takes a page of zeros for damage. */
+export function checkPacked(packed: Uint8Array) {
+  if (Buffer.from(packed).includes(Buffer.alloc(2000)))
+    throw invalidRun('points: One point is repeated 500 times')
 }
 
 /** The distance that the server will believe, whatever the upload says. */

@@ -7,7 +7,7 @@ import { runUploadSchema, TOO_MANY_POINTS, type RunUpload } from '@relaxed/core/
 import { roundPoint, type TrackPoint } from '@relaxed/core/track'
 import { decodeTrack, encodeTrack } from '@relaxed/core/trackCodec'
 import { compile } from 'zod'
-import { invalidRun, measure } from './checkUpload'
+import { checkPacked, hasStrayPause, invalidRun, measure } from './checkUpload'
 
 const schema = compile(runUploadSchema)
 
@@ -27,37 +27,51 @@ function parse(body: Uint8Array): RunUpload {
   throw invalidRun(`${path || 'body'}: ${(inList ?? issue)?.message}`)
 }
 
-function unpack(text: string) {
+function unpack(text: string, most: number) {
   const packed = Buffer.from(text, 'base64')
   try {
-    return { packed, points: decodeTrack(packed, LIMITS.pointsPerRun + 1) }
+    return { packed, points: decodeTrack(packed, most + 1) }
   } catch {
     throw invalidRun('points: The packed points are damaged, or of an unknown format')
   }
 }
 
-function readRoute(sent: string | TrackPoint[]) {
-  const { packed, points } =
-    typeof sent === 'string' ? unpack(sent) : { packed: undefined, points: sent.map(roundPoint) }
-  if (points.length > LIMITS.pointsPerRun) throw invalidRun(`points: ${TOO_MANY_POINTS}`)
+function readRoute(points: TrackPoint[], packed: Uint8Array = encodeTrack(points)) {
   const distanceM = measure(points)
+  checkPacked(packed)
   const outline = outlineOf(points)
   return {
     figures: { distanceM, thumbnail: thumbnailOf(points), overview: overviewOf(outline) },
     ends: endsOf({ points }),
-    points: packed ?? encodeTrack(points),
+    points: packed,
     outline: encodeTrack(outline),
   }
 }
 
-/** All the work on an upload that needs no database. What it gives is small, and holds no list of points. */
-export function readUpload(body: Uint8Array) {
-  const { points, pauses, ...fields } = parse(body)
+/**
+ * All the work on an upload that needs no database. What it gives is small, and holds no list of
+ * points. It gives up on a run of more than `mostPoints`, and gives nothing.
+ */
+export function readUploadOf(body: Uint8Array, mostPoints: number) {
+  const sent = parse(body)
+  const { points: given, pauses, ...fields } = sent
+  const { packed, points } =
+    typeof given === 'string'
+      ? unpack(given, mostPoints)
+      : { packed: undefined, points: given?.map(roundPoint) }
+  if (points && points.length > mostPoints) return undefined
   return {
     ...fields,
     pauses: pauses && JSON.stringify(pauses),
-    route: points === undefined ? undefined : readRoute(points),
+    hasStrayPause: hasStrayPause(sent),
+    route: points && readRoute(points, packed),
   }
 }
 
-export type Upload = ReturnType<typeof readUpload>
+export type Upload = NonNullable<ReturnType<typeof readUploadOf>>
+
+export function readUpload(body: Uint8Array): Upload {
+  const upload = readUploadOf(body, LIMITS.pointsPerRun)
+  if (!upload) throw invalidRun(`points: ${TOO_MANY_POINTS}`)
+  return upload
+}

@@ -2,7 +2,7 @@ import { LIMITS } from '@relaxed/core/limits'
 import { TOO_MANY_POINTS } from '@relaxed/core/schemas/sync'
 import type { Readable } from 'node:stream'
 import { Refusal } from '../api'
-import { jsonCounter } from '../security/jsonBody'
+import { jsonCounter, TOO_MANY_FIELDS } from '../security/jsonBody'
 import { invalidRun } from './checkUpload'
 
 // Room for the most points, as many pauses, and a few fields that the server ignores.
@@ -21,7 +21,7 @@ async function* chunksOf(payload: Readable): AsyncGenerator<Buffer> {
  * follows a refusal is read and dropped, since a client that is still sending hears no reply.
  */
 export async function receiveBody(payload: Readable, makeRoom: (bytes: number) => boolean) {
-  const isWithinLimits = jsonCounter(JSON_LIMITS)
+  const limitPassedBy = jsonCounter(JSON_LIMITS)
   const chunks: Buffer[] = []
   let bytes = 0
   let refusal: Refusal | undefined
@@ -33,7 +33,8 @@ export async function receiveBody(payload: Readable, makeRoom: (bytes: number) =
         `A request body is at most ${LIMITS.requestBytes / 2 ** 20} MB`,
       )
     if (refusal) continue
-    if (!isWithinLimits(chunk)) refusal = invalidRun(TOO_MANY_POINTS)
+    const passed = limitPassedBy(chunk)
+    if (passed) refusal = invalidRun(passed === 'fields' ? TOO_MANY_FIELDS : TOO_MANY_POINTS)
     else if (!makeRoom(chunk.length))
       refusal = new Refusal('unavailable', 'The server is busy with long runs. Try again shortly.')
     if (refusal) chunks.length = 0

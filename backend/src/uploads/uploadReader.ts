@@ -1,19 +1,30 @@
-import { once } from 'node:events'
 import type { Readable } from 'node:stream'
 import { Worker } from 'node:worker_threads'
+import { Refusal } from '../api'
 import { invalidRun } from './checkUpload'
-import { readUpload, type Upload } from './readUpload'
+import { readUpload, readUploadOf, type Upload } from './readUpload'
 import { receiveBody } from './receiveBody'
 
-/** Up to this, reading takes less time than starting a thread. */
+/** Up to these, reading takes less time than starting a thread. */
 const SMALL_BYTES = 400_000
+const FEW_POINTS = 15_000
+const THREAD_TIMEOUT_MS = 60_000
 const MOST_HELD_BYTES = 160 * 2 ** 20
 const CHUNK_OVERHEAD_BYTES = 200
 
-async function readOnThread(workerFile: URL, body: Uint8Array): Promise<Upload> {
-  const [{ upload, refusal }] = await once(new Worker(workerFile, { workerData: body }), 'message')
-  if (!upload) throw invalidRun(refusal)
-  return upload
+/** Each upload has a thread of its own, so one that dies or hangs takes no other with it. */
+function readOnThread(workerFile: URL, body: Uint8Array) {
+  const worker = new Worker(workerFile, { workerData: body })
+  const timer = setTimeout(() => worker.terminate(), THREAD_TIMEOUT_MS)
+  return new Promise<Upload>((resolve, reject) => {
+    worker.on('message', ({ upload, refusal }) =>
+      upload ? resolve(upload) : reject(invalidRun(refusal)),
+    )
+    worker.on('error', reject)
+    worker.on('exit', () =>
+      reject(new Refusal('unavailable', 'The run could not be read just now. Try again.')),
+    )
+  }).finally(() => clearTimeout(timer))
 }
 
 /**
@@ -38,7 +49,9 @@ export function uploadReader(workerFile?: URL, mostHeldBytes = MOST_HELD_BYTES) 
     }
     try {
       const body = await receiveBody(payload, makeRoom)
-      if (!workerFile || body.length <= SMALL_BYTES) return readUpload(body)
+      if (!workerFile) return readUpload(body)
+      const small = body.length <= SMALL_BYTES && readUploadOf(body, FEW_POINTS)
+      if (small) return small
       const reading = previous.then(() => readOnThread(workerFile, body))
       previous = reading.catch(() => {})
       return await reading

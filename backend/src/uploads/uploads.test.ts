@@ -100,7 +100,7 @@ test.each(['{}', '[]', '0', '""'])('a body of millions of %s is refused unparsed
 test('brackets and commas inside text are not counted, wherever the chunks end', () => {
   function isWithin(value, at) {
     const [count, bytes] = [jsonCounter({ containers: 1, values: 0 }), bytesOf(value)]
-    return count(bytes.subarray(0, at)) && count(bytes.subarray(at))
+    return !count(bytes.subarray(0, at)) && !count(bytes.subarray(at))
   }
   fc.assert(
     fc.property(fc.string({ unit: fc.constantFrom(...'"\\,[{é') }), fc.nat(20), (text, at) => {

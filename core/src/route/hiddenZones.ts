@@ -2,6 +2,7 @@ import { computeDestinationPoint } from 'geolib'
 import type { HiddenZone, Recording } from '../schemas/run'
 import { metresBetween, type Place } from '../track'
 import { endsOf } from './ends'
+import { planeAround } from './plane'
 
 export const HIDDEN_WITHIN_M = 200
 const ZONE_RADIUS_M = 300
@@ -17,9 +18,10 @@ export function distinctZones(zones: readonly HiddenZone[]): HiddenZone[] {
   return [...new Map(zones.map((zone) => [zoneKey(zone), zone])).values()]
 }
 
-// Most of an account's zones are far away, which latitude alone shows.
+// Most of an account's zones are far away, which latitude or a flat map shows.
 const hides = (zone: HiddenZone, place: Place) =>
   Math.abs(zone.lat - place.lat) < 0.01 &&
+  Math.abs(planeAround(zone).toOffset(place).x) < zone.radiusM &&
   zone.radiusM - metresBetween(zone, place) >= HIDDEN_WITHIN_M
 
 function zoneAround(place: Place, random: Random): HiddenZone {

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { editCountsSchema } from '../editCounts'
-import { LIMITS } from '../limits'
+import { LARGEST_COUNT, LIMITS } from '../limits'
 import {
   hiddenZoneSchema,
   instantSchema,
@@ -10,8 +10,7 @@ import {
   runSchema,
 } from './run'
 
-const MOST_ZONES = 500
-const LARGEST_COUNT = 2 ** 31 - 1
+export const MOST_ZONES = 500
 
 const trackPointSchema = placeSchema.extend({
   t: z.number().min(0).max(LATEST_INSTANT),
@@ -32,7 +31,7 @@ function listOf<T extends z.ZodType>(item: T, most: number, name: string) {
     if (value.length > most) context.addIssue({ code: 'custom', message: tooMany(most, name) })
     const firstBad = value.findIndex((each) => !z.validate(quick, each))
     return firstBad < 0 ? value : value.slice(0, firstBad + 1)
-  }, z.array(item))
+  }, z.array(item).max(most))
 }
 
 const count = z.int().min(0).max(LARGEST_COUNT)
@@ -66,7 +65,8 @@ export type ServerRun = z.infer<typeof serverRunSchema>
 
 export const runWithPackedPointsSchema = serverRunSchema.extend({ points: z.string() })
 export const runInEitherFormSchema = serverRunSchema.extend({
-  points: z.union([z.string(), z.array(trackPointSchema)]),
+  // Earlier releases stored packed points with any segment.
+  points: z.union([z.string(), z.array(trackPointSchema.extend({ segment: z.int() }))]),
 })
 
 export const runQuerySchema = z.object({ points: z.enum(['list', 'packed']).default('list') })

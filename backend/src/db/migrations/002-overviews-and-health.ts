@@ -1,7 +1,9 @@
 import { zonesForRun } from '@relaxed/core/route/hiddenZones'
 import { outlineOf } from '@relaxed/core/route/outline'
 import { overviewOf } from '@relaxed/core/route/overview'
-import { decodeTrack, encodeTrack } from '@relaxed/core/trackCodec'
+import { encodeTrack } from '@relaxed/core/trackCodec'
+import { decodeStored, unlessDamaged } from '../../damage'
+import { progressLog, type Log } from '../../progress'
 import { secureRandom } from '../../security/secrets'
 import type { Db } from '../tables'
 import { inTransaction } from '../transaction'
@@ -21,26 +23,32 @@ const runsAfter = (db: Db, id: string) =>
     .execute()
 
 /** The first release hid only a run's first and last point, and outlined only shared runs. */
-async function redraw(db: Db, run: Awaited<ReturnType<typeof runsAfter>>[number]) {
+async function redraw(db: Db, run: Awaited<ReturnType<typeof runsAfter>>[number], log: Log) {
   const { id, userId } = run
-  const points = decodeTrack(run.points)
-  const outline = outlineOf(points)
   const accountZones = (await zonesOfUsers(db, [userId])).get(userId) ?? []
-  const zones = zonesForRun({ points }, accountZones, secureRandom, zonesIn(run))
-  await addZoneUses(db, userId, zones.slice(zonesIn(run).length))
+  const drawn = unlessDamaged(log, id, () => {
+    const points = decodeStored(run.points)
+    const outline = outlineOf(points)
+    const zones = zonesForRun({ points }, accountZones, secureRandom, zonesIn(run))
+    return { zones, overview: overviewOf(outline), outline: Buffer.from(encodeTrack(outline)) }
+  })
+  if (drawn) await addZoneUses(db, userId, drawn.zones.slice(zonesIn(run).length))
   await db
     .updateTable('runs')
-    .set({ overview: overviewOf(outline), zones: JSON.stringify(zones) })
+    .set(
+      drawn ? { overview: drawn.overview, zones: JSON.stringify(drawn.zones) } : { overview: '' },
+    )
     .where('id', '=', id)
     .execute()
+  // A run with no outline is in no feed, which is right for one whose ends cannot be hidden.
   await db
     .updateTable('tracks')
-    .set({ outline: Buffer.from(encodeTrack(outline)) })
+    .set({ outline: drawn?.outline ?? null })
     .where('runId', '=', id)
     .execute()
 }
 
-export async function up(db: Db) {
+export async function up(db: Db, _: unknown, log: Log) {
   await db.schema
     .createTable('health_checks')
     .ifNotExists()
@@ -48,12 +56,19 @@ export async function up(db: Db) {
     .addColumn('checkedAt', 'bigint')
     .execute()
   await addColumn(db, 'runs', 'overview', 'text')
+  const { total } = await db
+    .selectFrom('runs')
+    .select((eb) => eb.fn.countAll<number>().as('total'))
+    .executeTakeFirstOrThrow()
+  const progress = progressLog(log, 'Redrawing runs', total)
   for (
     let page = await runsAfter(db, '');
     page.length;
     page = await runsAfter(db, page.at(-1)?.id ?? '')
-  )
+  ) {
     await inTransaction(db, async (trx) => {
-      for (const run of page) await redraw(trx, run)
+      for (const run of page) await redraw(trx, run, log)
     })
+    progress(page.length)
+  }
 }

@@ -1,0 +1,17 @@
+import { bytesOfRun, bytesOfTracks, resizeAccount } from './accountSizes'
+import { logChange } from './runChanges'
+import { removeRun } from './runs'
+import { updateFeedsAndTotals } from './sharing'
+import type { Db, RunRow } from './tables'
+import { releaseZones, zonesIn } from './zones'
+
+/** Leaves only the run's id, which marks it as deleted. Its owner must be locked. */
+export async function eraseRun(db: Db, run: RunRow) {
+  const { id, userId } = run
+  const bytes = bytesOfRun(run) + (await bytesOfTracks(db, 'runId', id))
+  await resizeAccount(db, userId, { runs: -1, bytes: -bytes })
+  await removeRun(db, id)
+  await logChange(db, userId, id)
+  await releaseZones(db, userId, zonesIn(run))
+  await updateFeedsAndTotals(db, run, undefined)
+}

@@ -1,0 +1,64 @@
+import { editCountsSchema } from '@relaxed/core/editCounts'
+import { z } from 'zod'
+
+const id = z.string().max(36)
+const until = z.int()
+const ofRun = { userId: id, runId: id }
+/** `until` and `editCounts` are those of the version that made the edit. Format 1 has no counts. */
+const ofEdit = { ...ofRun, until, editCounts: editCountsSchema.optional() }
+
+const entry = <Kind extends string, Fields extends z.ZodRawShape>(kind: Kind, fields: Fields) =>
+  z.object({ kind: z.literal(kind), ...fields })
+
+/** Something that a restore must not undo. A new kind needs a line here and one in `repeats.ts`. */
+export const erasureSchema = z.discriminatedUnion('kind', [
+  entry('account', { userId: id }),
+  entry('session', { sessionId: id }),
+  entry('run', ofRun),
+  entry('sharing', ofEdit),
+  entry('note', ofEdit),
+  // These apply to what began by `until`, since an id can be reused and a member can rejoin.
+  entry('group', { groupId: id, until }),
+  entry('departure', { groupId: id, userId: id, until }),
+  /** Format 1's departure, which does not say whether the code was replaced with it. */
+  entry('membership', { groupId: id, userId: id, until }),
+  // Text is sealed, since the log is copied off the machine.
+  entry('invite', { groupId: id, sealedCode: z.string() }),
+  entry('name', { groupId: id, sealedName: z.string(), until }),
+  entry('handover', { groupId: id, userId: id, creatorId: id, until }),
+  entry('challenge', { groupId: id, challengeId: id }),
+  entry('challengeEnd', { groupId: id, challengeId: id, until }),
+  entry('feedRun', { groupId: id, runId: id }),
+])
+export type Erasure = z.infer<typeof erasureSchema>
+export type ErasureOf<Kind extends Erasure['kind']> = Extract<Erasure, { kind: Kind }>
+
+/** `at` is when it was recorded, which format 1 does not say. */
+export type Entry = Erasure & { at?: number }
+
+type Ids = Partial<Record<'groupId' | 'runId' | 'challengeId' | 'sessionId' | 'userId', string>>
+
+/** What an entry is about. Only the latest entry with a key is kept. */
+export function keyOf(about: Ids & Pick<Erasure, 'kind'>): string {
+  const { kind, groupId, runId, challengeId, sessionId, userId } = about
+  return [kind, groupId, runId ?? challengeId ?? sessionId ?? userId].filter(Boolean).join(' ')
+}
+
+const untilOf = (erasure: Erasure) => ('until' in erasure ? erasure.until : 0)
+
+/** Whether an entry says anything more than `held`, which has the same key. */
+export function isNewer(entry: Entry, held: Entry | undefined): boolean {
+  if (!held) return true
+  return entry.at && held.at ? entry.at > held.at : untilOf(entry) > untilOf(held)
+}
+
+const entrySchema = erasureSchema.and(z.object({ at: z.int().optional() }))
+
+/** Undefined for a line that a crash or a full disk cut short. */
+export function readEntry(line: string): Entry | undefined {
+  try {
+    return entrySchema.parse(JSON.parse(line))
+  } catch {
+    return undefined
+  }
+}

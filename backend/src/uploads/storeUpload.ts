@@ -1,0 +1,88 @@
+import { countEdit } from '@relaxed/core/editCounts'
+import { distinctZones, zonesForEnds } from '@relaxed/core/route/hiddenZones'
+import { MOST_ZONES } from '@relaxed/core/schemas/sync'
+import { Refusal } from '../api'
+import { bytesOfRun, bytesOfTracks } from '../db/accountSizes'
+import { logChange } from '../db/runChanges'
+import { editCountsIn, writeRun, writeTrack } from '../db/runs'
+import { updateFeedsAndTotals } from '../db/sharing'
+import type { Db, RunRow } from '../db/tables'
+import { addZoneUses, zonesIn, zonesOfUsers } from '../db/zones'
+import { secureRandom } from '../security/secrets'
+import { invalidRun } from './checkUpload'
+import { checkRoomForZones, growAccount } from './quota'
+import type { Upload } from './readUpload'
+
+export function isStale({ updatedAt, baseUpdatedAt }: Upload, stored: RunRow): boolean {
+  const editedAnother =
+    baseUpdatedAt !== undefined && Date.parse(baseUpdatedAt ?? '') !== stored.updatedAt
+  return editedAnother || Date.parse(updatedAt) <= stored.updatedAt
+}
+
+/** A run keeps the zones that it had, since a trim does not move the runner's door. */
+async function zonesAfter(db: Db, userId: string, { route, zones = [] }: Upload, before?: RunRow) {
+  const had = zonesIn(before)
+  const listed = distinctZones([...had, ...zones])
+  if (!route && listed.length === had.length) return listed
+  if (listed.length > Math.max(MOST_ZONES, had.length))
+    throw invalidRun(`zones: A run has at most ${MOST_ZONES} zones`)
+  const accountZones = (await zonesOfUsers(db, [userId])).get(userId) ?? []
+  const after = zonesForEnds(route?.ends ?? [], accountZones, secureRandom, listed)
+  checkRoomForZones(accountZones, after.slice(had.length))
+  return after
+}
+
+/** The row that an upload asks for. What it leaves out stays as it was. */
+export async function runFrom(
+  db: Db,
+  { id, userId }: Pick<RunRow, 'id' | 'userId'>,
+  sent: Upload,
+  before?: RunRow,
+): Promise<RunRow> {
+  const route = sent.route?.figures ?? before
+  if (!route) throw new Refusal('points_required', 'points: Required for a new run')
+  // Earlier releases stored any pauses, and those runs can still be edited.
+  if (sent.hasStrayPause && sent.pauses !== before?.pauses)
+    throw invalidRun('pauses: Must lie between startedAt and endedAt')
+  const run = {
+    id,
+    userId,
+    startedAt: Date.parse(sent.startedAt),
+    endedAt: Date.parse(sent.endedAt),
+    updatedAt: Date.parse(sent.updatedAt),
+    timeZone: sent.timeZone ?? before?.timeZone ?? 'UTC',
+    activeSeconds: sent.activeSeconds,
+    calories: sent.calories,
+    steps: sent.steps ?? null,
+    visibility: sent.visibility,
+    note: sent.note || null,
+    distanceM: route.distanceM,
+    thumbnail: route.thumbnail,
+    overview: route.overview,
+    pauses: sent.pauses ?? before?.pauses ?? '[]',
+    zones: JSON.stringify(await zonesAfter(db, userId, sent, before)),
+  }
+  const counts =
+    sent.editCounts ?? (before && countEdit(editCountsIn(before), 'server', before, run))
+  return { ...run, editCounts: counts ? JSON.stringify(counts) : null }
+}
+
+/** The run's owner must be locked. */
+export async function storeUpload(
+  db: Db,
+  run: RunRow,
+  { route }: Upload,
+  before: RunRow | undefined,
+  now: number,
+) {
+  const { id, userId } = run
+  const replaced = route && before ? await bytesOfTracks(db, 'runId', id) : 0
+  const added = route ? route.points.length + route.outline.length : 0
+  const bytes = bytesOfRun(run) + added - bytesOfRun(before) - replaced
+  await growAccount(db, userId, before ? { bytes } : { bytes, runs: 1, runIds: 1 })
+  await writeRun(db, run)
+  if (route) await writeTrack(db, run, route)
+  await logChange(db, userId, id)
+  await addZoneUses(db, userId, zonesIn(run).slice(zonesIn(before).length))
+  await updateFeedsAndTotals(db, before, run, now)
+}
