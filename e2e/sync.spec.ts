@@ -54,7 +54,7 @@ test('a note changed on two phones shows both texts, and the choice reaches the 
   await phone.tap(/^Save/)
   await phone.context.setOffline(false)
 
-  await expect(phone.text('Both texts are kept')).toBeVisible()
+  await expect(phone.text('Both versions are kept')).toBeVisible()
   await expect(phone.text('By the river')).toBeVisible()
   await phone.tap('Use this version')
   await expect(phone.field(/Note/)).toHaveValue('By the river')

@@ -3,7 +3,7 @@ import {
   storedAccount,
   storedFormerAccounts,
   storedReceipts,
-  type Account,
+  type FormerAccount,
 } from '../storage/device'
 import { deviceStorage } from '../storage/files'
 import { eraseOwner } from '../storage/owner'
@@ -19,10 +19,10 @@ export function forgetFormerAccount(id: string) {
   deviceStorage().wipe()
 }
 
-export function rememberFormerAccount({ id, email }: Pick<Account, 'id' | 'email'>) {
+export function rememberFormerAccount({ id, email, hasOnlyNotes }: FormerAccount) {
   storedFormerAccounts.update((accounts) => [
     ...accounts.filter((former) => former.id !== id),
-    { id, email },
+    { id, email, hasOnlyNotes },
   ])
 }
 

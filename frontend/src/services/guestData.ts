@@ -1,7 +1,8 @@
 import { dayOfRun } from '@relaxed/core/calendar'
 import { storedAccount } from '../storage/device'
+import { storedJoiningRunIds } from '../storage/joiningRuns'
 import { eraseOwner, guestOwner, hasData } from '../storage/owner'
-import { readAllRuns } from '../storage/runs'
+import { allRunIds, readAllRuns } from '../storage/runs'
 import { takeOverProfile, takeOverRuns } from './takeOver'
 
 /** The day of each run made here without an account, oldest first. */
@@ -13,6 +14,8 @@ export function addGuestProfile() {
 
 export function addGuestRuns() {
   addGuestProfile()
+  const ids = allRunIds(guestOwner())
+  if (ids.length) storedJoiningRunIds.update((joining) => [...new Set([...joining, ...ids])])
   // A run is shared only by someone who can see which groups it would go to.
   takeOverRuns(guestOwner(), { makePrivate: true })
 }

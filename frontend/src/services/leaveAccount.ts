@@ -10,7 +10,8 @@ import {
 } from '../storage/device'
 import { deviceStorage } from '../storage/files'
 import { clearGroupCache } from '../storage/groups'
-import { hasUnsentRuns, removeBackedUpRuns } from '../storage/backedUpRuns'
+import { hasNotesToSettle, hasUnsentRuns, removeBackedUpRuns } from '../storage/backedUpRuns'
+import { hasUnsentBadges } from '../storage/badges'
 import { moveRunsFrom } from '../storage/moveRuns'
 import { eraseOwner } from '../storage/owner'
 import { storedOnboarding } from '../storage/onboarding'
@@ -86,18 +87,19 @@ function eraseDeletedAccount(account: Account, hasRunToSave: boolean) {
   storedAccountNews.write('deleted')
 }
 
-const hasUnsentChanges = () => hasUnsentRuns() || storedProfile.read().isUnsent
+const hasUnsentChanges = () => hasUnsentRuns() || hasUnsentBadges() || storedProfile.read().isUnsent
 
 /** Whatever the server may lack waits on the phone for this account's return. */
 export function leaveAccount(ending: Ending) {
   const account = storedAccount.read()
   if (!account) return
   if (ending === 'deleted') return eraseDeletedAccount(account, false)
-  if (ending === 'signOut' && !hasUnsentChanges()) eraseOwner(account.id)
+  const isAllSent = ending === 'signOut' && !hasUnsentChanges()
+  if (isAllSent && !hasNotesToSettle()) eraseOwner(account.id)
   else {
     if (ending === 'signOut') removeBackedUpRuns()
     clearGroupCache()
-    rememberFormerAccount(account)
+    rememberFormerAccount({ ...account, hasOnlyNotes: isAllSent })
   }
   goToWelcome()
   if (ending === 'expired') storedAccountNews.write('expired')
@@ -113,5 +115,5 @@ export function leaveGuest() {
   eraseGuestData()
   forgetPreferences()
   goToWelcome()
-  storedAccountNews.write(null)
+  storedAccountNews.write('guestDeleted')
 }

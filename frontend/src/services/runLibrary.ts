@@ -8,8 +8,8 @@ import { writeDeletion } from '../storage/deletions'
 import { storedAccount } from '../storage/device'
 import { createEmitter } from '../storage/emitter'
 import { ifThereIsRoom } from '../storage/ifThereIsRoom'
-import { writeTrimmedRun } from '../storage/points'
-import { changeRuns, readRun, runIndex, writeRuns } from '../storage/runs'
+import { hasPoints, writeTrimmedRun } from '../storage/points'
+import { changeRuns, readAllRuns, readRun, runIndex, writeRuns } from '../storage/runs'
 import { accountZones } from '../storage/zones'
 import { removeDeletedRuns } from './finishErasures'
 import { prepareRun, storeNewRun, type PreparedRun } from './sync/newRuns'
@@ -55,7 +55,7 @@ export function editRun(id: string, changes: Partial<RunChoices>) {
 export function saveNote(id: string, note: Run['note'], startedFrom: Run['note']) {
   const run = readRun(id)
   if (!run) return
-  const arrived = run.note && run.note !== startedFrom && run.note !== note ? [run.note] : []
+  const arrived = run.note !== startedFrom && run.note !== note ? [run.note ?? ''] : []
   const otherNotes = [...new Set([...(run.otherNotes ?? []), ...arrived])]
   change('edit', () => writeRuns([withEdit(run, { note, otherNotes })]))
 }
@@ -65,7 +65,7 @@ export function settleOtherNote(id: string, other: string, use: boolean) {
   const run = readRun(id)
   if (!run?.otherNotes?.includes(other)) return
   const settled = { ...run, otherNotes: run.otherNotes.filter((text) => text !== other) }
-  change('edit', () => writeRuns([use ? withEdit(settled, { note: other }) : settled]))
+  change('edit', () => writeRuns([use ? withEdit(settled, { note: other || null }) : settled]))
 }
 
 export function replaceWithTrimmed(trimmed: Recording) {
@@ -91,4 +91,10 @@ export function removeRun(id: string) {
     removeDeletedRuns([id])
   })
   removeSharedFiles()
+}
+
+/** Queues again whatever the server has refused, as one cause often holds for many runs. */
+export function offerRefusedRuns() {
+  const refused = readAllRuns().filter((run) => run.refused && (run.confirmed || hasPoints(run.id)))
+  writeRuns(refused.map((run) => ({ ...run, refused: false })))
 }

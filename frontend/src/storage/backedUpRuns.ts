@@ -6,15 +6,19 @@ import { allRunIds, changeRuns, readAllRuns, removeRuns } from './runs'
 import type { StoredRun } from './storedRun'
 import { accountZones, removeZones } from './zones'
 
-const isBackedUp = (run: StoredRun) => run.syncState === 'synced' && !run.otherNotes?.length
+const isSent = (run: StoredRun) => run.syncState === 'synced'
 
-/** Whether erasing the current owner would lose a run, a change or a delete. */
-export function hasUnsentRuns(): boolean {
-  const backedUp = readAllRuns().filter(isBackedUp)
-  return (
-    backedUp.length < allRunIds().length || [...deletions().values()].some(({ pending }) => pending)
-  )
-}
+/** The text that lost to another phone's note is never sent. */
+const hasOtherNote = (run: StoredRun) => Boolean(run.otherNotes?.some(Boolean))
+
+const isBackedUp = (run: StoredRun) => isSent(run) && !hasOtherNote(run)
+
+/** Whether the server lacks a run, a change or a delete. */
+export const hasUnsentRuns = () =>
+  readAllRuns().filter(isSent).length < allRunIds().length ||
+  [...deletions().values()].some(({ pending }) => pending)
+
+export const hasNotesToSettle = () => readAllRuns().some(hasOtherNote)
 
 /** Removes what the server has, without deleting it there. The next sync fetches it afresh. */
 export function removeBackedUpRuns() {

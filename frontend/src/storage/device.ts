@@ -42,11 +42,17 @@ export const storedCodeRequest = createStoredValue(
   () => null,
 )
 
+const formerAccountSchema = accountSchema.pick({ id: true, email: true }).extend({
+  /** All was sent, and it is kept only for notes that two phones changed. */
+  hasOnlyNotes: z.boolean().optional(),
+})
+export type FormerAccount = z.infer<typeof formerAccountSchema>
+
 /** Accounts that are signed out but still have files here. */
 export const storedFormerAccounts = createStoredValue(
   deviceStorage,
   'formerAccounts',
-  z.array(accountSchema.pick({ id: true, email: true })),
+  z.array(formerAccountSchema),
   () => [],
 )
 
@@ -58,7 +64,13 @@ export const storedReceipts = createStoredValue(
   () => [],
 )
 
-const accountNewsSchema = z.enum(['expired', 'deleted', 'deletedRunKept', 'notDeleted'])
+const accountNewsSchema = z.enum([
+  'expired',
+  'deleted',
+  'guestDeleted',
+  'deletedRunKept',
+  'notDeleted',
+])
 
 /** What became of the account, for the screens to explain. */
 export const storedAccountNews = createStoredValue(

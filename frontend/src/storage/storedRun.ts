@@ -17,16 +17,18 @@ export type RunVersion = z.infer<typeof runVersionSchema>
 
 export const storedRunSchema = runSchema.extend({
   syncState: z.enum(['local', 'synced']),
-  /** The server would not take it. It stays here, and is offered again after an edit. */
+  /** The server would not take it. It stays here, and is offered again after an edit or on request. */
   refused: z.boolean(),
+  /** The server's code for why. It means something only while `refused` holds. */
+  refusal: z.string().optional(),
   /** The version that the server is known to have. */
   confirmed: runVersionSchema.nullable(),
   /** Shared versions sent since then, which the server may or may not have got. */
   sent: z.array(runVersionSchema),
   editCounts,
-  /** This phone's name in `editCounts`. It is kept with the run, so that both are lost together. */
+  /** This phone's name in `editCounts`. Half of it is new for each run, and is lost with the counts. */
   editor: z.string().optional(),
-  /** Texts that lost to another phone's note, until the runner has chosen. */
+  /** Texts that lost to another phone's note, until the runner has chosen. Empty for a cleared one. */
   otherNotes: z.array(z.string()).optional(),
 })
 export type StoredRun = z.infer<typeof storedRunSchema>

@@ -1,9 +1,10 @@
 import { deservedBadges, missingBadges, type BadgeCode } from '@relaxed/core/badges'
 import { useEffect, useState } from 'react'
 import { onLibraryChange, type LibraryChange } from '../services/runLibrary'
-import { onSynced } from '../services/sync/queue'
+import { onSynced, sync } from '../services/sync/queue'
 import { storedBadges, storedNewBadges } from '../storage/badges'
 import { ifThereIsRoom } from '../storage/ifThereIsRoom'
+import { storedJoiningRunIds } from '../storage/joiningRuns'
 import { createOwnerCache } from '../storage/owner'
 import { storedRunIndex } from '../storage/runs'
 import { refreshCalendar } from './today'
@@ -34,7 +35,10 @@ export const takeImportedBadges = () => importedBadges().splice(0)
 /** Adds the badges that the runs now deserve, and gives the new ones. None is ever taken away. */
 function awardBadges(): BadgeCode[] {
   const earnedAt = new Date().toISOString()
-  const deserved = deservedBadges(storedRunIndex.read(), refreshCalendar())
+  // A guest's run may prove to be one that the account has, and must not count twice.
+  const joining = new Set(storedJoiningRunIds.read())
+  const runs = storedRunIndex.read().filter(({ id }) => !joining.has(id))
+  const deserved = deservedBadges(runs, refreshCalendar())
   const fresh = missingBadges(
     storedBadges.read(),
     deserved.map((badgeCode) => ({ badgeCode, earnedAt })),
@@ -47,6 +51,7 @@ function awardAfter(cause: LibraryChange | 'sync' | 'launch') {
   // Without room, they are awarded after the next change.
   ifThereIsRoom(() => {
     const fresh = awardBadges()
+    if (fresh.length && cause === 'sync') void sync()
     if (!fresh.length || (cause !== 'save' && cause !== 'import')) return
     const toAnnounce = cause === 'import' ? importedBadges() : savedBadges()
     toAnnounce.push(...fresh)

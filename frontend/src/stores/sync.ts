@@ -1,8 +1,11 @@
 import { useState } from 'react'
+import { offerRefusedRuns } from '../services/runLibrary'
 import { syncNotices } from '../services/sync/notices'
 import { sync, syncProblem } from '../services/sync/queue'
 import { storedAccount } from '../storage/device'
 import { storedRestored } from '../storage/cursor'
+import { hasPoints } from '../storage/points'
+import type { StoredRun } from '../storage/runs'
 import { useStoredValue } from './useStoredValue'
 
 /** True until an account's runs have all been fetched once. Till then, "no runs" may be untrue. */
@@ -14,14 +17,29 @@ export function useIsRestoring() {
 export const useSyncProblem = () => useStoredValue(syncProblem)
 
 /** A sync that the runner asked for, and so is told if it fails. */
+async function syncAloud() {
+  await sync()
+  const problem = syncProblem.read()
+  if (problem) syncNotices.emit(problem)
+}
+
 export function usePullToRefresh() {
   const [refreshing, setRefreshing] = useState(false)
   async function refresh() {
     setRefreshing(true)
-    await sync()
+    await syncAloud()
     setRefreshing(false)
-    const problem = syncProblem.read()
-    if (problem) syncNotices.emit(problem)
   }
   return { refreshing, onRefresh: () => void refresh() }
+}
+
+export function whyNotBackedUp({ id, refused, refusal, confirmed }: StoredRun) {
+  if (!refused) return 'waiting'
+  if (!confirmed && !hasPoints(id)) return 'noRoute'
+  return refusal === 'account_full' ? 'accountFull' : 'refused'
+}
+
+export function backUpAgain() {
+  offerRefusedRuns()
+  return syncAloud()
 }

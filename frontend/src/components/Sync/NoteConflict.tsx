@@ -12,18 +12,19 @@ export function NoteConflict({ run }: { run: StoredRun }) {
   const settle = useAction(settleOtherNote)
   const other = run.otherNotes?.[0]
   if (other === undefined) return null
+  const words = other ? 'note' : 'clearedNote'
   return (
-    <Notice attention icon="phone-portrait-outline" text={t('sync.note.body')}>
-      <AppText selectable>{other}</AppText>
+    <Notice attention icon="phone-portrait-outline" text={t(`sync.${words}.body`)}>
+      {other !== '' && <AppText selectable>{other}</AppText>}
       {settle.error && <AppText variant="small">{settle.error}</AppText>}
       <ActionButton
         kind="second"
-        label={t('sync.note.use')}
+        label={t(`sync.${words}.use`)}
         onPress={() => settle.run(run.id, other, true)}
       />
       <ActionButton
         kind="quiet"
-        label={t('sync.note.discard')}
+        label={t(`sync.${words}.discard`)}
         onPress={() => settle.run(run.id, other, false)}
       />
     </Notice>

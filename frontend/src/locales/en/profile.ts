@@ -22,7 +22,8 @@ export const profile = {
   permissions: 'Permissions',
   account: {
     title: 'Account',
-    guest: 'Your runs are on this phone only. Sign in to back them up and to join groups.',
+    guest:
+      'Your runs are on this phone, and in its own backup if it makes one. Sign in to keep them in an account and to join groups.',
     signedInAs: 'Signed in as {{email}}',
   },
   ending: {
@@ -36,6 +37,7 @@ export const profile = {
   news: {
     deletedRunKept:
       'Your account has been deleted. What you saved since is on this phone only, without an account.',
+    guestDeleted: 'Your data has been erased from this phone.',
     notDeleted: 'The request to delete your data did not go through. Nothing has been deleted.',
   },
   about: {

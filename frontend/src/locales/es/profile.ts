@@ -23,7 +23,7 @@ export const profile = {
   account: {
     title: 'Cuenta',
     guest:
-      'Tus salidas solo están en este teléfono. Inicia sesión para tener copia de seguridad y unirte a grupos.',
+      'Tus salidas están en este teléfono, y en su propia copia de seguridad si la hace. Inicia sesión para guardarlas en una cuenta y unirte a grupos.',
     signedInAs: 'Sesión iniciada como {{email}}',
   },
   ending: {
@@ -37,6 +37,7 @@ export const profile = {
   news: {
     deletedRunKept:
       'Tu cuenta se ha eliminado. Lo que guardaste después solo está en este teléfono, sin cuenta.',
+    guestDeleted: 'Tus datos se han borrado de este teléfono.',
     notDeleted: 'La petición de eliminar tus datos no se completó. No se ha eliminado nada.',
   },
   about: {

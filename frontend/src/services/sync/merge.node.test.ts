@@ -1,6 +1,6 @@
 import { trimRun } from '@relaxed/core/route/trim'
 import { MONDAY_MORNING } from '@relaxed/core/testing/routes'
-import { textOnDisk } from '../../../testing/disk'
+import { copyOfDisk, textOnDisk } from '../../../testing/disk'
 import { EMAIL, offline, PRIVATE, runAt, SHARED, twoPhones } from '../../../testing/twoPhones'
 
 const run = runAt(100)
@@ -55,6 +55,49 @@ test('Private wins where both changed visibility, even if one changed it there a
   await expectEverywhere({ visibility: 'private' })
 })
 
+test('Private wins too where the server has it shared', async () => {
+  const thereAndBack = async (phone) => (unshare(phone), await phone.sync(), share(phone))
+  const { expectEverywhere } = await crossEdits(SHARED, thereAndBack, unshare)
+  await expectEverywhere({ visibility: 'private' })
+})
+
+test('a cleared note that loses to a later text is announced, and can be cleared again', async () => {
+  const noted = { ...SHARED, note: 'Before' }
+  const { a, b, notices, expectEverywhere, syncInTurn } = await crossEdits(
+    noted,
+    write(null),
+    write('Windy'),
+  )
+  expect([notices, b.readRun(id).otherNotes]).toEqual([['noteConflict'], ['']])
+  b.settleOtherNote(id, '', true)
+  await syncInTurn(b, a)
+  await expectEverywhere({ note: null })
+})
+
+test('a note to settle outlasts a sign-out, which does not call it unsent', async () => {
+  const { b } = await crossEdits(SHARED, write('By the river'), write('Windy'))
+  b.leaveAccount('signOut')
+  expect(b.storedFormerAccounts.read()).toMatchObject([{ hasOnlyNotes: true }])
+  await b.signIn(EMAIL)
+  expect(b.readRun(id).otherNotes).toEqual(['By the river'])
+})
+
+test('a phone and its clone from a backup see a conflict when both edit a note', async () => {
+  const { a, b, syncInTurn } = await twoPhones()
+  a.addRun(run, PRIVATE)
+  a.editRun(id, { note: 'Before the backup' })
+  await a.sync()
+  b.phone.disk = copyOfDisk(a.phone)
+  await b.restart().signIn(EMAIL)
+  b.link.reply = offline
+  write('On the clone')(b)
+  for (const note of ['Once', 'Twice']) await (write(note)(a), a.sync())
+  b.link.reply = undefined
+  await syncInTurn(b, a)
+  const { note, otherNotes = [] } = b.readRun(id)
+  expect([note, ...otherNotes].sort()).toEqual(['On the clone', 'Twice'])
+})
+
 test('of two notes the later stays, and the runner is told and can choose the other', async () => {
   const { a, b, notices, expectEverywhere, syncInTurn } = await crossEdits(
     SHARED,
@@ -62,7 +105,7 @@ test('of two notes the later stays, and the runner is told and can choose the ot
     write('Windy'),
   )
   await expectEverywhere({ note: 'Windy' })
-  expect([notices, b.restart().readRun(id).otherNotes, b.hasUnsentRuns()]).toEqual([
+  expect([notices, b.restart().readRun(id).otherNotes, b.hasNotesToSettle()]).toEqual([
     ['noteConflict'],
     ['By the river'],
     true,

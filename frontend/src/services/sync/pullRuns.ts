@@ -4,6 +4,7 @@ import { storedCursor, storedRestored } from '../../storage/cursor'
 import { changeRuns, runIndex } from '../../storage/runs'
 import { getRunChanges } from '../runService'
 import { acceptDeletions, acceptLoss, acceptRuns } from './acceptRuns'
+import { admitJoiningRuns } from './joiningRuns'
 
 /** Takes in the server's list from `cursor` to its end. */
 async function pullFrom(cursor: number) {
@@ -46,5 +47,6 @@ export async function pullRuns() {
   const { checksum } = await pullFrom(storedCursor.read())
   if (checksum !== undefined && checksum !== confirmedChecksum())
     queueUnlisted((await pullFrom(0)).listed)
+  admitJoiningRuns()
   if (!storedRestored.read()) storedRestored.write(true)
 }

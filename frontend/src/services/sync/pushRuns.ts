@@ -2,6 +2,7 @@ import { hasUnseenEdit } from '@relaxed/core/editCounts'
 import { zonesPassedBy } from '@relaxed/core/route/zoneRelease'
 import { runSchema } from '@relaxed/core/schemas/run'
 import { deletions, removeDeletion } from '../../storage/deletions'
+import { storedJoiningRunIds } from '../../storage/joiningRuns'
 import { StorageFullError } from '../../storage/jsonStore'
 import { storedOutbox } from '../../storage/outbox'
 import { packedFor, readPackedPoints } from '../../storage/points'
@@ -20,7 +21,7 @@ const CHANGES_PER_ROUND = 20
 const uploadedFields = runSchema.omit({ id: true, thumbnail: true, overview: true })
 
 /** The server has answered for good, so sending the same again would be pointless. */
-export function isRefusal(error: unknown): boolean {
+export function isRefusal(error: unknown): error is ApiError {
   const isAboutTransport =
     failedWith(error, 'tls_required') || failedWith(error, 'host_not_allowed')
   return (
@@ -56,12 +57,12 @@ async function upload(run: StoredRun) {
   acceptRuns([saved])
 }
 
-function giveUpOn(sent: StoredRun) {
+function giveUpOn(sent: StoredRun, { code: refusal }: ApiError) {
   const run = readRun(sent.id)
   const changedMeanwhile = !run || !sameVersion(run, sent)
   if (changedMeanwhile) return
-  writeRuns([{ ...run, refused: true }])
-  syncNotices.emit('refused')
+  writeRuns([{ ...run, refused: true, refusal }])
+  syncNotices.emit(refusal === 'account_full' ? 'accountFull' : 'refused')
 }
 
 async function pushRun(id: string): Promise<void> {
@@ -74,7 +75,7 @@ async function pushRun(id: string): Promise<void> {
     else if (failedWith(error, 'points_required') && run.confirmed) {
       acceptLoss(id)
       await pushRun(id)
-    } else if (isRefusal(error)) giveUpOn(run)
+    } else if (isRefusal(error)) giveUpOn(run, error)
     else throw error
   }
 }
@@ -92,9 +93,10 @@ async function pushDeletion(id: string) {
 /** Deletes and edits go first: they are small, and may be taking a run out of view. */
 function nextRound(tried: Set<string>) {
   const isNew = (id: string) => !deletions().has(id) && !runIndex().entries.get(id)?.checksum
+  const joining = new Set(storedJoiningRunIds.read())
   return Object.entries(storedOutbox.read())
     .map(([id, pending]) => ({ id, key: `${pending} ${id}`, isNew: isNew(id) }))
-    .filter(({ key }) => !tried.has(key))
+    .filter(({ id, key, isNew }) => !tried.has(key) && !(isNew && joining.has(id)))
     .sort((a, b) => Number(a.isNew) - Number(b.isNew))
     .slice(0, CHANGES_PER_ROUND)
 }

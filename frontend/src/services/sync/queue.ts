@@ -1,3 +1,4 @@
+import { reportCrash } from '../../device/crashReports'
 import { storedAccount } from '../../storage/device'
 import { createEmitter } from '../../storage/emitter'
 import { StorageFullError } from '../../storage/jsonStore'
@@ -5,15 +6,18 @@ import { storedCursor, storedRestored } from '../../storage/cursor'
 import { storedOutbox } from '../../storage/outbox'
 import { createOwnerCache } from '../../storage/owner'
 import { damagedRunIds } from '../../storage/runs'
+import { ApiError } from '../client'
+import type { SyncProblem } from './notices'
 import { pullRuns } from './pullRuns'
 import { pushRuns } from './pushRuns'
 import { repairRuns } from './repairRuns'
-import { syncBadges, syncProfile } from './syncProfile'
+import { syncBadges } from './syncBadges'
+import { syncProfile } from './syncProfile'
 
 const FIRST_RETRY_MS = 2000
 const LONGEST_RETRY_MS = 5 * 60_000
 
-type Problem = 'unreachable' | 'full' | null
+type Problem = SyncProblem | null
 
 const passes = createEmitter()
 /** Fires when the server has been brought up to date. */
@@ -48,9 +52,13 @@ async function runSteps(): Promise<Problem> {
     try {
       await step()
     } catch (error) {
-      if (!(error instanceof StorageFullError)) return 'unreachable'
-      // A phone with no room for one step may still manage the next.
-      problem = 'full'
+      if (error instanceof ApiError) return 'unreachable'
+      // A step that has no room, or a fault, need not hold back the next.
+      if (error instanceof StorageFullError) problem = 'full'
+      else {
+        if (lastPass().problem !== 'failed') reportCrash(error)
+        problem ??= 'failed'
+      }
     }
   return problem
 }

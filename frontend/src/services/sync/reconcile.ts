@@ -55,7 +55,7 @@ function mergeNote(local: StoredRun, remote: ServerRun) {
   const localStays = by === 'both' ? local.updatedAt > remote.updatedAt : by === 'local'
   const [note, other] = localStays ? [local.note, remote.note] : [remote.note, local.note]
   const others = new Set(local.otherNotes)
-  if (by === 'both' && other) others.add(other)
+  if (by === 'both') others.add(other ?? '')
   return { note, otherNotes: others.size ? [...others] : undefined }
 }
 
@@ -105,7 +105,7 @@ export function reconcile(
   const isNews = !local.confirmed || !sameVersion(local.confirmed, remote)
   return {
     ...merged,
-    ...(!isNews && { refused: local.refused, sent: local.sent }),
+    ...(!isNews && { refused: local.refused, refusal: local.refusal, sent: local.sent }),
     updatedAt: editedAfter(remote, Date.parse(local.updatedAt)),
     syncState: 'local',
   }

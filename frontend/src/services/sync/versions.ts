@@ -2,7 +2,9 @@ import { countEdit } from '@relaxed/core/editCounts'
 import { overviewOf } from '@relaxed/core/route/overview'
 import { thumbnailOf } from '@relaxed/core/route/thumbnail'
 import type { Recording } from '@relaxed/core/schemas/run'
+import { readPhoneId } from '../../device/phoneId'
 import { newId } from '../../device/random'
+import { createOwnerCache } from '../../storage/owner'
 import { runVersionSchema, type RunVersion, type StoredRun } from '../../storage/storedRun'
 
 export const versionOf = (run: RunVersion) => runVersionSchema.parse(run)
@@ -15,9 +17,15 @@ export function editedAfter({ updatedAt }: RunVersion, now: number): string {
   return new Date(Math.max(now, Date.parse(updatedAt) + 1)).toISOString()
 }
 
+const phoneId = createOwnerCache(readPhoneId)
+
+/** A name that came here in another phone's backup is still that phone's, and is not used. */
+const editorOf = ({ editor }: StoredRun) =>
+  editor?.startsWith(phoneId()) ? editor : phoneId() + newId().slice(-8)
+
 /** The version after an edit on this phone. */
 export function withEdit(run: StoredRun, changes: Partial<StoredRun>): StoredRun {
-  const editor = run.editor ?? newId().slice(-8)
+  const editor = editorOf(run)
   const edited = { ...run, ...changes }
   return {
     ...edited,

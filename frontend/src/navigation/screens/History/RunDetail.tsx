@@ -13,6 +13,7 @@ import { RouteStage } from '../../../components/Run/RouteStage'
 import { RunFigures } from '../../../components/Run/RunFigures'
 import { useShownFigures } from '../../../components/Run/useShownFigures'
 import { VisibilityChoice } from '../../../components/Run/VisibilityChoice'
+import { BackupNotice } from '../../../components/Sync/BackupNotice'
 import { NoteConflict } from '../../../components/Sync/NoteConflict'
 import { formatInstant } from '../../../locales/format'
 import { mayBeShared } from '../../../services/sync/reconcile'
@@ -87,6 +88,7 @@ function SavedRun({ run, recording, ...awaited }: Props) {
       {run.visibility === 'private' && mayBeShared(run) && (
         <Notice attention text={t('run.visibility.stillShared')} />
       )}
+      <BackupNotice run={run} />
       {recording && !isQuiet && <PaceGraph run={recording} />}
       {recording && <ExportRow run={run} points={recording.points} />}
       {largeText && actions}

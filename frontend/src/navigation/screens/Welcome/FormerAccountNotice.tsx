@@ -8,11 +8,15 @@ import { dismissAccountNews, useAccountNews, useFormerAccounts } from '../../../
 export function FormerAccountNotice() {
   const { t } = useTranslation()
   const [news, accounts] = [useAccountNews(), useFormerAccounts()]
+  const kept = accounts.every(({ hasOnlyNotes }) => hasOnlyNotes)
+    ? 'sync.note.keptAtSignOut'
+    : 'welcome.kept.body'
   return (
     <>
       {news === 'deleted' && <Notice text={t('welcome.deleted')} />}
+      {news === 'guestDeleted' && <Notice text={t('profile.news.guestDeleted')} />}
       {accounts.length > 0 && (
-        <Notice text={t(news === 'expired' ? 'welcome.expired' : 'welcome.kept.body')}>
+        <Notice text={t(news === 'expired' ? 'welcome.expired' : kept)}>
           <ConfirmButton
             label={t('welcome.kept.erase')}
             title={t('welcome.kept.eraseTitle')}

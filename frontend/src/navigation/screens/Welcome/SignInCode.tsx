@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Message } from '../../../components/Message'
 import { Page } from '../../../components/Page'
@@ -21,9 +21,26 @@ export function SignInCode() {
   const request = latest ?? atOpening
   // The code was right, but the account is entered only once the guest's runs are decided on.
   const [waiting, setWaiting] = useState<{ verified: Verified; days: string[] }>()
+  const isEntering = useRef(false)
+
+  // However the question is left unanswered, the session that the code opened ends with it.
+  useEffect(
+    () => () => {
+      if (waiting && !isEntering.current)
+        revokeSession(waiting.verified.refreshToken).catch(() => {})
+    },
+    [waiting],
+  )
+
+  async function enter(verified: Verified, keepGuestData: boolean) {
+    isEntering.current = true
+    await completeSignIn(verified, keepGuestData).catch((error: unknown) => {
+      isEntering.current = false
+      throw error
+    })
+  }
 
   function leave() {
-    if (waiting) revokeSession(waiting.verified.refreshToken).catch(() => {})
     // A page that was reloaded here has nothing behind it.
     if (navigation.canGoBack()) navigation.goBack()
     else navigation.reset({ routes: [{ name: 'Welcome' }] })
@@ -36,6 +53,8 @@ export function SignInCode() {
     if (!days.length) return completeSignIn(verified, true)
     setWaiting({ verified, days })
     navigation.setOptions({ title: t('signIn.title') })
+    // It is spent, and must not be offered after Back or a restart.
+    forgetCode()
   }
 
   if (waiting)
@@ -45,7 +64,7 @@ export function SignInCode() {
         <Message picture="keepRuns" title={t('signIn.guestRuns.title')}>
           <GuestRunChoices
             days={waiting.days}
-            onAnswer={(keep) => completeSignIn(waiting.verified, keep)}
+            onAnswer={(keep) => enter(waiting.verified, keep)}
             cancelLabel={t('common.cancel')}
             onCancel={leave}
           />

@@ -1,0 +1,2 @@
+/** A browser has no store that a copy of its profile would leave behind. */
+export const readPhoneId = () => 'browser0'

@@ -1,0 +1,12 @@
+import { missingBadges } from '@relaxed/core/badges'
+import { hasUnsentBadges, storedBadges, storedSentBadges } from '../../storage/badges'
+import { putBadges } from '../meService'
+
+export async function syncBadges() {
+  const offered = storedBadges.read()
+  const { badges } = await putBadges(offered)
+  const all = [...badges, ...missingBadges(badges, storedBadges.read())]
+  if (JSON.stringify(all) !== JSON.stringify(storedBadges.read())) storedBadges.write(all)
+  const sent = new Set([...offered, ...badges].map(({ badgeCode }) => badgeCode))
+  if (hasUnsentBadges()) storedSentBadges.write([...sent])
+}
