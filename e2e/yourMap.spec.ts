@@ -1,3 +1,4 @@
+import { planeAround } from '@relaxed/core/route/plane'
 import { PARK } from '@relaxed/core/testing/routes'
 import { streetPoints } from '@relaxed/core/testing/streets'
 import { expect, newEmail, test } from './support/fixtures'
@@ -53,7 +54,7 @@ async function restore(phone, server, origins) {
   await phone.page.goto('/')
   await phone.signIn(runner.email)
   await phone.tap('Continue')
-  await expect(phone.text(`${origins.length} outings`)).toBeVisible()
+  await expect(phone.text(`${origins.length} runs s`)).toBeVisible()
   return ids
 }
 
@@ -66,7 +67,7 @@ test('one run is one line, reached from Home and from History, and a tap opens i
   await phone.save()
   await phone.back()
   await openMap(phone)
-  await expect(phone.text('1 outing so far')).toBeVisible()
+  await expect(phone.text('3 min outside')).toBeVisible()
   await phone.back()
   await phone.tab('History')
   await openMap(phone)
@@ -93,18 +94,27 @@ test('300 runs in three towns open on the latest town, and the others are a tap 
   await expect(routes(phone)).toHaveCount(300)
   await expect(phone.page.getByRole('radio')).toHaveText([
     /Lately \(40\)/,
-    /[a-z] \(10\)/,
-    /[a-z] \(250\)/,
+    /\w \(10\)/,
+    /\w \(250\)/,
   ])
   expect(await routesInView(phone)).toBeGreaterThanOrEqual(24)
   expect(await routesInView(phone)).toBeLessThanOrEqual(40)
 
-  await phone.choose('(10 outings)')
+  await phone.choose('(10 runs)')
   await expect.poll(() => routesInView(phone)).toBe(10)
   await tapLine(phone, highlight(phone))
   await expect(phone.page).toHaveURL(new RegExp(ids[40]))
   await phone.back()
   await expect.poll(() => routesInView(phone)).toBe(10)
+})
+
+test('older runs in a park across town are a tap away', async ({ phone, server }) => {
+  const otherPark = planeAround(PARK).toPlace({ x: 4000, y: 0 })
+  await restore(phone, server, [...Array(25).fill(PARK), ...Array(3).fill(otherPark)])
+  await openMap(phone)
+  expect(await routesInView(phone)).toBeLessThan(28)
+  await phone.page.getByRole('checkbox', { name: 'Show all 28' }).click()
+  await expect.poll(() => routesInView(phone)).toBe(28)
 })
 
 test('a restored account gets its map with no request for any run, and the calendar opens one', async ({

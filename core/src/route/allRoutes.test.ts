@@ -31,6 +31,13 @@ test('a town opens on its recent runs, not on one from long ago across town', ()
   )
 })
 
+test('a town offers a wider view just when older runs lie outside the one that it opens on', () => {
+  const areaWith = (origin) => draw([...Array(25).fill(loopAt(PARK)), loopAt(origin)]).areas[0]
+  expect(areaWith(near(20, 0)).allPlaces).toBeNull()
+  const [southWest, northEast] = areaWith(near(4000, 0)).allPlaces
+  expect([southWest.lon <= PARK.lon, northEast.lon >= near(4000, 0).lon]).toEqual([true, true])
+})
+
 test('a run whose route is not known yet is passed over', () => {
   expect(draw(['', loopAt(PARK)]).routes.map(({ id }) => id)).toEqual(['1'])
   expect(draw([''])).toEqual({ routes: [], areas: [] })

@@ -15,6 +15,8 @@ export interface Area {
   runIds: string[]
   /** What the map fits when it opens here. */
   recentPlaces: Place[]
+  /** What it fits to show every run here. Null if the opening view does. */
+  allPlaces: Place[] | null
 }
 
 export interface AllRoutes {
@@ -69,13 +71,15 @@ export function* drawAllRoutes(
 
   return {
     routes,
-    areas: areas.list().map((inArea) => {
+    areas: areas.list().map(({ routes: inArea, widerThan }) => {
       const lastRecent = (inArea[0]?.position ?? 0) + RECENT_RUNS
+      const recentPlaces = inArea
+        .filter(({ position }) => position < lastRecent)
+        .flatMap(({ lines }) => lines.flat())
       return {
         runIds: inArea.map(({ id }) => id),
-        recentPlaces: inArea
-          .filter(({ position }) => position < lastRecent)
-          .flatMap(({ lines }) => lines.flat()),
+        recentPlaces,
+        allPlaces: widerThan(recentPlaces),
       }
     }),
   }

@@ -1,7 +1,7 @@
 import { streetPoints } from '@relaxed/core/testing/streets'
 import type { Visit } from './visit'
 
-export async function visitLiveRun({ phone, words, at, arrive }: Visit) {
+export async function visitLiveRun({ phone, words, at, arrive, back }: Visit) {
   const { cues, home, live, recording, run } = words
   const { tap, text } = phone
   await tap(home.start)
@@ -16,8 +16,12 @@ export async function visitLiveRun({ phone, words, at, arrive }: Visit) {
   const lap = streetPoints({ seed: 35, blocks: 6 }).slice(1)
   for (const [i, place] of lap.entries()) {
     await phone.moveTo(place, Math.floor(i / 15) % 3 ? 10 : 15)
-    if (i === 85) await at('live')
+    if (i === 85) await arrive('live', live.signal.good)
   }
+  await tap(new RegExp(`^${live.routeSoFar}`))
+  await phone.button(run.map.zoomIn).waitFor()
+  await at('live-map')
+  await back()
   await tap(cues.mute)
   await tap(live.showQuiet)
   await arrive('live-quiet', cues.muted)

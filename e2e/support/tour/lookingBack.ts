@@ -1,9 +1,14 @@
+import { planeAround } from '@relaxed/core/route/plane'
+import { PARK } from '@relaxed/core/testing/routes'
 import { streetPoints } from '@relaxed/core/testing/streets'
 import type { Visit } from './visit'
 
 const HOUR_MS = 3_600_000
-const DAYS_AGO = [2, 4, 7, 9, 11, 15, 17, 20, 23, 25, 28, 30, 33, 37, 39, 42, 45, 49, 52, 56, 60]
+const DAYS_AGO = [
+  2, 4, 7, 9, 11, 15, 17, 20, 23, 25, 28, 30, 33, 37, 39, 42, 45, 49, 52, 56, 60, 63, 66, 70,
+]
 const HOLIDAY = { lat: 43.3183, lon: -1.9812 }
+const OTHER_PARK = planeAround(PARK).toPlace({ x: 4000, y: 0 })
 
 async function visitSummaryAndDetail({ phone, words, at, arrive, back }: Visit) {
   const { badges, common, run, trim } = words
@@ -51,17 +56,14 @@ export async function visitLookingBack(visit: Visit) {
         seed: 36 + seed,
         blocks: 5 + (seed % 4),
         startedAt: Date.now() - (24 * daysAgo + (seed % 3)) * HOUR_MS,
-        ...(daysAgo > 55 && { origin: HOLIDAY }),
+        ...(daysAgo > 55 && { origin: daysAgo < 70 ? HOLIDAY : OTHER_PARK }),
       }),
     )
   await phone.page.goto('/history')
-  await arrive(
-    'history',
-    String(DAYS_AGO.length + 1) + yourMap.outings_other.replace('{{shown}}', ''),
-  )
+  await arrive('history', String(DAYS_AGO.length + 1) + yourMap.runs_other.replace('{{shown}}', ''))
   await phone.tap(new RegExp(`^${yourMap.title}`))
   await arrive('your-map', yourMap.hint)
-  await phone.page.getByRole('checkbox').first().click()
+  await phone.page.getByRole('checkbox').last().click()
   await at('your-map-day')
   await back()
   await phone.tab(common.tabs.home)

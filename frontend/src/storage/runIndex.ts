@@ -13,6 +13,7 @@ const entrySchema = z.object({
   startedAt: z.number(),
   day: z.string(),
   distanceM: z.number(),
+  activeSeconds: z.number(),
   /** The run's visibility, while the server has yet to be told of a change to it. */
   waiting: visibilitySchema.optional(),
   /** Of the version that the server is known to have. */
@@ -27,6 +28,7 @@ function entryOf(run: StoredRun): IndexEntry {
     startedAt: Date.parse(run.startedAt),
     day: dayOfRun(run),
     distanceM: run.distanceM,
+    activeSeconds: run.activeSeconds,
     waiting: isWaiting(run) ? run.visibility : undefined,
     checksum: run.confirmed ? checksumOfRun(run.id, run.confirmed) : 0,
   }

@@ -12,6 +12,7 @@ export interface RunEntry {
   startedAt: number
   day: string
   distanceM: number
+  activeSeconds: number
 }
 
 const memory = createOwnerCache(() => ({

@@ -1,6 +1,6 @@
 import { MONDAY_MORNING, PARK, recordingOf } from '@relaxed/core/testing/routes'
 import { streetPoints } from '@relaxed/core/testing/streets'
-import { choose, figure, openAsGuest, screen, settle, tap } from '../../../../testing/app'
+import { choose, figure, openAsGuest, screen, settle, shows, tap } from '../../../../testing/app'
 import { currentPhone as phone } from '../../../../testing/phone'
 
 const MADRID = { lat: 40.415, lon: -3.684 }
@@ -26,7 +26,7 @@ test("the phone's map gets every route at once, moves between towns, stays put t
   expect([native('Polyline').length, map().native.redraws]).toEqual([26 + 2, 0])
   expect(map().initialRegion.latitude).toBeCloseTo(PARK.lat, 1)
 
-  await choose(/\(1 outing/)
+  await choose(/\(1 run/)
   const region = map().native.moves.at(-1)
   expect([region.latitude, native('Polyline').length]).toEqual([expect.closeTo(MADRID.lat, 1), 28])
   await settle(() => map().onRegionChangeComplete(region))
@@ -43,4 +43,31 @@ test("the phone's map gets every route at once, moves between towns, stays put t
     500,
   )
   expect(figure('distance')).toBe((runs[25].distanceM / 1000).toFixed(2))
+})
+
+test('towns are told apart by month, day or time, and the time outside is added up', async () => {
+  const starts = ['03-01T09', '01-20T09', '01-20T07', '01-05T09', '02-02T09']
+  await openAsGuest(() => {
+    const { addRuns, prepareRun } = require('../../../services/runLibrary')
+    const runs = starts.map((start, i) => {
+      const startedAt = Date.parse(`${new Date(MONDAY_MORNING).getUTCFullYear()}-${start}:00:00Z`)
+      const origin = { lat: 40 + i, lon: 0 }
+      const run = recordingOf(streetPoints({ origin, startedAt, stepsPerBlock: 1 }))
+      return prepareRun({ ...run, activeSeconds: 840 }, {})
+    })
+    addRuns(runs)
+  })
+  await tap(/^Your map/)
+  expect(
+    screen()
+      .getAllByRole('radio')
+      .map(({ props }) => props.accessibilityLabel.replace(' (1 run)', '')),
+  ).toEqual([
+    'Lately',
+    'Feb',
+    expect.stringMatching(/^20 Jan, \d+:00/),
+    expect.stringMatching(/^20 Jan, \d+:00/),
+    '5 Jan',
+  ])
+  expect([shows('5 runs since January'), shows('1 h 10 min outside')]).toEqual([true, true])
 })

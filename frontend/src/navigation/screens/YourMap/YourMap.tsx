@@ -18,7 +18,7 @@ import { DaysOutCalendar } from './DaysOutCalendar'
 import { RoutesMap } from './RoutesMap'
 import { useAllRoutes } from './useAllRoutes'
 import { useMapFocus } from './useMapFocus'
-import { useOutingsSentence } from './useOutingsSentence'
+import { useRunsTotals } from './useRunsTotals'
 
 /** Every route on one map, which is drawn on the phone and shown to nobody else. */
 export function YourMap() {
@@ -29,7 +29,7 @@ export function YourMap() {
   const today = useToday()
   const index = useRunIndex()
   const isRestoring = useIsRestoring()
-  const sentence = useOutingsSentence()
+  const totals = useRunsTotals()
   const { routes, areas, isWhole } = useAllRoutes(index)
   const focus = useMapFocus(index, areas)
   const panel = useRef<ScrollView>(null)
@@ -69,8 +69,9 @@ export function YourMap() {
         {!focus.day && (
           <View style={styles.words}>
             <AppText variant="subtitle" heading={2}>
-              {sentence}
+              {totals.runs}
             </AppText>
+            <AppText variant="small">{totals.outside}</AppText>
             <AppText variant="small" tone="muted" testID={isWhole ? 'your-map-whole' : undefined}>
               {t(isWhole ? 'yourMap.hint' : 'yourMap.drawing')}
             </AppText>
@@ -81,9 +82,7 @@ export function YourMap() {
             <RestoreNotice />
           </View>
         )}
-        {areas.length > 1 && (
-          <AreaChoice areas={areas} index={index} chosen={focus.area} onChoose={focus.chooseArea} />
-        )}
+        <AreaChoice areas={areas} index={index} focus={focus} />
         <DaysOutCalendar index={index} today={today} chosen={focus.day} onChoose={chooseDay} />
       </ScrollView>
     </View>
@@ -98,7 +97,7 @@ const styles = StyleSheet.create({
     minHeight: 77,
     justifyContent: 'center',
     paddingHorizontal: GAP,
-    paddingVertical: 8,
-    gap: 2,
+    paddingTop: 8,
+    paddingBottom: 4,
   },
 })

@@ -11,7 +11,7 @@ import { useRunIndex } from '../../../stores/runs'
 import { useLargeText, usePalette } from '../../../theme'
 import { RoutesLayer } from './RoutesLayer'
 import { useRecentRoutes } from './useAllRoutes'
-import { useOutingsSentence } from './useOutingsSentence'
+import { useRunsTotals } from './useRunsTotals'
 
 const PICTURE = { width: 104, height: 88 }
 const PICTURED_RUNS = 10
@@ -23,7 +23,7 @@ export function YourMapCard() {
   const { mapGround } = usePalette()
   const largeText = useLargeText()
   const index = useRunIndex()
-  const sentence = useOutingsSentence()
+  const totals = useRunsTotals()
   const { routes, areas } = useRecentRoutes(index, PICTURED_RUNS)
   const viewport = useMemo(() => viewportFor(areas[0]?.recentPlaces ?? [], PICTURE, 9), [areas])
   if (!index.length) return null
@@ -51,7 +51,7 @@ export function YourMapCard() {
         <View style={styles.words}>
           <AppText variant="subtitle">{t('yourMap.title')}</AppText>
           <AppText variant="small" tone="muted">
-            {sentence}
+            {`${totals.runs}\n${totals.outside}`}
           </AppText>
         </View>
         <Icon name="chevron-forward" tone="muted" size={18} />

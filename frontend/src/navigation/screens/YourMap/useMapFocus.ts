@@ -14,7 +14,7 @@ function useSteady(places: Place[] | undefined) {
 /** What the map is looking at: an area with its newest run, or the runs of a chosen day. */
 export function useMapFocus(index: readonly RunEntry[], areas: Area[]) {
   // An area is remembered by one of its runs, since the list of areas is remade on every sync.
-  const [focus, setFocus] = useState<{ runId?: string; day?: Day }>({})
+  const [focus, setFocus] = useState<{ runId?: string; day?: Day; showsAll?: boolean }>({})
   const runsOfDay = useMemo(() => index.filter(({ day }) => day === focus.day), [index, focus.day])
   const area = areas.find(({ runIds }) => runIds.includes(focus.runId ?? '')) ?? areas[0]
   const newestId = area?.runIds[0]
@@ -23,13 +23,17 @@ export function useMapFocus(index: readonly RunEntry[], areas: Area[]) {
     return drawRuns(ids)
   }, [runsOfDay, newestId])
 
+  const areaPlaces = (focus.showsAll && area?.allPlaces) || area?.recentPlaces
+
   return {
     area,
+    showsAll: Boolean(focus.showsAll),
     runsOfDay,
     day: runsOfDay[0]?.day,
     highlighted: picked.routes,
-    places: useSteady((runsOfDay.length ? picked.areas[0] : area)?.recentPlaces),
+    places: useSteady(runsOfDay.length ? picked.areas[0]?.recentPlaces : areaPlaces),
     chooseArea: ({ runIds }: Area) => setFocus({ runId: runIds[0] }),
+    toggleAll: () => setFocus({ runId: newestId, showsAll: !focus.showsAll }),
     toggleDay: (day: Day) =>
       setFocus({
         runId: index.find((entry) => entry.day === day)?.id,
