@@ -16,36 +16,78 @@ for (const way of ['as a guest', 'with an account'])
     await phone.tap(/New to running/)
     await phone.skipOnboarding()
     await phone.start()
+    await expect(phone.page.getByTestId('turn')).toHaveText('Easy walk')
     expect(taps).toBeGreaterThan(0)
     expect(taps).toBeLessThanOrEqual(6)
   })
 
-for (const [point, outing, rhythm, card] of [
-  ['New to running', 'A first time out', 'mostly walking', 'Your first time out'],
-  ['Coming back', 'An easy way back', 'mostly walking', 'Easing back in'],
-  ['Looking for something calmer', 'A quieter run', 'mostly jogging', 'Just you and the route'],
+for (const [point, outing, chosen, cues, card] of [
+  [
+    'New to running',
+    'A first time out',
+    ['With cues', '20'],
+    /mostly walking, about 20/,
+    'Your first time out',
+  ],
+  [
+    'Coming back',
+    'An easy way back',
+    ['With cues', '20'],
+    /just walking, about 20/,
+    'Easing back in',
+  ],
+  [
+    'Looking for something calmer',
+    'A quieter run',
+    ['No cues'],
+    /mostly jogging$/,
+    'Just you and the route',
+  ],
 ])
   test(`“${point}” leads to a first outing that suits it, whose choices hold`, async ({
     phone,
   }) => {
     await phone.page.goto('/')
     await phone.tap('Run without an account')
+    await phone.tap(point === 'Coming back' ? /New to running/ : /Coming back/)
+    await phone.choose('30')
+    await phone.tap('Back')
     await phone.button(new RegExp(point)).dblclick()
     await expect(phone.page.getByRole('heading', { name: outing })).toBeVisible()
-    await expect(phone.page.getByRole('radio', { checked: true })).toHaveText([
-      'No cues',
-      'All of them',
-    ])
-    await expect(phone.page.getByRole('radio').last()).toBeInViewport({ ratio: 1 })
+    await expect(phone.text('Step 2 of 4')).toBeVisible()
+    await expect(phone.page.getByRole('radio', { checked: true })).toHaveText(chosen)
     await phone.choose('With cues')
+    await expect(phone.button('Hear a cue')).toBeInViewport({ ratio: 1 })
+    await phone.tap('Continue')
     await phone.choose('Quiet ones')
-    await phone.skipOnboarding()
+    await expect(phone.text('No pace or calories')).toBeInViewport({ ratio: 1 })
+    for (let step = 0; step < 2; step++) await phone.tap('Continue')
     await expect(phone.text(card)).toBeVisible()
-    await expect(phone.button(`Cues: ${rhythm}`)).toBeVisible()
+    await expect(phone.button(cues)).toBeVisible()
     await phone.start()
     await expect(phone.figure('distance')).toBeVisible()
     await expect(phone.text(/pace|calories/i)).toHaveCount(0)
   })
+
+test('cues and quiet figures follow the account to a new phone', async ({ phone, newPhone }) => {
+  const email = newEmail()
+  await phone.page.goto('/')
+  await phone.signIn(email)
+  await phone.tap(/Coming back/)
+  await phone.tap('Continue')
+  await phone.choose('Quiet ones')
+  const sent = phone.page.waitForResponse((reply) => /"units"/.test(reply.request().postData()))
+  await phone.tap('Continue')
+  await sent
+
+  const other = await newPhone()
+  await other.page.goto('/')
+  await other.signIn(email)
+  await other.tap('Continue')
+  await expect(other.button(/just walking, about 20/)).toBeVisible()
+  await other.start()
+  await expect(other.button('Show all figures')).toBeVisible()
+})
 
 for (const [language, { app, dailyMessages: daily }] of Object.entries(TEXTS))
   test(`the longest daily message is whole on the first Home of a small phone: ${language}`, async ({
@@ -58,7 +100,7 @@ for (const [language, { app, dailyMessages: daily }] of Object.entries(TEXTS))
     )
     await phone.page.goto('/')
     await phone.tap(/without an account|sin cuenta/)
-    for (let step = 0; step < 3; step++) await phone.tap(app.common.continue)
+    for (let step = 0; step < 4; step++) await phone.tap(app.common.continue)
     await expect(phone.text(longest)).toBeInViewport({ ratio: 1 })
     await expect(phone.text(app.home.empty)).toBeInViewport({ ratio: 1 })
   })
@@ -97,7 +139,7 @@ test('a restart halfway keeps the step and the answers, and Back keeps them too'
   await expect(phone.text('Enter a number from 20 to 400 kg')).toBeVisible()
   await phone.field('Weight').fill('70,5')
   await phone.page.reload()
-  await expect(phone.text('Step 2 of 3')).toBeVisible()
+  await expect(phone.text('Step 3 of 4')).toBeVisible()
   await phone.tap('Back')
   await expect(phone.text('An easy way back')).toBeVisible()
   await phone.tap('Continue')
@@ -159,7 +201,11 @@ test('language and units follow the device', async ({ newPhone }) => {
   const phone = await newPhone({ locale: 'es-US' })
   await phone.page.goto('/')
   await phone.tap('Correr sin cuenta')
-  await phone.tap('Continuar')
-  await expect(phone.page.getByRole('radio', { checked: true })).toHaveText(['Millas', 'lb'])
+  for (let step = 0; step < 2; step++) await phone.tap('Continuar')
+  await expect(phone.page.getByRole('radio', { checked: true })).toHaveText([
+    'Millas',
+    'lb',
+    TEXTS.es.app.live.figures.all,
+  ])
   await expect(phone.page.locator('html')).toHaveAttribute('lang', 'es')
 })

@@ -88,7 +88,12 @@ export async function openPhone(
       for (let gone = 0; gone < metres; gone += stepM)
         await moveTo(planeAround(here).toPlace({ x: stepM, y: 0 }), stepM / 2.5)
     },
+    /** From the starting points it leads to no cues, and from a first outing to those chosen. */
     async skipOnboarding(name = '') {
+      if ((await text(/^Step \d of 4$/).textContent()) === 'Step 1 of 4') {
+        await tap('Continue')
+        await phone.choose('No cues')
+      }
       await tap('Continue')
       await field('Display name').fill(name)
       await tap('Continue')

@@ -100,7 +100,7 @@ test('a deletion request hides the user at once, and the job leaves no trace of 
   expect(await creator.ok('GET /groups')).toHaveLength(1)
 
   await Promise.all([keepHouse(api), keepHouse(api)])
-  const { deletion_requests: requests, ...rest } = await dump()
+  const { deletion_requests: requests, erasures: _, ...rest } = await dump()
   expect(requests).toMatchObject([{ state: 'done' }])
   expect(rest.tracks).toEqual([])
   for (const trace of [member.id, member.email, 'Member', 'old mill', 'Their own'])
@@ -110,4 +110,25 @@ test('a deletion request hides the user at once, and the job leaves no trace of 
   const afresh = await signIn('Back again', member.email)
   await afresh.ok('POST /me/deletion')
   expect((await signIn('And again', member.email)).id).not.toBe(afresh.id)
+})
+
+test('preferences merge field by field, apart from the profile that a 1.1.0 app reads', async () => {
+  const runner = await (await startApi()).signIn()
+  const before = await runner.ok('GET /me')
+  const choose = (preferences) => runner.ok('PATCH /me', { preferences })
+  await choose({ rhythm: 'walking', editedAt: { rhythm: 20 } })
+  const after = await choose({
+    rhythm: 'halfAndHalf',
+    quietFigures: true,
+    editedAt: { rhythm: 10, quietFigures: 10 },
+  })
+  expect(after.preferences).toMatchObject({ rhythm: 'walking', quietFigures: true })
+  expect({ ...after, preferences: null }).toEqual({ ...before, preferences: null })
+  expect((await runner.ok('PATCH /me', { units: 'mi' })).preferences).toEqual(after.preferences)
+  for (const preferences of [
+    { rhythm: 'sprints', editedAt: {} },
+    { outingLength: 1, editedAt: {} },
+    { quietFigures: true },
+  ])
+    expect((await runner.call('PATCH /me', { preferences })).status).toBe(400)
 })

@@ -9,8 +9,10 @@ import {
   asUser,
   editTimesOf,
   nameOf,
+  preferencesOf,
   readBadges,
   readUser,
+  updatePreferences,
   updateProfile,
 } from '../db/users'
 
@@ -22,6 +24,7 @@ export function presentUser(user: UserRow): User {
     hasName: user.displayName !== null,
     weightUnit: user.weightUnit ?? undefined,
     editedAt: editTimesOf(user),
+    preferences: preferencesOf(user),
     createdAt: isoOf(user.createdAt),
     onboarded: user.editedAt !== null,
   }
@@ -29,13 +32,18 @@ export function presentUser(user: UserRow): User {
 
 export const show = async ({ db }: Api, userId: string) => presentUser(await readUser(db, userId))
 
-export async function edit(api: Api, userId: string, { editedAt, ...changes }: ProfilePatch) {
+export async function edit(api: Api, userId: string, patch: ProfilePatch) {
+  const { editedAt, preferences = { editedAt: {} }, ...changes } = patch
   await asUser(api.db, userId, async (trx) => {
-    const known = editTimesOf(await readUser(trx, userId))
+    const user = await readUser(trx, userId)
+    const known = editTimesOf(user)
     const dated = withEdits(dateEdits(changes, known, api.now()), { editedAt: editedAt ?? {} })
     const edits = laterEdits(dated, known)
     if (fieldsIn(edits).length)
       await updateProfile(trx, userId, withEdits({ editedAt: known }, edits))
+    const kept = preferencesOf(user)
+    const chosen = laterEdits(preferences, kept.editedAt)
+    if (fieldsIn(chosen).length) await updatePreferences(trx, userId, withEdits(kept, chosen))
   })
   return show(api, userId)
 }

@@ -10,7 +10,7 @@ export async function deleteAccount(db: Db, userId: string, now: number) {
   // Also the lock on the user.
   const { numUpdatedRows } = await db
     .updateTable('users')
-    .set({ email: null, displayName: null, weightKg: null })
+    .set({ email: null, displayName: null, weightKg: null, preferences: null })
     .where('id', '=', userId)
     .where('email', 'is not', null)
     .executeTakeFirstOrThrow()

@@ -18,6 +18,7 @@ import * as overviewsAndHealth from './migrations/002-overviews-and-health'
 import * as accounts from './migrations/003-accounts'
 import * as groups from './migrations/004-groups'
 import * as editCounts from './migrations/005-edit-counts'
+import * as preferences from './migrations/006-preferences'
 import * as leadingAGroup from './migrations/007-leading-a-group'
 import * as erasuresAndQuotas from './migrations/008-erasures-and-quotas'
 import type { Db, Tables } from './tables'
@@ -28,6 +29,7 @@ const MIGRATIONS = {
   '003-accounts': accounts,
   '004-groups': groups,
   '005-edit-counts': editCounts,
+  '006-preferences': preferences,
   '007-leading-a-group': leadingAGroup,
   '008-erasures-and-quotas': erasuresAndQuotas,
 }

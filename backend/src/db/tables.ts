@@ -19,6 +19,8 @@ export interface UserRow {
   messageTime: string | null
   /** JSON: when each field of the profile was last edited. Null until any has been. */
   editedAt: string | null
+  /** JSON: cue settings and quiet figures, with their own edit times. */
+  preferences: string | null
   createdAt: number
   /** Counts this user's changes. Raising it is also how a transaction locks the user. */
   revision: number

@@ -1,4 +1,5 @@
 import type { ProfileEdits } from '@relaxed/core/profileEdits'
+import { NOTHING_CHOSEN, type DatedPreferences } from '@relaxed/core/schemas/preferences'
 import { DEFAULT_MESSAGE_TIME, type EditTimes } from '@relaxed/core/schemas/profile'
 import { randomUUID } from 'node:crypto'
 import { accountDeleted } from '../api'
@@ -9,6 +10,9 @@ import { inTransaction } from './transaction'
 export const nameOf = ({ displayName }: Pick<UserRow, 'displayName'>) => displayName ?? 'Runner'
 
 export const editTimesOf = ({ editedAt }: UserRow): EditTimes => JSON.parse(editedAt ?? '{}')
+
+export const preferencesOf = ({ preferences }: UserRow): DatedPreferences =>
+  preferences ? JSON.parse(preferences) : NOTHING_CHOSEN
 
 export async function findOrAddUser(db: Db, email: string, now: number): Promise<UserRow> {
   const known = await db
@@ -24,6 +28,7 @@ export async function findOrAddUser(db: Db, email: string, now: number): Promise
     weightUnit: null,
     messageTime: DEFAULT_MESSAGE_TIME,
     editedAt: null,
+    preferences: null,
   } as const
   const user = { id: randomUUID(), email, createdAt: now, revision: 0, ...profile }
   await db.insertInto('users').values(user).execute()
@@ -62,6 +67,14 @@ export async function updateProfile(db: Db, id: string, { editedAt, ...changes }
   await db
     .updateTable('users')
     .set({ ...changes, editedAt: JSON.stringify(editedAt) })
+    .where('id', '=', id)
+    .execute()
+}
+
+export async function updatePreferences(db: Db, id: string, preferences: DatedPreferences) {
+  await db
+    .updateTable('users')
+    .set({ preferences: JSON.stringify(preferences) })
     .where('id', '=', id)
     .execute()
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { BADGES } from '../badges'
+import { datedPreferencesSchema, NOTHING_CHOSEN } from './preferences'
 import { editTimesSchema, profileSchema } from './profile'
 import { instantSchema } from './run'
 
@@ -45,6 +46,8 @@ export const userSchema = profileSchema.extend({
   /** Absent until a phone has chosen one. */
   weightUnit: profileSchema.shape.weightUnit.optional(),
   editedAt: editTimesSchema.default({}),
+  /** Some that this app cannot read, such as a later release's rhythm, must not stop a sync. */
+  preferences: datedPreferencesSchema.catch(NOTHING_CHOSEN),
   /** False until any of the profile has been filled in. */
   onboarded: z.boolean(),
 })

@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { LIMITS } from '../limits'
 import { UNITS } from '../units'
 import { WEIGHT_UNITS } from '../weight'
+import { preferenceEditsSchema } from './preferences'
 import { LATEST_INSTANT } from './run'
 import { visibleText } from './text'
 
@@ -32,5 +33,5 @@ export type EditTimes = z.infer<typeof editTimesSchema>
 /** A field with no time is edited now. */
 export const profilePatchSchema = profileSchema
   .partial()
-  .extend({ editedAt: editTimesSchema.optional() })
+  .extend({ editedAt: editTimesSchema.optional(), preferences: preferenceEditsSchema.optional() })
 export type ProfilePatch = z.infer<typeof profilePatchSchema>

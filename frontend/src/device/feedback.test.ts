@@ -4,7 +4,7 @@ import { vibrationsFelt } from '../../testing/vibrator'
 
 async function startLocked(cues) {
   await startProcess()
-  require('../storage/preferences').storedCueSettings.update((chosen) => ({ ...chosen, ...cues }))
+  require('../services/profile').editPreferences(cues)
   await setAppState('active')
   await settle(() => recorder().start())
   await setAppState('background')

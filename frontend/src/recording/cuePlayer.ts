@@ -1,26 +1,27 @@
-import {
-  lineFor,
-  nextCue,
-  withTurnForgotten,
-  withTurnHomeMoved,
-  type CueKind,
-} from '@relaxed/core/cues/nextCue'
-import { hasCues } from '@relaxed/core/cues/settings'
+import { nextCue, type Cue } from '@relaxed/core/cues/nextCue'
+import { withLengthChanged, withTurnForgotten, type CueKind } from '@relaxed/core/cues/progress'
+import { hasCues, outingLengthOf } from '@relaxed/core/cues/settings'
 import { speak, stopSpeaking } from '../device/speech'
 import { vibrate } from '../device/vibration'
-import { i18n } from '../locales/i18n'
 import { readRunCues, writeRunCues } from '../storage/cues'
-import { storedCueSettings } from '../storage/preferences'
+import { storedPreferences } from '../storage/preferences'
 import type { Recorder } from './recorder'
+import { spokenLine } from './spokenLine'
 
 const TICK_MS = 1000
+/** No rhythm has both jogs and rests, so they can share a number. */
 const PULSES: Record<CueKind, number> = {
   warmUp: 1,
+  justWalk: 1,
   walk: 1,
   walkNow: 1,
+  lastWalk: 1,
   jog: 2,
   jogNow: 2,
+  rest: 2,
+  restNow: 2,
   turnHome: 3,
+  closing: 4,
 }
 
 let playing = Promise.resolve(true)
@@ -29,60 +30,63 @@ let playing = Promise.resolve(true)
 export const whenCueEnds = () => playing
 
 /** Gives a cue in the way that the runner chose. False if the voice could not be used. */
-export async function playCue(kind: CueKind, runId: string, count: number) {
-  const { output } = storedCueSettings.read()
-  if (output !== 'voice') vibrate(PULSES[kind])
+export async function playCue(cue: Cue, runId: string) {
+  const { output } = storedPreferences.read()
+  if (output !== 'voice') vibrate(PULSES[cue.kind])
   if (output === 'vibration') return true
-  return speak(lineFor(i18n.t(`cues.lines.${kind}`, { returnObjects: true }), runId, count))
+  return speak(spokenLine(cue, runId))
 }
 
 export function setCuesMuted(runId: string, muted: boolean) {
   if (muted) stopSpeaking()
-  writeRunCues({ runId, muted, progress: withTurnForgotten(readRunCues(runId).progress) })
+  const cues = readRunCues(runId)
+  writeRunCues({ ...cues, muted, progress: withTurnForgotten(cues.progress) })
 }
 
 /** Gives cues while the recorder is recording, with or without a screen. */
 export function connectCues(recorder: Recorder) {
   let timer: ReturnType<typeof setTimeout> | undefined
-  let wasRecording = false
-  let { turnHomeAfter } = storedCueSettings.read()
+  let wasCueing = false
+  let outingLength = outingLengthOf(storedPreferences.read())
   const activeSeconds = () => Math.floor(recorder.activeMs() / 1000)
+
+  function giveDueCue(runId: string) {
+    const cues = readRunCues(runId)
+    // Read from the run, since a pause may have begun and ended with no process there to see it.
+    const spans = recorder.activeSpans().length
+    const progress = spans === cues.spans ? cues.progress : withTurnForgotten(cues.progress)
+    const cue = nextCue(storedPreferences.read(), progress, activeSeconds())
+    if (!cue) return
+    // A muted cue is spent but not counted, so the first one that is heard says how long it lasts.
+    const { counts } = cues.muted ? progress : cue.progress
+    writeRunCues({ ...cues, spans, progress: { ...cue.progress, counts } })
+    if (!cues.muted) playing = playCue(cue, runId).catch(() => false)
+  }
 
   function check() {
     clearTimeout(timer)
     const status = recorder.status()
-    const isRecording = status?.phase === 'recording'
-    if (wasRecording && !isRecording) stopSpeaking()
-    wasRecording = isRecording
-    if (!status) return
-
-    const settings = storedCueSettings.read()
-    const cues = readRunCues(status.id)
-    if (status.phase === 'paused' && cues.progress.turn)
-      writeRunCues({ ...cues, progress: withTurnForgotten(cues.progress) })
-    if (!isRecording || !hasCues(settings)) return
-
+    const isCueing =
+      status?.phase === 'recording' && !status.interrupted && hasCues(storedPreferences.read())
+    if (wasCueing && !isCueing) stopSpeaking()
+    wasCueing = isCueing
+    if (!isCueing) return
     // Keeps time without a signal. A locked Android phone has only the fixes to wake it.
     timer = setTimeout(check, TICK_MS)
-    const cue = nextCue(settings, cues.progress, activeSeconds())
-    if (!cue) return
-    writeRunCues({ ...cues, progress: cue.progress })
-    if (!cues.muted) playing = playCue(cue.kind, status.id, cue.count).catch(() => false)
+    giveDueCue(status.id)
   }
 
   function followSettings() {
-    const [settings, status] = [storedCueSettings.read(), recorder.status()]
-    if (status && settings.turnHomeAfter !== turnHomeAfter) {
+    const [settings, status] = [storedPreferences.read(), recorder.status()]
+    if (status && outingLengthOf(settings) !== outingLength) {
       const cues = readRunCues(status.id)
-      writeRunCues({
-        ...cues,
-        progress: withTurnHomeMoved(cues.progress, settings, activeSeconds()),
-      })
+      const progress = withLengthChanged(cues.progress, settings, activeSeconds())
+      writeRunCues({ ...cues, progress })
     }
-    turnHomeAfter = settings.turnHomeAfter
+    outingLength = outingLengthOf(settings)
     check()
   }
 
   recorder.subscribe(check)
-  storedCueSettings.subscribe(followSettings)
+  storedPreferences.subscribe(followSettings)
 }

@@ -1,7 +1,11 @@
 import {
+  button,
+  holdToFinish,
   move,
   openAsGuest,
+  press,
   recorder,
+  screen,
   setAppState,
   settle,
   shows,
@@ -18,13 +22,11 @@ let startedAt
 const vibrations = () =>
   require('react-native').Vibration.vibrate.mock.calls.map(([pattern]) => pattern)
 const kindOf = ({ text, language }) =>
-  Object.entries(TEXTS[language].app.cues.lines).find(([, lines]) => lines.includes(text))[0]
+  Object.entries(TEXTS[language].app.cues.lines).find(([, lines]) =>
+    lines.some((line) => text.startsWith(line)),
+  )[0]
 const kinds = () => phone().spoken.map(kindOf)
-const choose = (settings) =>
-  require('../storage/preferences').storedCueSettings.update((chosen) => ({
-    ...chosen,
-    ...settings,
-  }))
+const choose = (settings) => require('../services/profile').editPreferences(settings)
 
 /** A run in a locked phone, in a process that has never had a screen. */
 async function startWithoutScreens(settings) {
@@ -103,11 +105,11 @@ test('a restart repeats nothing, and Finish stops a line halfway', async () => {
   expect(kinds()).toHaveLength(3)
 })
 
-test('stepping the turn for home past times that have gone says nothing until the chosen one', async () => {
-  await startWithoutScreens({})
+test('stepping the length past half ways that have gone says nothing until the chosen one', async () => {
+  await startWithoutScreens({ rhythm: 'byFeel' })
   jest.setSystemTime(startedAt + 560_000)
-  for (const minutes of [5, 8, 10]) {
-    choose({ turnHomeAfter: minutes * 60 })
+  for (const minutes of [5, 15, 20]) {
+    choose({ outingLength: minutes * 60 })
     await move(10)
   }
   expect(kinds()).toEqual([])
@@ -134,6 +136,42 @@ test('one tap mutes voice and vibration and leaves the word, and a full phone sa
   expect(kinds()).toEqual(['warmUp', 'jogNow'])
 
   phone().diskFull = true
-  await tap('Hide pace and calories')
-  expect([shows(/free some space and try again/), shows('Current pace')]).toEqual([true, true])
+  await tap('Cue settings')
+  await press(screen().getByRole('radio', { name: /No cues/ }))
+  expect([shows(/free some space and try again/), shows('How cues reach you')]).toEqual([
+    true,
+    true,
+  ])
+})
+
+test('“No cues” ends the turn for home and the closing line too', async () => {
+  await startWithoutScreens({ rhythm: 'walking', outingLength: 300 })
+  await move(10)
+  choose({ rhythm: 'none' })
+  await move(300)
+  expect([kinds(), vibrations().length]).toEqual([['justWalk'], 1])
+})
+
+test('muted, the way home is still on screen, and the first turn that is heard says its length', async () => {
+  await openAsGuest(() => choose({ ...SHORT_TURNS, outingLength: 300 }))
+  await tap('Start')
+  await tap('Mute cues')
+  await move(155)
+  expect([shows('Head for home when you like'), shows('Muted for this run')]).toEqual([true, true])
+  await tap('Pause')
+  await tap('Unmute cues')
+  await tap('Resume')
+  await move(10)
+  await move(20)
+  expect(phone().spoken.at(-1).text).toMatch(/jog.*It lasts about 30 seconds\.$/i)
+})
+
+test('the eye on Live run shows the figures there, and leaves them quiet everywhere else', async () => {
+  await openAsGuest(() => choose({ quietFigures: true }))
+  await tap('Start')
+  await move(70)
+  await tap('Show all figures')
+  expect(shows('Current pace')).toBe(true)
+  await holdToFinish()
+  expect([Boolean(button('Save')), shows(/kcal/i)]).toEqual([true, false])
 })

@@ -123,13 +123,9 @@ describe('guest data', () => {
       [a, () => a.leaveAccount('deleted')],
       [b, () => b.leaveGuest()],
     ]) {
-      phone.storedQuietFigures.write(true)
-      phone.storedCueSettings.update((cues) => ({ ...cues, rhythm: 'halfAndHalf' }))
+      phone.editPreferences({ quietFigures: true, rhythm: 'halfAndHalf' })
       leave()
-      expect([phone.storedQuietFigures.read(), phone.storedCueSettings.read().rhythm]).toEqual([
-        false,
-        'none',
-      ])
+      expect(phone.storedPreferences.read()).toMatchObject({ quietFigures: false, rhythm: 'none' })
       expect(textOnDisk(phone.phone)).not.toContain('halfAndHalf')
     }
   })

@@ -1,4 +1,5 @@
 import { dateEdits, fieldsIn, withEdits } from '@relaxed/core/profileEdits'
+import type { Preferences } from '@relaxed/core/schemas/preferences'
 import type { Profile } from '@relaxed/core/schemas/profile'
 import { storedProfile, writeProfile } from '../storage/profile'
 import { sync } from './sync/queue'
@@ -9,5 +10,12 @@ export function editProfile(changes: Partial<Profile>) {
   const profile = storedProfile.read()
   const edits = dateEdits(changes, profile.editedAt, Date.now())
   writeProfile({ ...withEdits(profile, edits), isUnsent: true })
+  void sync()
+}
+
+export function editPreferences(changes: Partial<Preferences>) {
+  const { preferences, ...profile } = storedProfile.read()
+  const edits = dateEdits(changes, preferences.editedAt, Date.now())
+  writeProfile({ ...profile, preferences: withEdits(preferences, edits), isUnsent: true })
   void sync()
 }

@@ -6,14 +6,16 @@ import { storedOnboarding } from '../storage/onboarding'
 import { storedBadges } from '../storage/badges'
 import { storedProfile } from '../storage/profile'
 import { storedDismissedThoughts } from '../storage/thoughts'
-import { editProfile } from './profile'
+import { editPreferences, editProfile } from './profile'
 import { sync } from './sync/queue'
 
 /** Gives an account that has no profile yet the one that another owner finished setting up. */
 export function takeOverProfile(owner: string) {
   const onboarding = storedOnboarding.readOf(owner)
   if (onboarding.step !== 'done' || storedOnboarding.read().step !== 'startingPoint') return
-  editProfile(profileSchema.parse(storedProfile.readOf(owner)))
+  const profile = storedProfile.readOf(owner)
+  editProfile(profileSchema.parse(profile))
+  editPreferences(profile.preferences)
   storedOnboarding.write(onboarding)
   storedDismissedThoughts.write(storedDismissedThoughts.readOf(owner))
 }

@@ -1,4 +1,4 @@
-import { cueProgressSchema, NOTHING_GIVEN } from '@relaxed/core/cues/nextCue'
+import { cueProgressSchema, NOTHING_GIVEN } from '@relaxed/core/cues/progress'
 import { z } from 'zod'
 import { createEmitter } from './emitter'
 import { liveRunStorage } from './files'
@@ -9,6 +9,8 @@ const KEY = 'cues'
 const runCuesSchema = z.object({
   runId: z.string(),
   muted: z.boolean(),
+  /** How many active spans the run had at its last cue. */
+  spans: z.int().default(1),
   progress: cueProgressSchema,
 })
 type RunCues = z.infer<typeof runCuesSchema>
@@ -21,7 +23,7 @@ let current: RunCues | undefined
 /** What a run has been told, and whether it is muted. It is cleared with the run. */
 export function readRunCues(runId: string): RunCues {
   current ??= liveRunStorage().read(KEY, runCuesSchema)
-  if (current?.runId !== runId) current = { runId, muted: false, progress: NOTHING_GIVEN }
+  if (current?.runId !== runId) current = { runId, muted: false, spans: 1, progress: NOTHING_GIVEN }
   return current
 }
 

@@ -1,3 +1,4 @@
+import { datedPreferencesSchema, NOTHING_CHOSEN } from '@relaxed/core/schemas/preferences'
 import { DEFAULT_MESSAGE_TIME, editTimesSchema, profileSchema } from '@relaxed/core/schemas/profile'
 import { unitsForRegion } from '@relaxed/core/units'
 import { weightUnitForRegion } from '@relaxed/core/weight'
@@ -8,7 +9,8 @@ import { createOwnerValue } from './owner'
 const storedProfileSchema = profileSchema.extend({
   weightUnit: profileSchema.shape.weightUnit.default(() => weightUnitForRegion(deviceRegion())),
   editedAt: editTimesSchema,
-  /** It has edits that the server has yet to confirm. */
+  preferences: datedPreferencesSchema.default(NOTHING_CHOSEN),
+  /** It, or the preferences, has edits that the server has yet to confirm. */
   isUnsent: z.boolean(),
   /** The time that switching the daily message back on returns to. */
   lastMessageTime: profileSchema.shape.messageTime.unwrap(),
@@ -22,6 +24,7 @@ export const storedProfile = createOwnerValue('profile', storedProfileSchema, ()
   weightUnit: weightUnitForRegion(deviceRegion()),
   messageTime: DEFAULT_MESSAGE_TIME,
   editedAt: {},
+  preferences: NOTHING_CHOSEN,
   isUnsent: false,
   lastMessageTime: DEFAULT_MESSAGE_TIME,
 }))

@@ -13,13 +13,15 @@ const draftSchema = z.object({
   trimAt: z.number().nullable().default(null),
   /** The runner wants the rest or ride at the end, which the summary left out. */
   keepWhole: z.boolean().default(false),
+  /** What the eye on Live run has chosen for that screen, over the runner's preference. */
+  quietOnLiveRun: z.boolean().nullable().default(null),
   /** The zones in the preview of sharing. The saved run is hidden by these very ones. */
   previewedZones: z.array(hiddenZoneSchema).default([]),
 })
 
 export type RunDraft = z.infer<typeof draftSchema>
 
-/** What has been chosen on Run summary so far. */
+/** What has been chosen for this run so far. */
 export const storedRunDraft = createStoredValue(liveRunStorage, KEY, draftSchema, () =>
   draftSchema.parse({}),
 )

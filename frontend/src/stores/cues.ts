@@ -1,17 +1,11 @@
-import type { CueSettings } from '@relaxed/core/cues/settings'
+import type { CueKind } from '@relaxed/core/cues/progress'
+import { patternOf, type CueSettings } from '@relaxed/core/cues/settings'
 import { useSyncExternalStore } from 'react'
 import { playCue } from '../recording/cuePlayer'
 import { onRunCuesChange, readRunCues } from '../storage/cues'
-import { storedCueSettings } from '../storage/preferences'
 import { useLiveRun } from './liveRun'
-import { toastIfNotStored } from './toastIfNotStored'
-import { useStoredValue } from './useStoredValue'
 
-export const useCueSettings = () => useStoredValue(storedCueSettings)
-
-export const updateCueSettings = toastIfNotStored((changes: Partial<CueSettings>) =>
-  storedCueSettings.update((settings) => ({ ...settings, ...changes })),
-)
+export { setCuesMuted } from '../recording/cuePlayer'
 
 export function useCuesMuted() {
   const runId = useLiveRun(({ status }) => status?.id)
@@ -21,10 +15,12 @@ export function useCuesMuted() {
   )
 }
 
-let previews = 0
-
-/** A cue as it will come on a run, with a new line each time. False if the voice could not be used. */
-export function previewCue() {
-  const count = previews++
-  return playCue(count % 2 ? 'walk' : 'jog', '', Math.floor(count / 2))
+function previewKind(settings: CueSettings, isFirst: boolean): CueKind {
+  const round = patternOf(settings)?.round
+  if (round) return round[isFirst ? 0 : 1].kind
+  return isFirst && settings.rhythm === 'walking' ? 'justWalk' : 'turnHome'
 }
+
+/** A cue that these settings would give, after `heard` others. False if the voice failed. */
+export const previewCue = (settings: CueSettings, heard: number) =>
+  playCue({ kind: previewKind(settings, heard % 2 === 0), count: Math.floor(heard / 2) }, '')

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native'
 import { TOUCH_TARGET, useLargeText, usePalette } from '../../theme'
 import { AppText } from '../AppText'
 
-interface Props<T extends string> {
+interface Props<T extends string | number> {
   label: string
   options: readonly T[]
   labelOf(option: T): string
@@ -12,7 +12,13 @@ interface Props<T extends string> {
 }
 
 /** One of a few options, side by side unless the text is large. */
-export function Choice<T extends string>({ label, options, labelOf, value, onChange }: Props<T>) {
+export function Choice<T extends string | number>({
+  label,
+  options,
+  labelOf,
+  value,
+  onChange,
+}: Props<T>) {
   const { green, outline } = usePalette()
   const sideBySide = !useLargeText()
   return (
@@ -49,6 +55,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   option: {
     flexGrow: 1,
+    minWidth: TOUCH_TARGET,
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',

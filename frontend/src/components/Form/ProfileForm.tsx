@@ -1,7 +1,7 @@
 import { UNITS } from '@relaxed/core/units'
 import { readWeightKg, WEIGHT_UNITS, weightIn, type WeightUnit } from '@relaxed/core/weight'
 import { revalidateLogic, useForm } from '@tanstack/react-form'
-import { useEffect, useRef } from 'react'
+import { useEffect, useRef, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { ProfileText } from '../../storage/onboarding'
 import { ActionButton } from '../ActionButton'
@@ -22,11 +22,13 @@ interface Props {
   onType?(typed: ProfileText): void
   /** Saves a choice at once. The form then shows it only when it comes back in `initial`. */
   onChoose?(choice: Partial<Pick<ProfileText, 'units' | 'weightUnit'>>): void
+  /** More for the same card. */
+  children?: ReactNode
 }
 
 const FIELDS = ['name', 'units', 'weight', 'weightUnit'] as const
 
-export function ProfileForm({ initial, submitLabel, onSubmit, onType, onChoose }: Props) {
+export function ProfileForm({ initial, submitLabel, onSubmit, onType, onChoose, children }: Props) {
   const { t } = useTranslation()
   const save = useAction((write: () => void) => write())
   const form = useForm({
@@ -104,6 +106,7 @@ export function ProfileForm({ initial, submitLabel, onSubmit, onType, onChoose }
             />
           )}
         </form.Field>
+        {children}
       </Card>
       {save.error && <Notice attention text={save.error} />}
       <form.Subscribe

@@ -8,10 +8,9 @@ import { Cloud, Dot, Fill, House, Line, Sun, Tree } from './scenery'
 const OUT = 'M72 82C100 92 120 70 150 68S200 76 230 66'
 const ROUND_AND_BACK = 'C270 52 318 62 312 86S240 112 200 108S100 118 66 92'
 
-/** The stretches that are jogged: one short, two short, or most of the way. */
-const JOGS: Record<StartingPoint, string> = {
+/** The stretches that are jogged: one short, or most of the way. Coming back is all walking. */
+const JOGS: Partial<Record<StartingPoint, string>> = {
   new: 'M150 68C180 66 200 76 230 66',
-  returning: 'M150 68C180 66 200 76 230 66M200 108C185 106.5 166 107.5 146.5 108',
   calmer: 'M150 68C180 66 200 76 230 66C270 52 318 62 312 86S240 112 200 108',
 }
 
@@ -33,6 +32,7 @@ const STEPS = [
 /** A small loop from the door and back, dotted where it is walked and solid where it is jogged. */
 export function FirstOuting({ startingPoint }: { startingPoint: StartingPoint }) {
   const { onGreen } = usePalette()
+  const jogs = JOGS[startingPoint]
   return (
     <View aria-hidden style={{ aspectRatio: 360 / 126 }}>
       <Svg width="100%" height="100%" viewBox="0 0 360 126">
@@ -42,7 +42,7 @@ export function FirstOuting({ startingPoint }: { startingPoint: StartingPoint })
         <Fill tone="farHill" d="M0 40C60 24 120 30 180 40S300 46 360 32V126H0Z" />
         <Line tone="path" width={13} d={OUT + ROUND_AND_BACK} />
         <Line tone="ink" width={3} dotted d={OUT + ROUND_AND_BACK} />
-        <Line tone="accent" width={6} d={JOGS[startingPoint]} />
+        {jogs && <Line tone="accent" width={6} d={jogs} />}
         <House x={52} y={86} size={0.62} />
         <Tree x={16} y={84} size={0.7} />
         <Tree x={262} y={96} size={0.6} />

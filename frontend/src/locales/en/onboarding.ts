@@ -13,6 +13,7 @@ export const onboarding = {
   firstOuting: {
     new: {
       title: 'A first time out',
+      body: 'About 20 minutes, two or three times a week, is plenty.',
       steps: [
         'Walk for a few minutes.',
         'Jog a few steps, if you like.',
@@ -22,15 +23,17 @@ export const onboarding = {
     },
     returning: {
       title: 'An easy way back',
+      body: 'Walking is enough, for as many weeks as you like.',
       steps: [
-        'Walk until you feel warm.',
-        'Jog a little, then walk again.',
+        'Set off at an easy walk.',
+        'Rest whenever you like.',
         'Turn for home sooner than you could.',
         'See your route on a map.',
       ],
     },
     calmer: {
       title: 'A quieter run',
+      body: 'Nothing speaks unless you ask it to.',
       steps: [
         'Walk a little, and look around.',
         'Jog by feel, with no pace to hold.',
@@ -39,7 +42,9 @@ export const onboarding = {
       ],
     },
     withCues: 'With cues',
-    cuesHint: 'With cues, a voice says when: {{turns}}.',
+    cuesHint: 'A voice says when: {{turns}}.',
+    walkingHint: 'A voice keeps you company, and never asks for a jog.',
+    silentHint: 'No voice and no buzzing. You can change this on Home.',
   },
   about: { title: 'A little about you', body: 'You can change any of this later.' },
   ready: {

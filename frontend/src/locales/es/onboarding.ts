@@ -13,6 +13,7 @@ export const onboarding = {
   firstOuting: {
     new: {
       title: 'Una primera salida',
+      body: 'Bastan unos 20 minutos, dos o tres veces por semana.',
       steps: [
         'Camina unos minutos.',
         'Trota unos pasos, si quieres.',
@@ -22,15 +23,17 @@ export const onboarding = {
     },
     returning: {
       title: 'Una vuelta suave',
+      body: 'Basta con caminar, tantas semanas como quieras.',
       steps: [
-        'Camina hasta entrar en calor.',
-        'Trota un poco y vuelve a caminar.',
+        'Sal caminando con calma.',
+        'Descansa cuando quieras.',
         'Vuelve a casa antes de cansarte.',
         'Mira tu ruta en un mapa.',
       ],
     },
     calmer: {
       title: 'Correr sin ruido',
+      body: 'Nada habla si tú no lo pides.',
       steps: [
         'Camina un poco y mira alrededor.',
         'Trota a tu aire, sin ritmo que seguir.',
@@ -39,7 +42,9 @@ export const onboarding = {
       ],
     },
     withCues: 'Con avisos',
-    cuesHint: 'Con avisos, una voz te dice cuándo: {{turns}}.',
+    cuesHint: 'Una voz te dice cuándo: {{turns}}.',
+    walkingHint: 'Una voz te acompaña, y nunca te pide trotar.',
+    silentHint: 'Sin voz ni vibración. Puedes cambiarlo en Inicio.',
   },
   about: { title: 'Un poco sobre ti', body: 'Puedes cambiar todo esto más adelante.' },
   ready: {

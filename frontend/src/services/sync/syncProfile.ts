@@ -2,28 +2,44 @@ import { missingBadges } from '@relaxed/core/badges'
 import { fieldsIn, laterEdits, withEdits } from '@relaxed/core/profileEdits'
 import type { User } from '@relaxed/core/schemas/account'
 import { storedBadges } from '../../storage/badges'
-import { storedProfile, writeProfile } from '../../storage/profile'
+import { storedProfile, writeProfile, type StoredProfile } from '../../storage/profile'
 import { getMe, patchMe, putBadges } from '../meService'
 import { isRefusal } from './pushRuns'
 
-/** Takes in the server's profile, except for the fields that were edited later on this phone. */
-export function acceptProfile(user: User) {
+/** What was edited later on this phone than on the server. Null if nothing was. */
+function unsentEdits({ preferences, ...profile }: StoredProfile, user: User) {
+  const edits = laterEdits(profile, user.editedAt)
+  const chosen = laterEdits(preferences, user.preferences.editedAt)
+  const isEmpty = !fieldsIn(edits).length && !fieldsIn(chosen).length
+  return isEmpty ? null : { ...edits, preferences: chosen }
+}
+
+function profileOn(user: User, local: StoredProfile) {
   // One that has never been filled in holds only the server's defaults.
-  if (!user.onboarded) return
-  const local = storedProfile.read()
+  if (!user.onboarded) return local
   const { units, weightKg, weightUnit = local.weightUnit, messageTime, editedAt } = user
   const displayName = user.hasName ? user.displayName : null
   const remote = { displayName, units, weightKg, weightUnit, messageTime, editedAt }
-  const unsent = laterEdits(local, editedAt)
-  const merged = withEdits({ ...local, ...remote, isUnsent: fieldsIn(unsent).length > 0 }, unsent)
+  return withEdits({ ...local, ...remote }, laterEdits(local, editedAt))
+}
+
+/** Takes in the server's profile, except for the fields that were edited later on this phone. */
+export function acceptProfile(user: User) {
+  const local = storedProfile.read()
+  const { preferences } = user
+  const merged = {
+    ...profileOn(user, local),
+    preferences: withEdits(preferences, laterEdits(local.preferences, preferences.editedAt)),
+    isUnsent: unsentEdits(local, user) !== null,
+  }
   if (JSON.stringify(merged) !== JSON.stringify(local)) writeProfile(merged)
 }
 
 export async function syncProfile() {
   let user = await getMe()
-  const unsent = laterEdits(storedProfile.read(), user.editedAt)
+  const unsent = unsentEdits(storedProfile.read(), user)
   try {
-    if (fieldsIn(unsent).length) user = await patchMe(unsent)
+    if (unsent) user = await patchMe(unsent)
   } catch (error) {
     // A profile that the server will not take must not hold up the runs.
     if (!isRefusal(error)) throw error

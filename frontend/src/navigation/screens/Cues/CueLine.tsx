@@ -3,14 +3,14 @@ import { hasCues } from '@relaxed/core/cues/settings'
 import { Pressable, StyleSheet } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { Icon } from '../../../components/Icon'
-import { useCueSettings } from '../../../stores/cues'
+import { usePreferences } from '../../../stores/preferences'
 import { TOUCH_TARGET } from '../../../theme'
 import { describeCues } from './words'
 
 /** The quiet line beside Start, which says what is chosen and leads to changing it. */
 export function CueLine() {
   const navigation = useNavigation()
-  const settings = useCueSettings()
+  const settings = usePreferences()
   const tone = hasCues(settings) ? 'green' : 'muted'
   return (
     <Pressable

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { Choice } from '../../../components/Form/Choice'
-import { setQuietFigures, useQuietFigures } from '../../../stores/preferences'
+import { updatePreferences, useQuietFigures } from '../../../stores/preferences'
 
 export function FiguresChoice() {
   const { t } = useTranslation()
@@ -14,7 +14,7 @@ export function FiguresChoice() {
         options={['all', 'quiet'] as const}
         labelOf={(option) => t(`live.figures.${option}`)}
         value={chosen}
-        onChange={(option) => setQuietFigures(option === 'quiet')}
+        onChange={(option) => updatePreferences({ quietFigures: option === 'quiet' })}
       />
       <AppText variant="small" tone="muted">
         {t(`live.figures.${chosen}Hint`)}

@@ -1,13 +1,16 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
 import { Notice } from '../../../components/Notice'
 import { stopSpeaking } from '../../../device/speech'
-import { previewCue, useCueSettings } from '../../../stores/cues'
+import { previewCue } from '../../../stores/cues'
+import { usePreferences } from '../../../stores/preferences'
 
 export function HearCueButton({ kind }: { kind: 'second' | 'quiet' }) {
   const { t } = useTranslation()
-  const silent = useCueSettings().output === 'vibration'
+  const settings = usePreferences()
+  const heard = useRef(0)
+  const silent = settings.output === 'vibration'
   const [spoke, setSpoke] = useState(true)
   useEffect(() => stopSpeaking, [])
   return (
@@ -17,7 +20,7 @@ export function HearCueButton({ kind }: { kind: 'second' | 'quiet' }) {
         kind={kind}
         icon={silent ? 'phone-portrait-outline' : 'volume-medium-outline'}
         label={t(silent ? 'cues.feel' : 'cues.hear')}
-        onPress={() => previewCue().then(setSpoke)}
+        onPress={() => previewCue(settings, heard.current++).then(setSpoke)}
       />
     </>
   )

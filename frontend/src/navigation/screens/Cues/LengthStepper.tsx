@@ -5,24 +5,20 @@ import { IconButton } from '../../../components/IconButton'
 import { TOUCH_TARGET, usePalette } from '../../../theme'
 import { formatLength } from './words'
 
-interface Props<T> {
+interface Props {
   name: string
-  /** Seconds, shortest first. Null is off. */
-  lengths: readonly T[]
-  value: T
-  onChange(value: T): void
+  /** Seconds, shortest first. The value may lie between two of them. */
+  lengths: readonly number[]
+  value: number
+  onChange(value: number): void
 }
 
-export function LengthStepper<T extends number | null>({
-  name,
-  lengths,
-  value,
-  onChange,
-}: Props<T>) {
+export function LengthStepper({ name, lengths, value, onChange }: Props) {
   const { t } = useTranslation()
   const { greenSoft } = usePalette()
-  function step(by: number, icon: 'remove' | 'add', label: string) {
-    const next = lengths[lengths.indexOf(value) + by]
+  const shorter = lengths.findLast((length) => length < value)
+  const longer = lengths.find((length) => length > value)
+  function step(next: number | undefined, icon: 'remove' | 'add', label: string) {
     return (
       <View style={next === undefined && styles.atEnd}>
         <IconButton
@@ -39,11 +35,11 @@ export function LengthStepper<T extends number | null>({
         {name}
       </AppText>
       <View style={[styles.stepper, { backgroundColor: greenSoft }]}>
-        {step(-1, 'remove', t('cues.shorter', { name }))}
+        {step(shorter, 'remove', t('cues.shorter', { name }))}
         <AppText variant="strong" centred aria-live="polite" style={styles.value}>
-          {value === null ? t('cues.turnHome.off') : formatLength(value)}
+          {formatLength(value)}
         </AppText>
-        {step(1, 'add', t('cues.longer', { name }))}
+        {step(longer, 'add', t('cues.longer', { name }))}
       </View>
     </View>
   )

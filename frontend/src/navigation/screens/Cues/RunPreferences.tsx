@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Card } from '../../../components/Card'
 import { Row } from '../../../components/Row'
 import { Section } from '../../../components/Section'
-import { useCueSettings } from '../../../stores/cues'
+import { usePreferences } from '../../../stores/preferences'
 import { GAP } from '../../../theme'
 import { FiguresChoice } from './FiguresChoice'
 import { describeCues } from './words'
@@ -13,7 +13,7 @@ import { describeCues } from './words'
 export function RunPreferences() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const settings = useCueSettings()
+  const settings = usePreferences()
   return (
     <Section title={t('cues.onProfile')}>
       <Card flush>

@@ -1,9 +1,9 @@
-import { hasCues, type CueSettings, type Lengths } from '@relaxed/core/cues/settings'
+import { hasCues, patternOf, type CueSettings } from '@relaxed/core/cues/settings'
 import { i18n } from '../../../locales/i18n'
 
 /** A number stays on the same line as its unit. */
 export function formatLength(length: number): string {
-  const [minutes, seconds] = [Math.floor(length / 60), length % 60]
+  const [minutes, seconds] = length === 90 ? [0, 90] : [Math.floor(length / 60), length % 60]
   return [
     minutes && i18n.t('run.minutes', { minutes }),
     seconds && i18n.t('cues.seconds', { seconds }),
@@ -13,15 +13,25 @@ export function formatLength(length: number): string {
     .replace(/(\d) /g, '$1\u00a0')
 }
 
-export const describeTurns = ({ jog, walk }: Lengths) =>
-  i18n.t('cues.rhythm.lengths', { jog: formatLength(jog), walk: formatLength(walk) })
+/** What a rhythm alternates with walking, if anything. */
+export const besidesWalking = (settings: CueSettings) =>
+  patternOf(settings)?.round.flatMap(({ kind }) => (kind === 'walk' ? [] : kind))[0]
+
+/** What a rhythm is made of, in a few words. */
+export function describeRhythm(settings: CueSettings) {
+  const { rhythm } = settings
+  if (rhythm === 'none' || rhythm === 'walking' || rhythm === 'byFeel')
+    return i18n.t(`cues.about.${rhythm}`)
+  const [first, second] = patternOf(settings)?.round.map(({ length }) => formatLength(length)) ?? []
+  return i18n.t(`cues.about.${besidesWalking(settings) ?? 'jog'}`, { first, second })
+}
 
 /** What is chosen, in a few words. */
 export function describeCues(settings: CueSettings): string {
-  const { rhythm, turnHomeAfter } = settings
+  const { rhythm, outingLength } = settings
   if (!hasCues(settings)) return i18n.t('cues.line.off')
   const name = i18n.t(`cues.rhythm.${rhythm}`).toLowerCase()
-  if (!turnHomeAfter) return i18n.t('cues.line.rhythm', { name })
-  const length = formatLength(turnHomeAfter)
-  return i18n.t(rhythm === 'none' ? 'cues.line.turnHome' : 'cues.line.both', { name, length })
+  return outingLength
+    ? i18n.t('cues.line.withLength', { name, length: formatLength(outingLength) })
+    : i18n.t('cues.line.open', { name })
 }

@@ -22,7 +22,7 @@ const setUp = (kind) => press(card(kind).getByRole('button'))
 async function reachPermissions() {
   for (const kind of Object.keys(phone().permissions)) phone().permissions[kind] = 'undetermined'
   await openApp()
-  for (const name of ['Run without an account', 'Continue', 'Continue']) await tap(name)
+  for (const name of ['Run without an account', 'Continue', 'Continue', 'Continue']) await tap(name)
 }
 
 test('each prompt waits for its own tap, and background location for location', async () => {

@@ -9,11 +9,13 @@ import { profileTextOf, saveProfileText, useOnboarding, useProfile } from '../..
 import { backToWelcome } from '../../../stores/account'
 import { toastIfNotStored } from '../../../stores/toastIfNotStored'
 import { useLargeText } from '../../../theme'
+import { FiguresChoice } from '../Cues/FiguresChoice'
 import { FirstOutingStep } from './FirstOutingStep'
-import { saveProgress } from './saveProgress'
+import { chooseStartingPoint, saveProgress } from './saveProgress'
 import { StartingPoints } from './StartingPoints'
 import { StepFrame } from './StepFrame'
 
+/** Someone who only taps Continue is taken for a beginner. */
 function StartingPointStep() {
   const { t } = useTranslation()
   const { startingPoint } = useOnboarding()
@@ -23,7 +25,7 @@ function StartingPointStep() {
     <ActionButton
       kind="second"
       label={t('common.continue')}
-      onPress={() => saveProgress({ step: startingPoint ? 'firstOuting' : 'about' })}
+      onPress={() => chooseStartingPoint(startingPoint ?? 'new', startingPoint)}
     />
   )
   return (
@@ -46,7 +48,7 @@ function AboutStep() {
   const [initial] = useState(() => onboarding.typed ?? profileTextOf(profile))
   return (
     <StepFrame
-      step={2}
+      step={3}
       title={t('onboarding.about.title')}
       body={t('onboarding.about.body')}
       onBack={() =>
@@ -61,7 +63,9 @@ function AboutStep() {
           saveProfileText(typed)
           saveProgress({ step: 'ready', typed: null })
         })}
-      />
+      >
+        <FiguresChoice />
+      </ProfileForm>
     </StepFrame>
   )
 }
@@ -70,7 +74,7 @@ function ReadyStep({ alone }: { alone: boolean }) {
   const { t } = useTranslation()
   return (
     <StepFrame
-      {...(!alone && { step: 3, onBack: () => saveProgress({ step: 'about' }) })}
+      {...(!alone && { step: 4, onBack: () => saveProgress({ step: 'about' }) })}
       title={t('onboarding.ready.title')}
       body={t('onboarding.ready.promise')}
       footer={

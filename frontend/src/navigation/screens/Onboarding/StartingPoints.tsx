@@ -4,8 +4,9 @@ import { AppText } from '../../../components/AppText'
 import { Card } from '../../../components/Card'
 import { Illustration } from '../../../components/Illustrations/Illustration'
 import { STARTING_POINTS } from '../../../storage/onboarding'
+import { useOnboarding } from '../../../stores/profile'
 import { useLargeText } from '../../../theme'
-import { saveProgress } from './saveProgress'
+import { chooseStartingPoint } from './saveProgress'
 
 const PICTURE_HEIGHT = 140
 
@@ -13,11 +14,12 @@ const PICTURE_HEIGHT = 140
 export function StartingPoints() {
   const { t } = useTranslation()
   const stacked = useLargeText()
+  const before = useOnboarding().startingPoint
   return STARTING_POINTS.map((startingPoint) => (
     <Card flush key={startingPoint}>
       <Pressable
         role="button"
-        onPress={() => saveProgress({ startingPoint, step: 'firstOuting' })}
+        onPress={() => chooseStartingPoint(startingPoint, before)}
         style={({ pressed }) => [!stacked && styles.row, pressed && styles.pressed]}
       >
         <View style={!stacked && styles.picture}>

@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/IconButton'
 import { Page } from '../../../components/Page'
 import { TOUCH_TARGET, usePalette } from '../../../theme'
 
-const STEPS = [1, 2, 3]
+const STEPS = [1, 2, 3, 4]
 
 interface Props {
   /** Left out when this is the only step. */

@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { IconButton } from '../../../components/IconButton'
 import { FigureGrid } from '../../../components/Run/FigureGrid'
-import { setQuietFigures, useQuietFigures } from '../../../stores/preferences'
+import { setQuietOnLiveRun, useQuietOnLiveRun } from '../../../stores/preferences'
 import { useProfile } from '../../../stores/profile'
 import { useNarrow } from '../../../theme'
 
 export function LiveFigures({ readout }: { readout: Readout }) {
   const { t } = useTranslation()
   const { weightKg } = useProfile()
-  const quiet = useQuietFigures()
+  const quiet = useQuietOnLiveRun()
   const narrow = useNarrow()
   const { distanceM, steps } = readout
   const all = {
@@ -25,7 +25,7 @@ export function LiveFigures({ readout }: { readout: Readout }) {
   const toggle = {
     icon: quiet ? 'eye-outline' : 'eye-off-outline',
     label: t(quiet ? 'live.showAll' : 'live.showQuiet'),
-    onPress: () => setQuietFigures(!quiet),
+    onPress: () => setQuietOnLiveRun(!quiet),
   } as const
   return (
     <View>

@@ -1,51 +1,72 @@
-import { hasCues } from '@relaxed/core/cues/settings'
-import { isTimeToTurnHome, turnAt } from '@relaxed/core/cues/turns'
+import { useNavigation } from '@react-navigation/native'
+import { isWayHome, turnAt } from '@relaxed/core/cues/turns'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { IconButton } from '../../../components/IconButton'
 import { TurnFigure } from '../../../components/Illustrations/TurnFigure'
-import { setCuesMuted } from '../../../recording/cuePlayer'
-import { useCueSettings, useCuesMuted } from '../../../stores/cues'
+import { setCuesMuted, useCuesMuted } from '../../../stores/cues'
 import { useLiveRun } from '../../../stores/liveRun'
+import { usePreferences } from '../../../stores/preferences'
 import { RADIUS, useLargeText, useNarrow, usePalette } from '../../../theme'
-import { formatLength } from '../Cues/words'
+import { CueLine } from '../Cues/CueLine'
 
-/** The present turn in a word. Nothing says how long is left of it. */
+function CueButtons({ runId, muted }: { runId: string; muted: boolean }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <View style={styles.buttons}>
+      <IconButton
+        icon="options-outline"
+        label={t('cues.settings')}
+        onPress={() => navigation.navigate('Cues')}
+      />
+      <IconButton
+        raised
+        icon={muted ? 'volume-mute' : 'volume-high-outline'}
+        label={t(muted ? 'cues.unmute' : 'cues.mute')}
+        onPress={() => setCuesMuted(runId, !muted)}
+      />
+    </View>
+  )
+}
+
+/** The present turn in a word, with the way to change or mute it. Nothing says how long is left. */
 export function LiveTurn({ activeSeconds }: { activeSeconds: number }) {
   const { t } = useTranslation()
   const { accentSoft, greenSoft } = usePalette()
-  const largeText = useLargeText()
-  const narrow = useNarrow()
-  const settings = useCueSettings()
+  const [largeText, narrow] = [useLargeText(), useNarrow()]
+  const settings = usePreferences()
   const { status, isSample } = useLiveRun()
   const muted = useCuesMuted()
-  if (!status || !hasCues(settings)) return null
+  const turn = turnAt(settings, activeSeconds)?.kind
+  if (!status) return null
+  if (!turn) return isSample ? null : <CueLine />
 
-  const turn = turnAt(settings, activeSeconds)?.kind ?? 'byFeel'
-  const usualHint = t(`cues.turnHint.${turn}`, {
-    length: formatLength(settings.turnHomeAfter ?? 0),
-  })
-  const hint = isTimeToTurnHome(settings, activeSeconds) ? t('cues.turnHint.turnHome') : usualHint
+  const paused = status.phase === 'paused'
+  const goingHint = isWayHome(settings, activeSeconds) ? 'turnHome' : turn
+  const isJog = turn === 'jog' && !paused
   return (
-    <View style={[styles.turn, { backgroundColor: turn === 'jog' ? accentSoft : greenSoft }]}>
-      {!narrow && <TurnFigure pose={turn === 'jog' ? 'jog' : 'walk'} />}
-      <View style={styles.words}>
-        <AppText variant={largeText ? 'subtitle' : 'figure'} testID="turn">
+    <View style={[styles.turn, { backgroundColor: isJog ? accentSoft : greenSoft }]}>
+      {!narrow && <TurnFigure pose={isJog ? 'jog' : 'walk'} />}
+      <View style={[styles.words, largeText && styles.wholeRow]}>
+        <AppText
+          variant={largeText ? 'subtitle' : 'title'}
+          tone={paused ? 'muted' : 'text'}
+          testID="turn"
+        >
           {t(`cues.turn.${turn}`)}
         </AppText>
         <AppText variant="small" tone="muted">
-          {muted ? t('cues.muted') : hint}
+          {t(`cues.turnHint.${paused ? 'paused' : goingHint}`)}
         </AppText>
+        {muted && (
+          <AppText variant="small" tone="muted">
+            {t('cues.muted')}
+          </AppText>
+        )}
       </View>
-      {!isSample && (
-        <IconButton
-          raised
-          icon={muted ? 'volume-mute' : 'volume-high-outline'}
-          label={t(muted ? 'cues.unmute' : 'cues.mute')}
-          onPress={() => setCuesMuted(status.id, !muted)}
-        />
-      )}
+      {!isSample && <CueButtons runId={status.id} muted={muted} />}
     </View>
   )
 }
@@ -53,11 +74,14 @@ export function LiveTurn({ activeSeconds }: { activeSeconds: number }) {
 const styles = StyleSheet.create({
   turn: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
+    columnGap: 10,
+    paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: RADIUS,
   },
   words: { flex: 1 },
+  wholeRow: { flexBasis: '100%' },
+  buttons: { flexDirection: 'row', marginLeft: 'auto' },
 })

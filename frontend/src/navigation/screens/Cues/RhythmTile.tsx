@@ -1,0 +1,47 @@
+import type { CueSettings } from '@relaxed/core/cues/settings'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet } from 'react-native'
+import { AppText } from '../../../components/AppText'
+import { TOUCH_TARGET, useLargeText, usePalette } from '../../../theme'
+import { describeRhythm } from './words'
+
+interface Props {
+  settings: CueSettings
+  chosen: boolean
+  onPress(): void
+}
+
+/** All alike, and with no picture of how much is jogged, so that none reads as a level. */
+export function RhythmTile({ settings, chosen, onPress }: Props) {
+  const { t } = useTranslation()
+  const { card, green, outline } = usePalette()
+  const flexBasis = useLargeText() ? '100%' : '40%'
+  const look = { backgroundColor: chosen ? green : card, borderColor: chosen ? green : outline }
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={chosen}
+      onPress={onPress}
+      style={({ pressed }) => [styles.tile, look, { flexBasis }, pressed && styles.pressed]}
+    >
+      <AppText variant="strong" tone={chosen ? 'onGreen' : 'text'}>
+        {t(`cues.rhythm.${settings.rhythm}`)}
+      </AppText>
+      <AppText variant="small" tone={chosen ? 'onGreen' : 'muted'}>
+        {describeRhythm(settings)}
+      </AppText>
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 8,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: 10,
+  },
+  pressed: { opacity: 0.7 },
+})
