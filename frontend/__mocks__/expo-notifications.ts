@@ -1,4 +1,5 @@
-import { currentPhone, permissionOf, promptFor } from '../testing/phone'
+import { present } from '../testing/notifications'
+import { currentPhone, listen, permissionOf, promptFor } from '../testing/phone'
 
 const phone = currentPhone()
 
@@ -24,22 +25,23 @@ export async function scheduleNotificationAsync({ identifier, content, trigger }
   if (phone.os === 'android' && !phone.channels.has(trigger?.channelId))
     throw new Error('It would go to the fallback channel')
   if (trigger?.date <= Date.now()) throw new Error('The date has passed')
-  if (trigger?.date) {
-    if (phone.os === 'android' || phone.scheduled.size < MOST_PENDING_ON_IOS)
-      phone.scheduled.set(identifier, { ...content, date: trigger.date })
-    return identifier
-  }
-  const listed =
-    phone.appState !== 'active' ||
-    (await phone.process.notificationHandler?.handleNotification())?.shouldShowList
-  if (!listed || phone.permissions.notifications !== 'granted') return identifier
-  phone.presented.set(identifier, content)
-  // ExpoNotificationBuilder.kt silences one that has neither a sound nor a pattern.
-  if (content.vibrate && phone.channels.get(trigger?.channelId)?.enableVibrate)
-    phone.notificationVibrations++
+  const request = { ...content, date: trigger?.date, channelId: trigger?.channelId }
+  if (!request.date) await present(phone, identifier, request)
+  else if (phone.os === 'android' || phone.scheduled.size < MOST_PENDING_ON_IOS)
+    phone.scheduled.set(identifier, request)
   return identifier
 }
 
 export const dismissNotificationAsync = async (identifier) =>
   void phone.presented.delete(identifier)
-export const cancelAllScheduledNotificationsAsync = async () => phone.scheduled.clear()
+export const getAllScheduledNotificationsAsync = async () =>
+  [...phone.scheduled.keys()].map((identifier) => ({ identifier }))
+export const cancelScheduledNotificationAsync = async (identifier) =>
+  void phone.scheduled.delete(identifier)
+
+export const setNotificationCategoryAsync = async (id, actions) =>
+  void phone.categories.set(id, actions)
+export const addNotificationResponseReceivedListener = (listener) =>
+  listen(phone.process.responses, listener)
+export const getLastNotificationResponse = () => phone.lastResponse
+export const clearLastNotificationResponse = () => void (phone.lastResponse = null)

@@ -46,7 +46,10 @@ export function newPhone(os = 'ios') {
     scheduled: new Map(),
     presented: new Map(),
     channels: new Map(),
+    categories: new Map(),
     notificationVibrations: 0,
+    /** A press on a notification that the app has yet to clear. */
+    lastResponse: null,
     haptics: [],
     opened: [],
     shared: [],
@@ -70,6 +73,7 @@ export const newProcess = () => ({
   splashShowing: true,
   screenKeptOn: false,
   notificationHandler: null,
+  responses: new Set(),
 })
 
 /** The phone that modules being loaded now will belong to. */

@@ -3,7 +3,11 @@ import { Platform } from 'react-native'
 import { i18n } from '../locales/i18n'
 import { PULSE_MS } from './vibration'
 
-export const CHANNELS = { daily: 'daily-message', reminder: 'run-reminders' }
+export const CHANNELS = {
+  daily: 'daily-message',
+  run: 'run-in-progress',
+  reminder: 'run-reminders',
+}
 
 /** Android keeps a channel's first settings, and this one, of 1.1.0, does not vibrate. */
 const FORMER_REMINDER_CHANNEL = 'resume-reminder'
@@ -21,6 +25,10 @@ export async function createChannels() {
   await Notifications.setNotificationChannelAsync(CHANNELS.daily, {
     ...quiet,
     name: i18n.t('profile.message.title'),
+  })
+  await Notifications.setNotificationChannelAsync(CHANNELS.run, {
+    ...quiet,
+    name: i18n.t('recording.lockScreen.channel'),
   })
   await Notifications.setNotificationChannelAsync(CHANNELS.reminder, {
     ...quiet,

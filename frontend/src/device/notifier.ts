@@ -12,6 +12,7 @@ export interface Notifier {
 
 // A repeating notification cannot change its text, and iOS keeps only 64 dated ones.
 const DAYS_AHEAD = 60
+const ID_PREFIX = 'daily-'
 
 export const notifier: Notifier = {
   async scheduleDaily(time, text) {
@@ -26,7 +27,7 @@ export const notifier: Notifier = {
       // iOS refuses a date that has passed by the time it is asked.
       if (date <= Date.now() + 1000) continue
       await Notifications.scheduleNotificationAsync({
-        identifier: `daily-${day}`,
+        identifier: ID_PREFIX + day,
         content: { title: i18n.t('home.today'), body: text(day) },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
@@ -36,5 +37,10 @@ export const notifier: Notifier = {
       })
     }
   },
-  cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+  // A run in progress has a notification scheduled too, which must stay.
+  async cancelAll() {
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync())
+      if (identifier.startsWith(ID_PREFIX))
+        await Notifications.cancelScheduledNotificationAsync(identifier)
+  },
 }

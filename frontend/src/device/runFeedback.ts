@@ -1,57 +1,66 @@
+import type { Reminder } from '@relaxed/core/recording/liveRun'
 import * as Haptics from 'expo-haptics'
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 import { i18n } from '../locales/i18n'
 import { CHANNELS, createChannels, REMINDER_PULSE } from './notificationChannels'
+import { quietly } from './quietly'
 import { vibrate } from './vibration'
 
-const RUNNING = 'run-in-progress'
 const REMINDER = 'run-reminder'
+const NOT_COUNTING = 'run-not-counting'
 
-// Without a handler, a notification posted while the app is in front is dropped.
-Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowList: true,
-    shouldShowBanner: false,
-    shouldPlaySound: false,
-    shouldSetBadge: false,
-  }),
+export type NotCounting = 'noSignal' | 'locationOff'
+
+const contentOf = (text: Reminder | NotCounting) => ({
+  title: i18n.t(`recording.reminder.${text}.title`),
+  body: i18n.t(`recording.reminder.${text}.body`),
+  sound: false,
+  // Without a pattern of its own, Android posts it silently whatever the channel says.
+  vibrate: REMINDER_PULSE,
 })
 
-// Feedback that fails, say for want of permission, must never get in the way of the run.
-const quietly = (feedback: Promise<unknown>) =>
-  feedback.then(
-    () => {},
-    () => {},
-  )
-
-const post = (identifier: string, text: 'notification' | `reminder.${'resume' | 'stillOut'}`) =>
-  Notifications.scheduleNotificationAsync({
-    identifier,
-    content: {
-      title: i18n.t(`recording.${text}.title`),
-      body: i18n.t(`recording.${text}.body`),
-      sound: false,
-      // Without a pattern of its own, Android posts it silently whatever the channel says.
-      vibrate: REMINDER_PULSE,
-    },
-    trigger: Platform.OS === 'android' ? { channelId: CHANNELS.reminder } : null,
-  })
-
-/** On Android the location service shows its own. */
-export async function showRunNotification() {
-  if (Platform.OS === 'ios') await quietly(post(RUNNING, 'notification'))
+async function post(request: Notifications.NotificationRequestInput) {
+  await createChannels()
+  await Notifications.scheduleNotificationAsync(request)
 }
 
-export const dismissRunNotification = () => quietly(Notifications.dismissNotificationAsync(RUNNING))
+function buzzAndPost(identifier: string, text: Reminder | NotCounting) {
+  vibrate(1)
+  const trigger = Platform.OS === 'android' ? { channelId: CHANNELS.reminder } : null
+  return quietly(post({ identifier, content: contentOf(text), trigger }))
+}
 
 /** One vibration, and a notification that replaces any earlier reminder. */
-export function showReminder(reminder: 'resume' | 'stillOut') {
-  vibrate(1)
-  return quietly(createChannels().then(() => post(REMINDER, `reminder.${reminder}`)))
-}
+export const showReminder = (reminder: Reminder) => buzzAndPost(REMINDER, reminder)
 
 export const dismissReminder = () => quietly(Notifications.dismissNotificationAsync(REMINDER))
+
+/** Takes back the line about not counting, whether it is showing or scheduled. */
+export async function withdrawNotCounting() {
+  await quietly(Notifications.cancelScheduledNotificationAsync(NOT_COUNTING))
+  await quietly(Notifications.dismissNotificationAsync(NOT_COUNTING))
+}
+
+export const showNotCounting = (why: NotCounting) =>
+  withdrawNotCounting().then(() => buzzAndPost(NOT_COUNTING, why))
+
+/** The system shows it at `date` unless it is withdrawn first, even if no code is running then. */
+export async function scheduleNotCounting(date: number) {
+  await withdrawNotCounting()
+  await quietly(
+    post({
+      identifier: NOT_COUNTING,
+      // iOS vibrates only for a notification that has a sound.
+      content: { ...contentOf('noSignal'), sound: Platform.OS === 'ios' },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date,
+        channelId: CHANNELS.reminder,
+      },
+    }),
+  )
+}
 
 export const tapFeedback = () =>
   void quietly(Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium))

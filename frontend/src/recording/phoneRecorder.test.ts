@@ -33,10 +33,13 @@ test('updates are asked for with the options that a run needs, and only "while u
     distanceInterval: 0,
     timeInterval: 1000,
     deferredUpdatesInterval: isIos() ? 0 : 5000,
-    foregroundService: { notificationTitle: 'Your run is going', killServiceOnDestroy: false },
+    foregroundService: {
+      notificationTitle: 'Location is on for your run',
+      killServiceOnDestroy: false,
+    },
   })
   expect(phone().prompts).toEqual([])
-  expect([...phone().presented.keys()]).toEqual(isIos() ? ['run-in-progress'] : [])
+  expect([...phone().presented.keys()]).toEqual(['run-in-progress'])
   expect(shows('Searching for signal')).toBe(true)
   await tap('Pause')
   await holdToFinish()

@@ -7,13 +7,16 @@ import {
   stopLocationUpdates,
 } from '../device/locationUpdates'
 import { newId } from '../device/random'
-import { dismissRunNotification, showRunNotification } from '../device/runFeedback'
 import { keepAudioReleased } from '../device/speech'
 import { liveRunStorage } from '../storage/files'
+import { ifThereIsRoom } from '../storage/ifThereIsRoom'
 import { journalOn } from '../storage/journal'
+import { movePhonePreferences } from '../storage/preferences'
 import { connectCues, whenCueEnds } from './cuePlayer'
+import { connectLockScreen } from './lockScreen'
 import { createRecorder, type Recorder } from './recorder'
 import { superviseRun } from './superviseRun'
+import { watchCounting } from './watchCounting'
 
 let recorder: Recorder | undefined
 
@@ -22,8 +25,8 @@ export function phoneRecorder(): Recorder {
   return (recorder ??= createRecorder({
     journal: journalOn(liveRunStorage()),
     location: {
-      start: () => startLocationUpdates().then(showRunNotification),
-      stop: () => stopLocationUpdates().then(dismissRunNotification),
+      start: startLocationUpdates,
+      stop: stopLocationUpdates,
       queueWaitMs: QUEUE_WAIT_MS,
     },
     now: () => Date.now(),
@@ -35,8 +38,15 @@ export function phoneRecorder(): Recorder {
 
 /** Runs as the bundle loads, since the system may start it for a fix with no screen at all. */
 export function registerRecorder() {
-  deliverFixesTo((fixes) => Promise.all([phoneRecorder().addFixes(fixes), whenCueEnds()]))
   superviseRun(phoneRecorder())
+  // Here, since a run that outlasts the upgrade needs its cues before any screen opens.
+  ifThereIsRoom(movePhonePreferences)
   connectCues(phoneRecorder())
+  connectLockScreen(phoneRecorder())
   keepAudioReleased(phoneRecorder().subscribe)
+  const { checkLocation } = watchCounting(phoneRecorder())
+  // iOS tells of location being switched off by an event with no fixes, and then suspends the app.
+  deliverFixesTo((fixes) =>
+    Promise.all([phoneRecorder().addFixes(fixes), whenCueEnds(), fixes.length || checkLocation()]),
+  )
 }

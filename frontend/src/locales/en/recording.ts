@@ -1,10 +1,26 @@
 export const recording = {
-  notification: { title: 'Your run is going', body: 'Location stays on until you finish.' },
+  notification: { title: 'Location is on for your run', body: 'It stops when you finish.' },
+  lockScreen: {
+    channel: 'The run in progress',
+    going: 'Your run is going',
+    paused: 'Your run is paused',
+    justOut: 'Just set off',
+    minutesOut_one: '{{count}} minute out',
+    minutesOut_other: '{{count}} minutes out',
+  },
   reminder: {
     channel: 'Reminders during a run',
     resume: {
       title: 'Moving again?',
       body: 'Your run is paused. Resume it if you would like this part to count.',
+    },
+    noSignal: {
+      title: 'No GPS signal for a while',
+      body: 'Distance may not be counting, and your run so far is safe. Open sky helps, and so does opening the app.',
+    },
+    locationOff: {
+      title: 'Location is off',
+      body: 'Distance is not being counted, and your run so far is safe. Turn location on and open the app to carry on.',
     },
     stillOut: {
       title: 'Still out?',

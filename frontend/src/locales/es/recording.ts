@@ -1,13 +1,29 @@
 export const recording = {
   notification: {
-    title: 'Tu salida está en curso',
-    body: 'La ubicación sigue activa hasta que termines.',
+    title: 'Ubicación activa para tu salida',
+    body: 'Se apaga cuando termines.',
+  },
+  lockScreen: {
+    channel: 'La salida en curso',
+    going: 'Tu salida está en curso',
+    paused: 'Tu salida está en pausa',
+    justOut: 'Acabas de salir',
+    minutesOut_one: '{{count}} minuto fuera',
+    minutesOut_other: '{{count}} minutos fuera',
   },
   reminder: {
     channel: 'Avisos durante una salida',
     resume: {
       title: '¿En marcha otra vez?',
       body: 'Tu salida está en pausa. Reanúdala si quieres que esta parte cuente.',
+    },
+    noSignal: {
+      title: 'Hace un rato que no hay señal GPS',
+      body: 'Puede que no se cuente la distancia. Tu salida está a salvo. Ayuda el cielo abierto, y también abrir la app.',
+    },
+    locationOff: {
+      title: 'La ubicación está desactivada',
+      body: 'No se cuenta la distancia, pero tu salida está a salvo. Activa la ubicación y abre la app para seguir.',
     },
     stillOut: {
       title: '¿Sigues fuera?',
