@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { progressIn } from './challengeProgress'
-import { roundTotal, sharingEffect } from './challenges'
+import { challengesInView, roundTotal, sharingEffect } from './challenges'
 
 test.each([
   ['distance', 4.95, 5, 4.9],
@@ -76,4 +76,17 @@ test('sharing reaches the groups joined before the run, and their open challenge
     groups: [],
     challenges: [],
   })
+})
+
+test('a completed challenge stays in view, however many have ended since', () => {
+  const challenges = [
+    { title: 'Just ended', state: 'ended' },
+    { title: 'Ended', state: 'ended' },
+    { title: 'Season', state: 'completed', completedOn: '2025-06-10' },
+    { title: 'Week', state: 'completed', completedOn: '2025-06-06' },
+    { title: 'Open', state: 'active' },
+  ]
+  const titlesOn = (today) => challengesInView(challenges, today).map(({ title }) => title)
+  expect(titlesOn('2025-06-20')).toEqual(['Open', 'Just ended', 'Season', 'Week'])
+  expect(titlesOn('2025-09-01')).toEqual(['Open', 'Just ended', 'Season'])
 })

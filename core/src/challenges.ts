@@ -118,6 +118,20 @@ export const DAYS_COMPLETION_IS_RECENT = 14
 export const isRecentlyCompleted = ({ completedOn }: Challenge, today: Day) =>
   completedOn !== undefined && today <= addDays(completedOn, DAYS_COMPLETION_IS_RECENT)
 
+/**
+ * The open challenges, those completed lately, and the last to complete and to end, however long
+ * ago. The closed ones must be given latest first.
+ */
+export function challengesInView(challenges: readonly Challenge[], today: Day): Challenge[] {
+  const isLatest = (challenge: Challenge) =>
+    challenges.find(({ state }) => state === challenge.state) === challenge
+  const closed = challenges.filter((challenge) => !isOpen(challenge))
+  return [
+    ...challenges.filter(isOpen),
+    ...closed.filter((challenge) => isRecentlyCompleted(challenge, today) || isLatest(challenge)),
+  ]
+}
+
 /** Which of a runner's groups would see a run once shared, and which open challenges it would add to. */
 export function sharingEffect(groups: readonly Group[], startedAt: number) {
   const run = { startedAt, visibility: 'groups' } as const

@@ -1,4 +1,4 @@
-import { openApp, tap, type } from './app'
+import { openApp, openAsGuest, tap, type } from './app'
 import { currentPhone } from './phone'
 
 // Canned replies for the screens. The browser tests cover the same screens against the real server.
@@ -63,14 +63,14 @@ export function cannedServer() {
     [`get /groups/${group.id}`]: group,
     [`post /groups/${group.id}/challenges`]: challenge,
   }
-  const open = () =>
-    openApp(() => {
-      require('../src/services/client').http.defaults.adapter = async ({ method, url, data }) => {
-        if (!currentPhone().online) throw new Error('Offline')
-        sent[`${method} ${url}`] = data && JSON.parse(data)
-        return { status: 200, data: await replies[`${method} ${url}`] }
-      }
-    })
+  function connect() {
+    require('../src/services/client').http.defaults.adapter = async ({ method, url, data }) => {
+      if (!currentPhone().online) throw new Error('Offline')
+      sent[`${method} ${url}`] = data && JSON.parse(data)
+      return { status: 200, data: await replies[`${method} ${url}`] }
+    }
+  }
+  const open = () => openApp(connect)
   async function signIn() {
     await open()
     await type('E-mail address', user.email)
@@ -78,5 +78,5 @@ export function cannedServer() {
     await type('Six-digit code', '123456')
     await tap('Continue')
   }
-  return { sent, replies, open, signIn }
+  return { sent, replies, open, openAsGuest: () => openAsGuest(connect), signIn }
 }

@@ -11,6 +11,8 @@ interface Props {
   details?: (string | false | null)[]
   leading?: ReactNode
   trailing?: ReactNode
+  /** Under the lines, as wide as they can be. */
+  children?: ReactNode
   onPress?(): void
 }
 
@@ -18,7 +20,7 @@ const PressableRow = (props: PressableProps) => (
   <Pressable {...props} role="button" style={({ pressed }) => pressed && styles.pressed} />
 )
 
-export function Row({ title, details = [], leading, trailing, onPress }: Props) {
+export function Row({ title, details = [], leading, trailing, children, onPress }: Props) {
   const { card, divider } = usePalette()
   return (
     <ListItem
@@ -38,6 +40,7 @@ export function Row({ title, details = [], leading, trailing, onPress }: Props) 
             {detail}
           </AppText>
         ))}
+        {children}
       </ListItem.Content>
       {trailing ?? (onPress && <Icon name="chevron-forward" tone="muted" size={18} />)}
     </ListItem>

@@ -9,7 +9,7 @@ import { createURL } from 'expo-linking'
 import { hideAsync } from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
 import { Navigator } from '.'
-import { usePendingInvite } from '../stores/groups'
+import { useInvitationToOpen } from '../stores/invitations'
 import { useLiveRun } from '../stores/liveRun'
 import { useAccount, useStage } from '../stores/account'
 import { DARK, usePalette } from '../theme'
@@ -28,7 +28,7 @@ export function Router() {
   const navigation = useNavigationContainerRef<ParamListBase>()
   const [ready, setReady] = useState(false)
   const inApp = useStage() === 'app' && ready
-  const code = usePendingInvite()
+  const code = useInvitationToOpen()
   const accountId = useAccount()?.id
 
   // Opening the app on a run goes straight to it.

@@ -1,33 +1,40 @@
-import { isInviteLink, looksLikeInviteCode, readInviteCode } from '@relaxed/core/inviteCode'
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
-import * as Linking from 'expo-linking'
-import { create } from 'zustand'
+import { i18n } from '../locales/i18n'
 import { getAbout } from '../services/aboutService'
 import { failedWith } from '../services/client'
-import { previewInvite } from '../services/groupService'
 import { onSynced } from '../services/sync/queue'
-import { storedPendingInvite } from '../storage/device'
-import { groupQuery, listQuery, queryClient, refreshGroups } from './groupsCache'
-import { useStoredValue } from './useStoredValue'
-
-/** Stands in for the stored invite while the phone is too full to write it. */
-const useUnstoredInvite = create<string | null | undefined>(() => undefined)
-
-export function usePendingInvite() {
-  const [stored, unstored] = [useStoredValue(storedPendingInvite), useUnstoredInvite()]
-  return unstored === undefined ? stored : unstored
-}
-
-export function setPendingInvite(code: string | null) {
-  try {
-    storedPendingInvite.write(code)
-    useUnstoredInvite.setState(undefined)
-  } catch {
-    useUnstoredInvite.setState(code)
-  }
-}
+import type { CachedGroup } from '../storage/groups'
+import { onRunsChange } from '../storage/runs'
+import {
+  editGroupsWhere,
+  groupQuery,
+  listQuery,
+  queryClient,
+  refreshGroups,
+  runsStillShared,
+} from './groupsCache'
+import { connectInvitations } from './invitations'
 
 export const useGroupList = () => useQuery(listQuery(), queryClient)
+
+/** The list as it was last fetched, which is after every sync. It asks the server for nothing. */
+export const useKnownGroups = () => useQuery({ ...listQuery(), enabled: false }, queryClient).data
+
+/** The server's stand-in for a missing name is English. */
+function withStandInsTranslated(page: CachedGroup | null): CachedGroup | null {
+  if (!page?.value.namelessIds.length) return page
+  const { namelessIds, members, runs } = page.value
+  const named = <T>(id: string, each: T) =>
+    namelessIds.includes(id) ? { ...each, displayName: i18n.t('groups.members.nameless') } : each
+  const value = {
+    ...page.value,
+    members: members
+      .map((member) => named(member.userId, member))
+      .sort((a, b) => a.displayName.localeCompare(b.displayName, 'en', { sensitivity: 'accent' })),
+    runs: runs.map((run) => named(run.id, run)),
+  }
+  return { ...page, value }
+}
 
 export function useGroup(id: string) {
   const { data, error, isFetchNextPageError, isFetching, refetch, fetchNextPage } =
@@ -42,7 +49,7 @@ export function useGroup(id: string) {
     })
   }
 
-  const pages = data?.pages ?? []
+  const pages = data?.pages.map(withStandInsTranslated) ?? []
   return {
     /** Undefined until there is a first copy, and null once the group is gone. */
     cached: pages[0],
@@ -55,33 +62,16 @@ export function useGroup(id: string) {
   }
 }
 
-/** The name of the group that a code leads to. A wrong code counts toward the server's limit. */
-export const useInvitePreview = (code: string) =>
-  useQuery(
-    {
-      queryKey: ['invite', code],
-      queryFn: () => previewInvite(code),
-      enabled: looksLikeInviteCode(code),
-      gcTime: 0,
-    },
-    queryClient,
-  )
-
 export const useOperator = () => useQuery({ queryKey: ['about'], queryFn: getAbout }, queryClient)
 
-function noteInvite(url: string | null) {
-  if (url && isInviteLink(url)) setPendingInvite(readInviteCode(url))
-  // Android would give it again to the screens that open after a swipe-away.
-  Linking.clearInitialURL()
-}
+const dropWithdrawnRuns = () =>
+  editGroupsWhere(
+    (group) => runsStillShared(group).length < group.runs.length,
+    (group) => ({ runs: runsStillShared(group) }),
+  )
 
-/** Listens for invite links, and keeps the groups in step with each sync. */
+/** Keeps the groups in step with each sync and with the user's own runs. Gives the way to stop. */
 export function connectGroups() {
-  const links = Linking.addEventListener('url', ({ url }) => noteInvite(url))
-  noteInvite(Linking.getLinkingURL())
-  const stopRefreshing = onSynced(refreshGroups)
-  return () => {
-    links.remove()
-    stopRefreshing()
-  }
+  const stops = [connectInvitations(), onSynced(refreshGroups), onRunsChange(dropWithdrawnRuns)]
+  return () => stops.forEach((stop) => stop())
 }

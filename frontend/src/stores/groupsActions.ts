@@ -8,7 +8,7 @@ import type {
 import { failedWith } from '../services/client'
 import * as service from '../services/groupService'
 import { currentOwner } from '../storage/owner'
-import { editGroup, queryClient, refreshGroups, setGroup } from './groupsCache'
+import { editGroup, editGroupsWhere, queryClient, refreshGroups, setGroup } from './groupsCache'
 
 /**
  * Shows what the reply says, so success never depends on the refresh that follows. A failure is
@@ -54,6 +54,19 @@ export const joinGroup = (code: string) => enter(service.joinGroup(code))
 export const leaveGroup = (id: string) => exit(id, service.removeMember(id, currentOwner()))
 export const deleteGroup = (id: string) => exit(id, service.deleteGroup(id))
 
+export const renameGroup = (id: string, name: string) =>
+  change(orNullIfGone(service.patchGroup(id, { name })), (group) => setGroup(id, group))
+
+export function handOverGroup(id: string, creatorId: string) {
+  const request = service.patchGroup(id, { creatorId }).catch(async (error: unknown) => {
+    // A first try whose reply was lost has left the user with nothing to hand over.
+    const group = failedWith(error, 'creator_only') && (await service.getGroup(id))
+    if (group && group.creatorId === creatorId) return group
+    throw error
+  })
+  return enter(request)
+}
+
 export const renewInvite = (id: string) =>
   changeGroup(id, service.renewInvite(id), (_, invite) => invite)
 
@@ -65,7 +78,19 @@ export const createChallenge = (id: string, draft: ChallengeDraft) =>
   changeGroup(id, service.createChallenge(id, draft), withChallenge)
 
 export const endChallenge = (id: string, challengeId: string) =>
-  changeGroup(id, service.endChallenge(id, challengeId), withChallenge)
+  change(service.endChallenge(id, challengeId), (ended) =>
+    editGroup(id, (group) => withChallenge(group, ended)),
+  )
+
+export const deleteChallenge = (id: string, challengeId: string) =>
+  changeGroup(id, service.deleteChallenge(id, challengeId), ({ challenges }) => ({
+    challenges: challenges.filter((challenge) => challenge.id !== challengeId),
+  }))
+
+export const takeOutRun = (id: string, runId: string) =>
+  change(orNullIfGone(service.takeOutRun(id, runId)), () =>
+    editGroup(id, ({ runs }) => ({ runs: runs.filter((run) => run.id !== runId) })),
+  )
 
 // The feed gives only names, so a namesake's runs go too until the refresh brings them back.
 function runsOfOthers({ members, runs }: GroupDetail, userId: string) {
@@ -73,23 +98,36 @@ function runsOfOthers({ members, runs }: GroupDetail, userId: string) {
   return runs.filter(({ displayName }) => displayName !== name)
 }
 
+function without(group: GroupDetail, userId: string) {
+  const members = group.members.filter((member) => member.userId !== userId)
+  return { members, memberCount: members.length, runs: runsOfOthers(group, userId) }
+}
+
 export const removeMember = (id: string, userId: string) =>
   change(orNullIfGone(service.removeMember(id, userId)), (invite) =>
-    editGroup(id, (group) => {
-      const members = group.members.filter((member) => member.userId !== userId)
-      return { ...invite, members, memberCount: members.length, runs: runsOfOthers(group, userId) }
-    }),
+    editGroup(id, (group) => ({ ...invite, ...without(group, userId) })),
   )
+
+export const removeRunner = (id: string, runId: string) =>
+  change(service.removeRunner(id, runId), ({ userId, ...invite }) =>
+    editGroup(id, (group) => ({ ...invite, ...without(group, userId) })),
+  )
+
+// Hiding holds in every group that the two share.
+const has = (userId: string) => (group: GroupDetail) =>
+  group.members.some((member) => member.userId === userId)
 
 export const hideMember = (id: string, whom: HideRequest) =>
   change(service.hideMember(id, whom), ({ userId }) =>
-    editGroup(id, (group) => ({
+    editGroupsWhere(has(userId), (group) => ({
       hiddenUserIds: [...group.hiddenUserIds, userId],
       runs: runsOfOthers(group, userId),
     })),
   )
 
 export const unhideMember = (id: string, userId: string) =>
-  changeGroup(id, service.unhideMember(id, userId), ({ hiddenUserIds }) => ({
-    hiddenUserIds: hiddenUserIds.filter((hidden) => hidden !== userId),
-  }))
+  change(service.unhideMember(id, userId), () =>
+    editGroupsWhere(has(userId), ({ hiddenUserIds }) => ({
+      hiddenUserIds: hiddenUserIds.filter((hidden) => hidden !== userId),
+    })),
+  )

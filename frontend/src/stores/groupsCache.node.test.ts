@@ -44,12 +44,13 @@ async function start() {
   const dataOf = (query) => app.queryClient.getQueryData(query.queryKey) ?? query.initialData()
   return {
     ...made,
+    signIn: server.signIn,
     phone,
     network,
     restart,
     become,
     listed: () => dataOf(app.listQuery())?.value,
-    shown: () => dataOf(app.groupQuery(made.group.id))?.pages[0]?.value,
+    shown: (id = made.group.id) => dataOf(app.groupQuery(id))?.pages[0]?.value,
     app: restart(),
   }
 }
@@ -102,4 +103,58 @@ test('a full phone still shows the reply, and the next account sees none of it',
   await become(member)
   expect([shown(), listed()]).toEqual([undefined, undefined])
   expect(app.queryClient.getQueryCache().getAll()).toEqual([])
+})
+
+test("each of a creator's actions can be tried again after its reply is lost", async () => {
+  const made = await start()
+  const { app, creator, member, group, network, become, restart, listed, shown, detail } = made
+  const rude = await made.signIn('Rude')
+  await rude.ok('POST /groups/join', { code: group.inviteCode })
+  const [run, rudeRun, challenge] = [await member.run(), await rude.run(), await made.challenge()]
+  await become(creator)
+  await app.joinGroup(group.inviteCode)
+  const actions = [
+    () => app.deleteChallenge(group.id, challenge.id),
+    () => app.takeOutRun(group.id, run.id),
+    () => app.removeRunner(group.id, rudeRun.id),
+    () => app.renameGroup(group.id, 'Renamed'),
+    () => app.handOverGroup(group.id, member.id),
+  ]
+  for (const act of actions) {
+    network.losesReplies = true
+    await expect(act()).rejects.toThrow('unreachable')
+    network.losesReplies = false
+    await act()
+    expect(shown()).toEqual(await detail())
+  }
+  restart()
+  expect(shown()).toMatchObject({ creatorId: member.id, memberCount: 2, challenges: [], runs: [] })
+  expect(listed()).toEqual(await creator.ok('GET /groups'))
+})
+
+test('ending a challenge that another phone deleted does not take the group for gone', async () => {
+  const { app, creator, group, path, challenge, become, shown } = await start()
+  const { id } = await challenge()
+  await become(creator)
+  await app.joinGroup(group.inviteCode)
+  await creator.ok(`DELETE ${path}/challenges/${id}`)
+  await expect(app.endChallenge(group.id, id)).rejects.toThrow('not_found')
+  expect(shown().name).toBe(group.name)
+})
+
+test("hiding a member takes their runs out of every group's copy, and leaves the list as it was", async () => {
+  const { app, creator, member, group, network, become, restart, listed, shown } = await start()
+  const other = await member.ok('POST /groups', { name: 'Other' })
+  const { id: runId } = await member.run()
+  await become(creator)
+  for (const { inviteCode } of [group, other]) await app.joinGroup(inviteCode)
+  await member.ok(`PATCH /groups/${other.id}`, { name: 'Newer' })
+  await app.queryClient.getQueryCache().find(app.listQuery()).promise
+  await app.refreshGroups()
+  expect(shown(other.id).runs).toHaveLength(1)
+  network.failsRefreshes = true
+  await restart().hideMember(group.id, { runId })
+  restart()
+  expect([shown().runs, shown(other.id).runs]).toEqual([[], []])
+  expect(listed().map(({ name }) => name)).toEqual(['Newer', group.name])
 })

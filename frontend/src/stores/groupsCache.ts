@@ -1,8 +1,10 @@
-import { isOpen } from '@relaxed/core/challenges'
+import { dayIn } from '@relaxed/core/calendar'
+import { isOpen, isRecentlyCompleted } from '@relaxed/core/challenges'
 import { groupSchema, type Group, type GroupDetail } from '@relaxed/core/schemas/group'
 import { infiniteQueryOptions, QueryClient, queryOptions } from '@tanstack/react-query'
 import { failedWith } from '../services/client'
 import { getGroup, getGroups } from '../services/groupService'
+import { deletions } from '../storage/deletions'
 import {
   readGroup,
   readGroupList,
@@ -12,6 +14,7 @@ import {
   type CachedList,
 } from '../storage/groups'
 import { currentOwner, onOwnerChange } from '../storage/owner'
+import { readRun } from '../storage/runs'
 
 // A failure shows at once, beside the last copy, and loaded pages last as long as the app.
 export const queryClient = new QueryClient({
@@ -28,10 +31,21 @@ export const listQuery = () =>
     initialDataUpdatedAt: 0,
   })
 
+const isWithdrawn = (runId: string) =>
+  deletions().has(runId) || readRun(runId)?.visibility === 'private'
+
+/** The feed less the user's own runs that are deleted or private, whatever the server knows yet. */
+export const runsStillShared = ({ runs }: GroupDetail) => runs.filter(({ id }) => !isWithdrawn(id))
+
+const pageOf = (group: GroupDetail): CachedGroup => ({
+  value: { ...group, runs: runsStillShared(group) },
+  fetchedAt: Date.now(),
+})
+
 /** Null for a group that is gone, or that the user is no longer in. */
 async function fetchPage(id: string, cursor?: string): Promise<CachedGroup | null> {
   try {
-    return { value: await getGroup(id, cursor), fetchedAt: Date.now() }
+    return pageOf(await getGroup(id, cursor))
   } catch (error) {
     const isGone = failedWith(error, 'not_found') || failedWith(error, 'invalid_request')
     if (isGone && !cursor) return null
@@ -41,6 +55,11 @@ async function fetchPage(id: string, cursor?: string): Promise<CachedGroup | nul
 
 const firstPage = (page: CachedGroup | null) => ({ pages: [page], pageParams: [undefined] })
 
+function storedPages(id: string) {
+  const stored = readGroup(id)
+  return stored && firstPage(stored)
+}
+
 /** Each page is the group with more of its feed. Only the first is stored. */
 export const groupQuery = (id: string) =>
   infiniteQueryOptions({
@@ -48,30 +67,48 @@ export const groupQuery = (id: string) =>
     queryFn: ({ pageParam }) => fetchPage(id, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page?.value.nextCursor,
-    initialData() {
-      const stored = readGroup(id)
-      return stored && firstPage(stored)
-    },
+    initialData: () => storedPages(id),
     initialDataUpdatedAt: 0,
   })
 
+const pagesOf = (id: string) => queryClient.getQueryData(groupQuery(id).queryKey) ?? storedPages(id)
+
 export function setGroup(id: string, group: GroupDetail | null) {
-  const page = group && { value: group, fetchedAt: Date.now() }
-  queryClient.setQueryData(groupQuery(id).queryKey, firstPage(page))
+  queryClient.setQueryData(groupQuery(id).queryKey, firstPage(group && pageOf(group)))
+  updateListWith(id, group ?? undefined)
+}
+
+type Edit = (group: GroupDetail) => Partial<GroupDetail>
+
+function editPages(id: string, edit: Edit) {
+  const data = pagesOf(id)
+  if (!data) return undefined
+  const pages = data.pages.map(
+    (page) => page && { ...page, value: { ...page.value, ...edit(page.value) } },
+  )
+  queryClient.setQueryData(groupQuery(id).queryKey, { ...data, pages })
+  return pages[0]?.value
 }
 
 /** Applies what a reply said to every loaded page. "Last updated" stays as it was. */
-export function editGroup(id: string, edit: (group: GroupDetail) => Partial<GroupDetail>) {
-  const edited = (page: CachedGroup | null) =>
-    page && { ...page, value: { ...page.value, ...edit(page.value) } }
-  queryClient.setQueryData(
-    groupQuery(id).queryKey,
-    (data) => data && { ...data, pages: data.pages.map(edited) },
-  )
+export function editGroup(id: string, edit: Edit) {
+  const group = editPages(id, edit)
+  if (group) updateListWith(id, group)
 }
 
-const listEntryOf = (group: GroupDetail): Group =>
-  groupSchema.parse({ ...group, challenges: group.challenges.filter(isOpen) })
+/** Edits the copy of each group that `concerns`, opened since launch or not. The list stays. */
+export function editGroupsWhere(concerns: (group: GroupDetail) => boolean, edit: Edit) {
+  const list = queryClient.getQueryData(listQuery().queryKey) ?? readGroupList()
+  for (const { id } of list?.value ?? [])
+    if (pagesOf(id)?.pages.some((page) => page && concerns(page.value))) editPages(id, edit)
+}
+
+function listEntryOf(group: GroupDetail): Group {
+  const challenges = group.challenges.filter(
+    (each) => isOpen(each) || isRecentlyCompleted(each, dayIn(Date.now(), each.timeZone)),
+  )
+  return groupSchema.parse({ ...group, challenges })
+}
 
 function updateListWith(id: string, group: GroupDetail | undefined) {
   queryClient.setQueryData(listQuery().queryKey, (list = readGroupList()) => {
@@ -90,7 +127,7 @@ function storeIfThereIsRoom(write: () => void) {
   }
 }
 
-// Whatever changes a query, by a fetch or by an edit, reaches the list and the storage from here.
+// Whatever changes a query, by a fetch or by an edit, reaches the storage from here.
 queryClient.getQueryCache().subscribe((event) => {
   if (event.type !== 'updated' || event.action.type !== 'success') return
   const [kind, owner, id] = event.query.queryKey
@@ -99,7 +136,7 @@ queryClient.getQueryCache().subscribe((event) => {
   if (list) storeIfThereIsRoom(() => writeGroupList(list))
   if (kind !== 'group') return
   const page = queryClient.getQueryData(groupQuery(id).queryKey)?.pages[0]
-  updateListWith(id, page?.value)
+  if (!event.action.manual) updateListWith(id, page?.value)
   if (page) storeIfThereIsRoom(() => writeGroup(page))
 })
 

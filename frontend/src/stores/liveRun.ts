@@ -7,6 +7,7 @@ import type { Recorder, StartOutcome } from '../recording/recorder'
 import { createSampleRun } from '../recording/sampleRun'
 import { restartStepCounting } from '../recording/stepCounting'
 import { forgetRun, previewAgain, recoverFinishedRun } from '../services/finishedRun'
+import { presetVisibility } from '../services/newRunSharing'
 import { storedRunDraft } from '../storage/runDraft'
 import { checkPermission, requestPermission, usePermissions } from './permissions'
 
@@ -66,7 +67,10 @@ async function askAndStart() {
   // Android refuses to start the service until its permission prompt has fully gone.
   await whenInFront()
   const outcome = await phoneRecorder().start()
-  if (outcome === 'started') tapFeedback()
+  if (outcome === 'started') {
+    presetVisibility()
+    tapFeedback()
+  }
   return outcome
 }
 

@@ -11,6 +11,7 @@ import { AppText } from '../AppText'
 import { Icon } from '../Icon'
 import { ShapeLayer } from '../Route/ShapeLayer'
 import { PrivateLine } from './PrivateLine'
+import { ShareNewRuns } from './ShareNewRuns'
 import { useVisibilityHint } from './useVisibilityHint'
 
 const ICONS = { private: 'lock-closed', groups: 'people' } as const
@@ -33,6 +34,7 @@ export function VisibilityChoice({ startedAt, visibility, shape, onChange }: Pro
   const effect = useSharingEffect(startedAt)
   const [opened, setOpened] = useState(visibility === 'groups')
   const hasNoGroup = effect !== 'unknown' && !effect.inAnyGroup
+  const isSeen = visibility === 'groups' && effect !== 'unknown' && effect.wasMember
   if (hasNoGroup && visibility === 'private' && !opened)
     return <PrivateLine hint={hint} onOpen={() => setOpened(true)} />
   return (
@@ -89,6 +91,7 @@ export function VisibilityChoice({ startedAt, visibility, shape, onChange }: Pro
           {hint}
         </AppText>
       </View>
+      {isSeen && <ShareNewRuns />}
     </View>
   )
 }

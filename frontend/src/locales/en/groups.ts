@@ -7,7 +7,10 @@ export const groups = {
   refresh: 'Refresh',
   refreshing: 'Refreshing',
   notLoaded: 'Not loaded yet',
-  noLongerThere: 'That run or member is no longer in this group.',
+  noLongerThere: 'That is no longer in this group.',
+  forgetInvitation: 'Forget this invitation',
+  copied: 'Copied',
+  notCopied: 'That was not copied.',
   firstTryArrived: 'Your first try had arrived after all, so it keeps what you typed then.',
   memberCount_one: '{{count}} member',
   memberCount_other: '{{count}} members',
@@ -47,7 +50,34 @@ export const groups = {
     too_many_groups: 'You are in 100 groups, which is the limit.',
     too_many_challenges: 'This group has 20 open challenges, which is the limit.',
   },
-  detail: { title: 'Group' },
+  detail: {
+    title: 'Group',
+    restToCome: 'Members and shared runs appear once the group has loaded.',
+  },
+  settings: { title: 'Group settings', rename: 'Rename' },
+  shareNew: {
+    label: 'Share my new runs',
+    hint: 'New runs on this phone start as shared to all your groups. You can still make any of them private before saving it, or after.',
+  },
+  news: { completed: 'You completed “{{title}}” together', dismiss: 'Put this news away' },
+  handOver: {
+    action: 'Hand over the group',
+    hint: 'Another member becomes its creator',
+    named: 'Hand over “{{name}}”',
+    offer_one: '“{{name}}” would be deleted for its other member too. You can hand it over first.',
+    offer_other:
+      '“{{name}}” would be deleted for its {{count}} other members too. You can hand it over first.',
+    choose: 'Who will look after it?',
+    body: '{{name}} becomes the creator of “{{group}}”, and you stay as a member. Only they can hand it back.',
+    confirm: 'Hand it over',
+    another: 'Choose someone else',
+    close: 'Close',
+    done: '{{name}} now looks after “{{group}}”.',
+  },
+  takeOut: {
+    action: 'Take this run out of the feed',
+    body: 'You can take it out for everyone, for good. It still counts.',
+  },
   gone: {
     title: 'This group is not here any more',
     body: 'It has been deleted, or you are no longer in it. Your runs are safe.',
@@ -55,9 +85,9 @@ export const groups = {
   },
   members: {
     title: 'Members',
-    manage: 'Members and settings',
-    creatorCan: 'Remove someone, or delete the group',
-    memberCan: 'Hide someone’s runs, or leave the group',
+    andMore: '{{names}} and {{more}} more',
+    nameless: 'Runner',
+    joined: 'joined {{time}}',
     you: 'you',
     creator: 'creator',
     hidden: 'runs hidden',
@@ -78,8 +108,12 @@ export const groups = {
     message:
       'Group: {{group}} ({{groupId}})\nRunner: {{displayName}}\nDay: {{day}}\nNote: {{note}}\n\nWhat is wrong with it:\n',
     noMailApp: 'No e-mail app opened. Write to {{address}} and mention run {{id}}.',
-    noAddress:
-      'This server has no contact address for reports. The group’s creator can remove a member.',
+    operator: 'whoever runs this server',
+    noAddress: {
+      member:
+        'This server has no contact address for reports. The group’s creator can take a run out.',
+      creator: 'This server has no contact address for reports. You can take the run out yourself.',
+    },
   },
   invite: {
     title: 'Invite people',
@@ -106,7 +140,7 @@ export const groups = {
     title: 'Shared runs',
     empty: 'Runs that members share will appear here.',
     route: 'Part of a route shared by {{name}}',
-    more: 'Hide or report a run by {{name}}',
+    more: 'Options for a run by {{name}}',
     older: 'Show older runs',
   },
   challenge: {
@@ -136,7 +170,18 @@ export const groups = {
     },
     earlier: 'Show earlier challenges',
     endedOn: 'Ended on {{day}}',
-    endNamed: 'End “{{title}}”?',
+    reached: {
+      distance: '{{total}} {{unit}} together',
+      runs_one: '{{total}} run together',
+      runs_other: '{{total}} runs together',
+      minutes: '{{total}} min together',
+    },
+    more: 'End or delete “{{title}}”',
+    share: 'Share “{{title}}”',
+    shareLine: '{{group}} completed “{{title}}”: {{total}}.',
+    delete: 'Delete challenge',
+    deleteBody:
+      'Deleting it removes it for everyone. A new one takes in the runs already shared in its dates.',
     state: {
       upcoming: 'Coming up',
       active: 'Under way',
@@ -144,6 +189,6 @@ export const groups = {
       ended: 'Ended',
     },
     end: 'End challenge',
-    endBody: 'Later runs will not add to it. This cannot be undone.',
+    endBody: 'If you end it, later runs will not add to it. This cannot be undone.',
   },
 }

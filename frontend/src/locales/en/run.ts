@@ -132,7 +132,6 @@ export const run = {
         'You have no account, so nobody sees it. Runs added to an account later start as Private.',
     },
     preview: 'The route as others see it, with its start and finish hidden',
-    allHidden: 'This route stays private, and the run still counts.',
     stillShared: 'Your groups can still see this run until the change reaches the server.',
   },
   detail: {

@@ -7,7 +7,10 @@ export const groups = {
   refresh: 'Actualizar',
   refreshing: 'Actualizando',
   notLoaded: 'Aún no se ha cargado',
-  noLongerThere: 'Esa salida o esa persona ya no está en este grupo.',
+  noLongerThere: 'Eso ya no está en este grupo.',
+  forgetInvitation: 'Olvidar esta invitación',
+  copied: 'Copiado',
+  notCopied: 'No se ha copiado.',
   firstTryArrived:
     'Tu primer intento sí había llegado, así que conserva lo que escribiste entonces.',
   memberCount_one: '{{count}} miembro',
@@ -48,7 +51,34 @@ export const groups = {
     too_many_groups: 'Estás en 100 grupos, que es el límite.',
     too_many_challenges: 'Este grupo tiene 20 retos abiertos, que es el límite.',
   },
-  detail: { title: 'Grupo' },
+  detail: {
+    title: 'Grupo',
+    restToCome: 'Los miembros y las salidas compartidas aparecerán cuando se cargue el grupo.',
+  },
+  settings: { title: 'Ajustes del grupo', rename: 'Cambiar el nombre' },
+  shareNew: {
+    label: 'Compartir mis nuevas salidas',
+    hint: 'Las salidas que grabes en este teléfono empiezan como compartidas con todos tus grupos. Puedes hacer privada cualquiera antes de guardarla o después.',
+  },
+  news: { completed: 'Reto completado en equipo: «{{title}}»', dismiss: 'Quitar esta noticia' },
+  handOver: {
+    action: 'Ceder el grupo',
+    hint: 'Otro miembro pasa a llevarlo',
+    named: 'Ceder «{{name}}»',
+    offer_one: '«{{name}}» se eliminaría también para su otro miembro. Puedes cederlo antes.',
+    offer_other:
+      '«{{name}}» se eliminaría también para sus otros {{count}} miembros. Puedes cederlo antes.',
+    choose: '¿Quién lo llevará?',
+    body: '{{name}} pasa a llevar «{{group}}» y tú sigues como miembro. Solo esa persona podrá devolvértelo.',
+    confirm: 'Cederlo',
+    another: 'Elegir a otra persona',
+    close: 'Cerrar',
+    done: '{{name}} lleva ahora «{{group}}».',
+  },
+  takeOut: {
+    action: 'Quitar esta salida de la lista',
+    body: 'Puedes quitarla para todos y para siempre. Sigue sumando.',
+  },
   gone: {
     title: 'Este grupo ya no está aquí',
     body: 'Se ha eliminado o ya no estás en él. Tus salidas están a salvo.',
@@ -56,11 +86,11 @@ export const groups = {
   },
   members: {
     title: 'Miembros',
-    manage: 'Miembros y ajustes',
-    creatorCan: 'Quitar a alguien o eliminar el grupo',
-    memberCan: 'Ocultar las salidas de alguien o salir del grupo',
+    andMore: '{{names}} y {{more}} más',
+    nameless: 'Sin nombre',
+    joined: 'se unió el {{time}}',
     you: 'tú',
-    creator: 'creó el grupo',
+    creator: 'lleva el grupo',
     hidden: 'salidas ocultas',
   },
   remove: {
@@ -80,13 +110,18 @@ export const groups = {
       'Grupo: {{group}} ({{groupId}})\nPersona: {{displayName}}\nDía: {{day}}\nNota: {{note}}\n\nQué ocurre:\n',
     noMailApp:
       'No se abrió ninguna app de correo. Escribe a {{address}} e indica la salida {{id}}.',
-    noAddress:
-      'Este servidor no tiene dirección de contacto para denuncias. Quien creó el grupo puede quitar a un miembro.',
+    operator: 'quien gestiona este servidor',
+    noAddress: {
+      member:
+        'Este servidor no tiene dirección de contacto para denuncias. Quien lleva el grupo puede quitar una salida.',
+      creator:
+        'Este servidor no tiene dirección de contacto para denuncias. Puedes quitar tú la salida.',
+    },
   },
   invite: {
     title: 'Invitar',
     body: 'Cualquiera con este enlace o código puede unirse a «{{name}}».',
-    creatorOnly: 'Solo quien creó el grupo puede invitar.',
+    creatorOnly: 'Solo quien lleva el grupo puede invitar.',
     copy: 'Copiar el enlace',
     copied: 'Enlace copiado',
     notCopied: 'No se ha copiado. Selecciona el enlace.',
@@ -108,7 +143,7 @@ export const groups = {
     title: 'Salidas compartidas',
     empty: 'Aquí aparecerán las salidas que compartan los miembros.',
     route: 'Parte de una ruta compartida por {{name}}',
-    more: 'Ocultar o denunciar una salida de {{name}}',
+    more: 'Opciones de una salida de {{name}}',
     older: 'Ver salidas anteriores',
   },
   challenge: {
@@ -138,7 +173,18 @@ export const groups = {
     },
     earlier: 'Ver retos anteriores',
     endedOn: 'Terminado el {{day}}',
-    endNamed: '¿Terminar «{{title}}»?',
+    reached: {
+      distance: '{{total}} {{unit}} en común',
+      runs_one: '{{total}} salida en común',
+      runs_other: '{{total}} salidas en común',
+      minutes: '{{total}} min en común',
+    },
+    more: 'Terminar o eliminar «{{title}}»',
+    share: 'Compartir «{{title}}»',
+    shareLine: '{{group}} ha completado «{{title}}»: {{total}}.',
+    delete: 'Eliminar reto',
+    deleteBody:
+      'Si lo eliminas, desaparece para todos. Un reto nuevo suma las salidas ya compartidas en sus fechas.',
     state: {
       upcoming: 'Próximamente',
       active: 'En marcha',
@@ -146,6 +192,6 @@ export const groups = {
       ended: 'Terminado',
     },
     end: 'Terminar reto',
-    endBody: 'Las próximas salidas ya no sumarán. No se puede deshacer.',
+    endBody: 'Si lo terminas, las próximas salidas ya no sumarán. No se puede deshacer.',
   },
 }

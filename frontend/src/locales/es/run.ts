@@ -132,7 +132,6 @@ export const run = {
         'No tienes cuenta, así que nadie la ve. Las salidas que añadas luego a una cuenta empiezan como privadas.',
     },
     preview: 'La ruta tal como la ven los demás, con el inicio y el final ocultos',
-    allHidden: 'Esta ruta queda oculta, y la salida cuenta igual.',
     stillShared: 'Tus grupos aún pueden ver esta salida hasta que el cambio llegue al servidor.',
   },
   detail: {

@@ -1,46 +1,78 @@
-import { progressIn } from '@relaxed/core/challengeProgress'
-import { isOpen } from '@relaxed/core/challenges'
 import type { Challenge } from '@relaxed/core/schemas/group'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { Card } from '../../../components/Card'
-import { ConfirmButton } from '../../../components/ConfirmButton'
+import { Icon } from '../../../components/Icon'
+import { IconButton } from '../../../components/IconButton'
 import { ProgressBar } from '../../../components/ProgressBar'
-import { formatDay, formatNumber } from '../../../locales/format'
-import { endChallenge } from '../../../stores/groupsActions'
-import { useProfile } from '../../../stores/profile'
+import { useAction } from '../../../components/useAction'
+import { formatDay } from '../../../locales/format'
+import { useLargeText, usePalette } from '../../../theme'
+import { shareText } from './shareText'
+import { useProgress } from './useProgress'
 
-export function ChallengeCard({ challenge, canEnd }: { challenge: Challenge; canEnd: boolean }) {
+interface Props {
+  challenge: Challenge
+  groupName: string
+  /** For the creator, who can end or delete it. */
+  onMore?(): void
+}
+
+export function ChallengeCard({ challenge, groupName, onMore }: Props) {
   const { t } = useTranslation()
-  const { units } = useProfile()
-  const { id, groupId, title, metric, state, startsOn, endsOn, endedOn } = challenge
-  const { total, target } = progressIn(units, challenge)
-  const dates = `${formatDay(startsOn, 'dated')} – ${formatDay(endsOn, 'dated')}`
+  const { green, greenSoft } = usePalette()
+  const largeText = useLargeText()
+  const { title, state, startsOn, endsOn, endedOn, completedOn } = challenge
+  const { share, words } = useProgress(challenge)
+  const isCompleted = state === 'completed'
+  const tell = useAction(() =>
+    shareText(t('groups.challenge.shareLine', { title, group: groupName, total: words })),
+  )
+  const dates = (completedOn ? [completedOn] : [startsOn, endsOn])
+    .map((day) => formatDay(day, 'dated'))
+    .join(' – ')
   return (
-    <Card>
-      <AppText variant="strong">{title}</AppText>
-      <ProgressBar share={total / target} />
-      <AppText>
-        {t(`groups.challenge.total.${metric}`, {
-          count: target,
-          total: formatNumber(total, 3, 0),
-          target: formatNumber(target, 3, 0),
-          unit: units,
-        })}
-      </AppText>
-      <AppText variant="small" tone="muted">
+    <Card
+      testID="challenge"
+      style={[styles.card, isCompleted && { backgroundColor: greenSoft, borderColor: green }]}
+    >
+      <View style={styles.top}>
+        {isCompleted && !largeText && <Icon name="checkmark-circle" size={26} />}
+        <AppText variant="strong" style={styles.title}>
+          {title}
+        </AppText>
+        <View style={styles.buttons}>
+          {isCompleted && (
+            <IconButton
+              icon="share-outline"
+              label={t('groups.challenge.share', { title })}
+              onPress={tell.run}
+            />
+          )}
+          {onMore && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('groups.challenge.more', { title })}
+              onPress={onMore}
+            />
+          )}
+        </View>
+      </View>
+      <ProgressBar share={share} />
+      <AppText>{words}</AppText>
+      <AppText variant="small" tone={isCompleted ? 'text' : 'muted'}>
         {state === 'ended' && endedOn
           ? t('groups.challenge.endedOn', { day: formatDay(endedOn, 'dated') })
           : `${t(`groups.challenge.state.${state}`)} · ${dates}`}
       </AppText>
-      {canEnd && isOpen(challenge) && (
-        <ConfirmButton
-          label={t('groups.challenge.end')}
-          title={t('groups.challenge.endNamed', { title })}
-          body={t('groups.challenge.endBody')}
-          onConfirm={() => endChallenge(groupId, id)}
-        />
-      )}
     </Card>
   )
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 8, borderWidth: 1.5, borderColor: 'transparent' },
+  top: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 4 },
+  title: { flex: 1 },
+  buttons: { flexDirection: 'row', margin: -12, marginLeft: 0 },
+})

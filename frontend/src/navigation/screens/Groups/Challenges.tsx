@@ -1,43 +1,66 @@
 import { useNavigation } from '@react-navigation/native'
-import { isOpen } from '@relaxed/core/challenges'
+import { challengesInView, isOpen } from '@relaxed/core/challenges'
+import type { Challenge, Group } from '@relaxed/core/schemas/group'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
 import { Section } from '../../../components/Section'
+import { deleteChallenge, endChallenge } from '../../../stores/groupsActions'
+import { useToday } from '../../../stores/today'
 import { ChallengeCard } from './ChallengeCard'
-import type { LoadedGroup } from './WithGroup'
+import { ChoiceSheet } from './ChoiceSheet'
 
-const PAST_SHOWN_AT_FIRST = 2
-
-export function Challenges({ group, isCreator }: Pick<LoadedGroup, 'group' | 'isCreator'>) {
+export function Challenges({ group, canChange }: { group: Group; canChange?: boolean }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [showsAll, setShowsAll] = useState(false)
-  const { id, challenges } = group
-  const past = challenges.filter((challenge) => !isOpen(challenge))
-  const shown = [
-    ...challenges.filter(isOpen),
-    ...(showsAll ? past : past.slice(0, PAST_SHOWN_AT_FIRST)),
-  ]
+  const [chosen, setChosen] = useState<Challenge>()
+  const { id, name, challenges } = group
+  const inView = challengesInView(challenges, useToday())
+  const earlier = challenges.filter((challenge) => !inView.includes(challenge))
   return (
     <Section title={t('groups.challenge.heading')}>
       {!challenges.length && <AppText tone="muted">{t('groups.challenge.empty')}</AppText>}
-      {shown.map((challenge) => (
-        <ChallengeCard key={challenge.id} challenge={challenge} canEnd={isCreator} />
+      {[...inView, ...(showsAll ? earlier : [])].map((challenge) => (
+        <ChallengeCard
+          key={challenge.id}
+          challenge={challenge}
+          groupName={name}
+          onMore={canChange ? () => setChosen(challenge) : undefined}
+        />
       ))}
-      {shown.length < challenges.length && (
+      {!showsAll && earlier.length > 0 && (
         <ActionButton
           kind="quiet"
           label={t('groups.challenge.earlier')}
           onPress={() => setShowsAll(true)}
         />
       )}
-      {isCreator && (
+      {canChange && (
         <ActionButton
           kind="second"
           label={t('groups.challenge.create')}
           onPress={() => navigation.navigate('CreateChallenge', { id })}
+        />
+      )}
+      {chosen && (
+        <ChoiceSheet
+          title={chosen.title}
+          onClose={() => setChosen(undefined)}
+          choices={[
+            isOpen(chosen) && {
+              label: t('groups.challenge.end'),
+              explanation: t('groups.challenge.endBody'),
+              onChoose: () => endChallenge(id, chosen.id),
+            },
+            {
+              label: t('groups.challenge.delete'),
+              explanation: t('groups.challenge.deleteBody'),
+              destructive: true,
+              onChoose: () => deleteChallenge(id, chosen.id),
+            },
+          ]}
         />
       )}
     </Section>

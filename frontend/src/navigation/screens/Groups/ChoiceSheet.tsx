@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactNode } from 'react'
+import { Fragment, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
@@ -12,6 +12,8 @@ export interface SheetChoice {
   /** What it will do. The sheet is the confirmation, since iOS shows one dialog at a time. */
   explanation: string
   destructive?: boolean
+  /** For what goes on outside the app, while the explanation may still be needed. */
+  staysOpen?: boolean
   onChoose(): Promise<unknown>
 }
 
@@ -19,20 +21,21 @@ interface Props {
   title: string
   choices: (SheetChoice | false)[]
   onClose(): void
-  children?: ReactNode
+  explainFailure?(error: unknown): string | false
 }
 
 /** A few things that can be done. It closes once one is done, and stays open if that fails. */
-export function ChoiceSheet({ title, choices, onClose, children }: Props) {
+export function ChoiceSheet({ title, choices, onClose, explainFailure }: Props) {
   const { t } = useTranslation()
   const [chosen, setChosen] = useState<string>()
   const action = useAction(
-    async ({ label, onChoose }: SheetChoice) => {
+    async ({ label, staysOpen, onChoose }: SheetChoice) => {
       setChosen(label)
       await onChoose()
-      onClose()
+      if (!staysOpen) onClose()
     },
-    (error) => failedWith(error, 'not_found') && t('groups.noLongerThere'),
+    (error) =>
+      explainFailure?.(error) || (failedWith(error, 'not_found') && t('groups.noLongerThere')),
   )
   const close = () => action.busy || onClose()
   return (
@@ -41,7 +44,9 @@ export function ChoiceSheet({ title, choices, onClose, children }: Props) {
         (choice) =>
           choice && (
             <Fragment key={choice.label}>
-              <AppText centred>{choice.explanation}</AppText>
+              <AppText variant="small" centred selectable>
+                {choice.explanation}
+              </AppText>
               <ActionButton
                 label={choice.label}
                 kind={choice.destructive ? 'destructive' : 'second'}
@@ -51,7 +56,6 @@ export function ChoiceSheet({ title, choices, onClose, children }: Props) {
             </Fragment>
           ),
       )}
-      {children}
       {action.error && <Notice attention text={action.error} />}
       <ActionButton
         label={t('common.cancel')}

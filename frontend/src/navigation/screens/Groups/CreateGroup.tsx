@@ -1,5 +1,5 @@
 import { LIMITS } from '@relaxed/core/limits'
-import { groupDraftSchema } from '@relaxed/core/schemas/group'
+import { groupNameSchema } from '@relaxed/core/schemas/group'
 import { randomUUID } from 'expo-crypto'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -29,7 +29,7 @@ export function CreateGroup() {
     <Page>
       <TextForm
         field={{ label: t('groups.create.name') }}
-        problemOf={(name) => textProblem(groupDraftSchema.shape.name, LIMITS.groupName, name)}
+        problemOf={(name) => textProblem(groupNameSchema, LIMITS.groupName, name)}
         submitLabel={t('groups.create.title')}
         onSubmit={create}
       >

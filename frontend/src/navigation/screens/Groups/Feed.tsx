@@ -1,4 +1,4 @@
-import type { GroupDetail, SharedRun } from '@relaxed/core/schemas/group'
+import type { SharedRun } from '@relaxed/core/schemas/group'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
@@ -6,15 +6,13 @@ import { AppText } from '../../../components/AppText'
 import { Notice } from '../../../components/Notice'
 import { Section } from '../../../components/Section'
 import { useAction } from '../../../components/useAction'
-import { hideMember } from '../../../stores/groupsActions'
-import { ChoiceSheet } from './ChoiceSheet'
-import { ReportRun } from './ReportRun'
+import { RunSheet } from './RunSheet'
 import { SharedRunCard } from './SharedRunCard'
 import type { LoadedGroup } from './WithGroup'
 
-type Props = LoadedGroup['feed'] & { group: GroupDetail }
+type Props = LoadedGroup['feed'] & Pick<LoadedGroup, 'group' | 'isCreator'>
 
-export function Feed({ group, runs, hasOlderRuns, loadOlderRuns }: Props) {
+export function Feed({ group, isCreator, runs, hasOlderRuns, loadOlderRuns }: Props) {
   const { t } = useTranslation()
   const older = useAction(loadOlderRuns)
   const [chosen, setChosen] = useState<SharedRun>()
@@ -34,19 +32,12 @@ export function Feed({ group, runs, hasOlderRuns, loadOlderRuns }: Props) {
         />
       )}
       {chosen && (
-        <ChoiceSheet
-          title={chosen.displayName}
+        <RunSheet
+          group={group}
+          isCreator={isCreator}
+          run={chosen}
           onClose={() => setChosen(undefined)}
-          choices={[
-            {
-              label: t('groups.hide.action'),
-              explanation: t('groups.hide.body'),
-              onChoose: () => hideMember(group.id, { runId: chosen.id }),
-            },
-          ]}
-        >
-          <ReportRun group={group} run={chosen} />
-        </ChoiceSheet>
+        />
       )}
     </Section>
   )

@@ -15,6 +15,8 @@ import { TOUCH_TARGET, usePalette } from '../../../theme'
 interface Props {
   /** Missing until a first copy has been fetched. */
   fetchedAt: number | undefined
+  /** For a screen that lists nothing, which only needs to say when a refresh fails. */
+  undated?: boolean
   query: {
     error: Error | null
     isFetching: boolean
@@ -23,18 +25,26 @@ interface Props {
 }
 
 /** Says how old the copy on screen is, and fetches a new one whenever the screen comes into view. */
-export function Freshness({ fetchedAt, query: { error, isFetching, refetch } }: Props) {
+export function Freshness({ fetchedAt, undated, query: { error, isFetching, refetch } }: Props) {
   const { t } = useTranslation()
   const { green } = usePalette()
   const refresh = useCallback(() => void refetch({ cancelRefetch: false }), [refetch])
   useFocusEffect(refresh)
 
+  if (fetchedAt && undated && !error) return null
   if (fetchedAt)
     return (
       <View style={styles.line}>
         <AppText variant="small" tone="muted" style={styles.words} aria-live="polite">
-          {t('groups.lastUpdated', { time: formatInstant(fetchedAt, deviceTimeZone(), 'moment') })}
-          {error && `\n${explain(error)}`}
+          {[
+            !undated &&
+              t('groups.lastUpdated', {
+                time: formatInstant(fetchedAt, deviceTimeZone(), 'moment'),
+              }),
+            error && explain(error),
+          ]
+            .filter(Boolean)
+            .join('\n')}
         </AppText>
         {isFetching ? (
           <ActivityIndicator

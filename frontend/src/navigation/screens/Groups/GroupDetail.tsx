@@ -1,47 +1,100 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
+import type { Group } from '@relaxed/core/schemas/group'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { Card } from '../../../components/Card'
 import { Icon } from '../../../components/Icon'
+import { IconButton } from '../../../components/IconButton'
 import { Page } from '../../../components/Page'
 import { Row } from '../../../components/Row'
 import { Challenges } from './Challenges'
 import { Feed } from './Feed'
-import { MemberNames } from './MemberNames'
 import { WithGroup, type LoadedGroup } from './WithGroup'
 
-function Overview({ group, isCreator, feed, freshness }: LoadedGroup) {
+const NAMES_SHOWN = 8
+
+function MembersAndFeed({ group, isCreator, feed }: LoadedGroup) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { id } = group
+  const { id, members } = group
+  const names = members
+    .slice(0, NAMES_SHOWN)
+    .map(({ displayName }) => displayName)
+    .join(', ')
+  const more = members.length - NAMES_SHOWN
   return (
-    <Page>
-      <AppText variant="title" heading={2}>
-        {group.name}
-      </AppText>
-      {freshness}
+    <>
       <Card flush>
+        <Row
+          leading={<Icon name="people-outline" />}
+          title={t('groups.memberCount', { count: members.length })}
+          details={[more > 0 ? t('groups.members.andMore', { names, more }) : names]}
+          onPress={() => navigation.navigate('Members', { id })}
+        />
         {isCreator && (
           <Row
-            leading={<Icon name="person-add-outline" tone="green" />}
+            leading={<Icon name="person-add-outline" />}
             title={t('groups.invite.title')}
             onPress={() => navigation.navigate('Invite', { id })}
           />
         )}
-        <Row
-          leading={<Icon name="people-outline" tone="green" />}
-          title={t('groups.members.manage')}
-          details={[t(isCreator ? 'groups.members.creatorCan' : 'groups.members.memberCan')]}
-          onPress={() => navigation.navigate('Members', { id })}
-        />
       </Card>
-      <Challenges group={group} isCreator={isCreator} />
-      <MemberNames group={group} />
-      <Feed group={group} {...feed} />
+      <Feed group={group} isCreator={isCreator} {...feed} />
+    </>
+  )
+}
+
+interface Props {
+  group: Group
+  freshness: ReactNode
+  /** Missing while only the list of groups knows this one. */
+  loaded?: LoadedGroup
+}
+
+function Overview({ group, freshness, loaded }: Props) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <Page>
+      <View style={styles.top}>
+        <AppText variant="title" heading={2} style={styles.name}>
+          {group.name}
+        </AppText>
+        {loaded && (
+          <IconButton
+            icon="settings-outline"
+            label={t('groups.settings.title')}
+            onPress={() => navigation.navigate('GroupSettings', { id: group.id })}
+          />
+        )}
+      </View>
+      {freshness}
+      {(loaded || group.challenges.length > 0) && (
+        <Challenges group={group} canChange={loaded?.isCreator} />
+      )}
+      {loaded ? (
+        <MembersAndFeed {...loaded} />
+      ) : (
+        <AppText tone="muted">{t('groups.detail.restToCome')}</AppText>
+      )}
     </Page>
   )
 }
 
 export function GroupDetail({ route }: StaticScreenProps<{ id: string }>) {
-  return <WithGroup id={route.params.id}>{(loaded) => <Overview {...loaded} />}</WithGroup>
+  return (
+    <WithGroup
+      id={route.params.id}
+      meanwhile={(group, freshness) => <Overview group={group} freshness={freshness} />}
+    >
+      {(loaded) => <Overview group={loaded.group} freshness={loaded.freshness} loaded={loaded} />}
+    </WithGroup>
+  )
 }
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', minHeight: 48, marginVertical: -8 },
+  name: { flex: 1 },
+})

@@ -4,10 +4,11 @@ import { ActionButton } from '../../../components/ActionButton'
 import { Card } from '../../../components/Card'
 import { Message } from '../../../components/Message'
 import { Page } from '../../../components/Page'
-import { Row } from '../../../components/Row'
 import { useGroupList } from '../../../stores/groups'
 import { useAccount } from '../../../stores/account'
+import { useInvitation } from '../../../stores/invitations'
 import { Freshness } from './Freshness'
+import { GroupRow } from './GroupRow'
 import { NeedsAccount } from './NeedsAccount'
 
 function OwnGroups() {
@@ -17,19 +18,14 @@ function OwnGroups() {
   const groups = query.data && [...query.data.value].sort((a, b) => a.name.localeCompare(b.name))
   return (
     <Page>
-      <Freshness fetchedAt={query.data?.fetchedAt} query={query} />
+      <Freshness fetchedAt={query.data?.fetchedAt} undated={!groups?.length} query={query} />
       {groups?.length === 0 && (
         <Message picture="noGroups" title={t('groups.empty')} body={t('groups.emptyHint')} />
       )}
       {Boolean(groups?.length) && (
         <Card flush>
-          {groups?.map(({ id, name, memberCount }) => (
-            <Row
-              key={id}
-              title={name}
-              details={[t('groups.memberCount', { count: memberCount })]}
-              onPress={() => navigation.navigate('GroupDetail', { id })}
-            />
+          {groups?.map((group) => (
+            <GroupRow key={group.id} group={group} />
           ))}
         </Card>
       )}
@@ -47,5 +43,6 @@ function OwnGroups() {
 }
 
 export function GroupList() {
-  return useAccount() ? <OwnGroups /> : <NeedsAccount />
+  const code = useInvitation()
+  return useAccount() ? <OwnGroups /> : <NeedsAccount code={code} canForget />
 }

@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native'
 import { inviteLink } from '@relaxed/core/inviteCode'
 import { setStringAsync } from 'expo-clipboard'
 import { useTranslation } from 'react-i18next'
-import { Platform, Share, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
 import { toast } from 'sonner-native'
 import { ActionButton } from '../../../components/ActionButton'
@@ -15,19 +15,14 @@ import { buildSettings } from '../../../device/buildSettings'
 import { renewInvite } from '../../../stores/groupsActions'
 import { usePalette } from '../../../theme'
 import { NotFound } from '../NotFound'
+import { CAN_SHARE, shareText } from './shareText'
 import { WithGroup, type LoadedGroup } from './WithGroup'
-
-// Desktop browsers often have no share sheet.
-const CAN_SHARE = Platform.OS !== 'web' || 'share' in navigator
 
 function Invitation({ group: { id, name, inviteCode: code }, freshness }: LoadedGroup) {
   const { t } = useTranslation()
   const { qrInk, qrPaper } = usePalette()
   const link = inviteLink(buildSettings().apiUrl ?? '', code ?? '')
-  // A browser rejects when its sheet is dismissed, so a failure here is not shown.
-  const share = useAction(() =>
-    Share.share({ message: t('groups.invite.message', { name, code, link }) }),
-  )
+  const share = useAction(() => shareText(t('groups.invite.message', { name, code, link })))
   const copy = async () =>
     toast(t((await setStringAsync(link)) ? 'groups.invite.copied' : 'groups.invite.notCopied'))
 
@@ -67,7 +62,11 @@ function Invitation({ group: { id, name, inviteCode: code }, freshness }: Loaded
 }
 
 export function Invite({ route }: StaticScreenProps<{ id: string }>) {
-  return <WithGroup id={route.params.id}>{(loaded) => <Invitation {...loaded} />}</WithGroup>
+  return (
+    <WithGroup undated id={route.params.id}>
+      {(loaded) => <Invitation {...loaded} />}
+    </WithGroup>
+  )
 }
 
 const styles = StyleSheet.create({

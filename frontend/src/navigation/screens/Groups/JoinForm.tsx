@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { AppText } from '../../../components/AppText'
 import { TextForm } from '../../../components/Form/TextForm'
 import { explain } from '../../../components/useAction'
-import { useInvitePreview } from '../../../stores/groups'
 import { joinGroup } from '../../../stores/groupsActions'
+import { useInvitePreview } from '../../../stores/invitations'
 import { QrScanner } from './QrScanner'
 import { useGroupNavigation } from './useGroupNavigation'
 import { useNameQuestion } from './useNameQuestion'
@@ -17,7 +17,12 @@ export function JoinForm({ invitedWith = '' }: { invitedWith?: string }) {
   const nameQuestion = useNameQuestion()
   const [typed, setTyped] = useState(invitedWith)
   const [scans, setScans] = useState(0)
-  const preview = useInvitePreview(readInviteCode(typed))
+  const { name, problem, error, isFetching } = useInvitePreview(readInviteCode(typed))
+  // A typed code that leads nowhere is more likely a slip than an old one.
+  const linkProblem = Boolean(invitedWith) && typed === invitedWith && problem
+  const prompt = linkProblem
+    ? t(`groups.invitationProblem.${linkProblem}.title`)
+    : t(isFetching ? 'groups.join.lookingUp' : 'groups.join.prompt')
 
   async function join(text: string) {
     if (await nameQuestion.save()) openGroup((await joinGroup(readInviteCode(text))).id)
@@ -26,17 +31,16 @@ export function JoinForm({ invitedWith = '' }: { invitedWith?: string }) {
   return (
     <>
       <AppText variant="subtitle" heading={2} aria-live="polite">
-        {preview.data
-          ? t('groups.join.invitedTo', preview.data)
-          : t(preview.isFetching ? 'groups.join.lookingUp' : 'groups.join.prompt')}
+        {name ? t('groups.join.invitedTo', { name }) : prompt}
       </AppText>
+      {linkProblem && <AppText>{t(`groups.invitationProblem.${linkProblem}.body`)}</AppText>}
       <TextForm
         key={scans}
         initial={typed}
         field={{
           label: t('groups.join.code'),
           hint: t('groups.join.hint'),
-          error: preview.error ? explain(preview.error) : undefined,
+          error: error ? explain(error) : undefined,
           autoCapitalize: 'characters',
           autoCorrect: false,
         }}

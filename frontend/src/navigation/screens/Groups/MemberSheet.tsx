@@ -2,6 +2,7 @@ import type { GroupDetail } from '@relaxed/core/schemas/group'
 import { useTranslation } from 'react-i18next'
 import { hideMember, removeMember, unhideMember } from '../../../stores/groupsActions'
 import { ChoiceSheet } from './ChoiceSheet'
+import { nameWith, useMemberMarks } from './useMemberMarks'
 
 interface Props {
   group: GroupDetail
@@ -12,11 +13,12 @@ interface Props {
 
 export function MemberSheet({ group, member: { userId, displayName }, canRemove, onClose }: Props) {
   const { t } = useTranslation()
+  const marksOf = useMemberMarks(group)
   const isHidden = group.hiddenUserIds.includes(userId)
   const change = isHidden ? 'unhide' : 'hide'
   return (
     <ChoiceSheet
-      title={displayName}
+      title={nameWith(displayName, marksOf(userId))}
       onClose={onClose}
       choices={[
         {

@@ -3,18 +3,30 @@ import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
 import { Message } from '../../../components/Message'
 import { Page } from '../../../components/Page'
+import { keepInvitation } from '../../../stores/invitations'
+import { useInvitationWords } from './useInvitationWords'
 
-export function NeedsAccount({ isInvited }: { isInvited?: boolean }) {
+export function NeedsAccount({ code, canForget }: { code?: string | null; canForget?: boolean }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const invitation = useInvitationWords(code)
   return (
     <Page>
       <Message
-        picture="invitation"
-        title={t(isInvited ? 'groups.invited' : 'groups.empty')}
-        body={t('groups.needsAccount')}
+        picture={invitation?.advice ? 'notFound' : 'invitation'}
+        title={invitation?.title ?? t('groups.empty')}
+        body={invitation?.advice ?? t('groups.needsAccount')}
       >
-        <ActionButton label={t('signIn.title')} onPress={() => navigation.navigate('SignIn')} />
+        {!invitation?.advice && (
+          <ActionButton label={t('signIn.title')} onPress={() => navigation.navigate('SignIn')} />
+        )}
+        {invitation && canForget && (
+          <ActionButton
+            kind="quiet"
+            label={t('groups.forgetInvitation')}
+            onPress={() => keepInvitation(null)}
+          />
+        )}
       </Message>
     </Page>
   )

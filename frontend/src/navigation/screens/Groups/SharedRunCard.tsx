@@ -8,6 +8,7 @@ import { IconButton } from '../../../components/IconButton'
 import { SharedRouteMap } from '../../../components/Route/SharedRouteMap'
 import { formatDay } from '../../../locales/format'
 import { useRun } from '../../../stores/runs'
+import { useLargeText } from '../../../theme'
 
 interface Props {
   run: SharedRun
@@ -17,33 +18,36 @@ interface Props {
 export const SharedRunCard = memo(function SharedRunCard({ run, onMore }: Props) {
   const { t } = useTranslation()
   const { id, displayName: name, day, note, shape } = run
+  const sideBySide = !useLargeText()
   const isOwn = Boolean(useRun(id))
   return (
-    <Card testID="shared-run">
-      <View style={styles.top}>
-        <View style={styles.words}>
-          <AppText variant="strong">
-            {isOwn ? `${name} (${t('groups.members.you')})` : name}
-          </AppText>
-          <AppText variant="small" tone="muted">
-            {formatDay(day, 'short')}
-          </AppText>
-        </View>
-        {!isOwn && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={t('groups.feed.more', { name })}
-            onPress={() => onMore(run)}
-          />
-        )}
-      </View>
-      {note && <AppText>{note}</AppText>}
+    <Card testID="shared-run" style={sideBySide && styles.row}>
       <SharedRouteMap shape={shape} label={t('groups.feed.route', { name })} />
+      <View style={sideBySide && styles.fill}>
+        <View style={styles.row}>
+          <View style={styles.fill}>
+            <AppText variant="strong">
+              {isOwn ? `${name} (${t('groups.members.you')})` : name}
+            </AppText>
+            <AppText variant="small" tone="muted">
+              {formatDay(day, 'short')}
+            </AppText>
+          </View>
+          {!isOwn && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('groups.feed.more', { name })}
+              onPress={() => onMore(run)}
+            />
+          )}
+        </View>
+        {note && <AppText>{note}</AppText>}
+      </View>
     </Card>
   )
 })
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row' },
-  words: { flex: 1 },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
 })

@@ -44,7 +44,7 @@ test('a report starts an e-mail to the operator, or gives the address if there i
   await cannedServer().signIn()
   await tab('Groups')
   await tap(/Sunday strollers/)
-  await tap('Hide or report a run by Elm')
+  await tap('Options for a run by Elm')
   const { openURL } = require('react-native').Linking
   openURL.mockRejectedValueOnce(new Error('No app'))
   await tap('Report this run')

@@ -2,6 +2,7 @@ import {
   button,
   fire,
   jog,
+  kill,
   openLink,
   openSwipedApp,
   recorder,
@@ -11,6 +12,7 @@ import {
   swipeAway,
   tab,
   tap,
+  type,
 } from '../../../../testing/app'
 import { cannedServer, group } from '../../../../testing/groupsServer'
 import { currentPhone as phone } from '../../../../testing/phone'
@@ -35,8 +37,11 @@ test("the first release's link survives sign-in, names the group, and asks befor
   await signIn()
   expect([shows(INVITED), sent['post /groups/join']]).toEqual([true, undefined])
   await tap('Join')
-  expect(sent['post /groups/join']).toEqual({ code: 'ABCD2345' })
-  expect([shows('5 of 10 mi together'), shows('Fern (you, creator)')]).toEqual([true, true])
+  expect(sent['post /groups/join']).toEqual({
+    code: 'ABCD2345',
+    sentAt: expect.stringMatching(/^2025-06-02/),
+  })
+  expect([shows('5 of 10 mi together'), shows('Elm, Fern')]).toEqual([true, true])
 
   const share = jest.spyOn(require('react-native').Share, 'share').mockResolvedValue({})
   await tap('Invite people')
@@ -99,4 +104,28 @@ test('the camera is asked for on a tap, and only an invitation fills in the code
   await settle(undefined, 50)
   expect([typedCode(), camera(), shows(INVITED)]).toEqual(['ABCD2345', null, true])
   expect(sent['post /groups/join']).toBeUndefined()
+})
+
+test('Welcome names the group, and a guest who backs out keeps the invitation until sign-in', async () => {
+  const { open, openAsGuest } = cannedServer()
+  await open()
+  await openLink(LINK)
+  expect(shows(/You are invited to “Sunday strollers”. Sign in/)).toBe(true)
+  await kill()
+  await openAsGuest()
+  expect(shows(INVITED)).toBe(true)
+  await swipeBack()
+  await kill()
+  await open()
+  expect([shows(INVITED), Boolean(button('Start'))]).toEqual([false, true])
+  await tab('Groups')
+  expect(shows(INVITED)).toBe(true)
+  await tap('Sign in')
+  await type('E-mail address', 'runner@example.org')
+  await tap('Send me a code')
+  await type('Six-digit code', '123456')
+  await settle(undefined, 100)
+  expect(typedCode()).toBe('ABCD2345')
+  await swipeBack()
+  expect(button('Join')).toBeNull()
 })

@@ -2,6 +2,7 @@ import { titled } from '../../screenOptions'
 import { CreateChallenge } from './CreateChallenge'
 import { CreateGroup } from './CreateGroup'
 import { GroupDetail } from './GroupDetail'
+import { GroupSettings } from './GroupSettings'
 import { Invite } from './Invite'
 import { JoinGroup } from './JoinGroup'
 import { Members } from './Members'
@@ -26,6 +27,11 @@ export const groupScreens = {
     screen: Members,
     options: titled('groups.members.title'),
     linking: 'group/:id/members',
+  },
+  GroupSettings: {
+    screen: GroupSettings,
+    options: titled('groups.settings.title'),
+    linking: 'group/:id/settings',
   },
   Invite: { screen: Invite, options: titled('groups.invite.title'), linking: 'group/:id/invite' },
   CreateChallenge: {

@@ -13,6 +13,7 @@ import { useThought } from '../../../stores/thoughts'
 import { useToday } from '../../../stores/today'
 import { useLargeText } from '../../../theme'
 import { CueLine } from '../Cues/CueLine'
+import { CompletionNews } from '../Groups/CompletionNews'
 import { ThoughtCard } from '../Thoughts/ThoughtCard'
 import { YourMapCard } from '../YourMap/YourMapCard'
 import { SampleRunButton } from './SampleRunButton'
@@ -45,6 +46,7 @@ export function Home() {
         </View>
       }
     >
+      {!phase && <CompletionNews />}
       {isBack && (
         <View>
           <AppText variant="subtitle" heading={2}>

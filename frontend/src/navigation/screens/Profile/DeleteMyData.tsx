@@ -5,6 +5,7 @@ import { DeletionUnconfirmed } from '../../../services/deleteAccount'
 import { deleteMyData, useAccount } from '../../../stores/account'
 import { useDownload } from '../../../stores/files'
 import { DownloadMyData } from '../Files/DownloadMyData'
+import { HandOverOffer } from '../Groups/HandOverOffer'
 
 class StillDownloading extends Error {}
 
@@ -33,6 +34,7 @@ export function DeleteMyData() {
       onConfirm={deleteUnlessDownloading}
       explainFailure={explainFailure}
     >
+      {account && <HandOverOffer userId={account.id} />}
       <DownloadMyData />
     </ConfirmButton>
   )

@@ -6,12 +6,12 @@ import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
 import { FieldError } from '../../../components/Form/FieldError'
 import { Illustration } from '../../../components/Illustrations/Illustration'
-import { Notice } from '../../../components/Notice'
 import { Page } from '../../../components/Page'
 import { useAction } from '../../../components/useAction'
 import { isAwaitingCode } from '../../../services/account'
 import { runAsGuest, useAccountNews, useFormerAccounts } from '../../../stores/account'
-import { usePendingInvite } from '../../../stores/groups'
+import { useInvitation } from '../../../stores/invitations'
+import { InvitationNotice } from '../Groups/InvitationNotice'
 import { EmailForm } from './EmailForm'
 import { FormerAccountNotice } from './FormerAccountNotice'
 import { PrivacyLink } from './PrivacyLink'
@@ -19,7 +19,7 @@ import { PrivacyLink } from './PrivacyLink'
 export function Welcome() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const [news, former, invite] = [useAccountNews(), useFormerAccounts().at(-1), usePendingInvite()]
+  const [news, former, invite] = [useAccountNews(), useFormerAccounts().at(-1), useInvitation()]
   const asGuest = useAction(runAsGuest)
   const hasRoom = useWindowDimensions().height > 760 && !news && !former && !invite
 
@@ -40,7 +40,7 @@ export function Welcome() {
         </AppText>
       </View>
       <FormerAccountNotice />
-      {invite && <Notice icon="people-outline" text={t('welcome.invited')} />}
+      {invite && <InvitationNotice code={invite} />}
       <EmailForm knownEmail={news === 'expired' ? former?.email : undefined} />
       <View>
         <ActionButton kind="quiet" label={t('welcome.asGuest')} onPress={asGuest.run} />

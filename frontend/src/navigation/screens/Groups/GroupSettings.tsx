@@ -1,0 +1,80 @@
+import type { StaticScreenProps } from '@react-navigation/native'
+import { LIMITS } from '@relaxed/core/limits'
+import { groupNameSchema } from '@relaxed/core/schemas/group'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../../components/ActionButton'
+import { AppText } from '../../../components/AppText'
+import { Card } from '../../../components/Card'
+import { ConfirmButton } from '../../../components/ConfirmButton'
+import { textProblem } from '../../../components/Form/fieldRules'
+import { TextForm } from '../../../components/Form/TextForm'
+import { Page } from '../../../components/Page'
+import { Row } from '../../../components/Row'
+import { ShareNewRuns } from '../../../components/Run/ShareNewRuns'
+import { Sheet } from '../../../components/Sheet'
+import { deleteGroup, leaveGroup, renameGroup } from '../../../stores/groupsActions'
+import { HandOverChoice } from './HandOverChoice'
+import { useGroupNavigation } from './useGroupNavigation'
+import { WithGroup, type LoadedGroup } from './WithGroup'
+
+function CreatorSettings({ group }: Pick<LoadedGroup, 'group'>) {
+  const { t } = useTranslation()
+  const { backToGroup } = useGroupNavigation()
+  const [isHandingOver, setIsHandingOver] = useState(false)
+  const close = () => setIsHandingOver(false)
+  return (
+    <>
+      <TextForm
+        initial={group.name}
+        field={{ label: t('groups.create.name') }}
+        problemOf={(name) => textProblem(groupNameSchema, LIMITS.groupName, name)}
+        submitLabel={t('groups.settings.rename')}
+        onSubmit={(name) => renameGroup(group.id, name).then(() => backToGroup(group.id))}
+      />
+      {group.members.length > 1 && (
+        <Card flush>
+          <Row
+            title={t('groups.handOver.action')}
+            details={[t('groups.handOver.hint')]}
+            onPress={() => setIsHandingOver(true)}
+          />
+        </Card>
+      )}
+      {isHandingOver && (
+        <Sheet title={t('groups.handOver.action')} onClose={close}>
+          <HandOverChoice group={group} />
+          <ActionButton kind="quiet" label={t('groups.handOver.close')} onPress={close} />
+        </Sheet>
+      )}
+    </>
+  )
+}
+
+function Settings({ group, isCreator }: LoadedGroup) {
+  const { t } = useTranslation()
+  const { backToList } = useGroupNavigation()
+  const exit = isCreator ? 'delete' : 'leave'
+  return (
+    <Page>
+      {isCreator && <CreatorSettings group={group} />}
+      <Card>
+        <ShareNewRuns />
+        <AppText variant="small" tone="muted">
+          {t('groups.shareNew.hint')}
+        </AppText>
+      </Card>
+      {/* A question about deleting must not turn into one about leaving. */}
+      <ConfirmButton
+        key={exit}
+        label={t(`groups.${exit}.action`)}
+        body={t(`groups.${exit}.body`)}
+        onConfirm={() => (isCreator ? deleteGroup : leaveGroup)(group.id).then(backToList)}
+      />
+    </Page>
+  )
+}
+
+export function GroupSettings({ route }: StaticScreenProps<{ id: string }>) {
+  return <WithGroup id={route.params.id}>{(loaded) => <Settings {...loaded} />}</WithGroup>
+}
