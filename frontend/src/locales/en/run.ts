@@ -29,8 +29,8 @@ export const run = {
       closeBy: 'The start is close by.',
     },
     earlier: {
-      away: 'The start is about {{distance}} from the end of the line.',
-      closeBy: 'The start is close to the end of the line.',
+      away: 'The start is about {{distance}} from your last known spot.',
+      closeBy: 'The start is close to your last known spot.',
     },
   },
   summary: {

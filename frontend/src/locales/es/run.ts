@@ -29,8 +29,8 @@ export const run = {
       closeBy: 'El inicio está muy cerca.',
     },
     earlier: {
-      away: 'El inicio está a {{distance}} del final de la línea, más o menos.',
-      closeBy: 'El inicio está cerca del final de la línea.',
+      away: 'El inicio está a {{distance}} de tu última posición conocida, más o menos.',
+      closeBy: 'El inicio está cerca de tu última posición conocida.',
     },
   },
   summary: {

@@ -12,7 +12,7 @@ test('Live run says how far away the start is, in quiet figures too, and only as
   expect(shows('The start is about 0.4 km away, in a straight line.')).toBe(true)
   await tap('Pause')
   await jog(200)
-  expect(shows('The start is about 0.4 km from the end of the line.')).toBe(true)
+  expect(shows('The start is about 0.4 km from your last known spot.')).toBe(true)
 })
 
 test("a tap opens the phone's map, which follows without moving under the finger, and closes with the run", async () => {
