@@ -180,7 +180,7 @@ test('an outing brings a thought, and a return after a break leads with what is 
   await returnAfter(6)
   await expect(phone.text(/Good to see you|You may feel it/)).toHaveCount(0)
   await returnAfter(9)
-  await expect(phone.text('Your outing is still here')).toBeInViewport()
+  await expect(phone.text('Your run is still here')).toBeInViewport()
   await expect(phone.page.getByTestId('your-map-card')).toBeInViewport()
   await expect(phone.text('0 runs this week')).toBeVisible()
   await expect(phone.text(/streak|days ago|to begin/)).toHaveCount(0)

@@ -4,7 +4,7 @@ export const dailyMessages = [
   'Rest is part of running too.',
   'You do not have to earn a day off.',
   'If you can chat, the pace is right.',
-  'Ten minutes outside is a real outing.',
+  'Ten minutes outside is the real thing.',
   'You can leave the clock in your pocket.',
   'Turning back early is a good decision too.',
   'The path will still be there tomorrow.',

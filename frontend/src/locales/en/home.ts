@@ -20,6 +20,6 @@ export const home = {
   storageFull: 'There is no room on this phone for a run. Free some space and try again.',
   freshWeek: 'A fresh week, whenever you like',
   welcomeBack: 'Good to see you',
-  stillYours_one: 'Your outing is still here, and still counts.',
-  stillYours_other: 'Your {{count}} outings are all still yours.',
+  stillYours_one: 'Your run is still here, and still counts.',
+  stillYours_other: 'Your {{count}} runs are all still yours.',
 }

@@ -2,7 +2,7 @@ export const onboarding = {
   progress: 'Step {{step}} of {{steps}}',
   startingPoint: {
     title: 'Where are you starting from?',
-    body: 'Choose one to see a first outing that suits it. Your answer stays on this phone.',
+    body: 'Choose one to see a first run that suits it. Your answer stays on this phone.',
     new: { title: 'New to running', body: 'Or it has been so long that it feels new.' },
     returning: { title: 'Coming back', body: 'After a break, an injury or a long winter.' },
     calmer: {
