@@ -37,6 +37,8 @@ export function Home() {
   // With no run this week or last, the week has only zeros to show, so it goes last.
   const isBack = isIdle && runs.length > 0 && progress.weekStreak === 0
   const week = isRestoring ? <RestoreNotice /> : <ThisWeek {...progress} />
+  // When easing in, it comes before all that could push its safety line out of view.
+  const thoughtCard = thought && isIdle && <ThoughtCard {...thought} />
   return (
     <Page
       footer={
@@ -56,14 +58,16 @@ export function Home() {
         </View>
       )}
       {isBack && <YourMapCard />}
+      {isBack && thoughtCard}
       <TodayCard roomy={roomy} />
       {isFirst && !roomy && (
         <AppText variant="strong" centred>
           {t('home.empty')}
         </AppText>
       )}
+      {isFirst && thoughtCard}
       {!isBack && week}
-      {thought && isIdle && <ThoughtCard {...thought} />}
+      {!isFirst && !isBack && thoughtCard}
       {isBack ? week : <YourMapCard />}
       <SampleRunButton />
       {largeText && <CueLine />}
