@@ -33,6 +33,7 @@ import type { UploadReader } from './uploads/uploadReader'
 declare module 'fastify' {
   interface FastifyRequest {
     userId: string
+    sessionId: string
   }
 }
 
@@ -120,12 +121,14 @@ function addUploadRoute(server: FastifyInstance, api: Api, readUpload: UploadRea
 function addSignedInRoutes(server: FastifyInstance, api: Api, readUpload: UploadReader) {
   const app = server.withTypeProvider<ZodTypeProvider>()
   app.decorateRequest('userId', '')
+  app.decorateRequest('sessionId', '')
   app.addHook('onRoute', ({ schema }) => {
     if (schema) schema.security = [{ bearer: [] }]
   })
   app.addHook('onRequest', async (request, reply) => {
     reply.header('Cache-Control', 'no-store')
-    request.userId = await auth.identify(api, request.headers.authorization)
+    const { userId, sessionId } = await auth.identify(api, request.headers.authorization)
+    Object.assign(request, { userId, sessionId })
   })
 
   app.get('/me', takes({}, account.userSchema), (r) => me.show(api, r.userId))
@@ -140,7 +143,7 @@ function addSignedInRoutes(server: FastifyInstance, api: Api, readUpload: Upload
   )
 
   app.get('/runs', takes({ querystring: runChangesQuerySchema }, runChangesSchema), (r) =>
-    listChanges(api, r.userId, r.query.cursor, r.query.checksum),
+    listChanges(api, r, r.query.cursor, r.query.checksum),
   )
   app.get(
     '/runs/:id',

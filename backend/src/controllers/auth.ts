@@ -30,9 +30,9 @@ export async function signOut(api: Api, refreshToken: string) {
   return {}
 }
 
-/** The id of the user whose live session the Authorization header belongs to. */
-export async function identify(api: Api, authorization = ''): Promise<string> {
+/** The live session that the Authorization header belongs to. */
+export async function identify(api: Api, authorization = ''): Promise<tokens.Bearer> {
   const bearer = await tokens.readAccessToken(api, /^Bearer (.+)$/i.exec(authorization)?.[1] ?? '')
   if (!(await sessionExists(api.db, bearer))) throw await deadSession(api, bearer)
-  return bearer.userId
+  return bearer
 }

@@ -5,6 +5,8 @@ import type { Api } from '../api'
 import { unlessDamaged } from '../damage'
 import { changesBetween, sizesSince, versionsSince } from '../db/runChanges'
 import type { Db, RunRow } from '../db/tables'
+import { noteRunsSent } from '../db/zoneRelease'
+import type { Bearer } from '../security/tokens'
 import { presentRun } from './runReplies'
 
 const CHANGES_PER_PAGE = 200
@@ -38,11 +40,12 @@ async function endOfPage(db: Db, userId: string, cursor: number) {
 }
 
 export async function listChanges(
-  { db, log }: Api,
-  userId: string,
+  { db, log, now }: Api,
+  { userId, sessionId }: Bearer,
   cursor: number,
   withChecksum = false,
 ): Promise<RunChanges> {
+  await noteRunsSent(db, { userId, sessionId }, now())
   const end = await endOfPage(db, userId, cursor)
   const changes = end.cursor > cursor ? await changesBetween(db, userId, cursor, end.cursor) : []
   const page = {

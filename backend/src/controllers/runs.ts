@@ -45,10 +45,10 @@ export async function upload(api: Api, userId: string, id: string, sent: Upload)
   return presentRun(saved, api.log)
 }
 
-export async function remove({ db, erasures }: Api, userId: string, runId: string) {
+export async function remove({ db, erasures, now }: Api, userId: string, runId: string) {
   await asUser(db, userId, async (trx) => {
     const { stored, isListed } = await lookUp(trx, userId, runId)
-    if (stored) await eraseRun(trx, stored)
+    if (stored) await eraseRun(trx, stored, now())
     else if (isListed) return
     else {
       // An unknown id is marked deleted too, in case its upload is still on the way.

@@ -21,6 +21,7 @@ import * as editCounts from './migrations/005-edit-counts'
 import * as preferences from './migrations/006-preferences'
 import * as leadingAGroup from './migrations/007-leading-a-group'
 import * as erasuresAndQuotas from './migrations/008-erasures-and-quotas'
+import * as releasedZones from './migrations/009-released-zones'
 import type { Db, Tables } from './tables'
 
 const MIGRATIONS = {
@@ -32,6 +33,7 @@ const MIGRATIONS = {
   '006-preferences': preferences,
   '007-leading-a-group': leadingAGroup,
   '008-erasures-and-quotas': erasuresAndQuotas,
+  '009-released-zones': releasedZones,
 }
 
 /** The whole process stands still while SQLite waits for another program's lock. */

@@ -3,15 +3,16 @@ import { logChange } from './runChanges'
 import { removeRun } from './runs'
 import { updateFeedsAndTotals } from './sharing'
 import type { Db, RunRow } from './tables'
-import { releaseZones, zonesIn } from './zones'
+import { releaseZones } from './zoneRelease'
+import { zonesIn } from './zones'
 
 /** Leaves only the run's id, which marks it as deleted. Its owner must be locked. */
-export async function eraseRun(db: Db, run: RunRow) {
+export async function eraseRun(db: Db, run: RunRow, now: number) {
   const { id, userId } = run
   const bytes = bytesOfRun(run) + (await bytesOfTracks(db, 'runId', id))
   await resizeAccount(db, userId, { runs: -1, bytes: -bytes })
   await removeRun(db, id)
   await logChange(db, userId, id)
-  await releaseZones(db, userId, zonesIn(run))
+  await releaseZones(db, userId, zonesIn(run), now)
   await updateFeedsAndTotals(db, run, undefined)
 }

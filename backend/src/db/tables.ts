@@ -4,7 +4,7 @@ import type { ChallengeDraft } from '@relaxed/core/schemas/group'
 import type { Visibility } from '@relaxed/core/schemas/run'
 import type { Units } from '@relaxed/core/units'
 import type { WeightUnit } from '@relaxed/core/weight'
-import type { Kysely } from 'kysely'
+import type { Generated, Kysely } from 'kysely'
 
 // Instants are epoch milliseconds and booleans are 0 or 1, which both databases read alike.
 
@@ -96,6 +96,8 @@ export interface Tables {
     previousHash: string
     generation: number
     expiresAt: number
+    /** 1 until it next syncs, if a zone was released meanwhile. */
+    isAwaited: Generated<number>
   }
   deletion_requests: { userId: string; requestedAt: number; state: 'pending' | 'done' }
   badges: { userId: string; badgeCode: BadgeCode; earnedAt: number }
@@ -103,8 +105,8 @@ export interface Tables {
   /** One row for every run id ever seen. With no run beside it, the run was deleted. */
   run_changes: { runId: string; userId: string; revision: number }
   tracks: { runId: string; userId: string; points: Buffer; outline: Buffer | null }
-  /** `zone` is JSON, and `uses` counts the runs that list it. */
-  zones: { userId: string; zone: string; uses: number }
+  /** `zone` is JSON, and `uses` counts the runs that list it. `releasedAt` is when it last fell to 0. */
+  zones: { userId: string; zone: string; uses: number; releasedAt: number | null }
   /** What counts toward an account's limits. `runIds` includes deleted runs. */
   account_sizes: { userId: string; runs: number; runIds: number; bytes: number }
   /** The latest entry about each thing. `line` is as the log has it, and `place` is its order. */

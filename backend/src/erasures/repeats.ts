@@ -43,7 +43,7 @@ const REPEATS: Repeats = {
   account: ({ db, now }, { userId }) => deleteAccount(db, userId, now()),
   session: ({ db }, { sessionId }) =>
     db.deleteFrom('sessions').where('id', '=', sessionId).execute(),
-  run: ({ db }, erasure) => repeatDeletion(db, erasure),
+  run: ({ db, now }, erasure) => repeatDeletion(db, erasure, now()),
   sharing: ({ db }, erasure) => repeatEdit(db, erasure),
   note: ({ db }, erasure) => repeatEdit(db, erasure),
   async group({ db }, { groupId, until }) {

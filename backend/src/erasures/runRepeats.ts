@@ -28,11 +28,11 @@ async function lockOwner(db: Db, { userId, runId }: ErasureOf<'run'> | ErasedEdi
   return holder
 }
 
-export async function repeatDeletion(db: Db, erasure: ErasureOf<'run'>) {
+export async function repeatDeletion(db: Db, erasure: ErasureOf<'run'>, now: number) {
   const userId = await lockOwner(db, erasure)
   if (!userId) return
   const run = await findRun(db, erasure.runId)
-  if (run) return eraseRun(db, run)
+  if (run) return eraseRun(db, run, now)
   if (await ownerOfRunId(db, erasure.runId)) return
   await resizeAccount(db, userId, { runIds: 1 })
   await logChange(db, userId, erasure.runId)

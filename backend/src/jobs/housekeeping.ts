@@ -5,6 +5,7 @@ import { flushErasedRows } from '../db/open'
 import { removeStaleSessions } from '../db/sessions'
 import { removeStaleCodes } from '../db/signInCodes'
 import { inTransaction } from '../db/transaction'
+import { eraseOverdueZones } from '../db/zoneRelease'
 import { loggable } from '../errors'
 
 const EVERY_MS = 10 * 60_000
@@ -20,6 +21,7 @@ export async function keepHouse(api: Api) {
     await removeStaleCodes(trx, now())
     await removeStaleSessions(trx, now())
   })
+  await eraseOverdueZones(db, now())
   await flushErasedRows(db)
 }
 

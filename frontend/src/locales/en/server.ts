@@ -46,7 +46,7 @@ export const server = {
         'If crash reports are switched on in your version of the app, Sentry receives the type of an error, where in the code it happened and the app’s version. They hold no location, name or address.',
       ],
       'Keeping and deleting': [
-        'Your data is kept until you delete it. In the app you can change your profile, delete any run and download all your data.',
+        'Your data is kept until you delete it. In the app you can change your profile, delete any run and download all your data. If you are signed in on more than one phone, the hidden zones of a deleted run stay until each has synced, for 30 days at most.',
         '“Delete my data”, in Profile, removes your account, runs, badges and memberships, and the groups you created, from every view at once. They are erased within 30 days, from backups too.',
         'Only random identifiers of what was deleted, and when, remain, so that a backup cannot bring it back. For 90 days your phone shows the server a receipt for the same purpose.',
         'Depending on where you live, you may also have the right to object to the use of your data, and to complain to a data protection authority.',

@@ -47,7 +47,7 @@ export const server: typeof english = {
         'Si tu versión de la app tiene activados los informes de fallos, Sentry recibe el tipo de error, el punto del código donde ocurrió y la versión de la app. No incluyen ubicación, nombre ni correo.',
       ],
       'Conservación y eliminación': [
-        'Tus datos se conservan hasta que los elimines. En la app puedes cambiar tu perfil, eliminar cualquier salida y descargar todos tus datos.',
+        'Tus datos se conservan hasta que los elimines. En la app puedes cambiar tu perfil, eliminar cualquier salida y descargar todos tus datos. Si tienes la sesión abierta en más de un teléfono, las zonas ocultas de una salida eliminada se conservan hasta que todos se sincronicen, 30 días como máximo.',
         '«Eliminar mis datos», en Perfil, retira al momento de todas partes tu cuenta, salidas, insignias, tu pertenencia a grupos y los grupos que creaste. Se borran en un plazo de 30 días, también de las copias de seguridad.',
         'Solo quedan identificadores aleatorios de lo eliminado, y su fecha, para que una copia de seguridad no pueda devolverlo. Con el mismo fin, tu teléfono presenta un comprobante al servidor durante 90 días.',
         'Según dónde vivas, también puedes tener derecho a oponerte al uso de tus datos y a reclamar ante una autoridad de protección de datos.',

@@ -1,6 +1,7 @@
 import { hasUnseenEdit } from '@relaxed/core/editCounts'
 import { zonesPassedBy } from '@relaxed/core/route/zoneRelease'
 import { runSchema } from '@relaxed/core/schemas/run'
+import { MOST_ZONES } from '@relaxed/core/schemas/sync'
 import { deletions, removeDeletion } from '../../storage/deletions'
 import { storedJoiningRunIds } from '../../storage/joiningRuns'
 import { StorageFullError } from '../../storage/jsonStore'
@@ -41,7 +42,9 @@ async function pointsToSend(run: StoredRun) {
 
 /** Until the server has the run, another phone can delete a zone that only this run still needs. */
 const zonesToSend = (run: StoredRun) =>
-  run.confirmed ? run.zones : [...run.zones, ...zonesPassedBy(run, accountZones())]
+  run.confirmed
+    ? run.zones
+    : [...run.zones, ...zonesPassedBy(run, accountZones())].slice(0, MOST_ZONES)
 
 async function upload(run: StoredRun) {
   // Noted first, since groups may see it even if the reply gets lost.
