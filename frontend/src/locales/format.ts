@@ -1,6 +1,7 @@
 import { daysBetween, type Day } from '@relaxed/core/calendar'
 import { MIN_RUN_M } from '@relaxed/core/figures'
 import { METRES_PER_UNIT, type Units } from '@relaxed/core/units'
+import { weightIn, type WeightUnit } from '@relaxed/core/weight'
 import { deviceRegion } from '../device/locale'
 import { i18n } from './i18n'
 
@@ -23,6 +24,8 @@ export function formatNumber(value: number, most = 0, least = most): string {
   const digits = { maximumFractionDigits: most, minimumFractionDigits: least }
   return formatWith(`${least}-${most}`, value, (locale) => new Intl.NumberFormat(locale, digits))
 }
+
+export const formatWeight = (unit: WeightUnit, kg: number) => formatNumber(weightIn(unit, kg), 2, 0)
 
 export function distanceIn(units: Units, metres: number, digits = 2) {
   const distance = metres / METRES_PER_UNIT[units]

@@ -1,4 +1,4 @@
-import { dateEdits, fieldsIn, withEdits } from '@relaxed/core/profileEdits'
+import { dateEdits, fieldsIn, laterEdits, withEdits } from '@relaxed/core/profileEdits'
 import type { Preferences } from '@relaxed/core/schemas/preferences'
 import type { Profile } from '@relaxed/core/schemas/profile'
 import { storedProfile, writeProfile } from '../storage/profile'
@@ -9,6 +9,18 @@ export function editProfile(changes: Partial<Profile>) {
   if (!fieldsIn(changes).length) return
   const profile = storedProfile.read()
   const edits = dateEdits(changes, profile.editedAt, Date.now())
+  writeProfile({ ...withEdits(profile, edits), isUnsent: true })
+  void sync()
+}
+
+/** The time of a default that was left alone. It fills a blank, and yields to any real choice. */
+const EARLIEST = 1
+
+/** For a new profile, which another phone may have filled in meanwhile. */
+export function keepDefaults(defaults: Partial<Profile>) {
+  const profile = storedProfile.read()
+  const edits = laterEdits(dateEdits(defaults, {}, EARLIEST), profile.editedAt)
+  if (!fieldsIn(edits).length) return
   writeProfile({ ...withEdits(profile, edits), isUnsent: true })
   void sync()
 }

@@ -19,7 +19,8 @@ const onboardingSchema = z.object({
   step: z.enum(['startingPoint', 'firstOuting', 'about', 'ready', 'permissionsOnly', 'done']),
   /** It never leaves the phone. */
   startingPoint: z.enum(STARTING_POINTS).nullable(),
-  typed: profileTextSchema.nullable(),
+  /** Only the fields that were changed. */
+  typed: profileTextSchema.partial().nullable(),
   firstRunCardDismissed: z.boolean(),
 })
 export type Onboarding = z.infer<typeof onboardingSchema>

@@ -1,6 +1,7 @@
 import type { Profile } from '@relaxed/core/schemas/profile'
-import { readWeightKg, weightIn } from '@relaxed/core/weight'
-import { editProfile } from '../services/profile'
+import { readWeightKg } from '@relaxed/core/weight'
+import { formatWeight } from '../locales/format'
+import { editProfile, keepDefaults } from '../services/profile'
 import { syncProfile } from '../services/sync/syncProfile'
 import { storedOnboarding, type Onboarding, type ProfileText } from '../storage/onboarding'
 import { storedProfile } from '../storage/profile'
@@ -14,7 +15,7 @@ export function updateOnboarding(changes: Partial<Onboarding>) {
 }
 
 export function profileTextOf({ displayName, units, weightKg, weightUnit }: Profile): ProfileText {
-  const weight = weightKg === null ? '' : String(weightIn(weightUnit, weightKg))
+  const weight = weightKg === null ? '' : formatWeight(weightUnit, weightKg)
   return { name: displayName ?? '', units, weight, weightUnit }
 }
 
@@ -23,17 +24,33 @@ function readProfileText({ name, units, weight, weightUnit }: ProfileText) {
   return { displayName: name.trim() || null, units, weightKg, weightUnit }
 }
 
-/** For a new profile, in which even a default that was left alone is a choice. */
-export const saveProfileText = (typed: ProfileText) => editProfile(readProfileText(typed))
+/** What was changed in a form that opened as `shown`. A weight goes with its unit. */
+export function changesTo(shown: ProfileText, typed: ProfileText): Partial<ProfileText> {
+  const { name, units, weight, weightUnit } = typed
+  return {
+    ...(name !== shown.name && { name }),
+    ...(units !== shown.units && { units }),
+    ...(weightUnit !== shown.weightUnit && { weightUnit }),
+    ...(weight !== shown.weight && { weight, weightUnit }),
+  }
+}
 
-/** Saves the name or weight only if it was retyped, so another phone's edit of the other holds. */
-export function saveRetypedText(typed: ProfileText) {
-  const saved = profileTextOf(storedProfile.read())
-  const { displayName, weightKg } = readProfileText(typed)
+/** Saves only what was changed, so that another phone's edit of the rest holds. */
+export function saveRetypedText(typed: ProfileText, shown = profileTextOf(storedProfile.read())) {
+  const changed = changesTo(shown, typed)
+  const { displayName, units, weightKg, weightUnit } = readProfileText(typed)
   editProfile({
-    ...(typed.name !== saved.name && { displayName }),
-    ...(typed.weight !== saved.weight && { weightKg }),
+    ...('name' in changed && { displayName }),
+    ...('units' in changed && { units }),
+    ...('weight' in changed && { weightKg }),
+    ...('weightUnit' in changed && { weightUnit }),
   })
+}
+
+/** For a new profile, in which the defaults that were left alone are kept too. */
+export function saveProfileText(typed: ProfileText, shown: ProfileText) {
+  saveRetypedText(typed, shown)
+  keepDefaults(readProfileText(typed))
 }
 
 /** Resolves once the server has the name, so that a group never sees its owner without one. */

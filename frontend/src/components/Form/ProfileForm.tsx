@@ -1,8 +1,9 @@
 import { UNITS } from '@relaxed/core/units'
-import { readWeightKg, WEIGHT_UNITS, weightIn, type WeightUnit } from '@relaxed/core/weight'
+import { readWeightKg, WEIGHT_UNITS, type WeightUnit } from '@relaxed/core/weight'
 import { revalidateLogic, useForm } from '@tanstack/react-form'
 import { useEffect, useRef, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { formatWeight } from '../../locales/format'
 import type { ProfileText } from '../../storage/onboarding'
 import { ActionButton } from '../ActionButton'
 import { AppText } from '../AppText'
@@ -53,7 +54,7 @@ export function ProfileForm({ initial, submitLabel, onSubmit, onType, onChoose, 
     // A saved weight is the same weight in another unit. One just typed is as meant.
     const isRetyped = form.getFieldMeta('weight')?.isDirty
     const kg = isRetyped ? null : readWeightKg(initial.weight, initial.weightUnit)
-    if (kg) form.setFieldValue('weight', String(weightIn(unit, kg)), { dontUpdateMeta: true })
+    if (kg) form.setFieldValue('weight', formatWeight(unit, kg), { dontUpdateMeta: true })
     form.setFieldValue('weightUnit', unit)
   }
 

@@ -1,9 +1,7 @@
-import { missingBadges } from '@relaxed/core/badges'
 import { fieldsIn, laterEdits, withEdits } from '@relaxed/core/profileEdits'
 import type { User } from '@relaxed/core/schemas/account'
-import { storedBadges } from '../../storage/badges'
 import { storedProfile, writeProfile, type StoredProfile } from '../../storage/profile'
-import { getMe, patchMe, putBadges } from '../meService'
+import { getMe, patchMe } from '../meService'
 import { isRefusal } from './pushRuns'
 
 /** What was edited later on this phone than on the server. Null if nothing was. */
@@ -45,10 +43,4 @@ export async function syncProfile() {
     if (!isRefusal(error)) throw error
   }
   acceptProfile(user)
-}
-
-export async function syncBadges() {
-  const { badges } = await putBadges(storedBadges.read())
-  const earnedMeanwhile = missingBadges(badges, storedBadges.read())
-  storedBadges.write([...badges, ...earnedMeanwhile])
 }

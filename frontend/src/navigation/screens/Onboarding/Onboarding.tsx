@@ -5,7 +5,13 @@ import { ProfileForm } from '../../../components/Form/ProfileForm'
 import { Notice } from '../../../components/Notice'
 import { PermissionList } from '../../../components/PermissionList'
 import { Section } from '../../../components/Section'
-import { profileTextOf, saveProfileText, useOnboarding, useProfile } from '../../../stores/profile'
+import {
+  changesTo,
+  profileTextOf,
+  saveProfileText,
+  useOnboarding,
+  useProfile,
+} from '../../../stores/profile'
 import { backToWelcome } from '../../../stores/account'
 import { toastIfNotStored } from '../../../stores/toastIfNotStored'
 import { useLargeText } from '../../../theme'
@@ -45,7 +51,8 @@ function StartingPointStep() {
 function AboutStep() {
   const { t } = useTranslation()
   const [onboarding, profile] = [useOnboarding(), useProfile()]
-  const [initial] = useState(() => onboarding.typed ?? profileTextOf(profile))
+  const [shown] = useState(() => profileTextOf(profile))
+  const [initial] = useState({ ...shown, ...onboarding.typed })
   return (
     <StepFrame
       step={3}
@@ -58,9 +65,9 @@ function AboutStep() {
       <ProfileForm
         initial={initial}
         submitLabel={t('common.continue')}
-        onType={(typed) => saveProgress({ typed })}
+        onType={(typed) => saveProgress({ typed: changesTo(shown, typed) })}
         onSubmit={toastIfNotStored((typed) => {
-          saveProfileText(typed)
+          saveProfileText(typed, shown)
           saveProgress({ step: 'ready', typed: null })
         })}
       >
