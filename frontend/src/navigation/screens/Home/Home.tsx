@@ -29,7 +29,8 @@ export function Home() {
   const thought = useThought()
   const phase = usePhase()
   const largeText = useLargeText()
-  const roomy = useWindowDimensions().height / useTextScale() > 640
+  const height = useWindowDimensions().height / useTextScale()
+  const roomy = height > 640
   // Until a new phone has the account's runs, any count would be false.
   const isRestoring = useIsRestoring()
   const isIdle = !phase && !isRestoring
@@ -39,6 +40,7 @@ export function Home() {
   const week = isRestoring ? <RestoreNotice /> : <ThisWeek {...progress} />
   // When easing in, it comes before all that could push its safety line out of view.
   const thoughtCard = thought && isIdle && <ThoughtCard {...thought} />
+  const hasPicture = isFirst && thought ? height > 760 : roomy
   return (
     <Page
       footer={
@@ -59,7 +61,7 @@ export function Home() {
       )}
       {isBack && <YourMapCard />}
       {isBack && thoughtCard}
-      <TodayCard roomy={roomy} />
+      <TodayCard roomy={hasPicture} />
       {isFirst && !roomy && (
         <AppText variant="strong" centred>
           {t('home.empty')}
