@@ -1,1 +1,28 @@
-module.exports = { presets: ['babel-preset-expo'] }
+const { relative } = require('node:path')
+
+const NOT_THE_APP = /node_modules|__mocks__|testing|\.test\./
+/** Library files that import much, all of it free of side effects, of which a launch needs little. */
+const WIDE_LIBRARY_FILES = [
+  /@rneui.(base|themed).dist/,
+  /zod.v4.locales.index\.js$/,
+  // By way of these it would load all of Reanimated.
+  /react-native-gesture-handler.src.(index|handlers.gestures.eventReceiver)\.ts$/,
+]
+
+/** @param {string} [file] */
+const loadsOnDemand = (file = '') =>
+  !NOT_THE_APP.test(relative(__dirname, file)) || WIDE_LIBRARY_FILES.some((wide) => wide.test(file))
+
+module.exports = {
+  presets: ['babel-preset-expo'],
+  overrides: [
+    {
+      // An import is loaded at its first use, so a launch pays only for what it shows.
+      // Other libraries keep their own order of loading, which their side effects may rely on.
+      test: loadsOnDemand,
+      presets: [
+        ['babel-preset-expo', { disableImportExportTransform: false, lazyImports: () => true }],
+      ],
+    },
+  ],
+}

@@ -14,4 +14,5 @@ if (!isOpenElsewhere()) {
   if (!needsNewerApp()) registerRecorder()
 }
 
-registerRootComponent(App)
+// A process that was started for a fix never renders this, and so never loads the screens.
+registerRootComponent(() => <App />)

@@ -9,6 +9,7 @@ const WEB_SOURCES = [
   'package-lock.json',
   'core/src',
   'frontend/app.config.ts',
+  'frontend/babel.config.js',
   'frontend/index.tsx',
   'frontend/metro.config.js',
   'frontend/assets',

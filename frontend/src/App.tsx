@@ -8,24 +8,21 @@ import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect, useLayoutEffect, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { FadeIn, FadeOut } from 'react-native-reanimated'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
-import { Toaster } from 'sonner-native'
 import { CrashBoundary } from './components/CrashBoundary'
 import { DoubleTapGuard } from './components/DoubleTapGuard'
 import { ICON_FONT } from './components/Icon'
 import { useSyncToasts } from './components/Sync/useSyncToasts'
 import { useAccountToasts } from './components/useAccountToasts'
 import { isOpenElsewhere } from './device/page'
+// Screens find their words through react-i18next, which this sets up.
+import './locales/i18n'
 import { NeedsNewerApp, OpenElsewhere } from './navigation/CannotStart'
 import { Router } from './navigation/Router'
 import { LeftGuestRuns } from './navigation/screens/Welcome/LeftGuestRuns'
 import { needsNewerApp } from './storage/newerApp'
 import { connectApp } from './stores/connectApp'
 import { DARK, usePalette } from './theme'
-
-// The library's own motion does not run in a browser.
-const TOAST_MOTION = { enter: FadeIn, exit: FadeOut }
 
 void preventAutoHideAsync()
 
@@ -68,7 +65,6 @@ export function App() {
             <CrashBoundary>
               <Screens />
             </CrashBoundary>
-            <Toaster theme={mode} position="top-center" animation={TOAST_MOTION} />
             <DoubleTapGuard />
           </View>
         </ThemeProvider>

@@ -46,4 +46,6 @@ export function startCrashReports() {
   })
 }
 
-export const reportCrash = (error: unknown) => void Sentry.captureException(error)
+export function reportCrash(error: unknown) {
+  if (buildSettings().sentryDsn) Sentry.captureException(error)
+}

@@ -1,9 +1,10 @@
 import { createStaticNavigation } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { guardTaps } from '../components/DoubleTapGuard'
+import { Toasts } from '../components/Toasts'
 import { useAccount, useStage } from '../stores/account'
 import { FONT_FAMILY } from '../theme'
-import { headless, titled } from './screenOptions'
+import { headless, screenAt, titled } from './screenOptions'
 import { fileScreens } from './screens/Files/screens'
 import { groupScreens, inviteScreens } from './screens/Groups/screens'
 import { historyScreens } from './screens/History/screens'
@@ -30,15 +31,21 @@ const ScreenStack = createNativeStackNavigator({
     headerTintColor: colors.text,
     headerTitleStyle: { fontFamily: FONT_FAMILY, fontWeight: '600' },
   }),
+  layout: ({ children }) => (
+    <>
+      {children}
+      <Toasts />
+    </>
+  ),
   screenListeners: { focus: guardTaps },
   groups: {
     Arriving: {
       if: useIsWelcome,
-      screens: { Welcome: { screen: Welcome, options: headless, linking: 'welcome' } },
+      screens: { Welcome: screenAt('welcome', () => Welcome, headless) },
     },
     GettingReady: {
       if: useIsOnboarding,
-      screens: { Onboarding: { screen: Onboarding, options: headless, linking: 'hello' } },
+      screens: { Onboarding: screenAt('hello', () => Onboarding, headless) },
     },
     InApp: {
       if: useIsInApp,

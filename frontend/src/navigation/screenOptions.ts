@@ -7,3 +7,16 @@ export const titled =
   () => ({ title: i18n.t(key), ...more })
 
 export const headless = titled('common.appName', { headerShown: false })
+
+/** A screen whose code is loaded when it is first shown, which is when its getter is read. */
+export const screenAt = <const Path extends string, Screen, Options>(
+  linking: Path,
+  load: () => Screen,
+  options: Options,
+) => ({
+  linking,
+  options,
+  get screen() {
+    return load()
+  },
+})

@@ -3,6 +3,7 @@ import { GreetingHeader } from '../components/GreetingHeader'
 import { Icon } from '../components/Icon'
 import { i18n } from '../locales/i18n'
 import { DARK, FONT_FAMILY, LIGHT } from '../theme'
+import { screenAt } from './screenOptions'
 import { Badges } from './screens/Badges/Badges'
 import { GroupList } from './screens/Groups/GroupList'
 import { History } from './screens/History/History'
@@ -49,10 +50,10 @@ export const Tabs = createBottomTabNavigator({
     tabBarIconStyle: { height: 25 },
   }),
   screens: {
-    Home: { screen: Home, options: tab('home'), linking: '' },
-    History: { screen: History, options: tab('history'), linking: 'history' },
-    Badges: { screen: Badges, options: tab('badges'), linking: 'badges' },
-    Groups: { screen: GroupList, options: tab('groups'), linking: 'together' },
-    Profile: { screen: Profile, options: tab('profile'), linking: 'profile' },
+    Home: screenAt('', () => Home, tab('home')),
+    History: screenAt('history', () => History, tab('history')),
+    Badges: screenAt('badges', () => Badges, tab('badges')),
+    Groups: screenAt('together', () => GroupList, tab('groups')),
+    Profile: screenAt('profile', () => Profile, tab('profile')),
   },
 })

@@ -1,21 +1,17 @@
-import { titled } from '../../screenOptions'
+import { screenAt, titled } from '../../screenOptions'
 import { YourMap } from '../YourMap/YourMap'
 import { FullMap } from './FullMap'
 import { RunDetail } from './RunDetail'
 import { ShareRun } from './ShareRun'
 
 export const historyScreens = {
-  RunDetail: { screen: RunDetail, options: titled('run.detail.title'), linking: 'run/:id' },
+  RunDetail: screenAt('run/:id', () => RunDetail, titled('run.detail.title')),
   // A swipe to go back would fight with dragging.
-  FullMap: {
-    screen: FullMap,
-    options: titled('run.map.title', { gestureEnabled: false }),
-    linking: 'run/:id/map',
-  },
-  YourMap: {
-    screen: YourMap,
-    options: titled('yourMap.title', { gestureEnabled: false }),
-    linking: 'map',
-  },
-  ShareRun: { screen: ShareRun, options: titled('run.share.title'), linking: 'run/:id/share' },
+  FullMap: screenAt(
+    'run/:id/map',
+    () => FullMap,
+    titled('run.map.title', { gestureEnabled: false }),
+  ),
+  YourMap: screenAt('map', () => YourMap, titled('yourMap.title', { gestureEnabled: false })),
+  ShareRun: screenAt('run/:id/share', () => ShareRun, titled('run.share.title')),
 }

@@ -1,14 +1,10 @@
-import { titled } from '../../screenOptions'
+import { screenAt, titled } from '../../screenOptions'
 import { Cues } from '../Cues/Cues'
 import { Thoughts } from '../Thoughts/Thoughts'
 import { LocationHelp } from './LocationHelp'
 
 export const homeScreens = {
-  Cues: { screen: Cues, options: titled('cues.screen'), linking: 'cues' },
-  Thoughts: { screen: Thoughts, options: titled('thoughts.screen'), linking: 'first-weeks' },
-  LocationHelp: {
-    screen: LocationHelp,
-    options: titled('permissions.help.screen'),
-    linking: 'location',
-  },
+  Cues: screenAt('cues', () => Cues, titled('cues.screen')),
+  Thoughts: screenAt('first-weeks', () => Thoughts, titled('thoughts.screen')),
+  LocationHelp: screenAt('location', () => LocationHelp, titled('permissions.help.screen')),
 }

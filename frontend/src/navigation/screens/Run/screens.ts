@@ -1,19 +1,11 @@
-import { titled } from '../../screenOptions'
+import { screenAt, titled } from '../../screenOptions'
 import { CurrentRun } from './CurrentRun'
 import { LiveMap } from './LiveMap'
 import { TrimRun } from './TrimRun'
 
 export const runScreens = {
-  CurrentRun: { screen: CurrentRun, options: titled('live.title'), linking: 'now' },
+  CurrentRun: screenAt('now', () => CurrentRun, titled('live.title')),
   // A swipe to go back would fight with dragging.
-  LiveMap: {
-    screen: LiveMap,
-    options: titled('live.routeSoFar', { gestureEnabled: false }),
-    linking: 'now/map',
-  },
-  TrimRun: {
-    screen: TrimRun,
-    options: titled('trim.title', { gestureEnabled: false }),
-    linking: 'run/:id/trim',
-  },
+  LiveMap: screenAt('now/map', () => LiveMap, titled('live.routeSoFar', { gestureEnabled: false })),
+  TrimRun: screenAt('run/:id/trim', () => TrimRun, titled('trim.title', { gestureEnabled: false })),
 }

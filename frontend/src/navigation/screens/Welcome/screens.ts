@@ -1,8 +1,8 @@
-import { titled } from '../../screenOptions'
+import { screenAt, titled } from '../../screenOptions'
 import { SignIn } from './SignIn'
 import { SignInCode } from './SignInCode'
 
 export const signInScreens = {
-  SignIn: { screen: SignIn, options: titled('signIn.title'), linking: 'sign-in' },
-  SignInCode: { screen: SignInCode, options: titled('signIn.code.title'), linking: 'sign-in/code' },
+  SignIn: screenAt('sign-in', () => SignIn, titled('signIn.title')),
+  SignInCode: screenAt('sign-in/code', () => SignInCode, titled('signIn.code.title')),
 }
