@@ -6,7 +6,6 @@ const phone = currentPhone()
  * `phone.voice` is how the engine behaves: it ends each line at once unless it is 'talking' (until
  * stopped), 'failing' (reports an error) or 'dead' (reports nothing, as after a shutdown).
  */
-phone.spoken ??= []
 let underWay
 
 export function speak(text, options) {

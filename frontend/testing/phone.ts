@@ -50,6 +50,7 @@ export function newPhone(os = 'ios') {
     notificationVibrations: 0,
     /** A press on a notification that the app has yet to clear. */
     lastResponse: null,
+    spoken: [],
     haptics: [],
     opened: [],
     shared: [],

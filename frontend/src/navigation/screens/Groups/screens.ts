@@ -1,4 +1,4 @@
-import { titled } from '../../screenOptions'
+import { screenAt, titled } from '../../screenOptions'
 import { CreateChallenge } from './CreateChallenge'
 import { CreateGroup } from './CreateGroup'
 import { GroupDetail } from './GroupDetail'
@@ -9,34 +9,22 @@ import { Members } from './Members'
 
 // The server answers /join/CODE with a page of its own, so here the code is a query parameter.
 export const inviteScreens = {
-  JoinGroup: { screen: JoinGroup, options: titled('groups.join.title'), linking: 'join' },
+  JoinGroup: screenAt('join', () => JoinGroup, titled('groups.join.title')),
 }
 
 export const groupScreens = {
-  CreateGroup: {
-    screen: CreateGroup,
-    options: titled('groups.create.title'),
-    linking: 'new-group',
-  },
-  GroupDetail: {
-    screen: GroupDetail,
-    options: titled('groups.detail.title'),
-    linking: 'group/:id',
-  },
-  Members: {
-    screen: Members,
-    options: titled('groups.members.title'),
-    linking: 'group/:id/members',
-  },
-  GroupSettings: {
-    screen: GroupSettings,
-    options: titled('groups.settings.title'),
-    linking: 'group/:id/settings',
-  },
-  Invite: { screen: Invite, options: titled('groups.invite.title'), linking: 'group/:id/invite' },
-  CreateChallenge: {
-    screen: CreateChallenge,
-    options: titled('groups.challenge.create'),
-    linking: 'group/:id/new-challenge',
-  },
+  CreateGroup: screenAt('new-group', () => CreateGroup, titled('groups.create.title')),
+  GroupDetail: screenAt('group/:id', () => GroupDetail, titled('groups.detail.title')),
+  Members: screenAt('group/:id/members', () => Members, titled('groups.members.title')),
+  GroupSettings: screenAt(
+    'group/:id/settings',
+    () => GroupSettings,
+    titled('groups.settings.title'),
+  ),
+  Invite: screenAt('group/:id/invite', () => Invite, titled('groups.invite.title')),
+  CreateChallenge: screenAt(
+    'group/:id/new-challenge',
+    () => CreateChallenge,
+    titled('groups.challenge.create'),
+  ),
 }
