@@ -26,7 +26,7 @@ test('an export and loose files get one report, with a reason for what was left 
   })
   for (const line of [
     ...['1 run added, as Private.', 'This earned you a badge: First run.', '1 was already here'],
-    ...['1 was not on foot', 'Not a GPX, TCX, FIT or zip file.', 'photo.jpg'],
+    ...['Marked as another sport.', 'Not a GPX, TCX, FIT, KML or zip file.', 'photo.jpg'],
   ])
     await expect(text(line)).toBeVisible()
   await tap('Done')

@@ -16,6 +16,7 @@ export function syncingPhone(app, network = (deliver) => deliver()) {
         'services/authService',
         'services/client',
         'services/deleteAccount',
+        'services/files/addWhole',
         'services/files/downloadData',
         'services/files/importRuns',
         'services/formerAccounts',

@@ -1,5 +1,6 @@
-import type { Pause, Recording } from '../schemas/run'
+import type { HiddenZone, Pause, Recording } from '../schemas/run'
 import type { TrackPoint } from '../track'
+import { FileError } from './fileError'
 import type { OwnFigures } from './formats/ownFigures'
 import type { Sport } from './sport'
 
@@ -24,9 +25,12 @@ export const hasPosition = ({ lat, lon }: Sample) =>
 /** What a file, or an archive's index, says about an activity. */
 export interface Description {
   sport?: Sport
+  title?: string
   note?: string
   timeZone?: string
   pauses?: Pause[]
+  /** From this app's own zip. */
+  zones?: HiddenZone[]
 }
 
 /** What every reader gives: a track or session as the file has it, before any rule. */
@@ -45,10 +49,30 @@ export type ImportedRun = Omit<Recording, 'id' | 'timeZone'> & {
   note: string | null
   timeZone?: string
   calories?: number
+  zones?: HiddenZone[]
 }
 
-/** What an archive says about its track files, by their names without folders. */
-export type ArchiveIndex = Map<string, Description>
+/** How much of a file a reader has in memory. */
+export interface Held {
+  samples: number
+  activities: number
+}
+
+/** A file may hold several runs, but 25 MB of GPX has room for no more points than this. */
+const MOST_HELD = { samples: 400_000, activities: 20_000 }
+
+export function checkHeld({ samples, activities }: Held) {
+  if (samples > MOST_HELD.samples) throw new FileError('tooManyPoints')
+  if (activities > MOST_HELD.activities) throw new FileError('overloaded')
+}
+
+/** A line of an archive's index. */
+export interface Listing extends Description {
+  /** The name of its track file, without folders, if it has one. */
+  file?: string
+  /** When it began, or the index's own words for that if they could not be read. */
+  date?: number | string
+}
 
 export const baseName = (path: string) => path.slice(path.lastIndexOf('/') + 1)
 
@@ -58,7 +82,9 @@ export const describedBy = (listed: Description, activities: Activity[]): Activi
     ...activity,
     sport:
       activities.length > 1 ? (activity.sport ?? listed.sport) : (listed.sport ?? activity.sport),
+    title: listed.title || activity.title,
     note: listed.note || activity.note,
     timeZone: listed.timeZone ?? activity.timeZone,
     pauses: listed.pauses ?? activity.pauses,
+    zones: listed.zones,
   }))

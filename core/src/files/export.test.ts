@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 import { strFromU8, unzipSync } from 'fflate'
 import Papa from 'papaparse'
+import { overviewOf } from '../route/overview'
 import { importOne, later } from '../testing/importing'
 import { loopPoints, recordingOf } from '../testing/routes'
 import { exportArchive } from './exportArchive'
@@ -10,10 +11,10 @@ const exportGpx = (run, line) => [...gpxParts(run, line)].join('')
 const points = loopPoints({ metres: 1000, everySeconds: 4 })
 const runOf = (line, more) => ({
   ...recordingOf(line),
-  ...{ calories: 61, steps: 1234, note: null, visibility: 'private' },
+  ...{ calories: 61, steps: 1234, note: null, visibility: 'private', zones: [], overview: '' },
   ...more,
 })
-const portable = ({ id, visibility, ...rest }) => rest
+const portable = ({ id, visibility, overview, zones, ...rest }) => rest
 
 async function archiveOf(runs) {
   const parts = []
@@ -94,9 +95,23 @@ test('the zip of everything imports back to the same runs, even minutes apart', 
   const zip = await archiveOf(runs)
   expect(Object.keys(unzipSync(zip))).toEqual([
     ...['runs/run-2025-06-02.gpx', 'runs/run-2025-06-02.2.gpx', 'runs/run-2025-06-03.gpx'],
-    ...['runs.csv', 'profile.json'],
+    ...['runs.csv', 'zones.json', 'profile.json'],
   ])
   expect(await importOne(zip)).toMatchObject({ runs: runs.map(portable), reasons: [] })
+})
+
+test('a zone that only a run with no route lists goes to one that passes through it', async () => {
+  const zones = [{ lat: points[100].lat, lon: points[100].lon, radiusM: 300 }]
+  const zip = await archiveOf([
+    runOf(points, { points: null, zones }),
+    runOf(later(points, 86_400), { overview: overviewOf(points) }),
+  ])
+  expect((await importOne(zip)).runs).toMatchObject([{ zones }])
+})
+
+test('a GPX file by itself tells of no zone, since a trim may have been meant to hide one', () => {
+  const zones = [{ lat: 12.345, lon: 54.321, radiusM: 300 }]
+  expect(exportGpx(runOf(points, { zones }), points)).not.toContain('12.345')
 })
 
 test.each([

@@ -1,8 +1,11 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate'
 import Papa from 'papaparse'
 import { dayOfRun, wallClock } from '../calendar'
+import { distinctZones } from '../route/hiddenZones'
+import { settleZones } from '../route/zoneRelease'
 import type { Run } from '../schemas/run'
 import type { TrackPoint } from '../track'
+import { BACKUP_FILES, type ZonesFile } from './archives/backup'
 import type { Checkpoint } from './checkpoint'
 import { gpxParts } from './gpxParts'
 
@@ -36,7 +39,17 @@ function rowOf(run: Run, file: string) {
   return [dayOfRun(run), start, timeZone, ...figures, visibility, text, file]
 }
 
-/** Writes a zip of a GPX for each run, runs.csv, and each of `documents` as JSON. */
+/** A run whose route is left out hands its zones to those that pass through them, as if deleted. */
+function zonesFileOf(written: (Run & { path: string })[], unwritten: Run[]): ZonesFile {
+  const { heirs } = settleZones(distinctZones(unwritten.flatMap(({ zones }) => zones)), written)
+  const all = [
+    ...written,
+    ...heirs.map(({ run, inherited }) => ({ ...run, zones: [...run.zones, ...inherited] })),
+  ]
+  return { version: 1, runs: Object.fromEntries(all.map(({ path, zones }) => [path, zones])) }
+}
+
+/** Writes a zip of a GPX for each run, their list and zones, and each of `documents` as JSON. */
 export async function exportArchive(
   runs: readonly Run[],
   documents: Record<string, unknown>,
@@ -57,6 +70,7 @@ export async function exportArchive(
   }
 
   const lines = [BYTE_ORDER_MARK + csvLine(HEADINGS)]
+  const [written, unwritten]: Parameters<typeof zonesFileOf> = [[], []]
   const runsOnDay = new Map<string, number>()
   for (const [i, run] of runs.entries()) {
     await checkpoint(i / runs.length)
@@ -65,9 +79,12 @@ export async function exportArchive(
     runsOnDay.set(dayOfRun(run), nth)
     const path = `runs/${fileNameOf(run, nth > 1 ? `${nth}.gpx` : 'gpx')}`
     if (points) await addFile(path, gpxParts(run, points))
+    if (points) written.push({ ...run, path })
+    else unwritten.push(run)
     lines.push(csvLine(rowOf(run, points ? path : '')))
   }
-  await addFile('runs.csv', lines)
+  await addFile(BACKUP_FILES.runs, lines)
+  await addFile(BACKUP_FILES.zones, [JSON.stringify(zonesFileOf(written, unwritten))])
   for (const [name, content] of Object.entries(documents))
     await addFile(`${name}.json`, [JSON.stringify(content, null, 2)])
   zip.end()

@@ -1,102 +1,128 @@
 import { LIMITS } from '../limits'
-import {
-  baseName,
-  describedBy,
-  type ArchiveIndex,
-  type Description,
-  type ImportedRun,
-} from './activity'
-import { appleHealthIndexTest, readAppleHealthIndex } from './archives/appleHealthIndex'
-import { isCsvIndex, readCsvIndex } from './archives/csvIndex'
-import { isZip, openEntry, zipEntries } from './archives/zipEntries'
+import type { EarnedBadges } from '../schemas/account'
+import type { HiddenZone } from '../schemas/run'
+import { describedBy, type ImportedRun, type Listing } from './activity'
+import { walkArchive, type FoundTrack } from './archives/walkArchive'
+import { isZip } from './archives/zipEntries'
+import { createAllowances, type Unpacking } from './bytes/allowance'
 import type { ByteSource, NamedSource } from './bytes/byteSource'
 import { shareOut, Stopped, type Checkpoint } from './checkpoint'
-import { FileError } from './fileError'
-import { headOf, readTrackFile, TRACK_FILE } from './formats/readTrackFile'
-import { addProblem, countOutcomes, emptyReport, type ImportReport } from './importReport'
-import { runsOf } from './rules/runsOf'
-import { isSameOuting, type Outing } from './sameOuting'
+import { FileError, problemOf } from './fileError'
+import { headOf, readTrackFile } from './formats/readTrackFile'
+import {
+  addLeftOut,
+  addProblem,
+  countOutcomes,
+  emptyReport,
+  type ImportReport,
+  type LeftOut,
+} from './importReport'
+import { runsOf, type OnFoot } from './rules/runsOf'
+import { isSameOuting, outingOf, type Outing } from './sameOuting'
 
-/** Garmin's export has zips inside it, and may itself have been zipped to be sent. */
-const DEEPEST_ZIP = 3
-/** macOS adds a file of attributes beside each real one. */
-const MAC_ATTRIBUTES = /(^|\/)(__MACOSX\/|\._)/
-
-export interface ImportPorts {
+export interface ImportPorts<Saved extends Outing = Outing> {
   now: number
   checkpoint: Checkpoint
   /** At least the runs that overlap this one, those just added included. */
-  runsAround(run: Outing): Outing[]
+  runsAround(run: Outing): Saved[]
   add(run: ImportedRun): Promise<void> | void
+  /** From this app's own zip: the zones of a run that is already here, and the badges. */
+  addZones?(saved: Saved, zones: HiddenZone[]): void
+  addBadges?(earned: EarnedBadges): void
 }
 
 /** Adds the runs in some files and archives. One bad file never stops the rest. */
-export async function importFiles(files: NamedSource[], ports: ImportPorts): Promise<ImportReport> {
+export async function importFiles<Saved extends Outing>(
+  files: NamedSource[],
+  ports: ImportPorts<Saved>,
+): Promise<ImportReport> {
   const report = emptyReport()
 
-  async function attempt(name: string, isPicked: boolean, work: () => Promise<unknown>) {
+  async function attempt(name: string, work: () => Promise<unknown>, isPicked = false) {
     try {
       await work()
     } catch (error) {
       if (error instanceof Stopped) throw error
-      // The libraries throw errors of their own at bytes that make no sense.
-      const problem = error instanceof FileError ? error.problem : 'damaged'
+      const problem = problemOf(error)
       if (isPicked || problem !== 'notActivity') addProblem(report, problem, name)
     }
   }
 
-  async function importTrack(file: NamedSource, checkpoint: Checkpoint, listed: Description = {}) {
-    const activities = describedBy(listed, await readTrackFile(file, checkpoint))
+  /** Says whether it was added. The run may be here whole, as well as without its rides. */
+  async function addOnce({ run, whole }: OnFoot) {
+    const saved = ports
+      .runsAround(whole)
+      .find((it) => isSameOuting(it, run) || isSameOuting(it, whole))
+    if (saved && run.zones) ports.addZones?.(saved, run.zones)
+    if (!saved) await ports.add(run)
+    report[saved ? 'alreadyHere' : 'added']++
+    return !saved
+  }
+
+  async function importTrack(
+    file: NamedSource,
+    found: FoundTrack,
+    open: () => Promise<ByteSource>,
+    unpacking: Unpacking,
+  ) {
+    const { name, listing = {} } = found
+    const leaveOut = (activity: Omit<LeftOut, 'title'> & { title?: string }) =>
+      addLeftOut(report, { ...activity, title: activity.title || name })
+    const { title, date, timeZone } = listing
+    if (listing.sport === 'other' && date)
+      return leaveOut({ reason: 'otherSport', title, date, timeZone, origin: { file, found } })
+
+    const activities = describedBy(listing, await readTrackFile(await open(), unpacking))
     const addedBefore = report.added
-    for (const outcome of await runsOf(activities, ports.now, checkpoint)) {
-      if (outcome === 'notOnFoot') report.notOnFoot++
-      else if (typeof outcome === 'string') addProblem(report, outcome, file.name)
-      else if (ports.runsAround(outcome).some((run) => isSameOuting(run, outcome)))
-        report.alreadyHere++
-      else {
-        await ports.add(outcome)
-        report.added++
+    for (const outcome of await runsOf(activities, ports.now, unpacking.checkpoint)) {
+      if (typeof outcome === 'string') {
+        addProblem(report, outcome, name)
+        continue
       }
+      const { title, timeZone, period } = outcome
+      const about = { title, timeZone, date: period?.from ?? date, origin: { file, found, period } }
+      if (!('run' in outcome)) leaveOut({ ...about, reason: outcome.reason })
+      else if ((await addOnce(outcome)) && outcome.parts.length)
+        leaveOut({ ...about, reason: 'inPart', added: outingOf(outcome.run), parts: outcome.parts })
     }
     if (report.added > addedBefore)
       for (const { skippedPoints = 0 } of activities) report.skippedPoints += skippedPoints
   }
 
-  async function importArchive(zip: ByteSource, depth: number, whole: Checkpoint) {
-    if (depth > DEEPEST_ZIP) throw new FileError('nestedTooDeep')
-    const entries = (await zipEntries(zip, whole)).filter(({ path }) => !MAC_ATTRIBUTES.test(path))
-    const isAppleIndex = appleHealthIndexTest(entries.map(({ path }) => path))
-    const inOrder = [
-      ...entries.filter(({ path }) => isCsvIndex(path) || isAppleIndex(path)),
-      ...entries.filter(({ path }) => TRACK_FILE.test(path) || /\.zip$/i.test(path)),
-    ]
-    let index: ArchiveIndex = new Map()
-    for (const [entry, checkpoint] of shareOut(inOrder, (entry) => entry.packedSize, whole)) {
-      const name = baseName(entry.path)
-      const listed = index.get(name)
-      await checkpoint()
-      if (listed?.sport === 'other') report.notOnFoot++
-      else
-        await attempt(name, false, async () => {
-          const source = await openEntry(zip, entry, checkpoint)
-          if (TRACK_FILE.test(name)) return importTrack({ ...source, name }, checkpoint, listed)
-          if (/\.zip$/i.test(name)) return importArchive(source, depth + 1, checkpoint)
-          const readIndex = isCsvIndex(name) ? readCsvIndex : readAppleHealthIndex
-          index = new Map([...index, ...(await readIndex(source, checkpoint))])
-        })
+  function listedWithoutTrack({ sport, title = '', date, timeZone }: Listing) {
+    addLeftOut(report, {
+      reason: sport === 'other' ? 'otherSport' : 'noRoute',
+      title,
+      date,
+      timeZone,
+    })
+  }
+
+  async function importPicked(file: NamedSource, checkpoint: Checkpoint) {
+    // Before the first read, which on Android copies the file.
+    if (file.size > LIMITS.archiveBytes) throw new FileError('archiveTooBig')
+    if (!isZip(await headOf(file))) {
+      const unpacking = { checkpoint, spend: createAllowances()(file.size) }
+      return importTrack(file, { name: file.name, route: [] }, async () => file, unpacking)
     }
+    const before = countOutcomes(report)
+    await walkArchive(
+      file,
+      file.name,
+      {
+        attempt,
+        listedWithoutTrack,
+        track: (...track) => importTrack(file, ...track),
+        badges: (earned) => ports.addBadges?.(earned),
+      },
+      checkpoint,
+    )
+    if (countOutcomes(report) === before) throw new FileError('emptyArchive')
   }
 
   try {
     for (const [file, checkpoint] of shareOut(files, ({ size }) => size, ports.checkpoint))
-      await attempt(file.name, true, async () => {
-        // Before the first read, which on Android copies the file.
-        if (file.size > LIMITS.archiveBytes) throw new FileError('archiveTooBig')
-        if (!isZip(await headOf(file))) return importTrack(file, checkpoint)
-        const before = countOutcomes(report)
-        await importArchive(file, 1, checkpoint)
-        if (countOutcomes(report) === before) throw new FileError('emptyArchive')
-      })
+      await attempt(file.name, () => importPicked(file, checkpoint), true)
   } catch (error) {
     if (!(error instanceof Stopped)) throw error
     report.stopped = true

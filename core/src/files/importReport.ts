@@ -1,11 +1,33 @@
 import type { FileProblem } from './fileError'
+import type { FoundTrack } from './archives/walkArchive'
+import type { NamedSource } from './bytes/byteSource'
+import type { LeftOutPart, NotAdded } from './rules/runsOf'
+import type { Period } from './rules/outings'
+import type { Outing } from './sameOuting'
 
 const NAMES_KEPT = 5
+const MOST_NAMED = 20_000
+
+/** An activity that was not added, or not all of it. */
+export interface LeftOut {
+  reason: NotAdded['reason'] | 'inPart'
+  title: string
+  /** When it began, or an index's own words for that. */
+  date?: number | string
+  timeZone?: string
+  /** Where to read it again, and the time that it covers if the file has been read. */
+  origin?: { file: NamedSource; found: FoundTrack; period?: Period }
+  /** The run that was added without these parts. */
+  added?: Outing
+  parts?: LeftOutPart[]
+}
 
 export interface ImportReport {
   added: number
   alreadyHere: number
-  notOnFoot: number
+  leftOut: LeftOut[]
+  /** Those that the list had no room for. */
+  moreLeftOut: number
   /** Points of the added runs that had no time or position. */
   skippedPoints: number
   /** Each reason once, with the first few files that it applies to. */
@@ -16,11 +38,19 @@ export interface ImportReport {
 export const emptyReport = (): ImportReport => ({
   added: 0,
   alreadyHere: 0,
-  notOnFoot: 0,
+  leftOut: [],
+  moreLeftOut: 0,
   skippedPoints: 0,
   problems: [],
   stopped: false,
 })
+
+export function addLeftOut(report: ImportReport, activity: LeftOut) {
+  // Copied by code point, so that a title does not keep its whole file's text in memory.
+  const title = [...activity.title.trim().slice(0, 160)].slice(0, 80).join('')
+  if (report.leftOut.length < MOST_NAMED) report.leftOut.push({ ...activity, title })
+  else report.moreLeftOut++
+}
 
 export function addProblem({ problems }: ImportReport, problem: FileProblem, name: string) {
   const listed = problems.find((entry) => entry.problem === problem)
@@ -33,4 +63,8 @@ export const countProblems = ({ problems }: ImportReport) =>
   problems.reduce((sum, { count }) => sum + count, 0)
 
 export const countOutcomes = (report: ImportReport) =>
-  report.added + report.alreadyHere + report.notOnFoot + countProblems(report)
+  report.added +
+  report.alreadyHere +
+  report.leftOut.length +
+  report.moreLeftOut +
+  countProblems(report)

@@ -2,9 +2,9 @@ export type Sport = 'onFoot' | 'other'
 
 // Strava writes its index in the account's language.
 const OTHER =
-  /cycl|bik|(?<!st)rid(e|ing)|mtb|swim|ski|snowboard|skat|\browing|kayak|canoe|paddl|surf|sail|boat|driv|motor|vehicle|\bcar\b|\btrain\b|\bbus\b|fly|flight|horse|golf|soccer|football|tennis|v[eé]lo|vtt|bici|cicl|pedal|\brad|fahrt|fiets|nata[ctç]|nuot|schwimm|eislauf|zwem|esqu[ií]/i
+  /cycl|bik|(?<!st)rid(e|ing)|mtb|swim|ski|snowboard|skat|\browing|kayak|canoe|paddl|surf|sail|boat|driv|motor|vehicle|\bcar\b|\btrain\b|\bbus\b|fly|flight|horse|golf|soccer|football|tennis|v[eé]lo|vtt|bici|cicl|pedal|\brad|fahrt|fiets|nata[ctç]|nuot|schwimm|eislauf|zwem|esqu[ií]|rower|narci|pływ|велос|плаван|лыж|cykel|sykkel|pyörä|badminton|bádminton|squash|p[aá]del|yoga|weight|crossfit|elliptic/i
 const ON_FOOT =
-  /run|jog|walk|hik|trek|trail|foot|snowshoe|mountaineer|orienteer|carrera|correr|corrida|corsa|camin|cammin|sender|[àa] pied|marche|randonn|lauf|wander|spazier|wandel|hardlo/i
+  /run|jog|walk|hik|trek|trail|foot|snowshoe|mountaineer|orienteer|carrera|correr|corrida|corsa|camin|cammin|sender|[àa] pied|marche|randonn|lauf|wander|spazier|wandel|hardlo|wheelchair|silla de ruedas|raquetas|excursi|paseo|bieg|spacer|бег|ходьб/i
 const UNSPECIFIC = /^(|other|generic|unknown|all|multisport|\d+)$/i
 
 /** From free text, where a word that is not known says nothing. */

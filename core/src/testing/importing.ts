@@ -23,7 +23,7 @@ export function sourceOf(name: string, content: string | Uint8Array) {
 /** Imports into an empty library, a month after the test routes were run. */
 export async function importSources(
   sources: Parameters<typeof importFiles>[0],
-  ports: Partial<ImportPorts> = {},
+  ports: Partial<ImportPorts<ImportedRun>> = {},
 ) {
   const runs: ImportedRun[] = []
   const report = await importFiles(sources, {
@@ -33,10 +33,13 @@ export async function importSources(
     add: (run) => void runs.push(run),
     ...ports,
   })
-  return { ...report, runs, reasons: report.problems.map(({ problem }) => problem) }
+  const reasons = report.problems.map(({ problem }) => problem)
+  const leftOutAs = report.leftOut.map(({ reason }) => reason)
+  const notOnFoot = leftOutAs.filter((reason) => ['otherSport', 'ride'].includes(reason)).length
+  return { ...report, runs, reasons, leftOutAs, notOnFoot }
 }
 
-export const importAll = (files: Files, ports?: Partial<ImportPorts>) =>
+export const importAll = (files: Files, ports?: Partial<ImportPorts<ImportedRun>>) =>
   importSources(
     Object.entries(files).map(([name, content]) => sourceOf(name, content)),
     ports,

@@ -48,6 +48,20 @@ export function tcxFile(
   return `<?xml version="1.0" encoding="UTF-8"?>\n<TrainingCenterDatabase xmlns="http://www.garmin.com/xmlschemas/TrainingCenterDatabase/v2"><Activities><Activity Sport="${type}">${lap}${element('Notes', name)}</Activity></Activities></TrainingCenterDatabase>\n`
 }
 
+/** As OpenTracks writes it. */
+export function kmlFile(points: TrackPoint[], { name, type }: About = {}) {
+  const trackOf = (line: TrackPoint[]) =>
+    line
+      .map(
+        ({ t, lat, lon }) =>
+          `\n${element('when', iso(t))}${element('coord', Number.isNaN(lat) ? '' : `${lon} ${lat} 34.2`)}`,
+      )
+      .join('') +
+    `<ExtendedData><SchemaData><SimpleArrayData name="accuracy_horizontal">${line.map(({ accuracyM }) => element('value', accuracyM)).join('')}</SimpleArrayData></SchemaData></ExtendedData>`
+  const tracks = splitSegments(points).map((line) => element('Track', trackOf(line)))
+  return `<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.3"><Document><Placemark>${element('name', name)}<ExtendedData><Data name="activityType">${element('value', type)}</Data></ExtendedData>${element('MultiTrack', tracks.join(''))}</Placemark></Document></kml>\n`
+}
+
 export const FIT_SPORT = { generic: 0, running: 1, cycling: 2, transition: 3, swimming: 5 }
 export const FIT_KIND = { activity: 4, course: 6, monitoring: 32 }
 

@@ -46,7 +46,16 @@ export function addRun(recording: Recording, choices: RunChoices, previewedZones
 /** If the phone fills up midway, each run is either whole or absent. */
 export const addRuns = (runs: PreparedRun[]) => change('import', () => runs.forEach(storeNewRun))
 
-export function editRun(id: string, changes: Partial<RunChoices>) {
+/** Puts a fuller recording of an outing in the place of a run, with its choices and zones. */
+export function replaceRun(id: string, fuller: PreparedRun) {
+  const { note, visibility, zones } = readRun(id) ?? fuller.run
+  change('import', () => {
+    storeNewRun({ ...fuller, run: { ...fuller.run, note, visibility, zones } })
+    removeRun(id)
+  })
+}
+
+export function editRun(id: string, changes: Partial<RunChoices & Pick<Run, 'zones'>>) {
   const run = readRun(id)
   if (run) change('edit', () => writeRuns([withEdit(run, changes)]))
 }

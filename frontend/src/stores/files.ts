@@ -1,69 +1,64 @@
 import type { BadgeCode } from '@relaxed/core/badges'
 import { Stopped } from '@relaxed/core/files/checkpoint'
-import { create } from 'zustand'
-import { withPickedFiles } from '../device/files'
-import { keepScreenOn } from '../device/screenAwake'
-import type { Watcher } from '../services/files/checkpoints'
+import { FileError, type FileProblem } from '@relaxed/core/files/fileError'
+import type { LeftOut } from '@relaxed/core/files/importReport'
+import { pickFiles } from '../device/files'
+import { addWhole } from '../services/files/addWhole'
 import { downloadData, IncompleteData } from '../services/files/downloadData'
 import { importRuns, type ImportResult } from '../services/files/importRuns'
-import { currentOwner, onOwnerChange } from '../storage/owner'
 import { takeImportedBadges } from './badges'
+import { createJob } from './job'
 
-// Both jobs live here and not in a screen, so that they carry on, once, wherever the runner goes.
+/** What came of asking for something that was left out. */
+export type Adding = 'working' | 'added' | 'alreadyHere' | 'failed' | FileProblem
 
-export interface Progress {
-  percent: number
-  cancelled: boolean
+export interface Imported {
+  report: ImportResult
+  badges: BadgeCode[]
+  adding: ReadonlyMap<LeftOut, Adding>
+  /** Kept while the report can still add from them. */
+  picked: { release(): void; reading?: Promise<unknown> }
 }
 
-interface Job<Result> {
-  progress: Progress | null
-  result: Result | null
-}
-
-function createJob<Result>() {
-  const useJob = create<Job<Result>>(() => ({ progress: null, result: null }))
-  const update = (change: Partial<Progress>) =>
-    useJob.setState(({ progress }) => ({ progress: progress && { ...progress, ...change } }))
-  const clear = () => useJob.setState({ result: null })
-  onOwnerChange(clear)
-
-  /** What one account began never adds to, or is shown to, the next. */
-  async function run(work: (watcher: Watcher) => Promise<Result | null>) {
-    if (useJob.getState().progress) return
-    const owner = currentOwner()
-    const isOwners = () => currentOwner() === owner
-    useJob.setState({ progress: { percent: 0, cancelled: false }, result: null })
-    // Android's timers, and the job with them, would stop when the screen timed out.
-    const letScreenSleep = keepScreenOn()
-    try {
-      const watcher: Watcher = {
-        isCancelled: () => !isOwners() || Boolean(useJob.getState().progress?.cancelled),
-        onProgress(share) {
-          const percent = Math.floor(share * 100)
-          if (percent !== useJob.getState().progress?.percent) update({ percent })
-        },
-      }
-      const result = await work(watcher)
-      if (isOwners()) useJob.setState({ result })
-    } finally {
-      letScreenSleep()
-      useJob.setState({ progress: null })
-    }
-  }
-  return { useJob, run, clear, cancel: () => update({ cancelled: true }) }
-}
-
-const importing = createJob<{ report: ImportResult; badges: BadgeCode[] }>()
+const importing = createJob<Imported>(({ picked }) =>
+  picked.reading ? void picked.reading.then(picked.release) : picked.release(),
+)
 export const { useJob: useImport, cancel: cancelImport, clear: clearImportReport } = importing
 
-export const importPickedFiles = () =>
-  withPickedFiles((files) =>
-    importing.run(async (watcher) => {
-      const report = await importRuns(files, watcher)
-      return { report, badges: takeImportedBadges() }
-    }),
-  )
+export async function importPickedFiles() {
+  const picked = await pickFiles()
+  if (!picked) return
+  let isNeeded = false
+  try {
+    await importing.run(async (watcher) => {
+      const report = await importRuns(picked.files, watcher)
+      isNeeded = report.leftOut.some(({ origin }) => origin)
+      return { report, badges: takeImportedBadges(), adding: new Map(), picked }
+    })
+  } finally {
+    if (!isNeeded) picked.release()
+  }
+}
+
+/** One at a time, since a phone has one picked file open. */
+export async function addLeftOut(activity: LeftOut) {
+  const picked = useImport.getState().result?.picked
+  if (!picked || picked.reading) return
+  const show = (state: Adding) =>
+    useImport.setState(({ result }) => {
+      const earned = takeImportedBadges()
+      if (result?.picked !== picked) return {}
+      const adding = new Map(result.adding).set(activity, state)
+      const added = result.report.added + Number(state === 'added' && !activity.added)
+      const [report, badges] = [{ ...result.report, added }, [...result.badges, ...earned]]
+      return { result: { report, badges, adding, picked } }
+    })
+  show('working')
+  await (picked.reading = addWhole(activity).then(show, (error) =>
+    show(error instanceof FileError ? error.problem : 'failed'),
+  ))
+  picked.reading = undefined
+}
 
 const downloading = createJob<'incomplete' | 'failed'>()
 export const { useJob: useDownload, cancel: cancelDownload, clear: clearDownload } = downloading

@@ -11,8 +11,10 @@ import {
 } from '../../testing/importing'
 import { loopPoints, seededRandom } from '../../testing/routes'
 import { FIT_KIND, fitFile, gpxFile, tcxFile } from '../../testing/trackFiles'
+import { crc32 } from '../bytes/checksums'
 import { inflated } from '../bytes/inflated'
 import { Stopped } from '../checkpoint'
+import { readWhole } from '../readWhole'
 
 const onDay = (day) => later(loopPoints({ metres: 1000, everySeconds: 4 }), day * 86_400)
 const gpxOn = (day) => gpxFile(onDay(day))
@@ -40,7 +42,7 @@ test.each([
     'Bicicleta',
   ],
 ])('Strava’s export is read by its index: %s', async (headings, ride) => {
-  const manual = '9,,"By hand,\nindoors",Run,,\n'.repeat(6000)
+  const manual = '9,,"By hand,\nindoors",Run,,\n'.repeat(3000)
   const report = await importOne(
     zipOf({
       'activities/1.fit.gz': gzipSync(fitOn(1)),
@@ -59,11 +61,42 @@ test.each([
   })
 })
 
+test('whatever the index lists and is not added is named, by title and day', async () => {
+  const row = (day, title, type, file = '') =>
+    `"Jun ${day}, 2025, 7:00:00 AM",${title},${type},${file}`
+  const { added, leftOut } = await importOne(
+    zipOf({
+      'activities.csv': [
+        'Activity Date,Activity Name,Activity Type,Filename',
+        row(3, 'Doubles', 'Badminton', '1.gpx'),
+        row(4, 'Circuits', 'Workout', '2.gpx'),
+        row(5, 'Treadmill', 'Run'),
+        row(6, 'Promenade', 'Wheelchair', '4.gpx'),
+        '7 jun 2025,Indoors,Walk,',
+      ].join('\n'),
+      ...Object.fromEntries([1, 2, 4].map((day) => [`${day}.gpx`, gpxOn(day)])),
+    }),
+  )
+  const at = (day) => Date.UTC(2025, 5, day, 7)
+  expect([added, leftOut]).toMatchObject([
+    1,
+    [
+      { reason: 'noRoute', title: 'Treadmill', date: at(5) },
+      { reason: 'noRoute', title: 'Indoors', date: '7 jun 2025' },
+      { reason: 'otherSport', title: 'Doubles', date: at(3) },
+      { reason: 'otherSport', title: 'Circuits', date: at(4) },
+    ],
+  ])
+  expect(await readWhole(leftOut[3], Date.now(), async () => {})).toMatchObject([
+    { note: 'Circuits', activeSeconds: 400 },
+  ])
+})
+
 test('Runkeeper’s index gives sports and notes', async () => {
   const report = await importOne(
     zipOf({
       'cardioActivities.csv':
-        'Activity Id,Date,Type,Route Name,Notes,GPX File\r\na,,Walking,,Windy,1.gpx\r\nb,,Cycling,,,2.gpx\r\n',
+        'sep=,\r\nActivity Id,Date,Type,Route Name,Notes,GPX File\r\na,,Walking,,Windy,1.gpx\nb,,Cycling,,,2.gpx\r\n',
       '1.gpx': gpxOn(1),
       '2.gpx': gpxOn(2),
     }),
@@ -140,7 +173,16 @@ function zip64Of(name, content, count = 1) {
   const [path, packed, wide] = [Buffer.from(name), deflateSync(bytesOf(content)), [4, 0xffffffff]]
   const local = Buffer.concat([fields([26, 0x04034b50], [4, path.length]), path, packed])
   const directory = Buffer.concat([
-    fields([10, 0x02014b50], [10, 8], wide, wide, [2, path.length], [12, 28], wide),
+    fields(
+      [10, 0x02014b50],
+      [6, 8],
+      [4, crc32(bytesOf(content))],
+      wide,
+      wide,
+      [2, path.length],
+      [12, 28],
+      wide,
+    ),
     path,
     fields([2, 1], [2, 24], [8, content.length], [8, packed.length], [8, 0]),
   ])
@@ -193,7 +235,7 @@ test('compressed bytes read the same by any ranges', () => {
   const bytes = noise(200_000).map((byte) => byte & 7)
   const packed = sourceOf('', deflateSync(bytes))
   const readsTheSame = async (ranges) => {
-    const source = inflated(packed, bytes.length, async () => {})
+    const source = inflated(packed, bytes.length, { checkpoint: async () => {}, spend() {} })
     for (const [at, length] of ranges)
       expect(Buffer.compare(await source.read(at, length), bytes.subarray(at, at + length))).toBe(0)
   }

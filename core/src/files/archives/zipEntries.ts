@@ -1,6 +1,8 @@
 import { strFromU8 } from 'fflate'
 import { LIMITS } from '../../limits'
+import type { Unpacking } from '../bytes/allowance'
 import { rangeOf, viewOf, type ByteSource } from '../bytes/byteSource'
+import { checked } from '../bytes/checksums'
 import { inflated } from '../bytes/inflated'
 import type { Checkpoint } from '../checkpoint'
 import { FileError } from '../fileError'
@@ -20,6 +22,7 @@ export interface ZipEntry {
   size: number
   packedSize: number
   offset: number
+  checksum: number
   /** Null if it is encrypted. */
   method: number | null
 }
@@ -60,6 +63,7 @@ function entryAt(directory: Uint8Array, view: DataView, at: number) {
     size: valueAt(24),
     packedSize: valueAt(20),
     offset: valueAt(42),
+    checksum: uint32(view, at + 16),
     method: uint16(view, at + 8) & 1 ? null : uint16(view, at + 10),
   }
   return { entry, next: fieldsEnd + uint16(view, at + 32) }
@@ -74,22 +78,25 @@ export async function zipEntries(zip: ByteSource, checkpoint: Checkpoint): Promi
   const directory = await rangeOf(zip, at, size).read(0, size)
   const view = viewOf(directory)
   const entries: ZipEntry[] = []
-  for (let offset = 0; entries.length < count; await checkpoint()) {
+  let offset = 0
+  for (; entries.length < count; await checkpoint()) {
     const { entry, next } = entryAt(directory, view, offset)
     entries.push(entry)
     offset = next
   }
+  // A count that is too low would pass over files in silence.
+  if (offset + 4 <= size && uint32(view, offset) === SIGNATURE.entry) throw new FileError('damaged')
   // Entries that share their bytes would let a small zip take any length of time.
   if (entries.reduce((sum, { packedSize }) => sum + packedSize, 0) > zip.size)
     throw new FileError('damaged')
   return entries.sort((a, b) => a.offset - b.offset)
 }
 
-export async function openEntry(zip: ByteSource, entry: ZipEntry, checkpoint: Checkpoint) {
-  const { method, offset, packedSize, size } = entry
+export async function openEntry(zip: ByteSource, entry: ZipEntry, unpacking: Unpacking) {
+  const { method, offset, packedSize, size, checksum } = entry
   if (method !== STORED && method !== DEFLATED) throw new FileError('lockedArchive')
   const header = await viewAt(zip, offset, BYTES.localHeader)
   const start = offset + BYTES.localHeader + uint16(header, 26) + uint16(header, 28)
   const packed = rangeOf(zip, start, packedSize)
-  return method === STORED ? packed : inflated(packed, size, checkpoint)
+  return checked(method === STORED ? packed : inflated(packed, size, unpacking), checksum)
 }

@@ -12,7 +12,15 @@ export interface NamedSource extends ByteSource {
   name: string
 }
 
-const CHUNK_BYTES = 32 * 1024
+export type Chunks = AsyncIterable<Uint8Array>
+
+export const CHUNK_BYTES = 32 * 1024
+
+export function joined(parts: readonly Uint8Array[]) {
+  const bytes = new Uint8Array(parts.reduce((sum, { length }) => sum + length, 0))
+  parts.reduce((at, part) => (bytes.set(part, at), at + part.length), 0)
+  return bytes
+}
 
 export const viewOf = (bytes: Uint8Array) =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength)

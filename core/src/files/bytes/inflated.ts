@@ -1,39 +1,54 @@
-import { Gunzip, Inflate } from 'fflate'
+import { Inflate } from 'fflate'
 import type { Checkpoint } from '../checkpoint'
 import { FileError } from '../fileError'
-import { chunksOf, rangeOf, viewOf, type ByteSource } from './byteSource'
+import type { Unpacking } from './allowance'
+import { chunksOf, type ByteSource } from './byteSource'
 
-const HIGHEST_RATIO = 1032
 /** Small, because even this much may inflate to a megabyte. */
 const PUSH_BYTES = 1024
+/** fflate copies the input that it has made nothing of at every push, so that must stay short. */
+const MOST_IDLE_BYTES = 256 * 1024
 /** Holds the list of files at the end of a zip inside a zip, so that it is inflated only twice. */
 const KEPT_BYTES = 4 * 1024 * 1024
 
-type Method = typeof Inflate | typeof Gunzip
-
-async function* inflate(packed: ByteSource, Method: Method, checkpoint: Checkpoint) {
-  const output: Uint8Array[] = []
-  const inflater = new Method((bytes) => void output.push(bytes))
-  for await (const chunk of chunksOf(packed, () => checkpoint()))
+/** Feeds an inflater. `made` says how many bytes it has made so far. */
+export async function* pushesOf(packed: ByteSource, checkpoint: Checkpoint, made: () => number) {
+  let idleBytes = 0
+  for await (const chunk of chunksOf(packed, checkpoint))
     for (let offset = 0; offset < chunk.length; offset += PUSH_BYTES) {
-      inflater.push(chunk.subarray(offset, offset + PUSH_BYTES))
-      yield* output.splice(0)
-      await checkpoint()
+      const before = made()
+      yield chunk.subarray(offset, offset + PUSH_BYTES)
+      idleBytes = Math.max(0, idleBytes + PUSH_BYTES - 2 * (made() - before))
+      if (idleBytes > MOST_IDLE_BYTES) throw new FileError('damaged')
     }
+}
+
+async function* inflate(packed: ByteSource, { checkpoint, spend }: Unpacking) {
+  const output: Uint8Array[] = []
+  let made = 0
+  const inflater = new Inflate((bytes) => void output.push(bytes))
+  for await (const push of pushesOf(
+    packed,
+    () => checkpoint(),
+    () => made,
+  )) {
+    inflater.push(push)
+    for (const bytes of output.splice(0)) {
+      spend(bytes.length)
+      made += bytes.length
+      yield bytes
+    }
+    await checkpoint()
+  }
 }
 
 /**
  * Compressed bytes, read as if they were not. It inflates only as far as it is read, and never past
  * the `size` that was declared. Going back further than it keeps starts it again.
  */
-export function inflated(
-  packed: ByteSource,
-  size: number,
-  checkpoint: Checkpoint,
-  Method: Method = Inflate,
-): ByteSource {
+export function inflated(packed: ByteSource, size: number, unpacking: Unpacking): ByteSource {
   const begin = () => ({
-    stream: inflate(packed, Method, checkpoint),
+    stream: inflate(packed, unpacking),
     kept: [] as Uint8Array[],
     from: 0,
     to: 0,
@@ -68,13 +83,4 @@ export function inflated(
   }
 
   return { size, read }
-}
-
-export const isGzip = (head: Uint8Array) => head[0] === 0x1f && head[1] === 0x8b
-
-export async function gunzipped(packed: ByteSource, checkpoint: Checkpoint) {
-  // A gzip file ends with its inflated size. One that is cut short ends with anything.
-  const size = viewOf(await rangeOf(packed, packed.size - 4, 4).read(0, 4)).getUint32(0, true)
-  if (size > packed.size * HIGHEST_RATIO) throw new FileError('damaged')
-  return inflated(packed, size, checkpoint, Gunzip)
 }

@@ -1,6 +1,7 @@
-import { readUpTo, viewOf, type ByteSource } from '../bytes/byteSource'
+import { createPartCounter } from '../bytes/allowance'
+import { viewOf, type Chunks } from '../bytes/byteSource'
+import { createCursor, type Cursor } from '../bytes/cursor'
 import { latin1 } from '../bytes/text'
-import type { Checkpoint } from '../checkpoint'
 import { FileError } from '../fileError'
 
 // fit-file-parser decodes a file in one go, which for a long run would freeze the screen for
@@ -11,6 +12,8 @@ const PIECE_BYTES = { first: 128, later: 12 * 1024 }
 const [HEADER_BYTES, CHECKSUM_BYTES] = [12, 2]
 /** Some apps declare a little more than they write, and a device that dies leaves half a message. */
 const RAGGED_END_BYTES = 128
+/** Setting the parser going costs about as much as this many messages. */
+const PIECE_COST = 100
 const FLAG = { compressedTime: 0x80, definition: 0x40, developerFields: 0x20 }
 const TIMESTAMP_FIELD = 253
 /** Defines message 0xFF00, which means nothing, with a timestamp alone, and begins one. */
@@ -40,16 +43,18 @@ function definitionAt(block: Uint8Array, start: number): Definition | undefined 
       if (!list && block[at] === TIMESTAMP_FIELD && block[at + 1] === 4) timestampAt = messageBytes
       messageBytes += block[at + 1] ?? 0
     }
+  // Fields with no bytes would let each byte of a file cost hundreds of steps.
+  if (at <= block.length && at - start - 7 > 3 * messageBytes) throw new FileError('damaged')
   return at > block.length
     ? undefined
     : { bytes: block.slice(start, at), messageBytes, timestampAt }
 }
 
-/** Passes the messages that lie whole in a block, and gives their length. */
-function passMessages(block: Uint8Array, context: Context): number {
+/** Passes the messages that lie whole in a block, and gives their length and number. */
+function passMessages(block: Uint8Array, context: Context) {
   const view = viewOf(block)
-  let at = 0
-  while (at < block.length) {
+  let [at, messages] = [0, 0]
+  for (; at < block.length; messages++) {
     const header = view.getUint8(at)
     const compressed = header & FLAG.compressedTime
     if (!compressed && header & FLAG.definition) {
@@ -68,7 +73,7 @@ function passMessages(block: Uint8Array, context: Context): number {
     else if (timestampAt) context.timestamp = view.getUint32(at + timestampAt, !bytes[2])
     at += length
   }
-  return at
+  return { length: at, messages }
 }
 
 function preambleOf({ definitions, timestamp }: Context): number[] {
@@ -89,26 +94,40 @@ function fileOf(header: Uint8Array, preamble: number[], messages: Uint8Array): A
   return file.buffer
 }
 
+/** Checks what is `left` of a file's declared length, and the checksum after it. */
+async function passEnd(cursor: Cursor, left: number) {
+  const end = await cursor.peek(Math.min(left, RAGGED_END_BYTES) + CHECKSUM_BYTES)
+  // A device fills in the size and the checksum last, if it gets that far.
+  const isClosed = end.length === left + CHECKSUM_BYTES && end.subarray(left).some(Boolean)
+  const isRagged =
+    left === Infinity
+      ? end.length <= RAGGED_END_BYTES || !end.some(Boolean)
+      : left <= RAGGED_END_BYTES
+  cursor.pass(end.length)
+  // Bytes that are followed by their own checksum sum to nothing.
+  if (isClosed ? cursor.checksum : !isRagged) throw new FileError('damaged')
+  cursor.checksum = 0
+}
+
 /** Also goes through the files that some watches chain after the first. */
-export async function* fitPieces(source: ByteSource, checkpoint: Checkpoint) {
-  for (let at = 0; at < source.size; at += CHECKSUM_BYTES) {
-    const header = await readUpTo(source, at, HEADER_BYTES)
-    if (!isFit(header)) return
-    at += Math.max(HEADER_BYTES, header[0] ?? 0)
-    // A device fills in the size last, if it gets that far.
-    const declaredEnd = at + (viewOf(header).getUint32(4, true) || source.size - at)
-    const end = Math.min(declaredEnd, source.size)
+export async function* fitPieces(chunks: Chunks) {
+  const [cursor, countParts] = [createCursor(chunks), createPartCounter()]
+  for (let header; isFit((header = await cursor.peek(HEADER_BYTES)));) {
+    cursor.pass((await cursor.peek(Math.max(HEADER_BYTES, header[0] ?? 0))).length)
+    let left = viewOf(header).getUint32(4, true) || Infinity
     const context: Context = { definitions: new Map(), timestamp: 0 }
-    for (let size = PIECE_BYTES.first; at < end; size = PIECE_BYTES.later) {
-      const block = await source.read(at, Math.min(size, end - at))
+    for (let size = PIECE_BYTES.first; left > 0; size = PIECE_BYTES.later) {
+      const block = await cursor.peek(Math.min(size, left))
       const preamble = preambleOf(context)
-      const length = passMessages(block, context)
+      const { length, messages } = passMessages(block, context)
       if (!length && size === PIECE_BYTES.later) break
+      countParts(PIECE_COST + messages, length)
       yield fileOf(header, preamble, block.subarray(0, length))
-      at += length
-      await checkpoint(at / source.size)
+      cursor.pass(length)
+      left -= length
     }
-    if (declaredEnd - at > RAGGED_END_BYTES) throw new FileError('damaged')
-    at = declaredEnd
+    await passEnd(cursor, left)
   }
+  // A zip's or a gzip's own checksum is checked as its last bytes are read.
+  for (let rest; (rest = (await cursor.peek(PIECE_BYTES.later)).length);) cursor.pass(rest)
 }

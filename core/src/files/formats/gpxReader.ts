@@ -11,6 +11,7 @@ const STRAVA_ON_FOOT = ['4', '9', '10']
 const RUNKEEPER_NAME = /^(\D+) \d+\/\d+\/\d+ /
 /** GPX 1.0 describes the file in its root, and 1.1 in `metadata`. */
 const DESCRIBING = ['gpx', 'metadata', 'trk']
+const DESCRIPTIONS = ['name', 'desc', 'type']
 const EXTENSIONS = ['figures', 'activity']
 
 /** OsmAnd and Locus Map give the sport in an extension, `activity`. */
@@ -28,13 +29,14 @@ export function gpxReader(): XmlReader {
   let about = aboutFile
   let stretches: Sample[][] = []
   let sample: Sample | undefined
-  let [creator, skippedPoints, hasRoute] = ['', 0, false]
+  let [creator, skippedPoints, hasRoute, samples] = ['', 0, false, 0]
 
   function endPoint(point: Sample) {
     if (!(point.t > 0 && hasPosition(point))) skippedPoints++
     if (!stretches.length) stretches.push([])
     stretches[stretches.length - 1]?.push(point)
     sample = undefined
+    samples++
   }
 
   function endTrack() {
@@ -44,6 +46,7 @@ export function gpxReader(): XmlReader {
       stretches,
       skippedPoints,
       sport: sportOf(creator, { activity: aboutFile.activity ?? '', ...about }),
+      title: about.name || aboutFile.name,
       note: about.desc || about.name || aboutFile.desc || aboutFile.name,
       timeZone: figures?.timeZone,
       own: isOwn ? { figures } : undefined,
@@ -56,7 +59,7 @@ export function gpxReader(): XmlReader {
       if (name === 'trkpt') {
         const [lat, lon] = [numberOf(attributes.lat), numberOf(attributes.lon)]
         sample = { t: NaN, lat, lon, accuracyM: ASSUMED_ACCURACY_M }
-      } else if (name === 'trkseg') stretches.push([])
+      } else if (name === 'trkseg' && stretches.at(-1)?.length) stretches.push([])
       else if (name === 'gpx') creator = attributes.creator ?? ''
       else if (name === 'trk') about = {}
       else if (name === 'rte') hasRoute = true
@@ -67,9 +70,13 @@ export function gpxReader(): XmlReader {
         else if (name === 'time' && parent === 'trkpt') sample.t = timeOf(text)
         else if (name === 'hAcc' && numberOf(text) > 0) sample.accuracyM = numberOf(text)
       } else if (name === 'trk') endTrack()
-      else if (DESCRIBING.includes(parent ?? '') || EXTENSIONS.includes(name))
+      else if (
+        (DESCRIPTIONS.includes(name) && DESCRIBING.includes(parent ?? '')) ||
+        EXTENSIONS.includes(name)
+      )
         about[name] = text.trim()
     },
+    held: () => ({ samples, activities: activities.length }),
     end() {
       if (hasRoute && !activities.length) throw new FileError('noTimes')
       return activities

@@ -1,7 +1,7 @@
 import FitParser from 'fit-file-parser'
 import { countLeading } from '../../search'
-import { ASSUMED_ACCURACY_M, type Activity, type Sample } from '../activity'
-import type { ByteSource } from '../bytes/byteSource'
+import { ASSUMED_ACCURACY_M, checkHeld, type Activity, type Sample } from '../activity'
+import type { Chunks } from '../bytes/byteSource'
 import type { Checkpoint } from '../checkpoint'
 import { FileError } from '../fileError'
 import { sportListed } from '../sport'
@@ -17,13 +17,13 @@ function timeOf(timestamp?: string | Date): number {
   return t >= EARLIEST_TIME ? t : NaN
 }
 
-async function readMessages(source: ByteSource, checkpoint: Checkpoint) {
+async function readMessages(chunks: Chunks, checkpoint: Checkpoint) {
   const parser = new FitParser()
   const samples: Sample[] = []
   const timer: TimerEvent[] = []
   const sessions: { from: number; sport: string; timerSeconds?: number }[] = []
   let sport = ''
-  for await (const piece of fitPieces(source, checkpoint)) {
+  for await (const piece of fitPieces(chunks)) {
     const fit = await parser.parseAsync(piece)
     const kind = fit.file_ids?.[0]?.type ?? 'activity'
     if (kind !== 'activity' && samples.length) break
@@ -41,6 +41,8 @@ async function readMessages(source: ByteSource, checkpoint: Checkpoint) {
         timerSeconds: session.total_timer_time,
       })
     sport ||= String(fit.sports?.[0]?.sport ?? '')
+    checkHeld({ samples: samples.length + timer.length, activities: sessions.length })
+    await checkpoint()
   }
   // A watch that died on the way wrote no session.
   if (!sessions.length) sessions.push({ from: 0, sport })
@@ -48,8 +50,8 @@ async function readMessages(source: ByteSource, checkpoint: Checkpoint) {
 }
 
 /** An activity for each session, so that a triathlon's run stands alone. */
-export async function readFit(source: ByteSource, checkpoint: Checkpoint): Promise<Activity[]> {
-  const { samples, pauses, sessions } = await readMessages(source, checkpoint)
+export async function readFit(chunks: Chunks, checkpoint: Checkpoint): Promise<Activity[]> {
+  const { samples, pauses, sessions } = await readMessages(chunks, checkpoint)
   const starts = sessions
     .sort((a, b) => a.from - b.from)
     .map(({ from }, i) => (i ? countLeading(samples, ({ t }) => !(t >= from)) : 0))

@@ -8,13 +8,14 @@ export function tcxReader(): XmlReader {
   const activities: Activity[] = []
   let activity: Activity | undefined
   let sample: Sample | undefined
-  let [lapHasTrack, hasCourse] = [false, false]
+  let [lapHasTrack, hasCourse, samples] = [false, false, 0]
 
   function endPoint(point: Sample, into: Activity) {
     // A point with no position is ordinary here: it carries a heart rate, or marks a button press.
     if (hasPosition(point) && !(point.t > 0)) into.skippedPoints = (into.skippedPoints ?? 0) + 1
     into.stretches[into.stretches.length - 1]?.push(point)
     sample = undefined
+    samples++
   }
 
   return {
@@ -26,7 +27,7 @@ export function tcxReader(): XmlReader {
         activity = { sport: sportListed(attributes.Sport ?? ''), stretches: [[]] }
       else if (name === 'Track') {
         // Each lap has a track of its own. A further one in the same lap follows a pause.
-        if (lapHasTrack) activity?.stretches.push([])
+        if (lapHasTrack && activity?.stretches.at(-1)?.length) activity.stretches.push([])
         lapHasTrack = true
       }
     },
@@ -45,6 +46,7 @@ export function tcxReader(): XmlReader {
         activity = undefined
       }
     },
+    held: () => ({ samples, activities: activities.length }),
     end() {
       if (hasCourse && !activities.length) throw new FileError('noTimes')
       return activities

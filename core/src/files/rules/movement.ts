@@ -5,6 +5,7 @@ import type { Stretch } from './outings'
 
 /** 19 km/h, or 3:09 a kilometre. Few runners keep that up, and most cyclists do. */
 export const RIDING_MPS = 5.3
+const UNNAMED_MPS = 4.17
 /** For a file that says that it was on foot. It is quicker than anyone has run 5 km. */
 const BEYOND_RUNNING_MPS = 6.7
 export const STANDING_MPS = 0.5
@@ -36,7 +37,7 @@ export async function usualStepMsOf(stretches: Sample[][], checkpoint: Checkpoin
 export async function isRide(outing: Stretch[], checkpoint: Checkpoint) {
   let [ridingWindows, movingWindows] = [0, 0]
   for (const { samples, activity } of outing) {
-    const limitMps = activity.sport === 'onFoot' ? BEYOND_RUNNING_MPS : RIDING_MPS
+    const limitMps = activity.sport === 'onFoot' ? BEYOND_RUNNING_MPS : UNNAMED_MPS
     let windowStart: Sample | undefined
     await forEachInTurns(samples, checkpoint, (sample) => {
       if (sample.t - (windowStart?.t ?? 0) < SPEED_WINDOW_MS || !hasPosition(sample)) return

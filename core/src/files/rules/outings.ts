@@ -8,6 +8,16 @@ export interface Stretch {
   activity: Activity
 }
 
+export interface Period {
+  from: number
+  to: number
+}
+
+export const periodOf = (outing: Stretch[]): Period => ({
+  from: outing[0]?.samples[0]?.t ?? 0,
+  to: outing.at(-1)?.samples.at(-1)?.t ?? 0,
+})
+
 const startOf = ({ samples }: Stretch) => samples[0]?.t ?? 0
 
 /** Groups a file's stretches by time, whichever tracks they were in. A time is counted once. */

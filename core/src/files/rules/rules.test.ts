@@ -3,7 +3,7 @@ import { checkTrack } from '../../checkTrack'
 import { planeAround } from '../../route/plane'
 import { importAll, importOne, later } from '../../testing/importing'
 import { loopPoints, MONDAY_MORNING } from '../../testing/routes'
-import { fitFile, gpxFile, gpxOf, gpxTrack, tcxFile } from '../../testing/trackFiles'
+import { fitFile, gpxFile, gpxOf, gpxTrack, kmlFile, tcxFile } from '../../testing/trackFiles'
 import { activeMsAt } from '../../timeline'
 import { trackDistanceM } from '../../track'
 import { isSameOuting } from '../sameOuting'
@@ -15,7 +15,7 @@ const fromHalfway = (change) => [...points.slice(0, 100), ...change(points.slice
 const marked = (line) => line.map((point) => ({ ...point, segment: 1 }))
 const unplaced = (point) => ({ ...point, lat: NaN, lon: NaN })
 
-const FORMATS = { GPX: gpxFile, TCX: tcxFile, FIT: (points) => fitFile([{ points }]) }
+const FORMATS = { GPX: gpxFile, KML: kmlFile, TCX: tcxFile, FIT: (points) => fitFile([{ points }]) }
 
 describe.each(Object.entries(FORMATS))('in %s', (_, write) => {
   test.each([
@@ -70,6 +70,14 @@ describe.each(Object.entries(FORMATS))('in %s', (_, write) => {
       1000,
     ],
     ['one time from the future mutes nothing', points.with(50, later(points, 9000)[50]), 400, 1000],
+    ...[2, 3, 7].map((every) => [
+      `an old position that comes back at every ${every} points is dropped`,
+      points.map((point, i) =>
+        i % every === 1 ? { ...moved(points[0], 80_000), t: point.t } : point,
+      ),
+      400,
+      1000,
+    ]),
     ['each point twice counts once', points.flatMap((point) => [point, point]), 400, 1000],
     [
       'the clock runs while there is no position',
@@ -102,10 +110,15 @@ describe.each(Object.entries(FORMATS))('in %s', (_, write) => {
   test.each([
     ['sameTime', points.map((point) => ({ ...point, t: MONDAY_MORNING }))],
     ['tooShort', points.slice(0, 20)],
-    ['noTrack', points.map(unplaced)],
     ['inFuture', later(points, 32 * 86_400)],
   ])('a refusal names its cause: %s', async (reason, given) => {
     expect(await importOne(write(given))).toMatchObject({ added: 0, reasons: [reason] })
+  })
+
+  test('an activity with no positions is named by its day', async () => {
+    expect((await importOne(write(points.map(unplaced)))).leftOut).toMatchObject([
+      { reason: 'noRoute', title: 'file', date: MONDAY_MORNING },
+    ])
   })
 
   test('whatever the points, a run keeps the rules that the server checks', () => {
@@ -143,6 +156,13 @@ test.each([
   expect((await importOne(gpxFile(given))).runs).toMatchObject([{ activeSeconds }])
 })
 
+test('a segment for each point marks no pause', async () => {
+  const { runs } = await importOne(gpxFile(points.map((point, segment) => ({ ...point, segment }))))
+  expect(runs).toMatchObject([
+    { activeSeconds: 400, distanceM: expect.closeTo(1000, 0), pauses: [] },
+  ])
+})
+
 test('tracks within an hour are one run, in whatever order the file has them', async () => {
   const tracks = [86_400, 600, 0].map((seconds) => gpxTrack(later(points, seconds)))
   const { runs } = await importOne(gpxOf(tracks.join('')))
@@ -162,7 +182,11 @@ test('a slow walk with a point every two minutes has no pauses', async () => {
 })
 
 test.each([
-  [4.5, undefined, 1],
+  [4, undefined, 1],
+  [4.5, undefined, 0],
+  [4.5, 'running', 1],
+  [2.5, 'jazda na rowerze', 0],
+  [4.7, 'kerékpározás', 0],
   [6, undefined, 0],
   [6, 'running', 1],
   [7.5, 'running', 0],
@@ -185,12 +209,20 @@ test.each([
   ['a watch that was started a minute later', [1, 61, 9800], true],
   ['a phone left running at home', [0, 150, 10_200], true],
   ['the run with its end trimmed', [0, 50, 8300], true],
+  ['the run with a third trimmed off', [0, 40, 6600], true],
+  ['the little that a trim left of it', [20, 25, 800, { route: { phone: 1 } }], true],
+  ['a trimmed run just before it', [-30, 1, 800, { route: { phone: 1 } }], false],
   ['a false start', [0, 2, 200], false],
   ['a run that overlaps half of it', [30, 90, 10_000], false],
   ['the same route the next day', [1440, 1500, 10_000], false],
 ])('whether %s is the same outing', (_, other, same) => {
   const at = (minutes) => new Date(MONDAY_MORNING + minutes * 60_000).toISOString()
-  const outing = ([from, to, distanceM]) => ({ startedAt: at(from), endedAt: at(to), distanceM })
+  const outing = ([from, to, distanceM, editCounts]) => ({
+    startedAt: at(from),
+    endedAt: at(to),
+    distanceM,
+    editCounts,
+  })
   const [a, b] = [outing([0, 60, 10_000]), outing(other)]
   expect([isSameOuting(a, b), isSameOuting(b, a)]).toEqual([same, same])
 })

@@ -2,6 +2,7 @@ import { countLeading } from '../../search'
 import { isAccurate, roundPoint } from '../../track'
 import { hasPosition, sampleAt, type Activity, type Sample } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
+import { withoutCachedPositions } from './cachedPositions'
 
 /** A step back in time of more than this, if it lasts, is another part of the track. */
 const OUT_OF_PLACE_MS = 5 * 60_000
@@ -58,11 +59,18 @@ function cutAtPauses(samples: Sample[], { pauses = [] }: Activity): Sample[][] {
   })
 }
 
+/** Some loggers open a segment for every point, which marks no pause. */
+function markedStretches({ stretches, own }: Activity) {
+  const single = stretches.filter(({ length }) => length === 1).length
+  return !own && single > Math.max(2, stretches.length / 2) ? [stretches.flat()] : stretches
+}
+
 /** The stretches between the pauses that an activity marks, each with its times in order. */
 export async function orderedStretches(activity: Activity, checkpoint: Checkpoint) {
   const stretches: Sample[][] = []
-  for (const samples of activity.stretches)
+  for (const samples of markedStretches(activity))
     for (const part of await inStep(samples, checkpoint))
-      for (const stretch of cutAtPauses(part, activity)) if (stretch.length) stretches.push(stretch)
+      for (const stretch of cutAtPauses(await withoutCachedPositions(part, checkpoint), activity))
+        if (stretch.length) stretches.push(stretch)
   return stretches
 }

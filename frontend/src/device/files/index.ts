@@ -1,2 +1,2 @@
-export { withPickedFiles } from './pick'
+export { pickFiles } from './pick'
 export { removeSharedFiles, shareFile, sharePicture } from './share'

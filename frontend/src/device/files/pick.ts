@@ -1,19 +1,20 @@
-import type { NamedSource } from '@relaxed/core/files/bytes/byteSource'
 import { FileError } from '@relaxed/core/files/fileError'
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker'
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system'
 import { copyAsync } from 'expo-file-system/legacy'
 import { Platform } from 'react-native'
+import type { PickedFiles } from './fileTypes'
 
 /** Where the picker puts its copies. */
 const copiesFolder = () => new Directory(Paths.cache, 'DocumentPicker')
 
-let reading = false
+/** The choices whose copies are still needed. */
+const inUse = new Set<unknown>()
 
 /** An import that was killed leaves its copies behind. */
 export function removePickedFiles() {
   const folder = copiesFolder()
-  if (!reading && folder.exists) folder.delete()
+  if (!inUse.size && folder.exists) folder.delete()
 }
 
 // Android's picker would copy on the main thread, which a large archive freezes. Nor can its
@@ -29,10 +30,8 @@ async function copyOf(uri: string, name = 'picked'): Promise<File> {
   return copy
 }
 
-/** Lets the user pick files and hands them to `read`, to be read one by one. Null if they cancel. */
-export async function withPickedFiles<T>(
-  read: (files: NamedSource[]) => Promise<T>,
-): Promise<T | null> {
+/** Lets the user pick files, which are to be read one by one. Null if they cancel. */
+export async function pickFiles(): Promise<PickedFiles | null> {
   let open: { uri: string; handle: FileHandle } | undefined
   function close() {
     open?.handle.close()
@@ -62,16 +61,22 @@ export async function withPickedFiles<T>(
     }
   }
 
+  function release() {
+    inUse.delete(release)
+    close()
+    removePickedFiles()
+  }
+
   removePickedFiles()
-  reading = true
+  inUse.add(release)
+  let files
   try {
     // Phones disagree on these formats' media types, so every file is offered.
     const options = { multiple: true, copyToCacheDirectory: copiesItself() }
     const { assets } = await getDocumentAsync(options)
-    return assets && (await read(await Promise.all(assets.map(sourceOf))))
+    files = assets && (await Promise.all(assets.map(sourceOf)))
+    return files && { files, release }
   } finally {
-    reading = false
-    close()
-    removePickedFiles()
+    if (!files) release()
   }
 }

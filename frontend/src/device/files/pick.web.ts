@@ -1,9 +1,9 @@
-import { blobSource, type NamedSource } from '@relaxed/core/files/bytes/byteSource'
+import { blobSource } from '@relaxed/core/files/bytes/byteSource'
 import { getDocumentAsync } from 'expo-document-picker'
+import type { PickedFiles } from './fileTypes'
 
-export async function withPickedFiles<T>(
-  read: (files: NamedSource[]) => Promise<T>,
-): Promise<T | null> {
+export async function pickFiles(): Promise<PickedFiles | null> {
   const { assets } = await getDocumentAsync({ multiple: true, base64: false })
-  return assets && read(assets.flatMap(({ name, file }) => (file ? blobSource(name, file) : [])))
+  const files = assets?.flatMap(({ name, file }) => (file ? blobSource(name, file) : []))
+  return files ? { files, release() {} } : null
 }

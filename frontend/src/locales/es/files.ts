@@ -14,7 +14,10 @@ export const files = {
       title: 'Todo lo de otra app',
       body: 'Pide a Strava, Garmin, Runkeeper, Apple Salud o Google Takeout una copia de tus datos y elige su zip tal cual. El zip de esta app también sirve.',
     },
-    single: { title: 'Unas pocas salidas', body: 'Archivos GPX, TCX o FIT, tantos como quieras.' },
+    single: {
+      title: 'Unas pocas salidas',
+      body: 'Archivos GPX, TCX, FIT, KML o KMZ, tantos como quieras.',
+    },
   },
   working: {
     title: 'Tus salidas están en camino',
@@ -31,13 +34,10 @@ export const files = {
     badges_other: 'Con esto tienes estas insignias: {{titles}}.',
     alreadyHere_one: '{{count}} ya estaba aquí',
     alreadyHere_other: '{{count}} ya estaban aquí',
-    notOnFoot_one: '{{count}} no era a pie',
-    notOnFoot_other: '{{count}} no eran a pie',
     skippedPoints_one: '{{count}} punto no tenía hora o posición',
     skippedPoints_other: '{{count}} puntos no tenían hora o posición',
     why: {
       alreadyHere: 'Cada salida se guarda una sola vez.',
-      notOnFoot: 'La bici y otros deportes se omiten.',
       skippedPoints: 'El resto de cada ruta se ha añadido.',
     },
     notAdded_one: '{{count}} no se ha podido añadir',
@@ -45,8 +45,28 @@ export const files = {
     more_one: 'y {{count}} más',
     more_other: 'y {{count}} más',
   },
+  leftOut: {
+    title: 'Omitidas',
+    inPart: 'Añadidas en parte',
+    reason: {
+      otherSport: 'Marcada como otro deporte.',
+      ride: 'Por su velocidad, parece un trayecto sobre ruedas.',
+      noRoute: 'No tiene ruta, como en una cinta de correr.',
+    },
+    part: {
+      ride: 'Sin contar: {{time}} de lo que parecía un trayecto sobre ruedas.',
+      rest: 'Sin contar: {{time}} de descanso.',
+    },
+    add: 'Añadir igualmente',
+    addWhole: 'Traerla entera',
+    added: 'Añadida, como privada.',
+    addedWhole: 'Ya está aquí entera.',
+    alreadyHere: 'Ya estaba aquí.',
+    showMore: 'Ver más',
+  },
   problem: {
-    unknownFormat: 'No es un archivo GPX, TCX, FIT o zip. Los GPX y TCX tienen que estar en UTF-8.',
+    unknownFormat:
+      'No es un archivo GPX, TCX, FIT, KML o zip. Los GPX, TCX y KML tienen que estar en UTF-8.',
     empty: 'El archivo está vacío. Vuelve a exportarlo o descargarlo.',
     damaged: 'Dañado o incompleto. Vuelve a exportarlo.',
     cannotOpen: 'No se ha podido abrir. Comprueba que está descargado y que queda espacio.',
@@ -58,11 +78,13 @@ export const files = {
     inFuture: 'Tiene fecha de dentro de más de un día.',
     tooManyPoints: 'Pasa del límite de 100 000 puntos por salida.',
     tooBig: 'Pasa del límite de 25 MB por archivo de recorrido.',
+    overloaded:
+      'Pasa del límite de lo que cabe en un archivo de este tamaño, así que no es un recorrido.',
     archiveTooBig: 'Pasa del límite de 2 GB por zip.',
     tooManyFiles: 'Pasa del límite de 20 000 archivos por zip.',
     nestedTooDeep: 'Un zip dentro de demasiados zips. Descomprímelo antes.',
     lockedArchive: 'Comprimido con contraseña o con un método poco común. Descomprímelo antes.',
-    emptyArchive: 'Este zip no tiene salidas en GPX, TCX o FIT.',
+    emptyArchive: 'Este zip no tiene salidas en GPX, TCX, FIT o KML.',
   },
   download: {
     action: 'Descargar mis datos',

@@ -1,6 +1,8 @@
 import { importOne, later, sourceOf, zipOf } from '@relaxed/core/testing/importing'
 import { loopPoints, MONDAY_MORNING, recordingOf } from '@relaxed/core/testing/routes'
 import { fitFile, gpxFile } from '@relaxed/core/testing/trackFiles'
+import { trimRun } from '@relaxed/core/route/trim'
+import { readFileSync } from 'node:fs'
 import { strFromU8, unzipSync } from 'fflate'
 import { startApi } from '../../../../backend/src/testing/harness'
 import { syncingPhone } from '../../../testing/syncingPhone'
@@ -102,6 +104,70 @@ test('a cancelled import keeps what it had read', async () => {
   })
   expect(report).toMatchObject({ stopped: true, isFull: false, added: runsOn(phone).length })
   expect(report.added).toBeGreaterThan(0)
+})
+
+function trimTo(phone, { id }, share) {
+  const run = { ...phone.readRun(id), points: phone.readPoints(id) }
+  const [from, to] = [run.startedAt, run.endedAt].map(Date.parse)
+  phone.replaceWithTrimmed(trimRun(run, { from: to - share * (to - from), to }))
+}
+
+test.each([2 / 3, 1 / 5])(
+  'a run that was trimmed to %d of it is not imported again',
+  async (share) => {
+    const phone = syncingPhone()
+    await importInto(phone, gpxFile(points))
+    trimTo(phone, runsOn(phone)[0], share)
+    expect(runsOn(phone)[0].distanceM).toBeLessThan(1001 * share)
+    expect(await importInto(phone, gpxFile(points))).toMatchObject({ added: 0, alreadyHere: 1 })
+  },
+)
+
+test('a ride can be added anyway, once', async () => {
+  const phone = syncingPhone()
+  const zip = zipOf({ 'rides.zip': zipOf({ 'a.gpx': gpxFile(points, { type: 'cycling' }) }) })
+  const [ride] = (await importInto(phone, zip)).leftOut
+  expect([await phone.addWhole(ride), await phone.addWhole(ride)]).toEqual(['added', 'alreadyHere'])
+  expect(runsOn(phone)).toMatchObject([{ activeSeconds: 400, visibility: 'private' }])
+})
+
+describe('Download my data', () => {
+  const BADGES = [
+    { badgeCode: 'firstRun', earnedAt: '2025-01-06T08:00:00.000Z' },
+    { badgeCode: 'fourWeeks', earnedAt: '2025-01-27T08:00:00.000Z' },
+  ]
+
+  test.each([1, 2])('of format %d opens whole', async (format) => {
+    const phone = syncingPhone()
+    const zip = readFileSync(
+      `${__dirname}/../../../../core/src/files/fixtures/download-${format}.zip`,
+    )
+    expect(await importInto(phone, zip)).toMatchObject({ added: 2, problems: [], leftOut: [] })
+    const figures = { activeSeconds: 200, calories: 31, steps: 640, timeZone: 'Europe/Berlin' }
+    expect(runsOn(phone)).toMatchObject([figures, { ...figures, note: '=wet & windy' }])
+    expect(phone.storedBadges.read()).toEqual(BADGES)
+    if (format > 1)
+      expect(phone.accountZones()).toEqual([{ lat: 52.5148, lon: 13.3504, radiusM: 300 }])
+  })
+
+  test('brings back the badges, and the zone of a door that a trim cut off', async () => {
+    const old = syncingPhone()
+    await importInto(old, gpxFile(loopPoints({ metres: 6000 }).slice(0, 900)))
+    trimTo(old, runsOn(old)[0], 1 / 2)
+    old.storedBadges.write(BADGES)
+    await old.downloadData({ phoneOnly: true }, WATCHER)
+    const [zones, run] = [old.accountZones(), unzipSync(mockShared)['runs/run-2025-06-02.gpx']]
+    expect(zones).toHaveLength(3)
+
+    const empty = syncingPhone()
+    await importInto(empty, mockShared)
+    expect([empty.accountZones(), empty.storedBadges.read()]).toEqual([zones, BADGES])
+
+    const hasTheRun = syncingPhone()
+    await importInto(hasTheRun, run)
+    expect(await importInto(hasTheRun, mockShared)).toMatchObject({ alreadyHere: 1 })
+    expect(runsOn(hasTheRun)[0].zones).toEqual(expect.arrayContaining(zones))
+  })
 })
 
 describe('with an account', () => {

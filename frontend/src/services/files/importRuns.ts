@@ -1,31 +1,20 @@
+import { missingBadges } from '@relaxed/core/badges'
 import type { NamedSource } from '@relaxed/core/files/bytes/byteSource'
 import { importFiles } from '@relaxed/core/files/importFiles'
 import type { ImportReport } from '@relaxed/core/files/importReport'
-import type { Outing } from '@relaxed/core/files/sameOuting'
-import { countLeading } from '@relaxed/core/search'
+import { distinctZones } from '@relaxed/core/route/hiddenZones'
+import { storedBadges } from '../../storage/badges'
 import { currentOwner } from '../../storage/owner'
-import { readRun, storedRunIndex } from '../../storage/runs'
-import { addRuns, type PreparedRun } from '../runLibrary'
+import { readRun } from '../../storage/runs'
+import { addRuns, editRun, type PreparedRun } from '../runLibrary'
 import { checkpointFor, type Watcher } from './checkpoints'
 import { prepareImported } from './prepareImported'
+import { savedAround } from './savedAround'
 
 export type ImportResult = ImportReport & { isFull: boolean }
 
-/** The same outing, as another device saw it, began within this long. */
-const SAME_OUTING_WITHIN_MS = 24 * 3600_000
 /** Runs are stored in batches, because every change redraws the lists and recounts the badges. */
 const BATCH = { runs: 50, ms: 1000 }
-
-function savedAround({ startedAt, endedAt }: Outing): Outing[] {
-  const newestFirst = storedRunIndex.read()
-  const countAfter = (t: number) => countLeading(newestFirst, (entry) => entry.startedAt > t)
-  return newestFirst
-    .slice(
-      countAfter(Date.parse(endedAt)),
-      countAfter(Date.parse(startedAt) - SAME_OUTING_WITHIN_MS),
-    )
-    .flatMap(({ id }) => readRun(id) ?? [])
-}
 
 /** Adds the runs in some files as Private. Those that were stored stay, whatever happens next. */
 export async function importRuns(files: NamedSource[], watcher: Watcher): Promise<ImportResult> {
@@ -33,14 +22,18 @@ export async function importRuns(files: NamedSource[], watcher: Watcher): Promis
   const waiting: PreparedRun[] = []
   let [added, storedAt, isFull] = [0, performance.now(), false]
 
-  function storeWaiting() {
-    const batch = waiting.splice(0)
-    if (!batch.length || currentOwner() !== owner) return
+  function store(write: () => void) {
     try {
-      addRuns(batch)
+      if (currentOwner() === owner) write()
     } catch {
       isFull = true
     }
+  }
+
+  function storeWaiting() {
+    const batch = waiting.splice(0)
+    if (!batch.length) return
+    store(() => addRuns(batch))
     added += batch.filter(({ run }) => readRun(run.id)).length
     storedAt = performance.now()
   }
@@ -60,6 +53,14 @@ export async function importRuns(files: NamedSource[], watcher: Watcher): Promis
       waiting.push(await prepareImported(run, checkpoint))
       if (waiting.length >= BATCH.runs) storeWaiting()
     },
+    addZones({ id }, restored) {
+      storeWaiting()
+      const had = readRun(id)?.zones ?? []
+      const zones = distinctZones([...had, ...restored])
+      if (zones.length > had.length) store(() => editRun(id, { zones }))
+    },
+    addBadges: (earned) =>
+      store(() => storedBadges.update((held) => [...held, ...missingBadges(held, earned)])),
   })
   storeWaiting()
   return { ...report, added, isFull }

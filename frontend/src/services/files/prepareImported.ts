@@ -47,10 +47,13 @@ async function packedInTurns(points: TrackPoint[], checkpoint: Checkpoint) {
 }
 
 export async function prepareImported(
-  { note, calories, timeZone = deviceTimeZone(), ...run }: ImportedRun,
+  { note, calories, zones, timeZone = deviceTimeZone(), ...run }: ImportedRun,
   checkpoint: Checkpoint,
 ): Promise<PreparedRun> {
   const packed = await packedInTurns(run.points, checkpoint)
   const points = await sampled(run.points, checkpoint)
-  return { ...prepareRun({ ...run, id: newId(), timeZone, points }, { note, calories }), packed }
+  return {
+    ...prepareRun({ ...run, id: newId(), timeZone, points }, { note, calories, zones }),
+    packed,
+  }
 }

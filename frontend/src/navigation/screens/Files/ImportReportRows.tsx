@@ -1,4 +1,3 @@
-import type { BadgeCode } from '@relaxed/core/badges'
 import { countProblems } from '@relaxed/core/files/importReport'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '../../../components/AppText'
@@ -8,20 +7,16 @@ import { Notice } from '../../../components/Notice'
 import { Row } from '../../../components/Row'
 import { Section } from '../../../components/Section'
 import { useProfile } from '../../../stores/profile'
-import type { ImportResult } from '../../../services/files/importRuns'
+import type { Imported } from '../../../stores/files'
+import { LeftOutRows } from './LeftOutRows'
 
-const LEFT_OUT = ['alreadyHere', 'notOnFoot', 'skippedPoints'] as const
+const COUNTED = ['alreadyHere', 'skippedPoints'] as const
 
-interface Props {
-  report: ImportResult
-  badges: BadgeCode[]
-}
-
-export function ImportReportRows({ report, badges }: Props) {
+export function ImportReportRows({ report, badges, adding }: Imported) {
   const { t } = useTranslation()
   const { units } = useProfile()
   const { added, stopped, isFull, problems } = report
-  const leftOut = LEFT_OUT.filter((outcome) => report[outcome])
+  const counted = COUNTED.filter((outcome) => report[outcome])
   return (
     <>
       <AppText variant="subtitle" heading={2} aria-live="polite">
@@ -42,9 +37,9 @@ export function ImportReportRows({ report, badges }: Props) {
           })}
         />
       )}
-      {leftOut.length > 0 && (
+      {counted.length > 0 && (
         <Card flush>
-          {leftOut.map((outcome) => (
+          {counted.map((outcome) => (
             <Row
               key={outcome}
               title={t(`files.report.${outcome}`, { count: report[outcome] })}
@@ -69,6 +64,17 @@ export function ImportReportRows({ report, badges }: Props) {
           </Card>
         </Section>
       )}
+      <LeftOutRows
+        title={t('files.leftOut.inPart')}
+        activities={report.leftOut.filter(({ added }) => added)}
+        adding={adding}
+      />
+      <LeftOutRows
+        title={t('files.leftOut.title')}
+        activities={report.leftOut.filter(({ added }) => !added)}
+        unnamed={report.moreLeftOut}
+        adding={adding}
+      />
     </>
   )
 }

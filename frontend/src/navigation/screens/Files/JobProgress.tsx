@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
 import { ProgressBar } from '../../../components/ProgressBar'
-import type { Progress } from '../../../stores/files'
+import type { Progress } from '../../../stores/job'
 
 interface Props {
   label: string
