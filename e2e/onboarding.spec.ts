@@ -69,6 +69,20 @@ for (const [point, outing, chosen, cues, card] of [
     await expect(phone.text(/pace|calories/i)).toHaveCount(0)
   })
 
+for (const [language, { app }] of Object.entries(TEXTS))
+  test(`the cues that come already chosen are in view on a small phone: ${language}`, async ({
+    newPhone,
+  }) => {
+    const phone = await newPhone({ locale: language, viewport: { width: 320, height: 568 } })
+    await phone.page.goto('/')
+    await phone.tap(/without an account|sin cuenta/)
+    await phone.tap(app.common.continue)
+    for (const name of [app.onboarding.firstOuting.withCues, '20'])
+      await expect(phone.page.getByRole('radio', { name, checked: true })).toBeInViewport({
+        ratio: 1,
+      })
+  })
+
 test('cues and quiet figures follow the account to a new phone', async ({ phone, newPhone }) => {
   const email = newEmail()
   await phone.page.goto('/')

@@ -26,6 +26,9 @@ export async function visitLiveRun({ phone, words, at, arrive, back }: Visit) {
   await tap(live.showQuiet)
   await arrive('live-quiet', cues.muted)
   await tap(live.showAll)
+  await tap(live.pause)
+  await arrive('live-paused', cues.turnHint.paused)
+  await tap(live.resume)
   await tap(live.holdToFinish)
   await phone.confirm(live.finish)
 }

@@ -17,7 +17,8 @@ export const permissions = {
   },
   notifications: {
     title: 'Notifications',
-    reason: 'Shows that a run is going, and brings one kind thought a day.',
+    reason:
+      'Puts Pause on your lock screen, says if GPS drops out, and brings one kind thought a day.',
     skipped: 'Without them, the thought is still on Home.',
   },
   state: {

@@ -27,10 +27,10 @@ export const server = {
       'On your phone': [
         'Location is used only during a run that you start, also while the screen is locked, and stops when the run ends. Motion data counts your steps. The camera only reads invitation codes.',
         'Without an account, your runs and profile are not sent to our server. On an iPhone they may be part of your own iCloud backup.',
-        'Your answers about where you are starting from, and your settings for cues, are never sent to our server.',
+        'Your answer about where you are starting from is never sent to our server.',
       ],
       'What the server keeps if you sign in': [
-        'Your e-mail address, to send you sign-in codes. Your display name, units, weight if you give it, and daily message time.',
+        'Your e-mail address, to send you sign-in codes. Your display name, units, weight if you give it, daily message time, and your choice of cues and figures.',
         'Every run that you save or import, private ones included: its whole route, times, time zone, distance, steps, calories and note. Also the zones hidden round its ends, your badges, your groups with their challenges, and any members whom you hide.',
         'This is used to back up your runs, bring them to your other phones and run your groups. It is encrypted on its way. Whoever operates the server can read what is stored there.',
         'The server’s log has the kind, time and outcome of each request, without your address, name or location. Your IP address is used briefly, in memory, to limit repeated requests.',

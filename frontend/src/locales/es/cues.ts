@@ -79,7 +79,7 @@ export const cues = {
     closing: 'Termina cuando quieras',
     afterwards: 'Sin más avisos en esta salida',
     turnHome: 'Vuelve a casa cuando quieras',
-    paused: 'Los avisos esperan a que reanudes',
+    paused: 'Avisos en pausa',
   },
   settings: 'Ajustes de los avisos',
   mute: 'Silenciar los avisos',

@@ -17,7 +17,8 @@ export const permissions = {
   },
   notifications: {
     title: 'Notificaciones',
-    reason: 'Indican que hay una salida en curso y traen una idea amable al día.',
+    reason:
+      'Dejan pausar con la pantalla bloqueada, avisan si falla el GPS y traen una idea amable al día.',
     skipped: 'Sin ellas, la idea sigue en Inicio.',
   },
   state: {

@@ -28,10 +28,10 @@ export const server: typeof english = {
       'En tu teléfono': [
         'La ubicación solo se usa durante una salida que empieces tú, también con la pantalla bloqueada, y se detiene al terminar. Los datos de movimiento cuentan tus pasos. La cámara solo lee códigos de invitación.',
         'Sin cuenta, tus salidas y tu perfil no se envían a nuestro servidor. En un iPhone pueden formar parte de tu propia copia de iCloud.',
-        'Tus respuestas sobre tu punto de partida y tus ajustes de avisos nunca se envían a nuestro servidor.',
+        'Tu respuesta sobre tu punto de partida nunca se envía a nuestro servidor.',
       ],
       'Qué guarda el servidor si inicias sesión': [
-        'Tu correo electrónico, para enviarte códigos de acceso. Tu nombre visible, las unidades, tu peso si lo indicas y la hora del mensaje diario.',
+        'Tu correo electrónico, para enviarte códigos de acceso. Tu nombre visible, las unidades, tu peso si lo indicas, la hora del mensaje diario y los avisos y datos que elijas.',
         'Cada salida que guardes o importes, incluidas las privadas: su ruta completa, horas, zona horaria, distancia, pasos, calorías y nota. También las zonas ocultas en torno a sus extremos, tus insignias, tus grupos con sus retos y los miembros que ocultes.',
         'Se usa para hacer copia de tus salidas, llevarlas a tus otros teléfonos y mantener tus grupos. Viaja cifrado. Quien gestiona el servidor puede leer lo que se guarda en él.',
         'El registro del servidor anota el tipo, la hora y el resultado de cada petición, sin tu correo, nombre ni ubicación. Tu dirección IP se usa un momento, en memoria, para limitar las peticiones repetidas.',

@@ -1,32 +1,39 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
 import { Card } from '../../../components/Card'
 import { FirstOuting } from '../../../components/Illustrations/FirstOuting'
 import { useOnboarding } from '../../../stores/profile'
+import { useLargeText } from '../../../theme'
 import { CuesChoice } from './CuesChoice'
 import { saveProgress } from './saveProgress'
 import { StepFrame } from './StepFrame'
+
+/** Below this, the picture and its steps would push the choices out of view. */
+const ROOMY_HEIGHT = 800
 
 /** What a first outing can be like, shown before anything is asked of the runner. */
 export function FirstOutingStep() {
   const { t } = useTranslation()
   const startingPoint = useOnboarding().startingPoint ?? 'new'
   const steps = t(`onboarding.firstOuting.${startingPoint}.steps`, { returnObjects: true })
+  // Cues come already chosen, so Continue must not be reached without seeing them.
+  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT
+  const largeText = useLargeText()
+  const choices = <CuesChoice startingPoint={startingPoint} />
+  const next = (
+    <ActionButton label={t('common.continue')} onPress={() => saveProgress({ step: 'about' })} />
+  )
   return (
     <StepFrame
       step={2}
       title={t(`onboarding.firstOuting.${startingPoint}.title`)}
       body={t(`onboarding.firstOuting.${startingPoint}.body`)}
       onBack={() => saveProgress({ step: 'startingPoint' })}
-      footer={
-        <ActionButton
-          label={t('common.continue')}
-          onPress={() => saveProgress({ step: 'about' })}
-        />
-      }
+      footer={!largeText && next}
     >
+      {!isRoomy && choices}
       <Card flush>
         <FirstOuting startingPoint={startingPoint} />
         <View role="list" style={styles.steps}>
@@ -40,7 +47,8 @@ export function FirstOutingStep() {
           ))}
         </View>
       </Card>
-      <CuesChoice startingPoint={startingPoint} />
+      {isRoomy && choices}
+      {largeText && next}
     </StepFrame>
   )
 }
