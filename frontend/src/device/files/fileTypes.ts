@@ -2,6 +2,7 @@ import type { NamedSource } from '@relaxed/core/files/bytes/byteSource'
 
 export const FILE_TYPES = {
   gpx: { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' },
+  json: { mimeType: 'application/json', UTI: 'public.json' },
   png: { mimeType: 'image/png', UTI: 'public.png' },
   zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
 }

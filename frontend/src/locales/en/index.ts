@@ -1,6 +1,7 @@
 import { badges } from './badges'
 import { common } from './common'
 import { cues } from './cues'
+import { details } from './details'
 import { files } from './files'
 import { groups } from './groups'
 import { home } from './home'
@@ -21,6 +22,7 @@ export const en = {
   badges,
   common,
   cues,
+  details,
   files,
   groups,
   home,

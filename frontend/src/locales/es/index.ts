@@ -2,6 +2,7 @@ import type { en } from '../en'
 import { badges } from './badges'
 import { common } from './common'
 import { cues } from './cues'
+import { details } from './details'
 import { files } from './files'
 import { groups } from './groups'
 import { home } from './home'
@@ -22,6 +23,7 @@ export const es: typeof en = {
   badges,
   common,
   cues,
+  details,
   files,
   groups,
   home,
