@@ -72,6 +72,8 @@ const dropWithdrawnRuns = () =>
 
 /** Keeps the groups in step with each sync and with the user's own runs. Gives the way to stop. */
 export function connectGroups() {
+  // A run can also be withdrawn while there are no screens.
+  dropWithdrawnRuns()
   const stops = [connectInvitations(), onSynced(refreshGroups), onRunsChange(dropWithdrawnRuns)]
   return () => stops.forEach((stop) => stop())
 }

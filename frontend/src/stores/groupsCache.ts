@@ -55,11 +55,6 @@ async function fetchPage(id: string, cursor?: string): Promise<CachedGroup | nul
 
 const firstPage = (page: CachedGroup | null) => ({ pages: [page], pageParams: [undefined] })
 
-function storedPages(id: string) {
-  const stored = readGroup(id)
-  return stored && firstPage(stored)
-}
-
 /** Each page is the group with more of its feed. Only the first is stored. */
 export const groupQuery = (id: string) =>
   infiniteQueryOptions({
@@ -67,11 +62,19 @@ export const groupQuery = (id: string) =>
     queryFn: ({ pageParam }) => fetchPage(id, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page?.value.nextCursor,
-    initialData: () => storedPages(id),
+    initialData() {
+      const stored = readGroup(id)
+      return stored && firstPage(stored)
+    },
     initialDataUpdatedAt: 0,
   })
 
-const pagesOf = (id: string) => queryClient.getQueryData(groupQuery(id).queryKey) ?? storedPages(id)
+/** Reads the stored copy into the cache if it is not there yet, and fetches nothing. */
+function pagesOf(id: string) {
+  const { queryKey, initialData, initialDataUpdatedAt } = groupQuery(id)
+  queryClient.getQueryCache().build(queryClient, { queryKey, initialData, initialDataUpdatedAt })
+  return queryClient.getQueryData(queryKey)
+}
 
 export function setGroup(id: string, group: GroupDetail | null) {
   queryClient.setQueryData(groupQuery(id).queryKey, firstPage(group && pageOf(group)))
