@@ -76,16 +76,17 @@ export function page(language: string, title: string, body: Part, description?: 
           padding: 0.25rem max(0.5rem, 50% - 18.5rem);
           background: var(--header);
           color: #fff;
+          font-size: min(1.1rem, 7vw);
           font-weight: 700;
         }
         header svg {
           flex: none;
-          width: 3rem;
+          width: 48px;
         }
         main {
           max-width: 36rem;
-          margin: 1rem auto 2rem;
-          padding: 0 1rem;
+          margin: 16px auto 32px;
+          padding: 0 16px;
         }
         h1 {
           font-size: min(1.6rem, 9vw);
@@ -95,8 +96,8 @@ export function page(language: string, title: string, body: Part, description?: 
           color: var(--green);
         }
         .card {
-          margin: 1rem 0;
-          padding: 0 1rem;
+          margin: 16px 0;
+          padding: 0 16px;
           overflow: hidden;
           border-radius: 14px;
           background: var(--card);
@@ -105,8 +106,8 @@ export function page(language: string, title: string, body: Part, description?: 
         }
         .picture {
           display: block;
-          width: calc(100% + 2rem);
-          margin: 0 -1rem;
+          width: calc(100% + 32px);
+          margin: 0 -16px;
         }
         .button {
           display: block;
