@@ -1,17 +1,34 @@
-import { MIN_RUN_M } from '../figures'
 import { countLeading } from '../search'
-import { activeMsAt, type Timeline } from '../timeline'
-import { metresBetween } from '../track'
-import { MOVING_MPS } from './fix'
-import { isStriding } from './review/rests'
-import { distanceAt, type Reviewed } from './review/review'
-import { isPlaced, type Period } from './review/samples'
+import { activeMsAt } from '../timeline'
+import type { LiveRun } from './liveRun'
+import type { Stretch } from './review/labels'
+import type { Labelled } from './review/review'
+import { WALKING_CADENCE } from './review/signs'
 
 const REST_ENDS_RUN_MS = 5 * 60_000
-/** More than a position wanders indoors: away from where it was, or in all. */
-const WANDER = { awayM: 100, pathM: 300 }
+const RUNNING_CADENCE = 3
 
-export interface Idle {
+/** Whether the pedometer shows walking from `since` to `end`, as on a treadmill or with no signal. */
+export function keptStepping(run: LiveRun, { samples }: Labelled, since: number, end: number) {
+  if (!run.steps.count) return false
+  const index = countLeading(samples, ({ to }) => to <= since)
+  const known = samples.slice(Math.max(0, index - 6), index).findLast(({ counted }) => counted)
+  const { t, count } = known?.counted ?? { t: run.startedAt, count: 0 }
+  const seconds = (from: number, to: number) => (activeMsAt(run, to) - activeMsAt(run, from)) / 1000
+  // A locked phone reports late, so steps that may have come before `since` prove nothing.
+  const stepsSince = run.steps.count - count - RUNNING_CADENCE * seconds(t, since)
+  return stepsSince >= WALKING_CADENCE * seconds(since, end)
+}
+
+/** The labels, and as a last rest any long time up to `end` with no usable fix. */
+export function withLastSilence(run: LiveRun, { samples, stretches }: Labelled, end: number) {
+  const from = samples.at(-1)?.to ?? Infinity
+  const isSilent = from < end && activeMsAt(run, end) - activeMsAt(run, from) >= REST_ENDS_RUN_MS
+  if (!isSilent || stretches.at(-1)?.to === Infinity) return stretches
+  return [...stretches, { kind: 'rest', from, to: Infinity } satisfies Stretch]
+}
+
+export interface Ending {
   /** When the runner was last out on foot. */
   since: number
   ms: number
@@ -19,47 +36,23 @@ export interface Idle {
   rideMs: number
 }
 
-/** A phone that was standing still when its fixes stopped has most likely gone indoors. */
-function lastStandstill({ samples }: Reviewed): Period[] {
-  const last = samples.at(-1)
-  return last && (last.speedMps ?? Infinity) < MOVING_MPS ? [{ from: last.to, to: Infinity }] : []
-}
-
-/** Whether a stretch between rides and rests was more of the outing, or only drift. */
-function wasOutOnFoot(reviewed: Reviewed, from: number, to: number): boolean {
-  const pathM = distanceAt(reviewed, to) - distanceAt(reviewed, from)
-  if (pathM >= WANDER.pathM) return true
-  const indexAt = (t: number) => countLeading(reviewed.samples, (sample) => sample.from <= t)
-  const [left, ...samples] = reviewed.samples.slice(Math.max(0, indexAt(from) - 1), indexAt(to))
-  const reached = samples.findLast(isPlaced)
-  const strides = samples.filter((sample) => isStriding(sample, sample.speedMps)).length
-  if (pathM >= MIN_RUN_M && strides > 1) return true
-  // With a poor signal there are no points, but the samples still move away.
-  if (!left || reached?.span !== left.span) return false
-  return metresBetween(left, reached) >= WANDER.awayM + left.accuracyM + reached.accuracyM
-}
-
-/** The rides and rests that lead up to `end` with no real going between them, if there are any. */
-export function idleAtEnd(run: Timeline, reviewed: Reviewed, end: number): Idle | null {
-  const { rides, rests, fastAt } = reviewed
-  const activeMs = (from: number, to: number) => activeMsAt(run, to) - activeMsAt(run, from)
-  const latestFirst = [...rides, ...rests, ...lastStandstill(reviewed)].sort(
-    (a, b) => Math.min(b.to, end) - Math.min(a.to, end),
-  )
-  let since = end
-  for (const { from, to } of latestFirst) {
-    if (to < since && wasOutOnFoot(reviewed, to, since)) break
-    since = Math.min(since, from)
+/** Where the outing ended, if it leads through `leftOut` up to `end` as when Finish is forgotten. */
+export function endingOf(
+  run: LiveRun,
+  labelled: Labelled,
+  leftOut: readonly Stretch[],
+  end: number,
+): Ending | null {
+  const msFrom = (from: number, to = end) =>
+    activeMsAt(run, Math.min(to, end)) - activeMsAt(run, from)
+  let [since, rideMs] = [Infinity, 0]
+  for (const { kind, from, to } of [...leftOut].reverse()) {
+    if (to < since) break
+    since = Math.max(from, run.startedAt)
+    if (kind === 'ride') rideMs += msFrom(since, to)
   }
-  if (since === end) return null
-  const ride = rides.find(({ from }) => from >= since)
-  const rideMs = ride ? Math.max(1, activeMs(ride.from, fastAt)) : 0
-  return { since, ms: activeMs(since, end), rideMs }
-}
-
-/** Where the outing ended, if Finish was forgotten. */
-export function outingEnd(run: Timeline, reviewed: Reviewed, end: number) {
-  const idle = idleAtEnd(run, reviewed, end)
-  if (idle?.rideMs) return { t: idle.since, reason: 'ride' as const }
-  return idle && idle.ms >= REST_ENDS_RUN_MS ? { t: idle.since, reason: 'rest' as const } : null
+  if (since >= end) return null
+  const ms = msFrom(since)
+  const isOver = rideMs > 0 || (ms >= REST_ENDS_RUN_MS && !keptStepping(run, labelled, since, end))
+  return isOver ? { since, ms, rideMs } : null
 }

@@ -1,96 +1,112 @@
-import { isLongEnough } from '../figures'
+import { isLongEnough, MIN_RUN_M } from '../figures'
+import { endsOf } from '../route/ends'
 import type { Recording } from '../schemas/run'
 import { countLeading } from '../search'
 import { activeMsAt } from '../timeline'
-import { isAccurate } from '../track'
-import { outingEnd } from './ending'
+import { endingOf, withLastSilence } from './ending'
+import { MOVING_MPS } from './fix'
 import { seemsIndoors } from './indoors'
+import { distanceAlong, isInside, leaveOut, pausesWith } from './leaveOut'
+import { partOf, type LeftOutPart } from './leftOutPart'
 import { clockEnd, type LiveRun } from './liveRun'
 import { realEndsOf } from './realEnds'
-import { distanceAt, type Review, type Reviewed } from './review/review'
-import { isWithin } from './review/samples'
+import type { Stretch } from './review/labels'
+import type { RunFixes } from './runFixes'
+import { signalTrouble } from './signalTrouble'
 import { believableSteps, stepsUntil } from './stepCount'
 
-/** Longer than a tunnel or an underpass usually lasts. */
-const NOTABLE_SILENCE_MS = 3 * 60_000
-/** Less poor signal than this is bridged with little loss. */
-const NOTABLY_POOR = { ms: 60_000, share: 0.1 }
+export interface OfferedPart extends LeftOutPart {
+  counted: boolean
+  /** It is why the run ends before Finish, unless it is counted. */
+  endsRun: boolean
+}
 
-export interface FinishedRun extends Recording {
+export interface FinishedRun extends Recording, ReturnType<typeof signalTrouble> {
   abandoned: boolean
-  /** The phone gave no location for minutes on end. */
-  wentSilent: boolean
-  /** The signal was too poor, for long enough, that distance is missing. */
-  missedDistance: boolean
-  leftOutRide: boolean
   seemsIndoors: boolean
-  /** Set when the run was ended where the outing did, before Finish was pressed. */
-  endedEarly: { reason: 'ride' | 'rest'; whole: Recording } | null
+  /** The rides and rests that make a difference, whether the runner has counted them or not. */
+  leftOut: OfferedPart[]
+  /** With everything counted, it could be saved. */
+  canBeSaved: boolean
 }
 
-/** How the signal fared up to `end`, while the runner was on foot. */
-function signalTrouble(run: LiveRun, { samples, rides, rests }: Reviewed, end: number) {
-  const leftOut = [...rides, ...rests]
-  let [wentSilent, poorMs, from] = [false, 0, run.startedAt]
-  const onFootMs = (to: number) =>
-    isWithin(leftOut, (from + to) / 2) ? 0 : activeMsAt(run, to) - activeMsAt(run, from)
-  for (const { to, accuracyM } of samples) {
-    if (to > end) break
-    if (to - from > NOTABLE_SILENCE_MS) wentSilent ||= onFootMs(to) > NOTABLE_SILENCE_MS
-    else if (!isAccurate(accuracyM)) poorMs += onFootMs(to)
-    from = to
-  }
-  const notableMs = Math.max(NOTABLY_POOR.ms, NOTABLY_POOR.share * activeMsAt(run, end))
-  return {
-    wentSilent: wentSilent || onFootMs(end) > NOTABLE_SILENCE_MS,
-    missedDistance: poorMs >= notableMs,
-  }
-}
-
-/** The run as Run summary offers it: ended where the outing did, if Finish was forgotten. */
-export function finishedRunOf(run: LiveRun, review: Review, now: number): FinishedRun {
-  const reviewed = review.result()
-  const { points, rides } = reviewed
-  const finishedAt = clockEnd(run, now)
-  const realEnds = realEndsOf(review.fixes, reviewed, finishedAt)
+/** The run with `leftOut` taken out, ended where the outing did if Finish was forgotten. */
+function recordingOf(run: LiveRun, fixes: RunFixes, leftOut: readonly Stretch[], now: number) {
+  const [review, finishedAt] = [fixes.review(), clockEnd(run, now)]
+  const points = leaveOut(review.points, leftOut)
+  const distanceAt = distanceAlong(points)
 
   function endedAt(t: number): Recording {
+    const { startedAt } = run
     const end = run.pauses.find(({ from, to }) => t > from && t < to)?.from ?? t
+    const pauses = pausesWith(run.pauses, leftOut, startedAt, end)
     return {
       id: run.id,
-      startedAt: new Date(run.startedAt).toISOString(),
+      startedAt: new Date(startedAt).toISOString(),
       endedAt: new Date(end).toISOString(),
       timeZone: run.timeZone,
-      activeSeconds: Math.floor(activeMsAt(run, end) / 1000),
-      pauses: run.pauses.filter(({ to }) => to <= end),
-      distanceM: distanceAt(reviewed, end),
+      activeSeconds: Math.floor(activeMsAt({ startedAt, pauses }, end) / 1000),
+      pauses,
+      distanceM: distanceAt(end),
       steps:
         end === finishedAt
-          ? believableSteps(run, reviewed, now)
-          : stepsUntil(run, reviewed, review.fixes, end),
+          ? believableSteps(run, distanceAt, now)
+          : stepsUntil(run, distanceAt, fixes.list, end),
       points: points.slice(
         0,
         countLeading(points, (point) => point.t <= end),
       ),
-      realEnds,
     }
   }
 
   const wholeEnd = run.abandoned ? (points.at(-1)?.t ?? run.startedAt) : finishedAt
-  const whole = endedAt(wholeEnd)
-  const ending = outingEnd(run, reviewed, finishedAt)
-  const outing = ending && ending.t < wholeEnd ? endedAt(ending.t) : null
+  const outingEnd = endingOf(run, review, leftOut, finishedAt)?.since ?? Infinity
+  const outing = outingEnd < wholeEnd && endedAt(outingEnd)
   // Ending early is a kindness, so it never makes a run too short to keep.
-  const endedEarly =
-    ending && outing && isLongEnough(outing) ? { reason: ending.reason, whole } : null
-  const offered = (endedEarly && outing) ?? whole
-  const end = Date.parse(offered.endedAt)
+  return outing && isLongEnough(outing) ? outing : endedAt(wholeEnd)
+}
+
+/** The run as Run summary offers it. A ride or a rest that holds a time in `countedAt` is counted. */
+export function finishedRunOf(
+  run: LiveRun,
+  fixes: RunFixes,
+  now: number,
+  countedAt: readonly number[] = [],
+): FinishedRun {
+  const [review, finishedAt] = [fixes.review(), clockEnd(run, now)]
+  const stretches = withLastSilence(run, review, finishedAt)
+  const isCounted = (stretch: Stretch) => countedAt.some((t) => isInside(stretch, t))
+  const usual = recordingOf(run, fixes, stretches, now)
+  const leftOut = stretches.filter((stretch) => !isCounted(stretch))
+  const chosen = leftOut.length < stretches.length ? recordingOf(run, fixes, leftOut, now) : usual
+  const isTooShort = !isLongEnough(usual)
+
+  const offered = stretches.flatMap((stretch) => {
+    const part = partOf(stretch, run, review, finishedAt)
+    const endsRun = !run.abandoned && part.from >= Date.parse(usual.endedAt)
+    const matters = part.kind === 'ride' || part.distanceM >= (isTooShort ? 1 : MIN_RUN_M)
+    const counted = isCounted(stretch)
+    return matters || endsRun || counted ? { ...part, counted, endsRun } : []
+  })
+  // A phone that was moving when its fixes stopped may have been silenced, and not taken indoors.
+  const wasMoving = (review.line.at(-1)?.speedMps ?? 0) >= MOVING_MPS
+  const trouble = signalTrouble(run, fixes.list, review.stretches, Date.parse(chosen.endedAt))
   return {
-    ...offered,
-    ...signalTrouble(run, reviewed, end),
+    ...chosen,
+    ...trouble,
+    wentSilent:
+      trouble.wentSilent ||
+      (wasMoving &&
+        !run.abandoned &&
+        signalTrouble(run, fixes.list, review.stretches, finishedAt).wentSilent),
+    realEnds: [
+      ...realEndsOf(fixes.list, review.stretches, usual.points, finishedAt),
+      // Counting a stretch never takes a hidden zone away.
+      ...(chosen === usual ? [] : endsOf(usual).map(({ lat, lon }) => ({ lat, lon }))),
+    ],
     abandoned: run.abandoned,
-    leftOutRide: rides.some(({ from }) => from < end),
-    seemsIndoors: seemsIndoors(run, reviewed, now),
-    endedEarly,
+    seemsIndoors: seemsIndoors(run, review, chosen.distanceM, now),
+    leftOut: offered,
+    canBeSaved: !isTooShort || isLongEnough(recordingOf(run, fixes, [], now)),
   }
 }

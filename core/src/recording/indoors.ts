@@ -1,15 +1,21 @@
 import { MIN_RUN_M } from '../figures'
-import { activeMs, type LiveRun } from './liveRun'
-import type { Reviewed } from './review/review'
-import { isGoingOn, WALKING_CADENCE } from './review/samples'
+import { keptStepping } from './ending'
+import { activeMs, clockEnd, type LiveRun } from './liveRun'
+import type { Labelled } from './review/review'
 
-/** With no pedometer to tell, this is longer than a wait at a crossing. */
-const ON_THE_SPOT_MS = 5 * 60_000
+/** Longer than a wait at a crossing: with steps to show for it, and with no pedometer to tell. */
+const ON_THE_SPOT_MS = { stepping: 2 * 60_000, unknown: 5 * 60_000 }
 
-/** Whether the run has gone nowhere, as on a treadmill, and not for want of signal or a green light. */
-export function seemsIndoors(run: LiveRun, { rests, rides, distanceM }: Reviewed, now: number) {
-  if (distanceM >= MIN_RUN_M || rides.length || !isGoingOn(rests)) return false
-  const { count } = run.steps
+/** Whether the run has gone nowhere, as on a treadmill, and not for want of a green light. */
+export function seemsIndoors(run: LiveRun, labelled: Labelled, distanceM: number, now: number) {
+  const { samples, stretches } = labelled
+  const isOnTheSpot = stretches.length
+    ? stretches.every(({ kind }) => kind === 'rest')
+    : !samples.length
+  if (distanceM >= MIN_RUN_M || !isOnTheSpot) return false
   const ms = activeMs(run, now)
-  return count === null ? ms > ON_THE_SPOT_MS : count >= (WALKING_CADENCE * ms) / 1000
+  if (run.steps.count === null) return ms > ON_THE_SPOT_MS.unknown && samples.length > 0
+  return (
+    ms > ON_THE_SPOT_MS.stepping && keptStepping(run, labelled, run.startedAt, clockEnd(run, now))
+  )
 }

@@ -109,7 +109,8 @@ export function abandonIfLeft(run: LiveRun, now: number) {
   run.abandoned = true
 }
 
-const wasDeadUntil = (run: LiveRun, t: number) => needsLocation(run) && t - run.aliveAt > REVIVAL_MS
+export const wasDeadUntil = (run: LiveRun, t: number) =>
+  needsLocation(run) && t - run.aliveAt > REVIVAL_MS
 
 /** The system restarted a dead recorder, and a fix dated `t` has come. Dead time is left out. */
 export function revive(run: LiveRun, t: number) {

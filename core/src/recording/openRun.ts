@@ -7,14 +7,14 @@ import { abandonIfLeft, clockEnd, finish, newLiveRun, reopen, revive } from './l
 import type { LiveRun } from './liveRun'
 import { remindToFinish, remindToResume } from './reminders'
 import { lastOf, splitAt } from './review/lists'
-import { createReview, type Review } from './review/review'
 import { dateFixes, readClock } from './runClock'
+import { createRunFixes, type RunFixes } from './runFixes'
 import { stepsForFix } from './stepCount'
 
 /** The run in progress as one process holds it. Only `run` and the fixes outlast the process. */
 export interface OpenRun {
   run: LiveRun
-  review: Review
+  fixes: RunFixes
   /** Read back from storage, and yet to find out how long nothing was recording. */
   restored: boolean
   /** The monotonic clock when the run's clock was last read. */
@@ -30,17 +30,17 @@ export interface Moment {
   inFront: boolean
 }
 
-export function openRun(run: LiveRun, fixes: readonly RunFix[], restored: boolean): OpenRun {
-  const review = createReview()
-  for (const fix of fixes) review.add(fix)
+export function openRun(run: LiveRun, stored: readonly RunFix[], restored: boolean): OpenRun {
+  const fixes = createRunFixes()
+  for (const fix of stored) fixes.add(fix)
   // Fixes are stored before the run is, so after a crash they may be ahead of it.
-  const last = review.fixes.at(-1)
+  const last = fixes.list.at(-1)
   if (last && last.t > (run.lastFix?.t ?? 0)) {
     run.lastFix = { t: last.t, accuracyM: last.accuracyM }
     run.aliveAt = Math.max(run.aliveAt, last.t)
     run.clock.readAt = Math.max(run.clock.readAt, last.t)
   }
-  return { run, review, restored, monotonicAt: null, pausedNear: null }
+  return { run, fixes, restored, monotonicAt: null, pausedNear: null }
 }
 
 /** A finished run made of fixes whose run was lost to damaged storage. */
@@ -84,24 +84,24 @@ export function comeBack(open: OpenRun, now: number) {
 }
 
 /** A fix belongs where its own time puts it, so those from a pause or outside the run are dropped. */
-function keepFix({ run, review }: OpenRun, fix: Fix): RunFix[] {
+function keepFix({ run, fixes }: OpenRun, fix: Fix): RunFix[] {
   const steps = stepsForFix(run, fix.t)
   if (fix.t >= (run.lastFix?.t ?? run.startedAt))
     run.lastFix = { t: fix.t, accuracyM: fix.accuracyM }
   const span = spanAt(run, fix.t)
-  const isFull = review.fixes.length >= LIMITS.pointsPerRun
+  const isFull = fixes.list.length >= LIMITS.pointsPerRun
   if (isFull) finish(run, run.clock.readAt)
   if (isFull || span === null || fix.t > clockEnd(run, fix.t)) return []
   const kept = runFixOf(fix, span, steps)
-  return review.add(kept) ? [kept] : []
+  return fixes.add(kept) ? [kept] : []
 }
 
 /** Takes a delivery from the phone, and gives the fixes to store. */
 export function addFixes(open: OpenRun, delivery: readonly RawFix[], moment: Moment): RunFix[] {
-  const { run, review } = open
+  const { run } = open
   const located = inTimeOrder(delivery.filter(hasPosition).filter(({ t }) => Number.isFinite(t)))
   timeAt(open, moment, located.at(-1)?.t ?? null)
-  const fixes = dateFixes(run.clock, located, run.startedAt, review.fixes.at(-1))
+  const fixes = dateFixes(run.clock, located, run.startedAt, open.fixes.list.at(-1))
   const now = run.clock.readAt
   keepAlive(open, now, moment.inFront)
 

@@ -1,21 +1,23 @@
-import { averagePaceSecPerKm } from '../figures'
+import { believablePace, MIN_PACE_DISTANCE_M } from '../figures'
+import { activeMsAt } from '../timeline'
 import { isAccurate, metresBetween } from '../track'
 import { MOVING_MPS, SIGNAL_GAP_MS } from './fix'
 import { seemsIndoors } from './indoors'
-import { activeMs, phaseOf, resumedAt, silentSince, type LiveRun } from './liveRun'
-import { speedAt, type Position } from './review/line'
+import { pausesWith } from './leaveOut'
+import type { LiveMeasure } from './liveReview'
+import { clockEnd, phaseOf, resumedAt, silentSince, type LiveRun } from './liveRun'
+import type { Position } from './review/line'
 import { lastOf, splitAt } from './review/lists'
-import type { Reviewed } from './review/review'
-import { isGoingOn } from './review/samples'
+import type { Labelled } from './review/review'
 import { believableSteps } from './stepCount'
 
 const SEARCHING_ABOVE_M = 50
 const PACE_WINDOW_MS = 30_000
 /** A signal that has been lost for this long takes as long again to settle. */
 const SETTLING_MS = 20_000
-const STANDING_AFTER_MS = 6000
+const STANDING_AFTER_MS = 8000
 export const SILENT_AFTER_MS = 60_000
-/** A shorter spell of poor signal is bridged without the runner needing to know. */
+/** A shorter spell of poor signal, or of standing, passes without the runner needing to know. */
 const NOT_COUNTING_AFTER_MS = 30_000
 
 export type Signal = 'good' | 'weak' | 'searching'
@@ -30,8 +32,10 @@ export interface Readout {
   signal: Signal
   /** No fix at all for a minute. */
   silent: boolean
-  /** Why distance is not being counted, once that has lasted long enough to say so. */
+  /** Why distance is not rising, once that has lasted long enough to say so. */
   notCounting: 'poorSignal' | 'ride' | null
+  /** The runner seems to be standing still, so distance is not rising either. */
+  resting: boolean
   /** Minutes have passed on the spot, as on a treadmill. */
   seemsIndoors: boolean
 }
@@ -42,51 +46,62 @@ function signalOf({ lastFix }: LiveRun, now: number): Signal {
   return isAccurate(lastFix.accuracyM) ? 'good' : 'weak'
 }
 
-function notCounting(run: LiveRun, { rides, samples }: Reviewed, now: number) {
-  if (isGoingOn(rides)) return 'ride'
+/** The ride or rest that is going on, unless the run has only just started or resumed. */
+function leftOutNow(run: LiveRun, { stretches }: Labelled, now: number) {
+  const last = stretches.at(-1)
+  return last?.to === Infinity && now - resumedAt(run) > NOT_COUNTING_AFTER_MS ? last.kind : null
+}
+
+/** Needs only the labels, so it is cheap enough to ask with the screen off. */
+export function whyNotCounting(run: LiveRun, labelled: Labelled, now: number) {
+  if (phaseOf(run) !== 'recording') return null
+  if (leftOutNow(run, labelled, now) === 'ride') return 'ride'
   const since = now - NOT_COUNTING_AFTER_MS
   const isCounting =
     resumedAt(run) > since ||
-    samples.slice(-4).some(({ to, accuracyM }) => to > since && isAccurate(accuracyM))
+    labelled.samples.slice(-4).some(({ to, accuracyM }) => to > since && isAccurate(accuracyM))
   return isCounting ? null : 'poorSignal'
 }
 
 const isLost = (from: Position, to: Position) =>
   to.link === 'jump' || (to.link === 'gap' && to.t - from.t > SETTLING_MS)
 
-function currentPace(run: LiveRun, { latest, rides, rests }: Reviewed, now: number) {
-  const stretches = splitAt(
+function currentPace(run: LiveRun, { latest, stretches }: LiveMeasure, now: number) {
+  const unbroken = splitAt(
     latest.filter(({ t }) => t >= resumedAt(run)),
     isLost,
   )
-  const stretch = stretches.at(-1)
-  if (!stretch || isGoingOn(rides) || isGoingOn(rests)) return null
-  const last = lastOf(stretch)
-  if (silentSince(run) - last.t > STANDING_AFTER_MS || speedAt(last) < MOVING_MPS) return null
+  const line = unbroken.at(-1)
+  if (!line || stretches.at(-1)?.to === Infinity) return null
+  const last = lastOf(line)
+  if (silentSince(run) - last.t > STANDING_AFTER_MS || last.speedMps < MOVING_MPS) return null
 
-  const settledAt = stretches.length > 1 ? stretch[0].t + SETTLING_MS : 0
-  const recent = stretch.filter(({ t }) => t >= Math.max(settledAt, now - PACE_WINDOW_MS))
+  const settledAt = unbroken.length > 1 ? line[0].t + SETTLING_MS : 0
+  const recent = line.filter(({ t }) => t >= Math.max(settledAt, now - PACE_WINDOW_MS))
   const elapsedMs = last.t - (recent[0] ?? last).t
   const metres = recent.reduce((sum, to, i) => sum + metresBetween(recent[i - 1] ?? to, to), 0)
   return elapsedMs >= PACE_WINDOW_MS / 3 && metres > 0 ? elapsedMs / metres : null
 }
 
-export function readoutOf(run: LiveRun, reviewed: Reviewed, now: number): Readout {
-  const { distanceM } = reviewed
-  const activeSeconds = Math.floor(activeMs(run, now) / 1000)
-  const averagePace = averagePaceSecPerKm({ activeSeconds, distanceM })
+export function readoutOf(run: LiveRun, measure: LiveMeasure, now: number): Readout {
+  const { distanceM, stretches, points } = measure
+  const [{ startedAt }, end] = [run, clockEnd(run, now)]
+  // The clock on screen never runs back, but a pace would be wrong with a ride's time in it.
+  const pauses = pausesWith(run.pauses, stretches, startedAt, end)
+  const onFootSeconds = Math.floor(activeMsAt({ startedAt, pauses }, end) / 1000)
   const going = phaseOf(run) === 'recording'
   const signal = signalOf(run, now)
-  const hasPace = going && averagePace !== null && signal !== 'searching'
+  const hasPace = going && distanceM >= MIN_PACE_DISTANCE_M && signal !== 'searching'
   return {
-    activeSeconds,
+    activeSeconds: Math.floor(activeMsAt(run, end) / 1000),
     distanceM,
-    currentPaceSecPerKm: hasPace ? currentPace(run, reviewed, now) : null,
-    averagePaceSecPerKm: averagePace,
-    steps: believableSteps(run, reviewed, now),
+    currentPaceSecPerKm: hasPace ? currentPace(run, measure, now) : null,
+    averagePaceSecPerKm: believablePace({ activeSeconds: onFootSeconds, distanceM }, points),
+    steps: believableSteps(run, measure.distanceAt, now),
     signal,
     silent: going && now - silentSince(run) > SILENT_AFTER_MS,
-    notCounting: going ? notCounting(run, reviewed, now) : null,
-    seemsIndoors: going && seemsIndoors(run, reviewed, now),
+    notCounting: whyNotCounting(run, measure, now),
+    resting: going && leftOutNow(run, measure, now) === 'rest',
+    seemsIndoors: going && seemsIndoors(run, measure, distanceM, now),
   }
 }

@@ -2,6 +2,7 @@ import { planeAround } from '../route/plane'
 import { jog, moved, normalNoise, simulateFixes, stand, walk } from '../testing/fixes'
 import { always, at, beginRun, between, errorOf, every, noSpeed, record } from '../testing/fixesRun'
 import { seededRandom } from '../testing/routes'
+import { AT_THE_END } from './leftOutPart'
 
 /** A position that wanders by some ten metres, with made-up speeds, as under a roof. */
 function indoors(seed) {
@@ -27,10 +28,13 @@ describe.each([1, 2, 3])('seed %d', (seed) => {
   })
 
   test('a run followed by the sofa ends where the run did, and can be kept whole', () => {
-    const run = record([jog(400), stand(1800)], between(400, 9999, indoors(seed)), { seed })
+    const { feed, result } = beginRun()
+    feed(simulateFixes([jog(400), stand(1800)], { seed }).map(between(400, 9999, indoors(seed))))
+    const run = result()
     expect(errorOf(run.distanceM, 1000)).toBeLessThan(0.03)
     expect(Math.abs(run.activeSeconds - 400)).toBeLessThan(45)
-    expect(run.endedEarly).toMatchObject({ reason: 'rest', whole: { activeSeconds: 2200 } })
+    expect(run.endedEarly).toBe('rest')
+    expect(result([AT_THE_END])).toMatchObject({ activeSeconds: 2200, endedEarly: null })
   })
 
   test('a rest in the middle adds no distance, and is not an end', () => {
@@ -64,7 +68,7 @@ test.each([
 ])('a phone that %s indoors is at rest, not silenced', (_, spoil) => {
   const run = record([jog(400), stand(2000)], between(401, 9999, spoil))
   expect(Math.abs(run.activeSeconds - 400)).toBeLessThan(35)
-  expect(run).toMatchObject({ wentSilent: false, endedEarly: { reason: 'rest' } })
+  expect(run).toMatchObject({ wentSilent: false, endedEarly: 'rest' })
 })
 
 test('going on with a poor signal after a rest is not an end', () => {
@@ -84,5 +88,5 @@ test('time on the sofa before a late Pause is left out, with the pauses after it
   feed(fixes, 600)
   expect(result().pauses).toEqual([])
   expect(Date.parse(result().endedAt)).toBeLessThan(at(215))
-  expect(result().endedEarly.whole.pauses).toEqual([{ from: at(500), to: at(600) }])
+  expect(result([AT_THE_END]).pauses).toEqual([{ from: at(500), to: at(600) }])
 })

@@ -1,5 +1,6 @@
 import { bus, jog, simulateFixes, stand } from '../testing/fixes'
 import { beginRun, errorOf } from '../testing/fixesRun'
+import { AT_THE_END } from './leftOutPart'
 import { setSteps } from './stepCount'
 
 test.each([
@@ -46,7 +47,7 @@ describe('a run that is ended early', () => {
       setSteps(2.5 * Math.min(t, 400) + Math.max(0, t - 1000), t - 1)
     }
     expect(errorOf(result().steps, 1000)).toBeLessThan(0.02)
-    expect(result().endedEarly.whole.steps).toBe(1300)
+    expect(result([AT_THE_END]).steps).toBe(1300)
   })
 
   test('has no steps if they came in one lump, until the phone looks them up', () => {
@@ -55,6 +56,6 @@ describe('a run that is ended early', () => {
     addSteps(1300, 1300)
     expect(result().steps).toBeNull()
     setSteps(open.run, 1003, open.run.clock.readAt, Date.parse(result().endedAt))
-    expect([result().steps, result().endedEarly.whole.steps]).toEqual([1003, 1300])
+    expect([result().steps, result([AT_THE_END]).steps]).toEqual([1003, 1300])
   })
 })

@@ -1,8 +1,13 @@
 import { countLeading } from '../search'
 import { SIGNAL_GAP_MS, type RunFix } from './fix'
 import { activeMs, clockEnd, type LiveRun } from './liveRun'
-import { distanceAt, type Reviewed } from './review/review'
-import type { StepCount } from './review/samples'
+
+interface StepCount {
+  t: number
+  count: number
+}
+
+type DistanceAt = (t: number) => number
 
 /** Nobody this app is for covers more ground in a step. */
 const LONGEST_STEP_M = 1.8
@@ -45,9 +50,8 @@ function countAt(run: LiveRun, fixes: readonly RunFix[], latest: StepCount, t: n
   return before.count + (steps * (t - before.t)) / ms
 }
 
-function ifBelievable(run: LiveRun, reviewed: Reviewed, counted: StepCount, end: number) {
-  const metres = (from: number, to: number) =>
-    distanceAt(reviewed, Math.min(to, end)) - distanceAt(reviewed, from)
+function ifBelievable(run: LiveRun, distanceAt: DistanceAt, counted: StepCount, end: number) {
+  const metres = (from: number, to: number) => distanceAt(Math.min(to, end)) - distanceAt(from)
   const waits = [...run.steps.waits]
   if (end - counted.t > UNREPORTED.ms) waits.push({ from: counted.t, to: end, count: 0 })
   const missedSome = waits.some(
@@ -59,19 +63,24 @@ function ifBelievable(run: LiveRun, reviewed: Reviewed, counted: StepCount, end:
 }
 
 /** Null unless the count can be believed: a wrong figure is worse than none. */
-export function believableSteps(run: LiveRun, reviewed: Reviewed, now: number): number | null {
+export function believableSteps(run: LiveRun, distanceAt: DistanceAt, now: number): number | null {
   const { count, countedAt } = run.steps
   if (count === null) return null
-  return ifBelievable(run, reviewed, { t: countedAt, count }, clockEnd(run, now))
+  return ifBelievable(run, distanceAt, { t: countedAt, count }, clockEnd(run, now))
 }
 
 /** The steps of a run that is ended early, at `t`, if they can be known. */
-export function stepsUntil(run: LiveRun, reviewed: Reviewed, fixes: readonly RunFix[], t: number) {
+export function stepsUntil(
+  run: LiveRun,
+  distanceAt: DistanceAt,
+  fixes: readonly RunFix[],
+  t: number,
+) {
   const { count, countedAt, earlier } = run.steps
-  if (earlier?.t === t) return ifBelievable(run, reviewed, earlier, t)
+  if (earlier?.t === t) return ifBelievable(run, distanceAt, earlier, t)
   if (count === null) return null
   const latest = { t: countedAt, count }
-  if (countedAt <= t) return ifBelievable(run, reviewed, latest, t)
+  if (countedAt <= t) return ifBelievable(run, distanceAt, latest, t)
   const then = countAt(run, fixes, latest, t)
-  return then === null ? null : ifBelievable(run, reviewed, { t, count: then }, t)
+  return then === null ? null : ifBelievable(run, distanceAt, { t, count: then }, t)
 }

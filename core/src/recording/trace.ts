@@ -7,6 +7,8 @@ export const traceSchema = z.object({
   startedAt: z.number(),
   finishedAt: z.number(),
   events: z.array(z.object({ t: z.number(), type: z.enum(['pause', 'resume']) })).optional(),
+  /** The pedometer's total since Start. */
+  steps: z.array(z.object({ t: z.number(), count: z.number() })).optional(),
   /** In order of arrival. Neighbours with the same `receivedAt` came in one batch. */
   fixes: z.array(
     z.object({

@@ -1,3 +1,4 @@
+import { middleOf } from '../recording/leftOutPart'
 import { beginRun } from '../testing/fixesRun'
 import { nearestM } from '../testing/nearest'
 import { MONDAY_MORNING, PARK as DOOR, seededRandom } from '../testing/routes'
@@ -37,7 +38,7 @@ function outing(random, x, y) {
       run.press('resume', (second += seconds))
       return self
     },
-    finish: () => (run.press('finish', second), run.result()),
+    finish: () => (run.press('finish', second), run.result),
   }
   return self
 }
@@ -88,9 +89,10 @@ const SIGNALS = [
 test.each(Object.keys(OUTINGS))('nothing shown comes within 200 m of the door when %s', (name) => {
   const random = seededRandom()
   for (const { rough, off } of SIGNALS) {
-    const run = OUTINGS[name]((x, y) => outing(random, x, y), rough, off).finish()
+    const result = OUTINGS[name]((x, y) => outing(random, x, y), rough, off).finish()
+    const run = result()
     const [from, to] = [Date.parse(run.startedAt) + 200_000, Date.parse(run.endedAt) - 150_000]
-    for (const saved of [run, run.endedEarly?.whole ?? run, trimRun(run, { from, to })]) {
+    for (const saved of [run, result(run.leftOut.map(middleOf)), trimRun(run, { from, to })]) {
       const shown = sharedRoute(outlineOf(saved.points), zonesForRun(saved, [], random))
       expect(shown.length).toBeGreaterThan(0)
       expect(nearestM(shown, DOOR)).toBeGreaterThanOrEqual(200)

@@ -6,6 +6,7 @@ import { placeBetween } from './plane'
 
 const MOST_VERTICES = 1300
 const MOST_GAP_VERTICES = 200
+const MOST_FAINT_VERTICES = 400
 const MOST_MARKS = 12
 /** A long wait that ends nearer than this was a rest, not a gap in the signal. */
 const SHORTEST_GAP_M = 25
@@ -15,6 +16,8 @@ export interface RouteDrawing {
   lines: Place[][]
   /** Stretches without signal, drawn dashed. */
   gaps: Place[][]
+  /** What is left out or about to be cut, drawn in grey under the rest. */
+  faint?: Place[][]
   ends: { start: Place; finish: Place } | null
   /** The run is not over, so its finish is where the runner is now. */
   isGoing?: boolean
@@ -64,6 +67,12 @@ export function drawRoute(points: readonly TrackPoint[], units: Units): RouteDra
     marks,
   }
 }
+
+export const drawFaint = (lines: Place[][]) =>
+  simplifyLines(
+    lines.filter(({ length }) => length > 1),
+    MOST_FAINT_VERTICES,
+  )
 
 function joinTouching(lines: Place[][]): Place[][] {
   const joined: Place[][] = []

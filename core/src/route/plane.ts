@@ -7,6 +7,8 @@ export interface Offset {
   y: number
 }
 
+export const distanceBetween = (a: Offset, b: Offset) => Math.hypot(b.x - a.x, b.y - a.y)
+
 export interface Plane {
   toOffset(place: Place): Offset
   toPlace(offset: Offset): Place

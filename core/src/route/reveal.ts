@@ -26,6 +26,6 @@ export function revealOf(drawing: RouteDrawing): (share: number) => RouteDrawing
       start: drawing.ends.start,
       finish: drawn.at(-1)?.at(-1) ?? drawing.ends.start,
     }
-    return { lines: drawn, gaps: [], marks: [], ends }
+    return { lines: drawn, gaps: [], marks: [], ends, faint: drawing.faint }
   }
 }

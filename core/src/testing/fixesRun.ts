@@ -14,7 +14,7 @@ export const at = (seconds: number) => MONDAY_MORNING + seconds * 1000
 /** A run with no storage or GPS behind it. Times are seconds on the phone's clock since Start. */
 export function beginRun() {
   const open = openRun(newLiveRun('run', at(0), 'UTC'), [], false)
-  const { run, review } = open
+  const { run, fixes: kept } = open
   const moment = (second: number) => ({ phoneNow: at(second), monotonicNow: null, inFront: false })
   const now = (second: number) => timeAt(open, moment(second))
   const batch = (second: number, fixes: RawFix[]) => addFixes(open, fixes, moment(second))
@@ -29,14 +29,16 @@ export function beginRun() {
       ({ pause, resume, finish })[button](run, now(second)),
     addSteps: (count: number, second: number) => addSteps(run, count, now(second)),
     setSteps: (count: number, second: number) => setSteps(run, count, now(second)),
-    readout: (second: number) => readoutOf(run, review.result(), now(second)),
+    readout: (second: number) => readoutOf(run, kept.measure(now(second)), now(second)),
     /** Throws if the points break a rule, or do not add up to the distance. */
-    result() {
-      const finished = finishedRunOf(run, review, run.clock.readAt)
+    result(countedAt?: number[]) {
+      const finished = finishedRunOf(run, kept, run.clock.readAt, countedAt)
       const checked = checkTrack(finished.points)
       if ('fault' in checked || checked.distanceM !== finished.distanceM)
         throw new Error(JSON.stringify(checked))
-      return { ...finished, segments: splitSegments(finished.points).length }
+      const endedEarly = finished.leftOut.find(({ endsRun, counted }) => endsRun && !counted)
+      const segments = splitSegments(finished.points).length
+      return { ...finished, segments, endedEarly: endedEarly?.kind ?? null }
     },
   }
 }

@@ -4,7 +4,7 @@ import type { Visit } from './visit'
 
 /** A weak signal, and then a Finish that is forgotten. */
 async function visitMishaps({ phone, words, arrive }: Visit) {
-  const { home, live, recording, run } = words
+  const { home, leftOut, live, recording, run } = words
   const near = (x: number, y: number) => planeAround(PARK).toPlace({ x, y })
   await phone.page.goto('/')
   await phone.tap(home.start)
@@ -16,7 +16,7 @@ async function visitMishaps({ phone, words, arrive }: Visit) {
   await phone.tap(live.holdToFinish)
   await phone.confirm(live.finish)
   await phone.context.clock.runFor(2000)
-  await arrive('ended-early', recording.endedEarly.rest)
+  await arrive('ended-early', leftOut.keepWhole)
   await phone.tap(run.summary.discard)
   await phone.confirm(run.summary.discard)
 }

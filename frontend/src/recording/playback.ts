@@ -40,6 +40,12 @@ export async function playTrace(trace: Trace) {
   const { recorder, clock } = playbackRecorder('trace', 'UTC', trace.startedAt)
   const batches = batchesOf(trace)
   const presses = [...(trace.events ?? []), { t: trace.finishedAt, type: 'finish' as const }]
+  const happenings = [
+    ...(trace.steps ?? []).map(({ t, count }) => ({ t, act: () => recorder.setSteps(count) })),
+    ...presses.map(({ t, type }) => ({ t, act: () => void recorder[type]() })),
+  ]
+  // Presses alone stay as they are listed, since the phone's clock may have been set back.
+  if (trace.steps) happenings.sort((a, b) => a.t - b.t)
   let delivered = 0
   function deliverUpTo(count: number) {
     for (const { at, fixes } of batches.slice(delivered, count)) {
@@ -50,10 +56,10 @@ export async function playTrace(trace: Trace) {
   }
 
   await recorder.start()
-  for (const { t, type } of presses) {
+  for (const { t, act } of happenings) {
     deliverUpTo(batches.findLastIndex(({ at }) => at <= t) + 1)
     clock.now = t
-    void recorder[type]()
+    act()
   }
   deliverUpTo(batches.length)
   return recorder.finishedRun()

@@ -2,7 +2,7 @@ import { finishedRunOf } from '@relaxed/core/recording/finishedRun'
 import type { RawFix, RunFix } from '@relaxed/core/recording/fix'
 import * as live from '@relaxed/core/recording/liveRun'
 import * as opened from '@relaxed/core/recording/openRun'
-import { readoutOf, SILENT_AFTER_MS } from '@relaxed/core/recording/readout'
+import { readoutOf, SILENT_AFTER_MS, whyNotCounting } from '@relaxed/core/recording/readout'
 import { remindToFinish, takeReminder } from '@relaxed/core/recording/reminders'
 import { addSteps, setSteps } from '@relaxed/core/recording/stepCount'
 import { activeMsAt, activeSpans } from '@relaxed/core/timeline'
@@ -34,9 +34,9 @@ function restore({ journal, newId, timeZone }: RecorderPorts) {
 }
 
 /** A fresh delivery can overtake older ones, so a recent last fix does not show that all have come. */
-function mayHaveQueuedFixes({ run, review }: opened.OpenRun) {
+function mayHaveQueuedFixes({ run, fixes }: opened.OpenRun) {
   const isLong = (ms: number) => ms > CAUGHT_UP.withinMs
-  const last = [{ t: run.startedAt }, ...review.fixes].slice(-CAUGHT_UP.fixes)
+  const last = [{ t: run.startedAt }, ...fixes.list].slice(-CAUGHT_UP.fixes)
   return (
     isLong(live.clockEnd(run, Infinity) - live.silentSince(run)) ||
     last.some(({ t }, i) => isLong(activeMsAt(run, t) - activeMsAt(run, last[i - 1]?.t ?? t)))
@@ -170,14 +170,26 @@ export function createRecorder(ports: RecorderPorts) {
         reminder: open.run.reminder?.kind ?? null,
         storageFull,
       },
-    points: () => open?.review.result().points ?? [],
+    /** False for a run that is over, or long dead and yet to be revived or resumed. */
+    isTracking: () =>
+      open !== null &&
+      needsLocation() &&
+      !(open.restored && live.wasDeadUntil(open.run, timeOf(open))),
+    points: () => open?.fixes.measure(open.run.clock.readAt).points() ?? [],
     activeMs: () => (open ? live.activeMs(open.run, timeOf(open)) : 0),
     activeSpans: (until = Infinity) =>
       open ? activeSpans(open.run, Math.min(until, live.clockEnd(open.run, timeOf(open)))) : [],
-    readout: () => open && readoutOf(open.run, open.review.result(), timeOf(open)),
-    finishedRun: () =>
+    readout() {
+      if (!open) return null
+      const now = timeOf(open)
+      return readoutOf(open.run, open.fixes.measure(now), now)
+    },
+    /** Cheap enough to ask with the screen off, unlike the readout. */
+    notCounting: () => open && whyNotCounting(open.run, open.fixes.labels(), timeOf(open)),
+    /** With the rides and rests that hold a time in `countedAt` counted. */
+    finishedRun: (countedAt?: readonly number[]) =>
       open && open.run.finishedAt !== null
-        ? finishedRunOf(open.run, open.review, timeOf(open))
+        ? finishedRunOf(open.run, open.fixes, timeOf(open), countedAt)
         : null,
   }
 }

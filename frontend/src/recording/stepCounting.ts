@@ -17,7 +17,8 @@ function stopCounting() {
 async function lookUpSteps(recorder: Recorder, id: string) {
   const finished = recorder.finishedRun()
   // A run that is offered shorter than it was recorded has a count of its own.
-  const ends = finished?.endedEarly ? [undefined, Date.parse(finished.endedAt)] : [undefined]
+  const isCutShort = finished?.leftOut.some(({ endsRun }) => endsRun)
+  const ends = finished && isCutShort ? [undefined, Date.parse(finished.endedAt)] : [undefined]
   for (const until of ends) {
     const count = await stepsDuring(recorder.activeSpans(until))
     if (recorder.status()?.id === id) recorder.setSteps(count, until)

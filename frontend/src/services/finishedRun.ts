@@ -12,29 +12,33 @@ import { addRun } from './runLibrary'
 
 // A run between Finish and Save or Discard.
 
-type Cuts = Pick<RunDraft, 'keepWhole' | 'trimFrom' | 'trimAt'>
-
-/** The run as it would be saved. */
-export function draftedRun(finished: FinishedRun, { keepWhole, trimFrom, trimAt }: Cuts) {
-  const run = keepWhole ? { ...finished, ...finished.endedEarly?.whole } : finished
-  return trimRun(run, { from: trimFrom ?? -Infinity, to: trimAt ?? Infinity })
+/** The run as it would be saved. What was left out of a part that is trimmed off goes with it. */
+export function trimmedRun(run: FinishedRun, cuts: Pick<RunDraft, 'trimFrom' | 'trimAt'>) {
+  const range = { from: cuts.trimFrom ?? -Infinity, to: cuts.trimAt ?? Infinity }
+  const trimmed = trimRun(run, range)
+  if (trimmed === run) return run
+  return {
+    ...trimmed,
+    leftOut: run.leftOut.filter(({ from, to }) => to > range.from && from < range.to),
+  }
 }
 
 /** Stores the changes together with the zones that the preview of sharing will then need. */
-export function changeDraft(finished: FinishedRun | null, changes: Partial<RunDraft>) {
+export function changeDraft(recorder: Recorder, changes: Partial<RunDraft>) {
   const draft = { ...storedRunDraft.read(), ...changes }
   const isTyping = Object.keys(changes).join() === 'note'
-  if (finished && draft.visibility === 'groups' && !isTyping) {
+  const run = draft.visibility === 'groups' && !isTyping && recorder.finishedRun(draft.countedAt)
+  if (run) {
     const known = [...accountZones(), ...draft.previewedZones]
-    draft.previewedZones = zonesForRun(draftedRun(finished, draft), known, secureRandom)
+    draft.previewedZones = zonesForRun(trimmedRun(run, draft), known, secureRandom)
   }
   storedRunDraft.write(draft)
 }
 
 /** Late fixes can move the end of a run that is being previewed. */
-export function previewAgain(finished: FinishedRun) {
+export function previewAgain(recorder: Recorder) {
   try {
-    if (storedRunDraft.read().visibility === 'groups') changeDraft(finished, {})
+    if (storedRunDraft.read().visibility === 'groups') changeDraft(recorder, {})
   } catch {
     // On a full phone the earlier zones stay, and Save adds any that the run lacks.
   }

@@ -3,6 +3,7 @@ import { keepFixesInJournal } from './journalMigration'
 import type { Migration } from './migrate'
 import { timeOnlyToQuietFigures } from './preferencesMigration'
 import { profileMigration } from './profileMigration'
+import { keepWholeToCounted } from './runDraftMigration'
 import { runsMigration } from './runsMigration'
 
 export type FileKind = 'device' | 'live-run' | 'owner' | 'routes'
@@ -10,7 +11,7 @@ export type FileKind = 'device' | 'live-run' | 'owner' | 'routes'
 /** The steps for each kind of file, oldest first. */
 export const MIGRATIONS: Record<FileKind, Migration[]> = {
   device: [timeOnlyToQuietFigures],
-  'live-run': [keepFixesInJournal],
+  'live-run': [keepFixesInJournal, keepWholeToCounted],
   owner: [dropCachedGroups, runsMigration, profileMigration],
   routes: [],
 }

@@ -11,8 +11,8 @@ const draftSchema = z.object({
   /** Where Trim has put the start and the end, in epoch milliseconds. */
   trimFrom: z.number().nullable().default(null),
   trimAt: z.number().nullable().default(null),
-  /** The runner wants the rest or ride at the end, which the summary left out. */
-  keepWhole: z.boolean().default(false),
+  /** A time in each ride or rest that the runner has chosen to count. */
+  countedAt: z.array(z.number()).default([]),
   /** What the eye on Live run has chosen for that screen, over the runner's preference. */
   quietOnLiveRun: z.boolean().nullable().default(null),
   /** The zones in the preview of sharing. The saved run is hidden by these very ones. */

@@ -34,7 +34,7 @@ export const usePhase = () => useLiveRun(({ status }) => status?.phase)
 function publish() {
   const status = activeRecorder().status()
   const finished = activeRecorder().finishedRun()
-  if (finished) previewAgain(finished)
+  if (finished) previewAgain(activeRecorder())
   const unchanged = JSON.stringify(status) === JSON.stringify(useLiveRun.getState().status)
   if (finished || !unchanged) useLiveRun.setState({ status, finished, isSample: Boolean(sample) })
 }

@@ -1,32 +1,47 @@
-import type { FinishedRun } from '@relaxed/core/recording/finishedRun'
+import type { FinishedRun, OfferedPart } from '@relaxed/core/recording/finishedRun'
+import { isChoiceOf, middleOf } from '@relaxed/core/recording/leftOutPart'
 import { zonesForRun } from '@relaxed/core/route/hiddenZones'
 import { outlineOf } from '@relaxed/core/route/outline'
 import { sharedShape } from '@relaxed/core/route/shape'
 import type { Recording } from '@relaxed/core/schemas/run'
 import { useMemo } from 'react'
 import { secureRandom } from '../device/random'
-import { addDraftedRun, changeDraft, draftedRun } from '../services/finishedRun'
+import { addDraftedRun, changeDraft, trimmedRun } from '../services/finishedRun'
 import { storedRunDraft, type RunDraft } from '../storage/runDraft'
 import { accountZones } from '../storage/zones'
-import { clearRun, useLiveRun } from './liveRun'
+import { activeRecorder, clearRun, useLiveRun } from './liveRun'
 import { useStoredValue } from './useStoredValue'
 
 export { replaceWithTrimmed } from '../services/runLibrary'
 
 export const useRunDraft = () => useStoredValue(storedRunDraft)
 
-export const updateDraft = (changes: Partial<RunDraft>) =>
-  changeDraft(useLiveRun.getState().finished, changes)
+export const updateDraft = (changes: Partial<RunDraft>) => changeDraft(activeRecorder(), changes)
+
+/** Counts some of the rides and rests that the review left out, or leaves them out again. */
+export function setCounted(parts: readonly OfferedPart[], counted: boolean) {
+  const { countedAt } = storedRunDraft.read()
+  const kept = countedAt.filter((t) => !parts.some((part) => isChoiceOf(part, t)))
+  updateDraft({ countedAt: counted ? [...kept, ...parts.map(middleOf)] : kept })
+}
 
 /** The finished run as it would be saved or, with `untrimmed`, as Trim starts from. */
 export function useFinishedRun({ untrimmed = false } = {}): FinishedRun | null {
   const finished = useLiveRun((state) => state.finished)
   const draft = useRunDraft()
-  const { keepWhole } = draft
+  // Each change of the draft brings a new list, and counting a long run again takes a moment.
+  const countedKey = draft.countedAt.join()
+  const counted = useMemo(
+    () =>
+      finished && countedKey
+        ? activeRecorder().finishedRun(countedKey.split(',').map(Number))
+        : finished,
+    [finished, countedKey],
+  )
   const [trimFrom, trimAt] = untrimmed ? [null, null] : [draft.trimFrom, draft.trimAt]
   return useMemo(
-    () => finished && draftedRun(finished, { keepWhole, trimFrom, trimAt }),
-    [finished, keepWhole, trimFrom, trimAt],
+    () => counted && trimmedRun(counted, { trimFrom, trimAt }),
+    [counted, trimFrom, trimAt],
   )
 }
 

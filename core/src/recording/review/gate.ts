@@ -1,14 +1,14 @@
-import { isAccurate, isPlausibleSpeed, metresBetween } from '../../track'
-import { SIGNAL_GAP_MS, type RunFix } from '../fix'
+import { distanceBetween, type Offset } from '../../route/plane'
+import { isPlausibleSpeed } from '../../track'
+import { SIGNAL_GAP_MS } from '../fix'
 import { lastOf, median, splitAt, type NonEmpty } from './lists'
 
 /** How long fixes must agree with each other before a jump is real. Reflections pass sooner. */
 const JUMP_MS = 10_000
 /** How long they must agree in the middle of a gap. */
 const GLIMPSE_MS = 3000
-/** A step or a wait counts as unusual at this many times the usual one. */
+/** A shaky receiver is not shut out: a jump is also this many times its usual step. */
 const UNUSUAL = 4
-const ENOUGH_FOR_USUAL_STEP = 10
 const STOPPED_WITHIN_M = 5
 
 /**
@@ -17,56 +17,64 @@ const STOPPED_WITHIN_M = 5
  */
 export type Link = 'step' | 'stop' | 'gap' | 'jump'
 
-export interface BelievedFix extends RunFix {
-  link: Link
+interface Located extends Offset {
+  t: number
+  accuracyM: number
 }
 
-/** A phone that has lost the signal may go on repeating its last position. */
-function freshAndAccurate(fixes: readonly RunFix[]) {
-  return fixes
-    .filter(({ accuracyM }) => isAccurate(accuracyM))
-    .filter(({ lat, lon }, i, all) => lat !== all[i - 1]?.lat || lon !== all[i - 1]?.lon)
-}
+type IsJump = (from: Located, to: Located) => boolean
 
-/** Judged by what is usual for these fixes, so that a shaky or a sparse receiver is not shut out. */
-function breaksIn(fixes: readonly RunFix[]) {
-  const steps = fixes.slice(1).map((to, i) => ({ from: fixes[i] ?? to, to }))
-  const usualMs = median(steps.map(({ from, to }) => to.t - from.t))
-  const usualM =
-    steps.length < ENOUGH_FOR_USUAL_STEP
-      ? 0
-      : median(steps.map(({ from, to }) => metresBetween(from, to)))
-  return {
-    isGap: (from: RunFix, to: RunFix) => to.t - from.t > Math.max(SIGNAL_GAP_MS, UNUSUAL * usualMs),
-    isJump(from: RunFix, to: RunFix) {
-      const metres = metresBetween(from, to)
-      const certainM = metres - from.accuracyM - to.accuracyM
-      return metres > UNUSUAL * usualM && !isPlausibleSpeed(certainM, to.t - from.t)
-    },
+const durationOf = (chain: NonEmpty<Located>) => lastOf(chain).t - chain[0].t
+
+function jumpTestFor(fixes: readonly Located[]): IsJump {
+  const steps = fixes.map((to, i) => distanceBetween(fixes[i - 1] ?? to, to))
+  const unusualM = UNUSUAL * median(steps)
+  return (from, to) => {
+    const metres = distanceBetween(from, to)
+    const certainM = metres - from.accuracyM - to.accuracyM
+    return metres > unusualM && !isPlausibleSpeed(certainM, to.t - from.t)
   }
 }
 
-/** The fixes of one span that may shape the route: all but the rough, the frozen and the stray. */
-export function believedFixes(all: readonly RunFix[]): BelievedFix[] {
-  const fixes = freshAndAccurate(all)
-  const { isGap, isJump } = breaksIn(fixes)
-  const chains = splitAt(fixes, (from, to) => isGap(from, to) || isJump(from, to))
+/** For each chain, how long it lasted together with those that go on from it across strays. */
+function agreementOf(chains: readonly NonEmpty<Located>[], isJump: IsJump) {
+  let threads: { from: number; last: Located; ms: number }[] = []
+  return chains.map((chain) => {
+    const [first] = chain
+    threads = threads.filter(({ last }) => first.t - last.t <= JUMP_MS).sort((a, b) => b.ms - a.ms)
+    let thread = threads.find(({ last }) => !isJump(last, first))
+    if (!thread) threads.push((thread = { from: first.t, last: first, ms: 0 }))
+    thread.last = lastOf(chain)
+    thread.ms += durationOf(chain)
+    return thread
+  })
+}
 
-  function isBelieved(chain: NonEmpty<RunFix>, i: number) {
-    const [first, last] = [chain[0], lastOf(chain)]
-    const [before, after] = [chains[i - 1]?.at(-1), chains[i + 1]?.[0]]
-    if ((before && isJump(before, first)) || (after && isJump(last, after)))
-      return last.t - first.t >= JUMP_MS
-    return !before || !after || last.t - first.t >= GLIMPSE_MS
+/** The fixes of one span that may shape the route: all but the frozen and the stray. Sets their links. */
+export function believedFixes<T extends Located & { link: Link }>(all: readonly T[]): T[] {
+  // A phone that has lost the signal may go on repeating its last position.
+  const fixes = all.filter(({ x, y }, i) => x !== all[i - 1]?.x || y !== all[i - 1]?.y)
+  const isJump = jumpTestFor(fixes)
+  const chains = splitAt(fixes, (from, to) => to.t - from.t > SIGNAL_GAP_MS || isJump(from, to))
+  const threads = agreementOf(chains, isJump)
+
+  function isBelieved(chain: NonEmpty<T>, i: number) {
+    const [before, after, thread] = [chains[i - 1], chains[i + 1], threads[i]]
+    if ((before && isJump(lastOf(before), chain[0])) || (after && isJump(lastOf(chain), after[0])))
+      return thread && thread.ms >= Math.max(JUMP_MS, (thread.last.t - thread.from) / 2)
+    const isGlimpse = (other?: NonEmpty<T>) => !other || durationOf(other) < GLIMPSE_MS
+    // Among other glimpses, it is only a sparse receiver.
+    return !isGlimpse(chain) || isGlimpse(before) || isGlimpse(after)
   }
 
-  function linkOf(from: RunFix | undefined, to: RunFix): Link {
+  function linkOf(from: T | undefined, to: T): Link {
     if (!from) return 'gap'
     if (isJump(from, to)) return 'jump'
     if (to.t - from.t <= SIGNAL_GAP_MS) return 'step'
-    return metresBetween(from, to) < STOPPED_WITHIN_M ? 'stop' : 'gap'
+    return distanceBetween(from, to) < STOPPED_WITHIN_M ? 'stop' : 'gap'
   }
 
   const believed = chains.filter(isBelieved).flat()
-  return believed.map((fix, i) => ({ ...fix, link: linkOf(believed[i - 1], fix) }))
+  believed.forEach((fix, i) => (fix.link = linkOf(believed[i - 1], fix)))
+  return believed
 }

@@ -1,19 +1,23 @@
 import type { Offset } from '../../route/plane'
+import { MOVING_MPS } from '../fix'
 
-/** A fix's error lasts many seconds, so each tells less than its reported accuracy suggests. */
-const ERRORS_PER_ACCURACY = 2
+/** A fix's error lasts many seconds, so each tells less than its accuracy, or a velocity, does. */
+const ERRORS_PER_ACCURACY = { alone: 1.5, withVelocity: 3 }
 const VELOCITY_VARIANCE = 0.35 ** 2
 /** How much a steady runner's velocity changes in a second, as a variance. */
 const STEADY_CHANGE = 0.1
 /** Above this acceleration, in m/s², the runner is turning, stopping or setting off. */
-const TURNING = 0.07
+const TURNING = 0.05
 const UNKNOWN = 1e6
 
 export interface Reading extends Offset {
+  t: number
   /** Since the reading before. */
   seconds: number
   accuracyM: number
   velocity: Offset | null
+  /** A reported speed that came with no heading. */
+  bareMps: number | null
 }
 
 export interface Motion extends Offset {
@@ -64,7 +68,8 @@ function correct(
 
 function update(p: Estimate, { x, y, accuracyM, velocity, seconds }: Reading): Estimate {
   // Fixes that are further apart share less of their error, so each is worth more.
-  const variance = (ERRORS_PER_ACCURACY * accuracyM) ** 2 / Math.max(1, seconds)
+  const errors = velocity ? ERRORS_PER_ACCURACY.withVelocity : ERRORS_PER_ACCURACY.alone
+  const variance = (errors * accuracyM) ** 2 / Math.max(1, seconds)
   const e = correct(p, x - p.x, y - p.y, p.pp, p.pv, p.pp + variance)
   if (!velocity) return e
   return correct(e, velocity.x - e.vx, velocity.y - e.vy, e.pv, e.vv, e.vv + VELOCITY_VARIANCE)
@@ -112,15 +117,28 @@ function pass(readings: readonly Reading[], start: Estimate, earlier: readonly M
   return motions.reverse()
 }
 
+function withHeading(reading: Reading, motion: Motion | undefined): Reading {
+  if (!reading.bareMps || !motion) return reading
+  const mps = Math.hypot(motion.vx, motion.vy)
+  const scale = reading.bareMps / mps
+  return mps < MOVING_MPS
+    ? reading
+    : { ...reading, velocity: { x: scale * motion.vx, y: scale * motion.vy } }
+}
+
 /**
- * A constant-velocity Kalman smoother (Rauch–Tung–Striebel), going on from `from` if given.
- * A second pass loosens it where the first found a turn, so that corners stay sharp.
+ * A constant-velocity Kalman smoother (Rauch–Tung–Striebel).
+ * A second pass loosens it where the first found a turn, so that corners stay sharp,
+ * and gives a bare speed the first one's heading.
  */
-export function smooth(readings: readonly Reading[], from?: Motion): Motion[] {
+export function smooth(readings: readonly Reading[]): Motion[] {
   const [first] = readings
   if (!first) return []
-  const start = from
-    ? { ...from, pp: 0, pv: 0, vv: VELOCITY_VARIANCE }
-    : { x: first.x, y: first.y, vx: 0, vy: 0, pp: UNKNOWN, pv: 0, vv: UNKNOWN }
-  return pass(readings, start, pass(readings, start, []))
+  const start = { x: first.x, y: first.y, vx: 0, vy: 0, pp: UNKNOWN, pv: 0, vv: UNKNOWN }
+  const rough = pass(readings, start, [])
+  return pass(
+    readings.map((reading, i) => withHeading(reading, rough[i])),
+    start,
+    rough,
+  )
 }

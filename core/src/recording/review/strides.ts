@@ -1,9 +1,7 @@
 import { isPlausibleSpeed, isPlausibleStep, metresBetween, type TrackPoint } from '../../track'
 import { MOVING_MPS, pointOf, SIGNAL_GAP_MS } from '../fix'
-import { speedAt, type Position } from './line'
-import { DRIFT_M } from './rests'
-import { FASTEST_ON_FOOT_MPS } from './rides'
-import { isWithin, type Period } from './samples'
+import type { Position } from './line'
+import { DRIFT_M, FASTEST_ON_FOOT_MPS } from './signs'
 
 /** Shorter steps add points and wobble; longer ones cut corners. */
 const STRIDE_M = 4
@@ -34,11 +32,6 @@ export const NO_STRIDES: Strides = {
   seen: null,
   paceMps: null,
   segments: 0,
-}
-
-export interface LeftOut {
-  rides: readonly Period[]
-  rests: readonly Period[]
 }
 
 function learnPace(strides: Strides, metres: number, speedMps: number) {
@@ -81,7 +74,7 @@ function endSegment(strides: Strides, points: TrackPoint[]) {
 
 /** The smoother does not reach across a gap, so there the speed is that of the straight line. */
 function speedSince(seen: Position | null, position: Position): number {
-  if (!seen || position.t - seen.t <= SIGNAL_GAP_MS) return speedAt(position)
+  if (!seen || position.t - seen.t <= SIGNAL_GAP_MS) return position.speedMps
   return (1000 * metresBetween(seen, position)) / (position.t - seen.t)
 }
 
@@ -119,16 +112,13 @@ function stride(strides: Strides, position: Position, points: TrackPoint[]): boo
 export function addStrides(
   before: Strides,
   positions: readonly Position[],
-  { rides, rests }: LeftOut,
   points: TrackPoint[],
 ): Strides {
   const strides = { ...before }
   for (const position of positions) {
     const { seen } = strides
-    const rode = rides.some(({ from, to }) => from < position.t && to > (seen?.t ?? 0))
-    if (rode || (seen && !followsOn(strides, seen, position))) endSegment(strides, points)
-    const isLeftOut = isWithin(rides, position.t) || isWithin(rests, position.t)
-    if (isLeftOut || stride(strides, position, points)) strides.seen = position
+    if (seen && !followsOn(strides, seen, position)) endSegment(strides, points)
+    if (stride(strides, position, points)) strides.seen = position
   }
   return strides
 }

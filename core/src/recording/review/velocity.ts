@@ -1,14 +1,14 @@
-import { planeAround, type Offset } from '../../route/plane'
+import type { Offset } from '../../route/plane'
 import { MOVING_MPS, type RunFix } from '../fix'
-import type { BelievedFix } from './gate'
-import { interquartileMean } from './lists'
+import { median } from './lists'
+import type { Reading } from './smoother'
 
 /** A shorter or more winding stretch says little about how far the reported speed is out. */
-const CALIBRATION = { metres: 10, ms: 20_000, straightness: 0.7 }
-/** A heading further than this from the way that the positions went is stuck. */
-const STUCK_RADIANS = 1
+const CALIBRATION = { ms: 30_000, metres: 10, straightness: 0.7 }
 /** Phones report from a little above the true speed to 40% below it. */
 const SPEED_SCALE = { least: 0.9, most: 1.7 }
+/** Over this long, a true velocity leads to within two accuracies and a share of the way. */
+const AGREEMENT = { ms: 16_000, share: 0.3 }
 
 /** Metres a second east and north, as reported. A standstill needs no heading. */
 export function velocityOf({ speedMps, headingDeg }: RunFix): Offset | null {
@@ -19,51 +19,74 @@ export function velocityOf({ speedMps, headingDeg }: RunFix): Offset | null {
   return { x: speedMps * Math.sin(radians), y: speedMps * Math.cos(radians) }
 }
 
-export interface VelocityCheck {
-  trusted: boolean
-  /** Ground covered ÷ ground reported, if this stretch can tell. */
-  speedScale: number | null
-}
-
-/** Compares where the reported velocities lead with where the positions went. */
-export function checkVelocity(fixes: readonly BelievedFix[]): VelocityCheck {
-  const [first, last] = [fixes[0], fixes.at(-1)]
-  // Nothing but zeros is how Android says that it has no speed.
-  if (!first || !last || !fixes.some(({ speedMps }) => speedMps))
-    return { trusted: false, speedScale: null }
-  // While the receiver settles, it is the positions that are wrong.
-  if (first.accuracyM > 2 * last.accuracyM) return { trusted: true, speedScale: null }
-  const { toOffset } = planeAround(first)
-  const went = { x: 0, y: 0 }
-  const led = { x: 0, y: 0 }
-  let [pathM, ms, from] = [0, 0, { t: first.t, x: 0, y: 0 }]
-  for (const fix of fixes) {
-    const [velocity, { x, y }] = [velocityOf(fix), toOffset(fix)]
-    const seconds = (fix.t - from.t) / 1000
-    if (velocity && fix.link === 'step') {
-      went.x += x - from.x
-      went.y += y - from.y
-      led.x += velocity.x * seconds
-      led.y += velocity.y * seconds
-      pathM += (fix.speedMps ?? 0) * seconds
-      ms += fix.t - from.t
+/** Running sums of where the positions went, where the velocities led, and the way reported. */
+function totalsOf(readings: readonly Reading[]) {
+  let [wentX, wentY, ledX, ledY, pathM] = [0, 0, 0, 0, 0]
+  return readings.map(({ t, x, y, accuracyM, velocity, seconds }, i) => {
+    const before = readings[i - 1]
+    if (before && velocity) {
+      wentX += x - before.x
+      wentY += y - before.y
+      ledX += velocity.x * seconds
+      ledY += velocity.y * seconds
+      pathM += Math.hypot(velocity.x, velocity.y) * seconds
     }
-    from = { t: fix.t, x, y }
-  }
-
-  const [wentM, ledM] = [Math.hypot(went.x, went.y), Math.hypot(led.x, led.y)]
-  const isStraight = ledM > CALIBRATION.straightness * pathM
-  const isOnCourse = went.x * led.x + went.y * led.y >= wentM * ledM * Math.cos(STUCK_RADIANS)
-  const isStalled = wentM > 2 * SPEED_SCALE.most * pathM + 2 * first.accuracyM
-  const trusted = !isStalled && (isOnCourse || !isStraight || ledM < CALIBRATION.metres)
-  const canTell = trusted && isStraight && ledM >= CALIBRATION.metres && ms >= CALIBRATION.ms
-  return { trusted, speedScale: canTell ? wentM / ledM : null }
+    return { t, accuracyM, wentX, wentY, ledX, ledY, pathM }
+  })
 }
 
-/** What to multiply reported speeds by. Rounded, so that it seldom changes for a settled stretch. */
-export function speedScaleOf(checks: readonly VelocityCheck[]): number {
-  const scales = checks.flatMap(({ speedScale }) => speedScale ?? [])
-  if (!scales.length) return 1
-  const scale = Math.round(100 * interquartileMean(scales)) / 100
-  return Math.min(SPEED_SCALE.most, Math.max(SPEED_SCALE.least, scale))
+type Total = ReturnType<typeof totalsOf>[number]
+
+/** Compares the two ends of the `ms` round each reading. */
+function around<T>(totals: readonly Total[], ms: number, compare: (from: Total, to: Total) => T) {
+  let [from, to] = [0, 0]
+  return totals.map((own, i) => {
+    while (from < i - 1 && (totals[from] as Total).t < own.t - ms / 2) from++
+    while (to < i || (totals[to + 1]?.t ?? Infinity) <= own.t + ms / 2) to++
+    return compare(totals[from] ?? own, totals[to] ?? own)
+  })
+}
+
+/** Ground covered ÷ ground reported, or 0 if this stretch cannot tell. */
+function ratioOf(from: Total, to: Total) {
+  const ledM = Math.hypot(to.ledX - from.ledX, to.ledY - from.ledY)
+  const leastM = Math.max(CALIBRATION.metres, CALIBRATION.straightness * (to.pathM - from.pathM))
+  return ledM < leastM ? 0 : Math.hypot(to.wentX - from.wentX, to.wentY - from.wentY) / ledM
+}
+
+/** Near an end there is too little to see whether the way was straight. */
+function ratiosOf(totals: readonly Total[]) {
+  const fromEndMs = ({ t }: Total) => Math.min(t - (totals[0]?.t ?? t), (totals.at(-1)?.t ?? t) - t)
+  return around(totals, CALIBRATION.ms, ratioOf).filter(
+    (ratio, i) => ratio && fromEndMs(totals[i] as Total) >= CALIBRATION.ms / 2,
+  )
+}
+
+function agrees(from: Total, to: Total, scale: number) {
+  const missedM = Math.hypot(
+    to.wentX - from.wentX - scale * (to.ledX - from.ledX),
+    to.wentY - from.wentY - scale * (to.ledY - from.ledY),
+  )
+  const wayM = scale * (to.pathM - from.pathM)
+  return missedM <= 2 * Math.max(from.accuracyM, to.accuracyM) + AGREEMENT.share * wayM
+}
+
+/**
+ * Scales the reported velocities of unbroken `chains` to the positions, and removes those that the
+ * positions deny: a stuck heading, or a speed that is stuck, false or always zero.
+ */
+export function checkVelocities(chains: readonly Reading[][]) {
+  const totals = chains.map(totalsOf)
+  const ratios = totals.flatMap(ratiosOf)
+  const scale = Math.min(SPEED_SCALE.most, Math.max(SPEED_SCALE.least, median(ratios) || 1))
+  // Nothing but zeros is how Android says that it has no speed.
+  const hasSpeed = totals.some((chain) => chain.at(-1)?.pathM)
+  chains.forEach((chain, c) => {
+    const trusted = around(totals[c] ?? [], AGREEMENT.ms, (from, to) => agrees(from, to, scale))
+    chain.forEach((reading, i) => {
+      const velocity = hasSpeed && trusted[i] ? reading.velocity : null
+      reading.velocity = velocity && { x: scale * velocity.x, y: scale * velocity.y }
+      reading.bareMps &&= scale * reading.bareMps
+    })
+  })
 }

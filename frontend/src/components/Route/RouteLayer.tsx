@@ -11,11 +11,20 @@ interface Props {
 }
 
 export function RouteLayer({ drawing, viewport }: Props) {
-  const { green, card } = usePalette()
+  const { green, card, outline } = usePalette()
   const paths = drawing.lines.map((line) => pathOf([line], viewport))
   return (
     <G>
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+        {drawing.faint?.map((line, i) => (
+          <Path
+            key={`faint${i}`}
+            testID="route-faint"
+            d={pathOf([line], viewport)}
+            stroke={outline}
+            strokeWidth={3}
+          />
+        ))}
         {paths.length > 0 && <Path d={paths.join('')} stroke={card} strokeWidth={10} />}
         {drawing.gaps.map((gap, i) => (
           <Path

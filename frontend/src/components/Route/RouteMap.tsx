@@ -31,18 +31,19 @@ export const RouteMap = memo(function RouteMap({
   animated,
   ...surface
 }: Props) {
-  const { green } = usePalette()
+  const { green, outline } = usePalette()
   const shown = useReveal(drawing, animated)
   const places = useMemo(() => placesOf(framing), [framing])
   const drawNative = useCallback(
     (fitted: Viewport) => ({
       pins: pinsOf(drawing, fitted),
       lines: [
+        ...(drawing.faint ?? []).map((line) => ({ places: line, color: outline, width: 3 })),
         ...drawing.lines.map((line) => ({ places: line, color: green, width: 5 })),
         ...drawing.gaps.map((gap) => ({ places: gap, color: green, width: 3, dashed: true })),
       ],
     }),
-    [drawing, green],
+    [drawing, green, outline],
   )
   return (
     <MapSurface

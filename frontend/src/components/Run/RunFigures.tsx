@@ -1,5 +1,6 @@
-import { averagePaceSecPerKm } from '@relaxed/core/figures'
+import { averagePaceSecPerKm, believablePace } from '@relaxed/core/figures'
 import type { Run } from '@relaxed/core/schemas/run'
+import type { TrackPoint } from '@relaxed/core/track'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Chip } from './Chip'
@@ -7,20 +8,23 @@ import { FigureLine, FigureText } from './FigureText'
 
 interface Props {
   run: Pick<Run, 'distanceM' | 'activeSeconds' | 'steps'>
+  /** Missing while the route is on its way from the server. */
+  points?: readonly TrackPoint[]
   calories: number
   /** Given while figures are quiet: pace and calories are left out, and a button calls this. */
   onShowAll?(): void
 }
 
 /** A finished run's figures as one group, led by the time spent outside. */
-export function RunFigures({ run, calories, onShowAll }: Props) {
+export function RunFigures({ run, points, calories, onShowAll }: Props) {
   const { t } = useTranslation()
+  const pace = points ? believablePace(run, () => points) : averagePaceSecPerKm(run)
   return (
     <View style={styles.figures}>
       <FigureText large name="time" value={run.activeSeconds} />
       <FigureText large name="distance" value={run.distanceM} />
       <View style={styles.lesser}>
-        {!onShowAll && <FigureLine name="averagePace" value={averagePaceSecPerKm(run)} />}
+        {!onShowAll && <FigureLine name="averagePace" value={pace} />}
         {!onShowAll && <FigureLine name="calories" value={calories} />}
         <FigureLine name="steps" value={run.steps} />
         {onShowAll && (

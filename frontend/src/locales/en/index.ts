@@ -5,6 +5,7 @@ import { details } from './details'
 import { files } from './files'
 import { groups } from './groups'
 import { home } from './home'
+import { leftOut } from './leftOut'
 import { live } from './live'
 import { onboarding } from './onboarding'
 import { permissions } from './permissions'
@@ -26,6 +27,7 @@ export const en = {
   files,
   groups,
   home,
+  leftOut,
   live,
   onboarding,
   permissions,

@@ -24,6 +24,7 @@ export const live = {
     weak: 'Weak signal',
     searching: 'Searching for signal',
     ride: 'This looks like a ride',
+    resting: 'You seem to be resting',
   },
   routeSoFar: 'Your route so far',
   routeComing: 'Your route will appear here.',

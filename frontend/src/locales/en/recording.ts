@@ -31,9 +31,10 @@ export const recording = {
     pocket: 'You can lock your phone and put it away. GPS uses extra battery until you finish.',
     browser: 'A browser cannot track while the screen is locked, so keep this page open.',
     lowBattery: 'Your battery is low, and GPS uses extra. Your run is kept as you go.',
-    indoors: 'This app measures outdoor runs by GPS, so a treadmill shows no distance.',
+    indoors:
+      'GPS sees little movement. It measures outdoor runs, and not a treadmill. Laps of a small space can be counted at the end.',
     silent:
-      'No location has come for a minute, so distance is not being counted. We have asked for it again, and your run is safe.',
+      'No location has come for a minute, so we have asked for it again. Your run is safe, and a gap on foot counts as a straight line.',
     interrupted:
       'The app was closed for a while, so your run is paused where it stopped. It is safe: resume or finish it.',
     storageFull:
@@ -43,8 +44,8 @@ export const recording = {
   },
   notCounting: {
     poorSignal:
-      'Distance is not being counted while the signal is this weak. Your time is. Open sky helps.',
-    ride: 'Distance is not being counted until you are on foot again.',
+      'Distance waits for a better signal, and then a gap on foot counts as a straight line. Your time goes on. Open sky helps.',
+    ride: 'Distance waits until you are on foot again. If this is no ride, you can count it when you finish.',
   },
   length: {
     km_one: '{{count}} metre',
@@ -60,14 +61,6 @@ export const recording = {
     title: 'Your time still mattered',
     body: 'GPS measured under {{least}} on foot, so there is no route to save.',
   },
-  endedEarly: {
-    rest: 'Ended where you stopped, before a long rest.',
-    ride: 'Ended where you stopped, before a ride.',
-    kept: 'It runs until you pressed Finish. Rides and rests add time, but no distance.',
-    keepWhole: 'Keep it whole',
-    endEarly: 'End where I stopped',
-  },
-  leftOutRide: 'Part of this looked like a ride, so that part adds no distance.',
   missedDistance:
     'The signal was too weak for part of this, so some distance may not have been counted.',
   abandoned:

@@ -6,6 +6,7 @@ import { details } from './details'
 import { files } from './files'
 import { groups } from './groups'
 import { home } from './home'
+import { leftOut } from './leftOut'
 import { live } from './live'
 import { onboarding } from './onboarding'
 import { permissions } from './permissions'
@@ -27,6 +28,7 @@ export const es: typeof en = {
   files,
   groups,
   home,
+  leftOut,
   live,
   onboarding,
   permissions,

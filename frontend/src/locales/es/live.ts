@@ -23,6 +23,7 @@ export const live = {
     good: 'GPS listo',
     weak: 'Señal débil',
     searching: 'Buscando señal',
+    resting: 'Parece que estás descansando',
     ride: 'Parece que vas en un vehículo',
   },
   routeSoFar: 'Tu ruta hasta ahora',

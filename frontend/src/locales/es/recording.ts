@@ -36,9 +36,10 @@ export const recording = {
     browser:
       'Un navegador no puede seguir tu ruta con la pantalla bloqueada: deja esta página abierta.',
     lowBattery: 'Queda poca batería y el GPS gasta extra. Tu salida se guarda sobre la marcha.',
-    indoors: 'Esta app mide salidas al aire libre por GPS, así que una cinta no muestra distancia.',
+    indoors:
+      'El GPS ve poco movimiento. Mide salidas al aire libre, y no una cinta. Las vueltas a un espacio pequeño se pueden contar al final.',
     silent:
-      'Hace un minuto que no llega la ubicación, así que no se cuenta la distancia. La hemos vuelto a pedir y tu salida está a salvo.',
+      'Hace un minuto que no llega la ubicación, así que la hemos vuelto a pedir. Tu salida está a salvo, y un hueco a pie cuenta como una línea recta.',
     interrupted:
       'La app estuvo cerrada un rato y tu salida está en pausa donde se quedó. Está a salvo: reanúdala o termínala.',
     storageFull:
@@ -48,8 +49,8 @@ export const recording = {
   },
   notCounting: {
     poorSignal:
-      'Con una señal tan débil no se cuenta la distancia, pero sí el tiempo. El cielo abierto ayuda.',
-    ride: 'No se cuenta la distancia hasta que vuelvas a ir a pie.',
+      'La distancia espera a una señal mejor, y entonces un hueco a pie cuenta como una línea recta. El tiempo sigue. El cielo abierto ayuda.',
+    ride: 'La distancia espera a que vuelvas a ir a pie. Si no es un viaje, podrás contarlo al terminar.',
   },
   length: {
     km_one: '{{count}} metro',
@@ -65,14 +66,6 @@ export const recording = {
     title: 'Tu rato ha valido igual',
     body: 'El GPS ha medido menos de {{least}} a pie, así que no hay ruta que guardar.',
   },
-  endedEarly: {
-    rest: 'Termina donde paraste, sin el descanso largo de después.',
-    ride: 'Termina donde paraste, sin el viaje de después.',
-    kept: 'Llega hasta que pulsaste Terminar. Los viajes y descansos suman tiempo, pero no distancia.',
-    keepWhole: 'Dejarla entera',
-    endEarly: 'Terminar donde paré',
-  },
-  leftOutRide: 'Una parte parecía un viaje en vehículo, así que no suma distancia.',
   missedDistance:
     'La señal fue muy débil en una parte, así que puede que no se contara toda la distancia.',
   abandoned:

@@ -73,7 +73,12 @@ function SavedRun({ run, recording, ...awaited }: Props) {
         <AppText variant="strong">
           {formatInstant(Date.parse(run.startedAt), run.timeZone, 'datedMoment')}
         </AppText>
-        <RunFigures run={run} calories={run.calories} onShowAll={onShowAll} />
+        <RunFigures
+          run={run}
+          points={recording?.points}
+          calories={run.calories}
+          onShowAll={onShowAll}
+        />
       </View>
       <View style={styles.group}>
         <NoteConflict run={run} />

@@ -26,11 +26,11 @@ export function LiveProblem({ readout }: { readout: Readout }) {
   const problem = [
     status?.storageFull && t('recording.hint.storageFull'),
     status?.interrupted && t('recording.hint.interrupted'),
+    readout.seemsIndoors && t('recording.hint.indoors'),
     status?.reminder &&
       `${t(`recording.reminder.${status.reminder}.title`)} ${t(`recording.reminder.${status.reminder}.body`)}`,
     readout.silent && t('recording.hint.silent'),
     readout.notCounting && t(`recording.notCounting.${readout.notCounting}`),
-    readout.seemsIndoors && t('recording.hint.indoors'),
   ].find(Boolean)
   return problem ? <Notice attention text={problem} /> : <AccountNotice />
 }

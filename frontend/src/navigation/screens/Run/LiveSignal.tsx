@@ -9,12 +9,14 @@ const ICONS = {
   weak: 'navigate-outline',
   searching: 'search',
   ride: 'car-outline',
+  resting: 'cafe-outline',
   paused: 'pause',
 } as const
 
 /** "GPS is with you" is said only while distance is being counted. */
-function stateOf({ signal, notCounting }: Readout) {
-  if (signal !== 'good' || !notCounting) return signal
+function stateOf({ signal, notCounting, resting }: Readout) {
+  if (signal !== 'good') return signal
+  if (!notCounting) return resting ? 'resting' : signal
   return notCounting === 'ride' ? 'ride' : 'weak'
 }
 

@@ -21,12 +21,15 @@ import { clearRun } from '../../../stores/liveRun'
 import { useProfile } from '../../../stores/profile'
 import { saveRun, shapeForOthers, updateDraft, useRunDraft } from '../../../stores/summary'
 import { GAP } from '../../../theme'
+import { LeftOutLine, LeftOutParts } from './LeftOut'
 import { OutingHeading } from './OutingHeading'
 import { SummaryNotices, UncountedNotice } from './SummaryNotices'
 import { TooShort } from './TooShort'
 
 /** With fewer lines' worth of height than this, the note goes first, and only Save stays put. */
 const ROOMY_HEIGHT = 600
+/** With fewer than this, a line beside Save would leave no room for the page. */
+const CRAMPED_HEIGHT = 420
 /** The map takes the room that the words leave, and gives way to them down to this. */
 const SMALLEST_MAP = 120
 
@@ -41,7 +44,9 @@ function SavableRun({ run, onDiscard }: Props) {
   const draft = useRunDraft()
   const { weightKg } = useProfile()
   const { onShowAll } = useShownFigures()
-  const roomy = useWindowDimensions().height / useTextScale() > ROOMY_HEIGHT
+  const height = useWindowDimensions().height / useTextScale()
+  const roomy = height > ROOMY_HEIGHT
+  const hasRoute = isLongEnough(run)
   const isShared = draft.visibility === 'groups'
   const shape = useMemo(() => (isShared ? shapeForOthers(run) : undefined), [isShared, run])
   const choose = useAction(updateDraft)
@@ -50,18 +55,20 @@ function SavableRun({ run, onDiscard }: Props) {
   })
 
   useLayoutEffect(() => {
+    if (!hasRoute) return
     const trim = () => navigation.navigate('TrimRun', { id: run.id })
     navigation.setOptions({
       headerRight: () => <IconButton icon="cut-outline" label={t('trim.title')} onPress={trim} />,
     })
     return () => navigation.setOptions({ headerRight: undefined })
-  }, [navigation, run.id, t])
+  }, [navigation, run.id, hasRoute, t])
 
   const problem = noteProblem(draft.note)
   const error = save.error ?? choose.error
   const figures = (
     <RunFigures
       run={run}
+      points={run.points}
       calories={estimateCalories(run.distanceM, weightKg)}
       onShowAll={onShowAll}
     />
@@ -77,12 +84,14 @@ function SavableRun({ run, onDiscard }: Props) {
   const footer = (
     <>
       {error && <Notice attention text={error} />}
+      {height > CRAMPED_HEIGHT && <LeftOutLine run={run} />}
       <View style={styles.buttons}>
         {roomy && discard}
         <View style={styles.save}>
           <ActionButton
             label={t('common.save')}
             icon={isShared ? 'people' : undefined}
+            disabled={!hasRoute}
             onPress={() => (problem ? toast(problem) : save.run())}
           />
         </View>
@@ -93,11 +102,13 @@ function SavableRun({ run, onDiscard }: Props) {
     <Page raisedFooter footer={footer}>
       <RouteStage animated run={run} minHeight={SMALLEST_MAP} />
       <View style={styles.words}>
+        {height <= CRAMPED_HEIGHT && <LeftOutLine run={run} />}
         <OutingHeading run={run} />
         {roomy && figures}
         <NoteField note={draft.note} onChange={(note) => choose.run({ note })} />
         {!roomy && figures}
-        <SummaryNotices run={run} />
+        <LeftOutParts run={run} />
+        <SummaryNotices />
         <VisibilityChoice
           startedAt={run.startedAt}
           visibility={draft.visibility}
@@ -117,7 +128,7 @@ export function RunSummary({ run }: { run: FinishedRun }) {
     navigation.dispatch(StackActions.popToTop())
     clearRun()
   }
-  const Summary = isLongEnough(run) ? SavableRun : TooShort
+  const Summary = run.canBeSaved ? SavableRun : TooShort
   return <Summary run={run} onDiscard={discard} />
 }
 

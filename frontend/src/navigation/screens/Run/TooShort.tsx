@@ -4,7 +4,6 @@ import { formatDuration, type Units } from '@relaxed/core/units'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/ActionButton'
 import { Message } from '../../../components/Message'
-import { Notice } from '../../../components/Notice'
 import { Page } from '../../../components/Page'
 import { useProfile } from '../../../stores/profile'
 import { SummaryNotices, UncountedNotice } from './SummaryNotices'
@@ -32,9 +31,8 @@ export function TooShort({ run, onDiscard }: { run: FinishedRun; onDiscard(): vo
         title={t(`recording.${reason}.title`)}
         body={t(`recording.${reason}.body`, figures)}
       />
-      {run.seemsIndoors && <Notice text={t('recording.hint.indoors')} />}
       <UncountedNotice run={run} />
-      <SummaryNotices run={run} />
+      <SummaryNotices />
     </Page>
   )
 }

@@ -36,6 +36,15 @@ export function TrimEditor({ run, from = null, to = null, footer }: Props) {
   // Deferred, so that the thumb keeps moving while a long route is redrawn.
   const shownRange = useDeferredValue(range)
   const trimmed = useMemo(() => trimRun(run, shownRange), [run, shownRange])
+  const whole = useRunDrawing(run).drawing
+  const map = useRunDrawing(trimmed)
+  const drawing = useMemo(
+    () =>
+      trimmed === run
+        ? whole
+        : { ...map.drawing, faint: [...whole.faint, ...whole.lines, ...whole.gaps] },
+    [trimmed, run, whole, map.drawing],
+  )
 
   function control(edge: 'from' | 'to', value: number) {
     const { t: at = 0, distanceM = 0 } = steps[value] ?? {}
@@ -51,11 +60,7 @@ export function TrimEditor({ run, from = null, to = null, footer }: Props) {
   return (
     <Page footer={footer(trimmed)}>
       <Card flush style={styles.grow}>
-        <RouteMap
-          {...useRunDrawing(trimmed)}
-          framing={useRunDrawing(run).drawing}
-          style={styles.map}
-        />
+        <RouteMap {...map} drawing={drawing} framing={whole} style={styles.map} />
       </Card>
       <Card>
         <AppText variant="small" tone="muted">

@@ -1,0 +1,53 @@
+import { MIN_RUN_M } from '../figures'
+import type { Pause } from '../schemas/run'
+import { countLeading } from '../search'
+import { isPlausibleStep, runningDistancesM, stepM, type TrackPoint } from '../track'
+import type { Stretch } from './review/labels'
+
+export const isInside = ({ from, to }: Stretch, t: number) => t > from && t < to
+
+/** A position that froze looks like a rest, and the way from it to the next fix was still run. */
+const leadsAway = ({ kind, to }: Stretch, point: TrackPoint, next?: TrackPoint) =>
+  kind === 'rest' && next && next.t >= to && stepM(point, next) >= MIN_RUN_M
+
+/** The points outside `stretches`. The route goes straight on after a rest, and breaks at a ride. */
+export function leaveOut(points: readonly TrackPoint[], stretches: readonly Stretch[]) {
+  const kept: TrackPoint[] = []
+  let before: TrackPoint | undefined
+  let [next, rode, segment] = [0, false, -1]
+  for (const [i, point] of points.entries()) {
+    for (let passed; (passed = stretches[next]) && passed.to <= point.t; next++)
+      rode ||= passed.kind === 'ride'
+    const stretch = stretches[next]
+    if (stretch && isInside(stretch, point.t) && !leadsAway(stretch, point, points[i + 1])) continue
+    const wasCut = next > 0 && before && before.t < (stretches[next - 1] as Stretch).to
+    if (rode || before?.segment !== point.segment || (wasCut && !isPlausibleStep(before, point)))
+      segment++
+    kept.push(segment === point.segment ? point : { ...point, segment })
+    ;[before, rode] = [point, false]
+  }
+  return kept
+}
+
+/** A ride's time is left out like a pause. Gives those that fall from `start` to `end`, merged. */
+export function pausesWith(
+  pauses: readonly Pause[],
+  stretches: readonly Stretch[],
+  start: number,
+  end: number,
+): Pause[] {
+  const merged: Pause[] = []
+  const all = [...pauses, ...stretches.filter(({ kind }) => kind === 'ride')]
+  for (const pause of all.sort((a, b) => a.from - b.from)) {
+    const [from, to, last] = [Math.max(start, pause.from), Math.min(end, pause.to), merged.at(-1)]
+    if (last && from < last.to) last.to = Math.max(last.to, to)
+    else if (from <= to && from < end) merged.push({ from, to })
+  }
+  return merged
+}
+
+/** The distance covered by any time. */
+export const distanceAlong =
+  (points: readonly TrackPoint[], distancesM: readonly number[] = runningDistancesM(points)) =>
+  (t: number) =>
+    distancesM[countLeading(points, (point) => point.t <= t) - 1] ?? 0

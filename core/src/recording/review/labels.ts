@@ -1,0 +1,86 @@
+import { samplesOf, type Sample, type Sighting } from './samples'
+import { NO_SIGNS, signsAt, type Signs } from './signs'
+
+/** The seconds' worth of evidence that it takes to get into or out of each. */
+const SWITCH = { foot: 0, rest: 20, ride: 90 }
+
+type Kind = keyof typeof SWITCH
+
+/** A ride or a rest. One that reaches the first or the last fix goes on to infinity. */
+export interface Stretch {
+  kind: 'ride' | 'rest'
+  from: number
+  to: number
+}
+
+/** The best account of the outing so far that ends in this kind of going. */
+interface Account {
+  kind: Kind
+  from: number
+  score: number
+  vehicle: number
+  before: Account | null
+}
+
+export interface Labelling {
+  /** How many samples have been weighed. */
+  count: number
+  signs: Signs
+  accounts: Account[]
+}
+
+export const UNLABELLED: Labelling = {
+  count: 1,
+  signs: NO_SIGNS,
+  accounts: (['foot', 'rest', 'ride'] as const).map((kind) => ({
+    kind,
+    from: -Infinity,
+    score: 0,
+    vehicle: 0,
+    before: null,
+  })),
+}
+
+function extend(own: Account, all: Account[], signs: Signs, t: number, paused: boolean): Account {
+  const { kind } = own
+  let best = own
+  for (const other of all) {
+    // Anything may change during a pause.
+    const score = other.score - (paused ? 0 : Math.max(SWITCH[kind], SWITCH[other.kind]))
+    if (score > best.score) best = { kind, from: t, score, vehicle: 0, before: other }
+  }
+  const score = best.score + (kind === 'foot' ? 0 : signs[kind])
+  return { ...best, score, vehicle: best.vehicle + signs.vehicle }
+}
+
+/** Goes on labelling up to sample `count`, as a best path through three states (Viterbi). */
+export function labelOn(known: Labelling, samples: readonly Sample[], count: number): Labelling {
+  let { signs, accounts } = known
+  for (let i = known.count; i < count; i++) {
+    const { t, span } = samples[i - 1] as Sample
+    signs = signsAt(samples, i, signs)
+    accounts = accounts.map((own, _, all) => extend(own, all, signs, t, span !== samples[i]?.span))
+  }
+  return { count: Math.max(count, known.count), signs, accounts }
+}
+
+export function stretchesOf({ accounts }: Labelling): Stretch[] {
+  const stretches: Stretch[] = []
+  let account: Account | null = accounts.reduce((best, next) =>
+    next.score > best.score ? next : best,
+  )
+  for (let to = Infinity; account; to = account.from, account = account.before) {
+    const { kind, from, vehicle } = account
+    // Uneven going only lengthens a ride. Without a vehicle's own signs, it counts.
+    if (kind === 'rest' || (kind === 'ride' && vehicle >= SWITCH.ride))
+      stretches.unshift({ kind, from, to })
+  }
+  return stretches
+}
+
+export const labelSamples = (samples: readonly Sample[]) =>
+  stretchesOf(labelOn(UNLABELLED, samples, samples.length))
+
+/** The rides and rests of an outing, recorded or imported. Its fixes are in order of time. */
+export const labelStretches = (fixes: readonly Sighting[]) =>
+  labelSamples(samplesOf(fixes, fixes[0]?.t ?? 0))

@@ -1,0 +1,36 @@
+import { activeMsAt, type Timeline } from '../timeline'
+import { isAccurate } from '../track'
+import type { RunFix } from './fix'
+import { isInside } from './leaveOut'
+import type { Stretch } from './review/labels'
+
+/** Longer than a tunnel or an underpass usually lasts. */
+const NOTABLE_SILENCE_MS = 3 * 60_000
+/** Less poor signal than this is bridged with little loss. */
+const NOTABLY_POOR = { ms: 60_000, share: 0.1 }
+
+/** How the signal fared up to `end`, outside rides and rests. */
+export function signalTrouble(
+  run: Timeline,
+  fixes: readonly RunFix[],
+  stretches: readonly Stretch[],
+  end: number,
+) {
+  let [silent, poorMs, from] = [false, 0, run.startedAt]
+  const onFootMs = (to: number) =>
+    stretches.some((stretch) => isInside(stretch, (from + to) / 2))
+      ? 0
+      : activeMsAt(run, to) - activeMsAt(run, from)
+  for (const { t, accuracyM } of fixes) {
+    if (t > end) break
+    if (t - from > NOTABLE_SILENCE_MS) silent ||= onFootMs(t) > NOTABLE_SILENCE_MS
+    else if (!isAccurate(accuracyM)) poorMs += onFootMs(t)
+    from = t
+  }
+  return {
+    /** The phone gave no location for minutes on end. */
+    wentSilent: silent || onFootMs(end) > NOTABLE_SILENCE_MS,
+    /** The signal was too poor, for long enough, that distance is missing. */
+    missedDistance: poorMs >= Math.max(NOTABLY_POOR.ms, NOTABLY_POOR.share * activeMsAt(run, end)),
+  }
+}
