@@ -1,3 +1,4 @@
+import type { LeftOutPart } from '@relaxed/core/recording/leftOutPart'
 import { traceSchema } from '@relaxed/core/recording/trace'
 import type { Recording } from '@relaxed/core/schemas/run'
 import { splitSegments } from '@relaxed/core/track'
@@ -7,7 +8,9 @@ import { z } from 'zod'
 import { playTrace } from '../frontend/src/recording/playback'
 import { imported } from './replayFile'
 
-type Measured = Pick<Recording, 'distanceM' | 'activeSeconds' | 'points'>
+type Measured = Pick<Recording, 'distanceM' | 'activeSeconds' | 'points'> & {
+  leftOut?: readonly Pick<LeftOutPart, 'kind' | 'from' | 'to' | 'distanceM'>[]
+}
 
 // A file with several runs still gets one line: their totals, with each in segments of its own.
 function together(runs: Measured[]) {
@@ -17,6 +20,9 @@ function together(runs: Measured[]) {
     distanceM: runs.reduce((sum, run) => sum + run.distanceM, 0),
     activeSeconds: runs.reduce((sum, run) => sum + run.activeSeconds, 0),
     points: segments.flatMap((line, segment) => line.map((point) => ({ ...point, segment }))),
+    leftOut: runs.flatMap(({ leftOut = [] }) =>
+      leftOut.map(({ kind, from, to, distanceM }) => ({ kind, from, to, distanceM })),
+    ),
   }
 }
 
