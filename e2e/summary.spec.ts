@@ -39,7 +39,7 @@ test('everything to decide is in view, and sharing names the challenge that it a
   await phone.finish()
   await expect(phone.text('The signal was too weak')).toBeVisible()
 
-  const wouldAdd = phone.text('The server keeps your backup. Sharing would add it to “To the sea”.')
+  const wouldAdd = phone.text('even once it is backed up. Sharing would add it to “To the sea”.')
   const isPrivate = phone.page.getByRole('radio', { name: 'Private', checked: true })
   for (const part of [
     wouldAdd,

@@ -51,7 +51,7 @@ test('an account deleted during a run is explained, and the run stays with its r
   await settle(() => require('../services/signedIn').endAccount('deleted'))
   expect(shows(/account has been deleted. If you save this run/)).toBe(true)
   await holdToFinish()
-  expect(shows(/server keeps your backup|Your groups see|Any group/)).toBe(false)
+  expect(shows(/once it is backed up|Your groups see|Any group/)).toBe(false)
   await tap('Save')
   expect([shows(WELCOME), shows(/on this phone only, without an account/)]).toEqual([false, true])
   expect(require('../storage/runs').readAllRuns()).toHaveLength(1)

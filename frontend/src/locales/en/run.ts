@@ -114,7 +114,7 @@ export const run = {
     label: 'Who can see it',
     private: 'Private',
     groups: 'Shared to my groups',
-    privateHint: 'Nobody else sees it. The server keeps your backup.',
+    privateHint: 'Nobody else sees it, even once it is backed up.',
     wouldAdd: 'Sharing would add it to {{challenge}}.',
     adds: 'It adds to {{challenge}}.',
     challenge: '“{{title}}”',

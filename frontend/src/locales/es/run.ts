@@ -114,7 +114,7 @@ export const run = {
     label: 'Quién puede verla',
     private: 'Privada',
     groups: 'Compartida con mis grupos',
-    privateHint: 'Nadie más la ve. El servidor guarda tu copia.',
+    privateHint: 'Nadie más la ve, ni cuando tenga copia de seguridad.',
     wouldAdd: 'Si la compartes, suma a {{challenge}}.',
     adds: 'Suma a {{challenge}}.',
     challenge: '«{{title}}»',

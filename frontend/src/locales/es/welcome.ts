@@ -3,7 +3,8 @@ export const welcome = {
   promise:
     'Un toque para empezar y un mapa al final, sin clasificaciones ni objetivos que cumplir.',
   asGuest: 'Correr sin cuenta',
-  asGuestHint: 'Tus salidas se quedan en este teléfono. Puedes iniciar sesión más tarde.',
+  asGuestHint:
+    'Tus salidas se quedan en este teléfono, y en su copia de seguridad si la hace. Puedes iniciar sesión más tarde.',
   invited: 'Inicia sesión y la invitación te estará esperando.',
   expired: 'Se ha cerrado tu sesión. Tus salidas están a salvo: inicia sesión para verlas.',
   deleted:

@@ -35,7 +35,7 @@ test("of a guest's runs, only those that the account lacks are added", async () 
 
 test("the account's run is the same outing though it was trimmed, and gets no private note", async () => {
   const { a, b, serverRuns } = await withAccountRuns(SHARED)
-  a.replaceWithTrimmed(trimRun(first, { from: first.points[15].t, to: Infinity }))
+  a.replaceWithTrimmed(trimRun(first, { from: first.points[25].t, to: Infinity }))
   await a.sync()
   b.addRun(copyOf(first), { ...PRIVATE, note: 'As a guest' })
   await b.signIn(EMAIL)
