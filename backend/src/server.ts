@@ -62,6 +62,7 @@ export async function buildServer(api: Api, { webRoot, uploadWorker }: BuiltFile
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {
+      openapi: '3.1.0',
       info: { title: 'Relaxed Running Tracker', version: '1' },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },

@@ -58,6 +58,22 @@ test("the first release's runs get zones at the ends that it missed", async () =
   expect((await dump()).zones.map(({ uses }) => uses)).toEqual(zones.map(() => 1))
 })
 
+test('an upgrade says how far it is, and sets aside a run whose track is damaged', async () => {
+  let ms = 0
+  const clock = jest.spyOn(performance, 'now').mockImplementation(() => (ms += 5000))
+  const { runner, logged } = await openFixture('001-first-release', (database) =>
+    database.exec(`update tracks set points = x'01ff'`),
+  ).finally(() => clock.mockRestore())
+  const [{ id, note }] = (await runner.ok('GET /runs')).runs
+  expect(logged.slice(0, 3)).toMatchObject([
+    { migration: '002-overviews-and-health' },
+    { damagedRun: id },
+    { progress: 'Redrawing runs', done: 1, total: 1 },
+  ])
+  const [group] = await runner.ok('GET /groups')
+  expect([note, (await runner.ok(`GET /groups/${group.id}`)).runs]).toEqual(['First of many', []])
+})
+
 test('an erased user leaves no bytes behind in the files', async () => {
   const { runner, api } = await openFixture('001-first-release')
   const bytes = () =>

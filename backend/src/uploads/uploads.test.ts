@@ -3,7 +3,7 @@ import { encodeTrack } from '@relaxed/core/trackCodec'
 import { buildSync } from 'esbuild'
 import fc from 'fast-check'
 import { randomUUID } from 'node:crypto'
-import { mkdtempSync, rmSync } from 'node:fs'
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { Readable } from 'node:stream'
@@ -36,6 +36,8 @@ const withPoint = (changes) =>
 test.each([
   [withPoint({ lat: 91 }), /impossible/],
   [withPoint({ accuracyM: -1 }), /impossible/],
+  [packedUploadOf(loopPoints().map((point) => ({ ...point, segment: 2 ** 31 }))), /impossible/],
+  [packedUploadOf([...Array(600).fill(loopPoints()[0]), ...loopPoints()]), /repeated/],
   [withPoint({ accuracyM: 31 }), /30 m/],
   [withPoint({ lat: 52.6 }), /8 m\/s/],
   [{ ...uploadOf(), points: '' }, /damaged/],
@@ -97,6 +99,19 @@ test.each(['{}', '[]', '0', '""'])('a body of millions of %s is refused unparsed
   parse.mockRestore()
 })
 
+test.each(['1', '{}'])('a great many editCounts keys of %s are refused unparsed', async (value) => {
+  const runner = await (await startApi()).signIn()
+  const keys = Array.from({ length: 150_000 }, (_, i) => `"-${i}":${value}`)
+  const parse = jest.spyOn(JSON, 'parse')
+  const body = gzipSync(`{"editCounts":{"note":{${keys}}}}`)
+  expect(await runner.call(`PUT /runs/${randomUUID()}`, body, GZIP)).toMatchObject({
+    status: 400,
+    body: { message: expect.stringMatching(/1,000 fields/) },
+  })
+  expect(parse.mock.calls.filter(([text]) => text.length > 1e5)).toHaveLength(0)
+  parse.mockRestore()
+})
+
 test('brackets and commas inside text are not counted, wherever the chunks end', () => {
   function isWithin(value, at) {
     const [count, bytes] = [jsonCounter({ containers: 1, values: 0 }), bytesOf(value)]
@@ -135,6 +150,19 @@ test('a large upload is read on another thread, with the same result or refusal'
   rmSync(folder, { recursive: true })
   expect(refused.reason).toMatchObject({ status: 400, message: expect.stringMatching(/^visib/) })
   expect(JSON.stringify(accepted.value)).toBe(JSON.stringify(readUpload(bytesOf(long))))
+})
+
+test('a thread that exits fails only its own upload, and the next gets a new one', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'relaxed-worker-'))
+  const file = join(folder, 'worker.cjs')
+  const read = uploadReader(file)
+  // Few bytes, but too many points for the main thread.
+  const long = packedUploadOf(loopPoints({ metres: 50_000, everySeconds: 1 }))
+  writeFileSync(file, 'process.exit()')
+  await expect(read(streamOf(long))).rejects.toMatchObject({ status: 503 })
+  writeFileSync(file, `require('node:worker_threads').parentPort.postMessage({ upload: 'read' })`)
+  await expect(read(streamOf(long))).resolves.toBe('read')
+  rmSync(folder, { recursive: true })
 })
 
 test('large uploads that arrive together are turned away past the memory for them', async () => {

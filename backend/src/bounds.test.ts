@@ -1,0 +1,139 @@
+import { LIMITS } from '@relaxed/core/limits'
+import { loopPoints, PARK, seededRandom } from '@relaxed/core/testing/routes'
+import { encodeTrack } from '@relaxed/core/trackCodec'
+import { randomUUID } from 'node:crypto'
+import { startApi } from './testing/harness'
+import { editOf, uploadOf } from './testing/uploads'
+
+/** The paths, in a JSON Schema, of lists and open-ended objects that have no bound. */
+function unbounded(schema, path) {
+  if (typeof schema !== 'object' || !schema) return []
+  const isOpenList = schema.type === 'array' && !schema.maxItems && !schema.prefixItems
+  const isOpenRecord =
+    typeof schema.additionalProperties === 'object' &&
+    !schema.maxProperties &&
+    !schema.propertyNames?.enum
+  const inside = Object.entries(schema).flatMap(([key, part]) => unbounded(part, `${path}/${key}`))
+  return isOpenList || isOpenRecord ? [path, ...inside] : inside
+}
+
+test('every list in every request has a bound', async () => {
+  const { paths } = (await (await startApi()).call('GET /openapi.json')).body
+  const requests = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.values(methods).map(({ requestBody, parameters }) => [
+      { requestBody, parameters },
+      path,
+    ]),
+  )
+  expect(requests.flatMap(([request, path]) => unbounded(request, path))).toEqual([])
+  const withoutBounds = JSON.parse(JSON.stringify(requests).replace(/"max(Items|Prop)/g, '"$1'))
+  expect(unbounded(withoutBounds, '').join()).toMatch(/badges.*pauses.*zones.*points.*editCounts/)
+})
+
+const FULL = { status: 403, body: { code: 'account_full' } }
+const put = (runner, changes = {}) =>
+  runner.call(`PUT /runs/${randomUUID()}`, uploadOf(loopPoints({ metres: 300 }), changes))
+
+test.each([
+  ['runs', LIMITS.runsPerAccount, /20,000 runs/],
+  ['bytes', LIMITS.bytesPerAccount, /500 MB/],
+])(
+  'an account at its limit of %s can edit and delete, which makes room',
+  async (name, most, limit) => {
+    const { api, signIn } = await startApi()
+    const [runner, other] = [await signIn(), await signIn()]
+    const { id, upload } = await runner.run()
+    await api.db.updateTable('account_sizes').set(name, most).execute()
+    const refused = await put(runner)
+    expect([refused, refused.body.message]).toMatchObject([FULL, expect.stringMatching(limit)])
+    expect((await put(other)).status).toBe(200)
+    await runner.ok(`PUT /runs/${id}`, editOf(upload, { visibility: 'private', note: 'Longer' }))
+    await runner.ok(`DELETE /runs/${id}`)
+    expect((await put(runner)).status).toBe(200)
+  },
+)
+
+test('the ids of deleted runs have a limit too', async () => {
+  const { api, signIn } = await startApi()
+  const runner = await signIn()
+  const { id } = await runner.run()
+  await api.db.updateTable('account_sizes').set('runIds', LIMITS.runIdsPerAccount).execute()
+  expect(await runner.call(`DELETE /runs/${randomUUID()}`)).toMatchObject(FULL)
+  await runner.ok(`DELETE /runs/${id}`)
+})
+
+test("an account's size is the same counted as it goes, or measured after an upgrade", async () => {
+  const { api, signIn, dump } = await startApi()
+  const runner = await signIn()
+  const [trimmed, door] = [await runner.run(), await runner.run({ origin: loopPoints()[300] })]
+  const kept = uploadOf(trimmed.upload.points.slice(0, 90), { updatedAt: '2025-06-03T00:00:00Z' })
+  await runner.ok(`PUT /runs/${trimmed.id}`, kept)
+  for (const id of [door.id, randomUUID()]) await runner.ok(`DELETE /runs/${id}`)
+  const counted = (await dump()).account_sizes
+  await api.db.deleteFrom('account_sizes').execute()
+  await runner.ok(`PUT /runs/${trimmed.id}`, editOf(kept))
+  expect([counted, counted[0].runIds]).toEqual([(await dump()).account_sizes, 3])
+})
+
+function zonesAround({ lat, lon }, degrees, count, random = seededRandom(1)) {
+  const near = (centre) => centre + degrees * (2 * random() - 1)
+  return Array.from({ length: count }, () => ({ lat: near(lat), lon: near(lon), radiusM: 200 }))
+}
+
+test("far-off zones are refused past the account's limit, and change no shape", async () => {
+  const { member, detail } = await (await startApi()).startGroup()
+  const { id, upload } = await member.run()
+  const before = await detail()
+  const random = seededRandom(1)
+  const farOff = () => zonesAround({ lat: PARK.lat, lon: -40 }, 0.01, 500, random)
+  const statuses = []
+  for (let i = 0; i < 11; i++) statuses.push((await put(member, { zones: farOff() })).status)
+  expect(statuses).toEqual([...Array(9).fill(200), 403, 403])
+  const grown = await member.call(`PUT /runs/${id}`, editOf(upload, { zones: farOff() }))
+  expect([grown.body.message, await detail()]).toEqual([expect.stringMatching(/500 zones/), before])
+})
+
+test('a route under hundreds of zones is hidden whole', async () => {
+  const { member, detail } = await (await startApi()).startGroup()
+  await member.run()
+  await put(member, { zones: zonesAround(PARK, 0.001, 400) })
+  expect((await detail()).runs).toMatchObject([{ shape: [] }])
+})
+
+const pausesFrom = (from, count) => Array(count).fill({ from, to: from + 1 })
+
+test('pauses outside the run are refused, unless an earlier release stored them', async () => {
+  const { api, signIn } = await startApi()
+  const runner = await signIn()
+  const pauses = pausesFrom(1e12, 100_000)
+  expect(await put(runner, { pauses })).toMatchObject({
+    status: 400,
+    body: { message: expect.stringMatching(/^pauses/) },
+  })
+  const { id, upload } = await runner.run()
+  await api.db.updateTable('runs').set('pauses', JSON.stringify(pauses)).execute()
+  await runner.ok(`PUT /runs/${id}`, editOf(upload, { pauses, visibility: 'private' }))
+})
+
+test('a page of runs is cut short by its size, and the pages hold every run', async () => {
+  const { clock, signIn } = await startApi()
+  const runner = await signIn()
+  for (const count of [10_000, 10_000, 10_000, 30_000, 0])
+    await put(runner, { pauses: pausesFrom(clock.now, count) })
+  const lengths = []
+  for (let page = { cursor: 0, more: true }; page.more; lengths.push(page.runs.length))
+    page = await runner.ok(`GET /runs?cursor=${page.cursor}&checksum=true`)
+  expect(lengths).toEqual([2, 1, 1, 1])
+})
+
+test('points that an earlier release stored with a huge segment can be read', async () => {
+  const { api, signIn } = await startApi()
+  const runner = await signIn()
+  const { id, upload } = await runner.run()
+  const points = upload.points.map((point) => ({ ...point, segment: 2 ** 31 }))
+  await api.db
+    .updateTable('tracks')
+    .set('points', Buffer.from(encodeTrack(points)))
+    .execute()
+  expect((await runner.ok(`GET /runs/${id}`)).points).toEqual(points)
+})
