@@ -26,7 +26,10 @@ export async function scheduleNotificationAsync({ identifier, content, trigger }
     throw new Error('It would go to the fallback channel')
   if (trigger?.date <= Date.now()) throw new Error('The date has passed')
   const request = { ...content, date: trigger?.date, channelId: trigger?.channelId }
-  if (!request.date) await present(phone, identifier, request)
+  // The real call never waits for it to show, so a dismissal can get there first.
+  if (!request.date && phone.presentsAfterMs)
+    setTimeout(() => present(phone, identifier, request), phone.presentsAfterMs)
+  else if (!request.date) await present(phone, identifier, request)
   else if (phone.os === 'android' || phone.scheduled.size < MOST_PENDING_ON_IOS)
     phone.scheduled.set(identifier, request)
   return identifier

@@ -2,9 +2,10 @@
 import { currentPhone } from './phone'
 
 export async function present(phone, identifier, request) {
+  const asked = { request: { identifier } }
   const listed =
     phone.appState !== 'active' ||
-    (await phone.process.notificationHandler?.handleNotification())?.shouldShowList
+    (await phone.process.notificationHandler?.handleNotification(asked))?.shouldShowList
   if (!listed || phone.permissions.notifications !== 'granted') return
   phone.presented.set(identifier, request)
   // ExpoNotificationBuilder.kt silences one that has neither a sound nor a pattern.

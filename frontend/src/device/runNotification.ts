@@ -6,7 +6,7 @@ import { quietly } from './quietly'
 
 const RUNNING = 'run-in-progress'
 
-export interface RunNotification {
+export interface RunContent {
   title: string
   body: string
   button: 'pause' | 'resume'
@@ -14,7 +14,9 @@ export interface RunNotification {
   stamp: string
 }
 
-async function post({ title, body, button, stamp }: RunNotification) {
+type PressListener = (button: string, stamp: unknown) => void
+
+async function post({ title, body, button, stamp }: RunContent) {
   await createChannels()
   await Notifications.setNotificationCategoryAsync(button, [
     {
@@ -40,27 +42,39 @@ async function post({ title, body, button, stamp }: RunNotification) {
   })
 }
 
-/** Null removes it. On Android it stands beside the location service's, whose text is fixed. */
-export const setRunNotification = (notification: RunNotification | null) =>
-  quietly(notification ? post(notification) : Notifications.dismissNotificationAsync(RUNNING))
-
-/** Tells of every press on the run's notification, also one that came before this code ran. */
-export function onRunNotificationPress(listener: (button: string, stamp: unknown) => void) {
-  // Without a handler, a notification posted while the app is in front is dropped.
-  Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowList: true,
-      shouldShowBanner: false,
-      shouldPlaySound: false,
-      shouldSetBadge: false,
-    }),
-  })
-
+function onPress(listener: PressListener) {
   function take(response: Notifications.NotificationResponse | null) {
     if (response?.notification.request.identifier !== RUNNING) return
     Notifications.clearLastNotificationResponse()
     listener(response.actionIdentifier, response.notification.request.content.data?.stamp)
   }
   Notifications.addNotificationResponseReceivedListener(take)
+  // One may have come before this code ran.
   take(Notifications.getLastNotificationResponse())
+}
+
+/** On Android it stands beside the location service's notification, whose text is fixed. */
+export function createRunNotification() {
+  let isWanted = false
+  let updates = Promise.resolve()
+
+  // Without a handler, any notification posted while the app is in front is dropped. The system
+  // asks a moment after posting, by when the run may be over.
+  Notifications.setNotificationHandler({
+    handleNotification: async ({ request }) => ({
+      shouldShowList: isWanted || request.identifier !== RUNNING,
+      shouldShowBanner: false,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  })
+
+  /** Null removes it. In turn, so that a removal cannot overtake the update before it. */
+  function show(content: RunContent | null) {
+    isWanted = content !== null
+    updates = updates.then(() =>
+      quietly(content ? post(content) : Notifications.dismissNotificationAsync(RUNNING)),
+    )
+  }
+  return { show, onPress }
 }

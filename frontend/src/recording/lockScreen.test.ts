@@ -48,6 +48,14 @@ describe('the run’s notification', () => {
     expect([phone().presented.size, phone().scheduled.size]).toEqual([0, 0])
   })
 
+  test('is not left behind by a Start that fails', async () => {
+    Object.assign(phone(), { presentsAfterMs: 50 }).permissions.location = 'blocked'
+    await startProcess()
+    await setAppState('active')
+    await settle(() => recorder().start(), 100)
+    expect([phase(), phone().presented.size, phone().scheduled.size]).toEqual([undefined, 0, 0])
+  })
+
   test('pauses and resumes, also when pressed twice', async () => {
     phone().language = 'es'
     await startLocked()

@@ -1,9 +1,5 @@
 import { isWayHome, turnAt } from '@relaxed/core/cues/turns'
-import {
-  onRunNotificationPress,
-  setRunNotification,
-  type RunNotification,
-} from '../device/runNotification'
+import { createRunNotification, type RunContent } from '../device/runNotification'
 import { i18n } from '../locales/i18n'
 import { storedPreferences } from '../storage/preferences'
 import type { Recorder } from './recorder'
@@ -18,7 +14,7 @@ function turnWords(seconds: number) {
 }
 
 /** Null while location is off, since a button in a pocket cannot turn it on. */
-function notificationOf(recorder: Recorder): RunNotification | null {
+function contentOf(recorder: Recorder): RunContent | null {
   const status = recorder.status()
   if (!status || status.phase === 'finished' || status.interrupted) return null
   const paused = status.phase === 'paused'
@@ -37,20 +33,19 @@ function notificationOf(recorder: Recorder): RunNotification | null {
 
 /** Keeps the run's notification true and its button working, with or without a screen. */
 export function connectLockScreen(recorder: Recorder) {
+  const notification = createRunNotification()
   // Unknown at first, as an earlier process may have left one showing.
   let shown: string | undefined
-  let updates = Promise.resolve()
 
   function update() {
-    const notification = notificationOf(recorder)
-    if (JSON.stringify(notification) === shown) return
-    shown = JSON.stringify(notification)
-    // In turn, so that a removal cannot overtake the update before it.
-    updates = updates.then(() => setRunNotification(notification))
+    const content = contentOf(recorder)
+    if (JSON.stringify(content) === shown) return
+    shown = JSON.stringify(content)
+    notification.show(content)
   }
 
-  onRunNotificationPress((button, stamp) => {
-    const present = notificationOf(recorder)
+  notification.onPress((button, stamp) => {
+    const present = contentOf(recorder)
     // iOS removes a notification that is pressed, and a stale one needs replacing.
     shown = undefined
     if (present?.button === button && present.stamp === stamp) void recorder[present.button]()
