@@ -4,7 +4,6 @@ import type { RunFix } from './fix'
 import { distanceAlong, leaveOut } from './leaveOut'
 import { labelOn, stretchesOf, UNLABELLED } from './review/labels'
 import { lineOf, type Position } from './review/line'
-import type { Labelled } from './review/review'
 import { SAMPLE_MS, samplesOf, type Sample } from './review/samples'
 import { LOOK_AROUND } from './review/signs'
 import { addStrides, NO_STRIDES } from './review/strides'
@@ -17,14 +16,15 @@ function followLabels(fixes: readonly RunFix[]) {
   const samples: Sample[] = []
   let [sampledUntil, settled] = [-Infinity, UNLABELLED]
   const settledCount = () => countLeading(samples, ({ from }) => from < sampledUntil)
-  return (): Labelled => {
+  return () => {
     const [origin, unsettledAt] = [fixes[0]?.t ?? 0, fixes.at(-UNSETTLED_FIXES)?.t]
     samples.length = settledCount()
     const fresh = fixes.slice(countLeading(fixes, ({ t }) => t < sampledUntil))
     for (const sample of samplesOf(fresh, origin)) samples.push(sample)
     if (unsettledAt) sampledUntil = unsettledAt - ((unsettledAt - origin) % SAMPLE_MS)
     settled = labelOn(settled, samples, settledCount() - LOOK_AROUND)
-    return { samples, stretches: stretchesOf(labelOn(settled, samples, samples.length)) }
+    const labelling = labelOn(settled, samples, samples.length)
+    return { samples, stretches: stretchesOf(labelling), briskAt: labelling.signs.briskAt }
   }
 }
 
@@ -74,6 +74,8 @@ export function createLiveReview(fixes: readonly RunFix[]) {
         latest,
         distanceAt,
         distanceM: Math.max(0, distanceAt(Infinity)),
+        /** With everything counted, which costs nothing to ask for. */
+        allPoints: points as readonly TrackPoint[],
         points: () => (counted ??= leaveOut(points, labelled.stretches)),
       }
     },

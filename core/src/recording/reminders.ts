@@ -26,8 +26,13 @@ export function remindToFinish({ run, fixes, restored }: OpenRun, now: number) {
   run.reviewedAt = now
   const labelled = fixes.labels()
   const ending = endingOf(run, labelled, withLastSilence(run, labelled, now), now)
+  // The first minutes on foot are still labelled as the ride, so it must be moving now.
+  const isRiding = now - labelled.briskAt <= 2 * SAMPLE_MS
   if (!ending) run.reminder = null
-  else if (ending.ms >= STILL_OUT_AFTER_MS.rest || ending.rideMs >= STILL_OUT_AFTER_MS.ride)
+  else if (
+    ending.ms >= STILL_OUT_AFTER_MS.rest ||
+    (isRiding && ending.rideMs >= STILL_OUT_AFTER_MS.ride)
+  )
     run.reminder ??= { kind: 'stillOut', given: false }
 }
 

@@ -8,6 +8,8 @@ const VELOCITY_VARIANCE = 0.35 ** 2
 const STEADY_CHANGE = 0.1
 /** Above this acceleration, in m/s², the runner is turning, stopping or setting off. */
 const TURNING = 0.05
+/** A bare speed this far above what the positions show is false. */
+const FALSE_BY_MPS = 2
 const UNKNOWN = 1e6
 
 export interface Reading extends Offset {
@@ -121,7 +123,7 @@ function withHeading(reading: Reading, motion: Motion | undefined): Reading {
   if (!reading.bareMps || !motion) return reading
   const mps = Math.hypot(motion.vx, motion.vy)
   const scale = reading.bareMps / mps
-  return mps < MOVING_MPS
+  return mps < MOVING_MPS || reading.bareMps > mps + FALSE_BY_MPS
     ? reading
     : { ...reading, velocity: { x: scale * motion.vx, y: scale * motion.vy } }
 }

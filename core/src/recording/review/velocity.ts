@@ -4,7 +4,7 @@ import { median } from './lists'
 import type { Reading } from './smoother'
 
 /** A shorter or more winding stretch says little about how far the reported speed is out. */
-const CALIBRATION = { ms: 30_000, metres: 10, straightness: 0.7 }
+const CALIBRATION = { ms: 30_000, metres: 10, straightness: 0.9 }
 /** Phones report from a little above the true speed to 40% below it. */
 const SPEED_SCALE = { least: 0.9, most: 1.7 }
 /** Over this long, a true velocity leads to within two accuracies and a share of the way. */
