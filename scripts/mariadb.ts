@@ -37,7 +37,8 @@ export async function startMariaDb(port: number, options: string[] = [], joinsCl
   mkdirSync(data)
   chmodSync(folder, 0o755)
   if (asRoot) execFileSync('chown', ['-R', 'mysql', folder])
-  const common = ['--no-defaults', `--datadir=${data}`, ...user]
+  // A server that starts clears its temporary folder, so two cannot share one.
+  const common = ['--no-defaults', `--datadir=${data}`, `--tmpdir=${folder}`, ...user]
   const env = { ...process.env, PATH: `${process.env.PATH}:/usr/sbin` }
   if (!joinsCluster)
     execFileSync(

@@ -22,6 +22,7 @@ import * as preferences from './migrations/006-preferences'
 import * as leadingAGroup from './migrations/007-leading-a-group'
 import * as erasuresAndQuotas from './migrations/008-erasures-and-quotas'
 import * as releasedZones from './migrations/009-released-zones'
+import { hasColumn } from './migrations/steps'
 import type { Db, Tables } from './tables'
 
 const MIGRATIONS = {
@@ -92,7 +93,7 @@ export async function openDatabase(location: string, log: Log = () => {}): Promi
   const db = new Kysely<Tables>({ dialect: (isMariaDb ? mariaDbDialect : sqliteDialect)(location) })
   // MariaDB's default collation would take "á" for "a".
   const tableOptions = sql.raw(isMariaDb ? 'collate utf8mb4_nopad_bin' : '')
-  const isUpgrade = (await db.introspection.getTables()).length > 0
+  const isUpgrade = await hasColumn(db, 'users', 'id')
   const migrations = Object.entries(MIGRATIONS).map(([name, { up }]) => [
     name,
     {

@@ -1,4 +1,5 @@
 import { loopPoints, MONDAY_MORNING } from '@relaxed/core/testing/routes'
+import { sql } from 'kysely'
 import { randomUUID } from 'node:crypto'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
@@ -21,7 +22,8 @@ export async function startApi(env = {}, database = undefined) {
   const clock = { now: MONDAY_MORNING }
   const logged = []
   const log = (entry) => logged.push(entry)
-  const db = await openDatabase(database ?? (await freshMariaDb()) ?? ':memory:', log)
+  const mariaDb = database ? undefined : await freshMariaDb()
+  const db = await openDatabase(database ?? mariaDb ?? ':memory:', log)
   const secret = 'a secret for tests, which is long enough'
   const server = {
     config,
@@ -36,6 +38,8 @@ export async function startApi(env = {}, database = undefined) {
   stops.push(() =>
     app
       .close()
+      // Each database that is left behind slows the next one's start.
+      .then(() => mariaDb && sql.raw(`drop database ${mariaDb.split('/').at(-1)}`).execute(db))
       .then(() => db.destroy())
       .then(() => rmSync(scratch, { recursive: true })),
   )

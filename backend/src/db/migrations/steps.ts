@@ -1,7 +1,14 @@
-import type { ColumnDataType } from 'kysely'
+import { sql, type ColumnDataType } from 'kysely'
 import type { Db } from '../tables'
 
 // MariaDB cannot roll back a change of schema, so each step is safe to repeat after a failure.
+
+/** It tries the column, since MariaDB's catalogue opens every table of every database. */
+export const hasColumn = (db: Db, table: string, column: string) =>
+  sql`select ${sql.id(table, column)} from ${sql.id(table)} limit 0`.execute(db).then(
+    () => true,
+    () => false,
+  )
 
 /** Without `initial`, the column starts as null. */
 export async function addColumn(
@@ -11,9 +18,7 @@ export async function addColumn(
   type: ColumnDataType,
   initial?: string | number,
 ) {
-  const { columns = [] } =
-    (await db.introspection.getTables()).find(({ name }) => name === table) ?? {}
-  if (columns.some(({ name }) => name === column)) return
+  if (await hasColumn(db, table, column)) return
   await db.schema
     .alterTable(table)
     .addColumn(column, type, (added) =>
