@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises'
-import { keyOf, readEntry, type Entry } from '../erasures/entries'
+import { keyOf, readEntry, type Erasure } from '../erasures/entries'
 import type { Db } from './tables'
 import { inTransaction } from './transaction'
 
@@ -27,7 +27,11 @@ export async function findEntries(db: Db, keys: string[]) {
 }
 
 /** Writes entries into the places that end at `lastPlace`. */
-export async function writeEntries(db: Db, entries: (Entry & { at: number })[], lastPlace: number) {
+export async function writeEntries(
+  db: Db,
+  entries: (Erasure & { at: number })[],
+  lastPlace: number,
+) {
   const rows = entries.map((entry, i) => ({
     key: keyOf(entry),
     place: lastPlace - entries.length + 1 + i,

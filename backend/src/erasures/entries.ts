@@ -8,7 +8,8 @@ const ofRun = { userId: id, runId: id }
 const ofEdit = { ...ofRun, until, editCounts: editCountsSchema.optional() }
 
 const entry = <Kind extends string, Fields extends z.ZodRawShape>(kind: Kind, fields: Fields) =>
-  z.object({ kind: z.literal(kind), ...fields })
+  // `at` is when it was recorded, which format 1 does not say.
+  z.object({ kind: z.literal(kind), ...fields, at: z.int().optional() })
 
 /** Something that a restore must not undo. A new kind needs a line here and one in `repeats.ts`. */
 export const erasureSchema = z.discriminatedUnion('kind', [
@@ -33,9 +34,6 @@ export const erasureSchema = z.discriminatedUnion('kind', [
 export type Erasure = z.infer<typeof erasureSchema>
 export type ErasureOf<Kind extends Erasure['kind']> = Extract<Erasure, { kind: Kind }>
 
-/** `at` is when it was recorded, which format 1 does not say. */
-export type Entry = Erasure & { at?: number }
-
 type Ids = Partial<Record<'groupId' | 'runId' | 'challengeId' | 'sessionId' | 'userId', string>>
 
 /** What an entry is about. Only the latest entry with a key is kept. */
@@ -47,17 +45,17 @@ export function keyOf(about: Ids & Pick<Erasure, 'kind'>): string {
 const untilOf = (erasure: Erasure) => ('until' in erasure ? erasure.until : 0)
 
 /** Whether an entry says anything more than `held`, which has the same key. */
-export function isNewer(entry: Entry, held: Entry | undefined): boolean {
+export function isNewer(entry: Erasure, held: Erasure | undefined): boolean {
   if (!held) return true
   return entry.at && held.at ? entry.at > held.at : untilOf(entry) > untilOf(held)
 }
 
-const entrySchema = erasureSchema.and(z.object({ at: z.int().optional() }))
+const compiledSchema = z.compile(erasureSchema)
 
 /** Undefined for a line that a crash or a full disk cut short. */
-export function readEntry(line: string): Entry | undefined {
+export function readEntry(line: string): Erasure | undefined {
   try {
-    return entrySchema.parse(JSON.parse(line))
+    return compiledSchema.parse(JSON.parse(line))
   } catch {
     return undefined
   }

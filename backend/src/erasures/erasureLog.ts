@@ -3,7 +3,7 @@ import * as table from '../db/erasures'
 import type { Db } from '../db/tables'
 import { loggable } from '../errors'
 import { seal } from '../security/sealing'
-import { keyOf, readEntry, type Entry, type Erasure } from './entries'
+import { keyOf, readEntry, type Erasure } from './entries'
 import { appendToLog, readLog, replaceLog } from './logFile'
 import type { Replayer } from './repeats'
 import { lostAmong, replay } from './replay'
@@ -21,10 +21,10 @@ export function erasureLog(server: Replayer, dataDir: string) {
   const path = join(dataDir, 'erasures.log')
   const { db, now, log } = server
   /** The last row in the file. Undefined until the file has been replayed. */
-  let copied: { place: number; entry?: Entry } | undefined
+  let copied: { place: number; entry?: Erasure } | undefined
   let rewritten: { at: number; lines: number } | undefined
   let lines = 0
-  let unrepeated: Entry[] = []
+  let unrepeated: Erasure[] = []
   let lastAdded = 0
   let turn = Promise.resolve()
   let isFailing = false

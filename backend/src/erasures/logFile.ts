@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { appendFile, open, rename, rm, writeFile } from 'node:fs/promises'
-import { readEntry, type Entry } from './entries'
+import { readEntry, type Erasure } from './entries'
 
 const ENTRIES_PER_BATCH = 1000
 const PRIVATE = 0o600
@@ -12,7 +12,7 @@ const textOf = (lines: string[]) => lines.map((line) => `\n${line}`).join('')
 export async function* readLog(path: string, onUnreadable: (lineNumber: number) => void) {
   const file = await open(path, 'a+', PRIVATE)
   try {
-    let batch: Entry[] = []
+    let batch: Erasure[] = []
     let lineNumber = 0
     for await (const line of file.readLines({ start: 0 })) {
       lineNumber++

@@ -4,7 +4,7 @@ import type { Db } from '../db/tables'
 import { inTransaction } from '../db/transaction'
 import { loggable } from '../errors'
 import { progressLog } from '../progress'
-import { isNewer, keyOf, type Entry } from './entries'
+import { isNewer, keyOf, type Erasure } from './entries'
 import { repeat, type Replayer } from './repeats'
 import { worthRepeating } from './runRepeats'
 
@@ -12,7 +12,7 @@ import { worthRepeating } from './runRepeats'
 const MOST_FAILURES = 1000
 
 /** An entry is written in the transaction that erases, so the database reflects those it holds. */
-export async function lostAmong(db: Db, entries: Entry[]): Promise<Entry[]> {
+export async function lostAmong(db: Db, entries: Erasure[]): Promise<Erasure[]> {
   const held = await findEntries(db, entries.map(keyOf))
   return entries.filter((entry) => {
     const isLost = isNewer(entry, held.get(keyOf(entry)))
@@ -21,7 +21,7 @@ export async function lostAmong(db: Db, entries: Entry[]): Promise<Entry[]> {
   })
 }
 
-function repeatTogether(server: Replayer, entries: Entry[]) {
+function repeatTogether(server: Replayer, entries: Erasure[]) {
   return inTransaction(server.db, async (trx) => {
     const { lastPlace, forgottenBefore } = await takePlaces(trx, entries.length)
     // Looked up again under the lock, since another process may be doing the same.
@@ -34,9 +34,9 @@ function repeatTogether(server: Replayer, entries: Entry[]) {
 }
 
 /** Repeats the entries that the database has lost, in order. Gives those that failed. */
-export async function replay(server: Replayer, batches: AsyncIterable<Entry[]> | Entry[][]) {
-  const failed: Entry[] = []
-  async function repeatEach(entries: Entry[]) {
+export async function replay(server: Replayer, batches: AsyncIterable<Erasure[]> | Erasure[][]) {
+  const failed: Erasure[] = []
+  async function repeatEach(entries: Erasure[]) {
     for (const entry of entries)
       await repeatTogether(server, [entry]).catch((error: unknown) => {
         if (failed.push(entry) > MOST_FAILURES) throw error
