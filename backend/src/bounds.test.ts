@@ -2,6 +2,7 @@ import { LIMITS } from '@relaxed/core/limits'
 import { loopPoints, PARK, seededRandom } from '@relaxed/core/testing/routes'
 import { encodeTrack } from '@relaxed/core/trackCodec'
 import { randomUUID } from 'node:crypto'
+import { keepHouse } from './jobs/housekeeping'
 import { startApi } from './testing/harness'
 import { editOf, uploadOf } from './testing/uploads'
 
@@ -100,6 +101,20 @@ test('a route under hundreds of zones is hidden whole', async () => {
   expect((await detail()).runs).toMatchObject([{ shape: [] }])
 })
 
+test("a large account's deleted run leaves its zones to the job, which hands over or erases them", async () => {
+  const { api, signIn, dump } = await startApi()
+  const runner = await signIn()
+  const passing = await runner.run()
+  const zones = zonesAround({ lat: 0, lon: 0 }, 1, 3)
+  const { id } = await runner.run({ origin: loopPoints()[300], metres: 300 }, { zones })
+  await api.db.updateTable('account_sizes').set('runs', 5000).execute()
+  await runner.ok(`DELETE /runs/${id}`)
+  expect((await dump()).zones).toHaveLength(5)
+  await keepHouse(api)
+  expect((await dump()).zones).toMatchObject([{ uses: 1 }, { uses: 1 }])
+  expect((await runner.ok(`GET /runs/${passing.id}`)).zones).toHaveLength(2)
+})
+
 const pausesFrom = (from, count) => Array(count).fill({ from, to: from + 1 })
 
 test('pauses outside the run are refused, unless an earlier release stored them', async () => {
@@ -136,4 +151,25 @@ test('points that an earlier release stored with a huge segment can be read', as
     .set('points', Buffer.from(encodeTrack(points)))
     .execute()
   expect((await runner.ok(`GET /runs/${id}`)).points).toEqual(points)
+})
+
+test('a group keeps its latest closed challenges, and not every one', async () => {
+  const { clock, startGroup, dump } = await startApi()
+  const { member, challenge, detail } = await startGroup()
+  await member.run()
+  for (let count = 0; count < 55; count++, clock.now += 1000)
+    await challenge({ title: String(count), metric: 'runs', target: 1 })
+  const titles = (await detail()).challenges.map(({ title }) => title)
+  expect([titles[0], titles.length, (await dump()).challenges.length]).toEqual(['54', 30, 51])
+})
+
+test('joining and leaving cannot go on without end', async () => {
+  const { api, startGroup } = await startApi()
+  const { member, group, path } = await startGroup()
+  const stay = { groupId: group.id, userId: member.id, joinedAt: 0, leftAt: 1 }
+  const stays = Array.from({ length: 999 }, () => ({ ...stay, id: randomUUID() }))
+  await api.db.insertInto('memberships').values(stays).execute()
+  await member.ok(`DELETE ${path}/members/${member.id}`)
+  const { body } = await member.call('POST /groups/join', { code: group.inviteCode })
+  expect(body.message).toMatch(/leaves at most 1000/)
 })

@@ -17,6 +17,7 @@ export const LIMITS = {
   futureStartMs: 24 * 3600_000,
   membersPerGroup: 50,
   groupsPerUser: 100,
+  departuresPerUser: 1000,
   openChallengesPerGroup: 20,
   runsPerAccount: 20_000,
   /** Deleted runs too, since the server keeps their ids. */

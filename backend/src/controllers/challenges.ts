@@ -3,8 +3,15 @@ import { LIMITS } from '@relaxed/core/limits'
 import type { ChallengeDraft } from '@relaxed/core/schemas/group'
 import { randomUUID } from 'node:crypto'
 import { notFound, Refusal, type Api } from '../api'
-import { addChallenge, closeChallenge, findChallenge, openChallenges } from '../db/challenges'
+import {
+  addChallenge,
+  closeChallenge,
+  findChallenge,
+  openChallenges,
+  outdatedChallenge,
+} from '../db/challenges'
 import { countEarlierRuns } from '../db/contributions'
+import { removeChallenge } from '../db/creatorActions'
 import { asCreator } from './groupsAccess'
 import { presentChallenge } from './groupsReplies'
 
@@ -23,6 +30,8 @@ export function create({ db, now }: Api, userId: string, groupId: string, draft:
         'too_many_challenges',
         `A group has at most ${LIMITS.openChallengesPerGroup} open challenges`,
       )
+    const outdated = await outdatedChallenge(trx, groupId, createdAt)
+    if (outdated) await removeChallenge(trx, groupId, outdated.id)
     const challenge = {
       ...draft,
       ...periodOf(draft),

@@ -29,9 +29,10 @@ async function requireInvited(db: Db, code: string) {
 async function admitMember(db: Db, groupId: string, userId: string, now: number, sentAt?: string) {
   if ((await groups.groupsOf(db, userId).execute()).length >= LIMITS.groupsPerUser)
     throw new Refusal('too_many_groups', `A user is in at most ${LIMITS.groupsPerUser} groups`)
-  const departures = (await groups.endedMemberships(db, userId))
-    .filter((ended) => ended.groupId === groupId)
-    .map(({ leftAt }) => leftAt)
+  const ended = await groups.endedMemberships(db, userId)
+  if (ended.length >= LIMITS.departuresPerUser)
+    throw new Refusal('too_many_groups', `A user leaves at most ${LIMITS.departuresPerUser} groups`)
+  const departures = ended.filter((stay) => stay.groupId === groupId).map(({ leftAt }) => leftAt)
   const phoneTime = sentAt ? Date.parse(sentAt) : now
   const joinedAt = membershipStart(now, phoneTime, Math.max(...departures))
   if (!(await groups.addMember(db, groupId, userId, joinedAt)))

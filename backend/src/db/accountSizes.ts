@@ -37,12 +37,15 @@ async function measureAccount(db: Db, userId: string): Promise<AccountSize> {
   return { runIds, runs, bytes: (bytes ?? 0) + (await bytesOfTracks(db, 'userId', userId)) }
 }
 
+/** Measured when first needed, so that an upgrade need not read every run. */
+export async function sizeOfAccount(db: Db, userId: string): Promise<AccountSize> {
+  const known = db.selectFrom('account_sizes').selectAll().where('userId', '=', userId)
+  return (await known.executeTakeFirst()) ?? measureAccount(db, userId)
+}
+
 /** Counts a change that is about to be made, and gives the size after it. Lock the user first. */
 export async function resizeAccount(db: Db, userId: string, change: Partial<AccountSize>) {
-  const known = db.selectFrom('account_sizes').selectAll().where('userId', '=', userId)
-  // Measured when first needed, so that an upgrade need not read every run.
-  const { runs, runIds, bytes } =
-    (await known.executeTakeFirst()) ?? (await measureAccount(db, userId))
+  const { runs, runIds, bytes } = await sizeOfAccount(db, userId)
   const size = {
     runs: runs + (change.runs ?? 0),
     runIds: runIds + (change.runIds ?? 0),

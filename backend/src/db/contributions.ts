@@ -1,12 +1,8 @@
-import {
-  countsToward,
-  isCompleted,
-  partsContributed,
-  type Membership,
-} from '@relaxed/core/challenges'
+import { countsToward, partsContributed, type Membership } from '@relaxed/core/challenges'
 import { sql } from 'kysely'
 import { challengesOf } from './challenges'
 import type { ChallengeRow, Db, RunRow } from './tables'
+import { addParts, batchesOf, changeTotals } from './totals'
 
 // Everything here needs the challenge's group locked, since totals are read and written back.
 //
@@ -61,31 +57,6 @@ async function summedParts(db: Db, challenge: ChallengeRow, userId?: string) {
   return parts ?? 0
 }
 
-async function addParts(
-  db: Db,
-  challenge: ChallengeRow,
-  added: number,
-  now: number,
-): Promise<ChallengeRow> {
-  const parts = challenge.parts + added
-  const completed = Number(isCompleted(challenge, Boolean(challenge.completed), parts))
-  const completedAt = completed > challenge.completed ? now : challenge.completedAt
-  await db
-    .updateTable('challenges')
-    .set({ parts, completed, completedAt })
-    .where('id', '=', challenge.id)
-    .execute()
-  return { ...challenge, parts, completed, completedAt }
-}
-
-async function subtractParts(db: Db, challengeId: string, parts: number) {
-  await db
-    .updateTable('challenges')
-    .set((eb) => ({ parts: eb('parts', '-', parts) }))
-    .where('id', '=', challengeId)
-    .execute()
-}
-
 /** Takes a run's or a user's rows out of the totals, and gives the challenges' ids. */
 async function withdrawRows(db: Db, column: 'runId' | 'userId', id: string): Promise<string[]> {
   const sums = await db
@@ -94,7 +65,7 @@ async function withdrawRows(db: Db, column: 'runId' | 'userId', id: string): Pro
     .where(column, '=', id)
     .groupBy('challengeId')
     .execute()
-  for (const { challengeId, parts } of sums) await subtractParts(db, challengeId, parts)
+  await changeTotals(db, sums, -1)
   if (sums.length) await db.deleteFrom('contributions').where(column, '=', id).execute()
   return sums.map(({ challengeId }) => challengeId)
 }
@@ -107,23 +78,28 @@ async function challengesCounting(db: Db, run: CountedRun, stays: Stay[], also: 
   const candidates = await challengesOf(db, groupIdsOf(stays))
     .where((eb) => eb('closesAt', '>', run.startedAt).or('id', 'in', ['', ...also]))
     .execute()
+  const counted = new Set(also)
   return candidates.filter((challenge) => {
     const inThatGroup = stays.filter(({ groupId }) => groupId === challenge.groupId)
-    return also.includes(challenge.id) || countsToward(run, challenge, inThatGroup)
+    return counted.has(challenge.id) || countsToward(run, challenge, inThatGroup)
   })
 }
 
 /** Takes a run out of the totals. Gives the challenges in which it had a row. */
 export async function withdrawRun(db: Db, run: CountedRun, stays: Stay[]) {
-  for (const { id, metric, summedBefore } of await challengesCounting(db, run, stays))
-    if (run.startedAt < summedBefore) await subtractParts(db, id, partsContributed(metric, run))
+  const summed = (await challengesCounting(db, run, stays))
+    .filter(({ summedBefore }) => run.startedAt < summedBefore)
+    .map(({ id, metric }) => ({ challengeId: id, parts: partsContributed(metric, run) }))
+  await changeTotals(db, summed, -1)
   return withdrawRows(db, 'runId', run.id)
 }
 
 export async function withdrawUser(db: Db, userId: string, stays: Stay[]) {
   const withSums = challengesOf(db, groupIdsOf(stays)).whereRef('summedBefore', '>', 'opensAt')
-  for (const challenge of await withSums.execute())
-    await subtractParts(db, challenge.id, await summedParts(db, challenge, userId))
+  for (const challenge of await withSums.execute()) {
+    const parts = await summedParts(db, challenge, userId)
+    await changeTotals(db, [{ challengeId: challenge.id, parts }], -1)
+  }
   await withdrawRows(db, 'userId', userId)
 }
 
@@ -135,15 +111,15 @@ export async function countRun(
   alreadyCountedIn: string[],
   now: number,
 ) {
-  for (const challenge of await challengesCounting(db, run, stays, alreadyCountedIn)) {
-    const parts = partsContributed(challenge.metric, run)
-    if (run.startedAt >= challenge.summedBefore)
-      await db
-        .insertInto('contributions')
-        .values({ challengeId: challenge.id, runId: run.id, userId: run.userId, parts })
-        .execute()
-    await addParts(db, challenge, parts, now)
-  }
+  const additions = (await challengesCounting(db, run, stays, alreadyCountedIn)).map(
+    (challenge) => ({ challenge, parts: partsContributed(challenge.metric, run) }),
+  )
+  const { id: runId, userId } = run
+  const rows = additions
+    .filter(({ challenge }) => run.startedAt >= challenge.summedBefore)
+    .map(({ challenge, parts }) => ({ challengeId: challenge.id, runId, userId, parts }))
+  for (const batch of batchesOf(rows)) await db.insertInto('contributions').values(batch).execute()
+  await addParts(db, additions, now)
 }
 
 /** Gives a new challenge the runs that were shared inside its dates before it was made. */
@@ -167,5 +143,6 @@ export async function countEarlierRuns(db: Db, challenge: ChallengeRow): Promise
     .select((eb) => eb.fn.sum<number | null>('parts').as('parts'))
     .where('challengeId', '=', id)
     .executeTakeFirstOrThrow()
-  return addParts(db, challenge, (parts ?? 0) + (await summedParts(db, challenge)), createdAt)
+  const earlier = { challenge, parts: (parts ?? 0) + (await summedParts(db, challenge)) }
+  return (await addParts(db, [earlier], createdAt))[0] ?? challenge
 }

@@ -1,59 +1,58 @@
 import { zoneKey } from '@relaxed/core/route/hiddenZones'
-import { settleZones } from '@relaxed/core/route/zoneRelease'
 import type { HiddenZone } from '@relaxed/core/schemas/run'
 import type { Bearer } from '../security/tokens'
-import { resizeAccount } from './accountSizes'
-import { logChange } from './runChanges'
+import { sizeOfAccount } from './accountSizes'
 import type { Db } from './tables'
-import { asUser, lockUser } from './users'
-import { addZoneUses, countUses, zonesIn } from './zones'
+import { asUser, readUser } from './users'
+import { findHeirs, handOver, type Heirs } from './zoneHeirs'
+import { countUses } from './zones'
 
 // A zone that no run here lists or touches is released. Another phone may hold an unsent run that
 // passes through it, so it goes on hiding until each of the account's sessions has synced.
 
 /** A session that was never signed out of, as on a lost phone, must not keep a place for good. */
 const LONGEST_WAIT_MS = 30 * 24 * 3600_000
-
-async function handOver(db: Db, userId: string, unlisted: HiddenZone[]) {
-  const rows = await db
-    .selectFrom('runs')
-    .select(['id', 'overview', 'distanceM', 'zones'])
-    .where('userId', '=', userId)
-    .execute()
-  const runs = rows.map((row) => ({ ...row, zones: zonesIn(row), sizeBefore: row.zones.length }))
-  for (const { run, inherited } of settleZones(unlisted, runs).heirs) {
-    const zones = JSON.stringify([...run.zones, ...inherited])
-    await resizeAccount(db, userId, { bytes: zones.length - run.sizeBefore })
-    await db.updateTable('runs').set({ zones }).where('id', '=', run.id).execute()
-    await addZoneUses(db, userId, inherited)
-    // Each change needs a revision of its own, or a page of changes could end between two.
-    await lockUser(db, userId)
-    await logChange(db, userId, run.id)
-  }
-}
+/** A request looks for heirs only if that is quick. Otherwise the zones hide until the job does. */
+const MOST_RUNS_BY_ZONES = 2000
+const ZONES_AT_ONCE = 100
 
 const awaitedSessions = (db: Db) =>
   db.selectFrom('sessions').select('id').where('isAwaited', '=', 1)
 
-/** Gives each released zone to a run that passes through it, or erases it if its wait is over. */
-async function settleReleasedZones(db: Db, userId: string, now: number) {
-  const released = await db
+async function releasedZones(db: Db, userId: string): Promise<HiddenZone[]> {
+  const rows = await db
     .selectFrom('zones')
     .select('zone')
     .where((eb) => eb.and({ userId, uses: 0 }))
+    .orderBy('releasedAt')
+    .limit(ZONES_AT_ONCE)
     .execute()
-  if (!released.length) return
-  await handOver(
-    db,
-    userId,
-    released.map(({ zone }) => JSON.parse(zone)),
-  )
+  return rows.map(({ zone }) => JSON.parse(zone))
+}
+
+/** Gives each released zone to its heir, or erases it if its wait is over. */
+async function settle(
+  db: Db,
+  userId: string,
+  { zones, heirs }: { zones: HiddenZone[]; heirs: Heirs },
+  now: number,
+) {
+  if (!zones.length) return
+  await handOver(db, userId, heirs)
   const isWaiting = await awaitedSessions(db).where('userId', '=', userId).executeTakeFirst()
   await db
     .deleteFrom('zones')
     .where((eb) => eb.and({ userId, uses: 0 }))
+    .where('zone', 'in', zones.map(zoneKey))
     .$if(Boolean(isWaiting), (due) => due.where('releasedAt', '<=', now - LONGEST_WAIT_MS))
     .execute()
+}
+
+async function settleReleasedZones(db: Db, userId: string, now: number) {
+  const zones = await releasedZones(db, userId)
+  const { runs } = await sizeOfAccount(db, userId)
+  if (!zones.length || runs * zones.length > MOST_RUNS_BY_ZONES) return
+  await settle(db, userId, { zones, heirs: await findHeirs(db, userId, zones) }, now)
 }
 
 /** A deleted run lets go of its zones. Its owner must be locked. */
@@ -89,7 +88,7 @@ export async function noteRunsSent(db: Db, { userId, sessionId }: Bearer, now: n
   })
 }
 
-/** For zones that have waited long enough, or for a session that has since ended. */
+/** For zones that have waited long enough, whose session has ended, or that a request left. */
 export async function eraseOverdueZones(db: Db, now: number) {
   const owners = await db
     .selectFrom('zones')
@@ -105,6 +104,14 @@ export async function eraseOverdueZones(db: Db, now: number) {
       ),
     )
     .execute()
-  for (const { userId } of owners)
-    await asUser(db, userId, (trx) => settleReleasedZones(trx, userId, now))
+  for (const { userId } of owners) {
+    const { revision } = await readUser(db, userId)
+    const zones = await releasedZones(db, userId)
+    // Found before the lock is taken, so a change meanwhile leaves them for the next time.
+    const heirs = await findHeirs(db, userId, zones)
+    await asUser(db, userId, async (trx) => {
+      if ((await readUser(trx, userId)).revision === revision + 1)
+        await settle(trx, userId, { zones, heirs }, now)
+    })
+  }
 }

@@ -2,6 +2,7 @@ import type { HiddenZone, Run } from '../schemas/run'
 import { zoneKey } from './hiddenZones'
 import { readOverview } from './overview'
 import { entersZone } from './sharedRoute'
+import { zonesNear } from './zonesNear'
 
 type PlacedRun = Pick<Run, 'overview' | 'distanceM' | 'zones'>
 
@@ -9,6 +10,7 @@ type PlacedRun = Pick<Run, 'overview' | 'distanceM' | 'zones'>
 const reachM = ({ distanceM }: PlacedRun) => 50 + distanceM / 100
 
 const without = (zones: readonly HiddenZone[], others: readonly HiddenZone[]) => {
+  if (!others.length) return [...zones]
   const keys = new Set(others.map(zoneKey))
   return zones.filter((zone) => !keys.has(zoneKey(zone)))
 }
@@ -16,7 +18,7 @@ const without = (zones: readonly HiddenZone[], others: readonly HiddenZone[]) =>
 /** Those of the zones that the run passes through and does not list. */
 export function zonesPassedBy(run: PlacedRun, zones: readonly HiddenZone[]): HiddenZone[] {
   const lines = readOverview(run.overview)
-  return without(zones, run.zones).filter((zone) =>
+  return without(zonesNear(lines, zones, { beyondM: reachM(run) }), run.zones).filter((zone) =>
     lines.some((line) => entersZone(line, { ...zone, radiusM: zone.radiusM + reachM(run) })),
   )
 }
