@@ -46,3 +46,10 @@ test.each([
   const pressing = lines.filter(([, text]) => PRESSURE[language].test(text.replace(/{{\w+}}/g, '')))
   expect(pressing.map(([key]) => key)).toEqual(PROMISES)
 })
+
+test.each([
+  ['en', english, /\b(outings?|workouts?)\b/i],
+  ['es', spanish, /\b(carrera|entrenamientos?)\b/i],
+])('%s has one noun for a run', (_, lines, otherNouns) => {
+  expect(lines.filter(([, text]) => otherNouns.test(text))).toEqual([])
+})
