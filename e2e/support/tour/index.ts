@@ -1,4 +1,5 @@
 import type { Phone } from '../phone'
+import { visitBackup } from './backup'
 import { visitFiles } from './files'
 import { visitGroups } from './groups'
 import { visitLiveRun } from './liveRun'
@@ -17,6 +18,7 @@ const PARTS = [
   visitFiles,
   visitProfile,
   visitGroups,
+  visitBackup,
   visitRefusals,
 ]
 
