@@ -1,7 +1,7 @@
 export const details = {
   open: 'Something looks wrong?',
   title: 'Recording details',
-  body: 'This file shows how the phone recorded this outing, so that a fault can be found. It goes only where you send it, and cannot be made once you save or discard the run.',
+  body: 'This file shows how the phone recorded this run, so that a fault can be found. It goes only where you send it, and cannot be made once you save or discard the run.',
   place: { label: 'Place and date', moved: 'Disguised', real: 'Real' },
   explain: {
     moved:
@@ -10,5 +10,5 @@ export const details = {
   },
   save: 'Save recording details',
   notKept:
-    'None were kept for this outing, because the phone was short of space or the app was updated on the way. The run itself is safe.',
+    'None were kept for this run, because the phone was short of space or the app was updated on the way. The run itself is safe.',
 }

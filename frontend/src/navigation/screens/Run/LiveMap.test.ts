@@ -4,7 +4,9 @@ import { currentPhone as phone } from '../../../../testing/phone'
 const native = (type) => screen().UNSAFE_root.findAllByType(type)
 
 test('Live run says how far away the start is, in quiet figures too, and only as it is known', async () => {
-  await openAsGuest(() => require('../../../stores/preferences').setQuietFigures(true))
+  await openAsGuest(() =>
+    require('../../../stores/preferences').updatePreferences({ quietFigures: true }),
+  )
   await tap('Start')
   await jog(50)
   expect(shows('The start is close by.')).toBe(true)

@@ -52,7 +52,9 @@ test('with no group, sharing is one line, which opens the choice and leaves it o
 })
 
 test('quiet figures leave out pace and calories, on each screen until asked for there', async () => {
-  await openAsGuest(() => require('../../../stores/preferences').setQuietFigures(true))
+  await openAsGuest(() =>
+    require('../../../stores/preferences').updatePreferences({ quietFigures: true }),
+  )
   await tap('Start')
   await jog(200)
   await holdToFinish()
