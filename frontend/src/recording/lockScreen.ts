@@ -16,7 +16,7 @@ function turnWords(seconds: number) {
 /** Null while location is off, since a button in a pocket cannot turn it on. */
 function contentOf(recorder: Recorder): RunContent | null {
   const status = recorder.status()
-  if (!status || status.phase === 'finished' || status.interrupted) return null
+  if (!status || !recorder.isTracking()) return null
   const paused = status.phase === 'paused'
   const seconds = Math.floor(recorder.activeMs() / 1000)
   const count = Math.floor(seconds / 60)

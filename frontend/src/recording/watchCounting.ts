@@ -7,9 +7,9 @@ import {
 } from '../device/runFeedback'
 import type { Recorder } from './recorder'
 
-/** Reviewing a run is costly, so a pocket is looked into only this often. */
+/** Each look that finds it counting moves a system alarm, so looks are kept this far apart. */
 const LOOK_EVERY_MS = 30_000
-/** Since the last look that found it counting. The review itself takes half a minute to be sure. */
+/** Since the last look that found it counting. The recorder takes half a minute to be sure. */
 const SAY_AFTER_MS = 90_000
 /** Leaves room for one more look, so that the system speaks only when the app could not. */
 const SYSTEM_SAYS_AFTER_MS = 135_000
@@ -47,16 +47,15 @@ export function watchCounting(recorder: Recorder) {
 
   function look() {
     lookedAt = Date.now()
-    const readout = recorder.readout()
     // A ride has a reminder of its own.
-    if (readout?.notCounting !== 'poorSignal' && !locationIsOff) putOff()
-    else if (lookedAt - (countedAt ?? lookedAt) >= SAY_AFTER_MS) sayOnce('noSignal')
-    if (readout?.signal === 'searching' || locationIsOff) void checkLocation()
+    if (recorder.notCounting() !== 'poorSignal' && !locationIsOff) return putOff()
+    if (lookedAt - (countedAt ?? lookedAt) >= SAY_AFTER_MS) sayOnce('noSignal')
+    void checkLocation()
   }
 
   function update() {
     const status = recorder.status()
-    const isGoing = status?.phase === 'recording' && !status.interrupted
+    const isGoing = status?.phase === 'recording' && recorder.isTracking()
     const before = watched
     watched = isGoing ? `${status.id} ${recorder.activeSpans().length}` : null
     const hasChanged = watched !== before

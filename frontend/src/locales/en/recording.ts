@@ -16,11 +16,11 @@ export const recording = {
     },
     noSignal: {
       title: 'No GPS signal for a while',
-      body: 'Distance may not be counting, and your run so far is safe. Open sky helps, and so does opening the app.',
+      body: 'Distance waits for it, and your run so far is safe. Open sky helps, and so does opening the app.',
     },
     locationOff: {
       title: 'Location is off',
-      body: 'Distance is not being counted, and your run so far is safe. Turn location on and open the app to carry on.',
+      body: 'Distance waits until you turn it on and open the app. Your run so far is safe.',
     },
     stillOut: {
       title: 'Still out?',
@@ -44,7 +44,7 @@ export const recording = {
   },
   notCounting: {
     poorSignal:
-      'Distance waits for a better signal, and then a gap on foot counts as a straight line. Your time goes on. Open sky helps.',
+      'Distance waits for a clearer signal, and then a gap on foot counts as a straight line. Your time goes on. Open sky helps.',
     ride: 'Distance waits until you are on foot again. If this is no ride, you can count it when you finish.',
   },
   length: {

@@ -19,11 +19,11 @@ export const recording = {
     },
     noSignal: {
       title: 'Hace un rato que no hay señal GPS',
-      body: 'Puede que no se cuente la distancia. Tu salida está a salvo. Ayuda el cielo abierto, y también abrir la app.',
+      body: 'La distancia espera a que vuelva. Tu salida está a salvo. Ayuda el cielo abierto, y también abrir la app.',
     },
     locationOff: {
       title: 'La ubicación está desactivada',
-      body: 'No se cuenta la distancia, pero tu salida está a salvo. Activa la ubicación y abre la app para seguir.',
+      body: 'La distancia espera a que la actives y abras la app. Tu salida está a salvo.',
     },
     stillOut: {
       title: '¿Sigues fuera?',
@@ -49,7 +49,7 @@ export const recording = {
   },
   notCounting: {
     poorSignal:
-      'La distancia espera a una señal mejor, y entonces un hueco a pie cuenta como una línea recta. El tiempo sigue. El cielo abierto ayuda.',
+      'La distancia espera a una señal más clara, y entonces un hueco a pie cuenta como una línea recta. El tiempo sigue. El cielo abierto ayuda.',
     ride: 'La distancia espera a que vuelvas a ir a pie. Si no es un viaje, podrás contarlo al terminar.',
   },
   length: {
