@@ -2,13 +2,16 @@ import { streetPoints } from '@relaxed/core/testing/streets'
 import type { Visit } from './visit'
 
 export async function visitLiveRun({ phone, words, at, arrive, back }: Visit) {
-  const { cues, home, live, recording, run } = words
+  const { common, cues, details, home, live, recording, run } = words
   const { tap, text } = phone
   await tap(home.start)
   await tap(live.holdToFinish)
   await arrive('finish-question', live.confirmFinish.title)
   await phone.confirm(live.finish)
   await arrive('too-short', recording.tooShort.title)
+  await tap(details.open)
+  await arrive('recording-details', details.explain.moved)
+  await tap(common.cancel)
   await tap(run.summary.discard)
 
   await tap(home.start)

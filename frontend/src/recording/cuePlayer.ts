@@ -1,6 +1,7 @@
 import { nextCue, type Cue } from '@relaxed/core/cues/nextCue'
 import { withLengthChanged, withTurnForgotten, type CueKind } from '@relaxed/core/cues/progress'
 import { hasCues, outingLengthOf } from '@relaxed/core/cues/settings'
+import { turnAt } from '@relaxed/core/cues/turns'
 import { speak, stopSpeaking } from '../device/speech'
 import { vibrate } from '../device/vibration'
 import { readRunCues, writeRunCues } from '../storage/cues'
@@ -43,6 +44,12 @@ export function setCuesMuted(runId: string, muted: boolean) {
   writeRunCues({ ...cues, muted, progress: withTurnForgotten(cues.progress) })
 }
 
+function dueSecondsOf(kind: CueKind, seconds: number) {
+  const settings = storedPreferences.read()
+  if (kind === 'turnHome') return (settings.outingLength ?? 0) / 2
+  return turnAt(settings, seconds)?.from ?? seconds
+}
+
 /** Gives cues while the recorder is recording, with or without a screen. */
 export function connectCues(recorder: Recorder) {
   let timer: ReturnType<typeof setTimeout> | undefined
@@ -55,12 +62,18 @@ export function connectCues(recorder: Recorder) {
     // Read from the run, since a pause may have begun and ended with no process there to see it.
     const spans = recorder.activeSpans().length
     const progress = spans === cues.spans ? cues.progress : withTurnForgotten(cues.progress)
-    const cue = nextCue(storedPreferences.read(), progress, activeSeconds())
+    const givenSeconds = activeSeconds()
+    const cue = nextCue(storedPreferences.read(), progress, givenSeconds)
     if (!cue) return
     // A muted cue is spent but not counted, so the first one that is heard says how long it lasts.
     const { counts } = cues.muted ? progress : cue.progress
     writeRunCues({ ...cues, spans, progress: { ...cue.progress, counts } })
-    if (!cues.muted) playing = playCue(cue, runId).catch(() => false)
+    const [{ kind }, { muted }] = [cue, cues]
+    const dueSeconds = dueSecondsOf(kind, givenSeconds)
+    recorder.note({ type: 'cue', kind, dueSeconds, givenSeconds, muted })
+    if (muted) return
+    playing = playCue(cue, runId).catch(() => false)
+    void playing.then((wasGiven) => wasGiven || recorder.note({ type: 'voiceFailed' }))
   }
 
   function check() {

@@ -8,6 +8,7 @@ import {
 } from '../device/locationUpdates'
 import { newId } from '../device/random'
 import { keepAudioReleased } from '../device/speech'
+import { detailsLogOn } from '../storage/detailsLog'
 import { liveRunStorage } from '../storage/files'
 import { ifThereIsRoom } from '../storage/ifThereIsRoom'
 import { journalOn } from '../storage/journal'
@@ -24,6 +25,7 @@ let recorder: Recorder | undefined
 export function phoneRecorder(): Recorder {
   return (recorder ??= createRecorder({
     journal: journalOn(liveRunStorage()),
+    details: detailsLogOn(liveRunStorage()),
     location: {
       start: startLocationUpdates,
       stop: stopLocationUpdates,

@@ -1,8 +1,14 @@
 import type { RawFix } from '@relaxed/core/recording/fix'
-import type { Trace } from '@relaxed/core/recording/trace'
+import type { Trace, TraceEvent } from '@relaxed/core/recording/trace'
+import { detailsLogOn } from '../storage/detailsLog'
 import { journalOn } from '../storage/journal'
 import { createJsonStore, valuesInMemory } from '../storage/jsonStore'
-import { createRecorder } from './recorder'
+import { createRecorder, type Recorder } from './recorder'
+
+interface Clock {
+  now: number
+  uptimeMs?: number
+}
 
 /** The app's own recorder, on a clock that the caller moves and with no GPS behind it. */
 export function playbackRecorder(
@@ -10,57 +16,98 @@ export function playbackRecorder(
   timeZone: string,
   startedAt: number,
   file = valuesInMemory(),
+  { keepsDetails = false } = {},
 ) {
-  const clock = { now: startedAt }
+  const clock: Clock = { now: startedAt }
+  const storage = createJsonStore(file)
+  const details = keepsDetails ? detailsLogOn(storage) : undefined
   const idle = async () => {}
   const recorder = createRecorder({
-    journal: journalOn(createJsonStore(file)),
+    journal: journalOn(storage),
+    details,
     location: { start: idle, stop: idle },
     now: () => clock.now,
+    monotonicNow: () => clock.uptimeMs,
     newId: () => id,
     timeZone: () => timeZone,
   })
-  return { recorder, clock }
+  return { recorder, clock, details }
 }
 
-function batchesOf({ startedAt, fixes }: Trace) {
-  const batches: { at: number; fixes: RawFix[] }[] = []
-  for (const fix of fixes) {
-    const last = batches.at(-1)
+/** Stands in for a withheld place. The recorder drops such a fix for its time alone. */
+const ANYWHERE = 1
+
+function arrivalsOf({ startedAt, fixes }: Trace) {
+  let now = startedAt
+  return fixes.map(({ receivedAt, uptimeMs, lat, lon, ...rest }) => {
     // Only `receivedAt` can show the phone's clock being set back.
-    const at = Math.round(fix.receivedAt ?? Math.max(fix.t, last?.at ?? startedAt))
-    if (last?.at === at) last.fixes.push(fix)
-    else batches.push({ at, fixes: [fix] })
+    now = Math.round(receivedAt ?? Math.max(rest.t, now))
+    const fix: RawFix = { ...rest, lat: lat ?? ANYWHERE, lon: lon ?? ANYWHERE }
+    return { now, uptimeMs, fix }
+  })
+}
+
+function eventsOf({ events = [], steps, finishedAt }: Trace): TraceEvent[] {
+  const hasFinish = events.some(({ type }) => type === 'finish')
+  const listed = hasFinish ? events : [...events, { t: finishedAt, type: 'finish' as const }]
+  // Without steps they stay as they are listed, since the phone's clock may have been set back.
+  if (!steps) return listed
+  const counts = steps.map((step) => ({ ...step, type: 'stepsCounted' as const }))
+  return [...counts, ...listed].sort((a, b) => a.t - b.t)
+}
+
+function tell(recorder: Recorder, event: TraceEvent) {
+  switch (event.type) {
+    case 'pause':
+    case 'resume':
+    case 'finish':
+      return recorder[event.type]()
+    case 'inFront':
+    case 'behind':
+      return recorder.setInFront(event.type === 'inFront')
+    case 'stepsAdded':
+      return recorder.addSteps(event.count)
+    case 'stepsCounted':
+      return recorder.setSteps(event.count, event.until)
   }
-  return batches
 }
 
 /** Records a whole trace, as if it had happened on the phone, and gives what the summary offers. */
 export async function playTrace(trace: Trace) {
-  const { recorder, clock } = playbackRecorder('trace', 'UTC', trace.startedAt)
-  const batches = batchesOf(trace)
-  const presses = [...(trace.events ?? []), { t: trace.finishedAt, type: 'finish' as const }]
-  const happenings = [
-    ...(trace.steps ?? []).map(({ t, count }) => ({ t, act: () => recorder.setSteps(count) })),
-    ...presses.map(({ t, type }) => ({ t, act: () => void recorder[type]() })),
-  ]
-  // Presses alone stay as they are listed, since the phone's clock may have been set back.
-  if (trace.steps) happenings.sort((a, b) => a.t - b.t)
+  const file = valuesInMemory()
+  const arrivals = arrivalsOf(trace)
+  let { recorder, clock } = playbackRecorder('trace', 'UTC', trace.startedAt, file)
   let delivered = 0
+
   function deliverUpTo(count: number) {
-    for (const { at, fixes } of batches.slice(delivered, count)) {
-      clock.now = at
-      void recorder.addFixes(fixes)
-    }
-    delivered = Math.max(delivered, count)
+    const due = arrivals.slice(delivered, count)
+    delivered += due.length
+    let batch: RawFix[] = []
+    due.forEach(({ fix, ...at }, i) => {
+      batch.push(fix)
+      if (due[i + 1]?.now === at.now) return
+      Object.assign(clock, at)
+      void recorder.addFixes(batch)
+      batch = []
+    })
+  }
+
+  /** The checks that kept the old process alive are not in a trace, so the last is made here. */
+  function restart(aliveUntil: number) {
+    const aliveMs = Math.max(0, aliveUntil - clock.now)
+    clock.now += aliveMs
+    if (clock.uptimeMs !== undefined) clock.uptimeMs += aliveMs
+    void recorder.setInFront(false)
+    ;({ recorder, clock } = playbackRecorder('trace', 'UTC', clock.now, file))
   }
 
   await recorder.start()
-  for (const { t, act } of happenings) {
-    deliverUpTo(batches.findLastIndex(({ at }) => at <= t) + 1)
-    clock.now = t
-    act()
+  for (const event of eventsOf(trace)) {
+    deliverUpTo(event.afterFixes ?? arrivals.findLastIndex(({ now }) => now <= event.t) + 1)
+    if (event.type === 'restarted') restart(event.until)
+    Object.assign(clock, { now: event.t, uptimeMs: event.uptimeMs })
+    void tell(recorder, event)
   }
-  deliverUpTo(batches.length)
+  deliverUpTo(arrivals.length)
   return recorder.finishedRun()
 }

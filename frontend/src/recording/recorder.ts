@@ -1,3 +1,4 @@
+import { deliveryInput, type Input } from '@relaxed/core/details/entries'
 import { finishedRunOf } from '@relaxed/core/recording/finishedRun'
 import type { RawFix, RunFix } from '@relaxed/core/recording/fix'
 import * as live from '@relaxed/core/recording/liveRun'
@@ -6,6 +7,7 @@ import { readoutOf, SILENT_AFTER_MS, whyNotCounting } from '@relaxed/core/record
 import { remindToFinish, takeReminder } from '@relaxed/core/recording/reminders'
 import { addSteps, setSteps } from '@relaxed/core/recording/stepCount'
 import { activeMsAt, activeSpans } from '@relaxed/core/timeline'
+import type { DetailsLog } from '../storage/detailsLog'
 import { createEmitter } from '../storage/emitter'
 import type { Journal } from '../storage/journal'
 import { locationSwitch, type LocationUpdates } from './locationSwitch'
@@ -17,10 +19,11 @@ const CAUGHT_UP = { withinMs: 2000, fixes: 60 }
 
 export interface RecorderPorts {
   journal: Journal
+  details?: DetailsLog
   location: LocationUpdates
   now(): number
   /** A clock that cannot be set, such as `performance.now()`. It may stop while the phone sleeps. */
-  monotonicNow?(): number
+  monotonicNow?(): number | undefined
   newId(): string
   timeZone(): string
 }
@@ -57,6 +60,10 @@ export function createRecorder(ports: RecorderPorts) {
     inFront,
   })
   const timeOf = (current: opened.OpenRun) => opened.timeAt(current, moment())
+  const note = (input: Input, { phoneNow, monotonicNow } = moment()) =>
+    ports.details?.add([phoneNow, monotonicNow && Math.round(monotonicNow), input])
+
+  if (open) note({ type: 'restarted', until: open.run.aliveAt - open.run.clock.shiftMs })
 
   function store(run: live.LiveRun, fixes: readonly RunFix[] = []) {
     storedAt = run.clock.readAt
@@ -65,16 +72,22 @@ export function createRecorder(ports: RecorderPorts) {
       storageFull = false
     } catch {
       storageFull = true
+      ports.details?.giveUp()
     }
   }
 
   /** Applies a step to the run, if there is one, and stores the result before anything else. */
-  function change(step: (run: live.LiveRun, now: number, current: opened.OpenRun) => void) {
+  function change(
+    step: (run: live.LiveRun, now: number, current: opened.OpenRun) => void,
+    input?: Input,
+  ) {
     if (!open) return
-    const now = timeOf(open)
+    const at = moment()
+    const now = opened.timeAt(open, at)
     opened.keepAlive(open, now, inFront)
     step(open.run, now, open)
     store(open.run)
+    if (input) note(input, at)
     emit()
   }
 
@@ -92,7 +105,7 @@ export function createRecorder(ports: RecorderPorts) {
       const run = live.newLiveRun(ports.newId(), ports.now(), ports.timeZone())
       open = opened.openRun(run, [], false)
       restartedAt = 0
-      change(() => {})
+      change(() => {}, { type: 'start', startedAt: run.startedAt })
       if (!storageFull && (await location.startOrStop())) return 'started'
       await clear()
       return storageFull ? 'storageFull' : 'locationFailed'
@@ -101,8 +114,9 @@ export function createRecorder(ports: RecorderPorts) {
     /** Fixes are stored before this returns; the promise is for turning location off. */
     addFixes(delivery: readonly RawFix[]) {
       if (open) {
-        const fixes = opened.addFixes(open, delivery, moment())
-        store(open.run, fixes)
+        const at = moment()
+        store(open.run, opened.addFixes(open, delivery, at))
+        note(deliveryInput(open.run, delivery), at)
         emit()
       }
       return needsLocation() ? undefined : location.stopIfUnneeded()
@@ -110,7 +124,8 @@ export function createRecorder(ports: RecorderPorts) {
 
     /** Coming to the front starts updates again, as they may have died unnoticed. */
     setInFront(value: boolean) {
-      change((_, now, current) => value && opened.comeBack(current, now))
+      const type = value ? 'inFront' : 'behind'
+      change((_, now, current) => value && opened.comeBack(current, now), { type })
       inFront = value
       // Android runs no timers in the background, so a wait there might never end.
       if (!value) location.endWait()
@@ -131,17 +146,17 @@ export function createRecorder(ports: RecorderPorts) {
       return location.startOrStop()
     },
 
-    pause: () => change(live.pause),
+    pause: () => change(live.pause, { type: 'pause' }),
 
     resume() {
       const wasOn = needsLocation()
-      change(live.resume)
+      change(live.resume, { type: 'resume' })
       return wasOn ? location.stopIfUnneeded() : location.startOrStop()
     },
 
     finish() {
       const wasOn = needsLocation()
-      change(live.finish)
+      change(live.finish, { type: 'finish' })
       if (wasOn && open && mayHaveQueuedFixes(open)) location.waitForQueue()
       return location.stopIfUnneeded()
     },
@@ -149,10 +164,17 @@ export function createRecorder(ports: RecorderPorts) {
     /** Forgets the run, once it is saved or discarded. */
     clear,
 
-    addSteps: (added: number) => change((run, now) => addSteps(run, added, now)),
+    addSteps: (count: number) =>
+      change((run, now) => addSteps(run, count, now), { type: 'stepsAdded', count }),
     /** The steps of all active spans, or of those up to `until`. */
     setSteps: (count: number, until?: number) =>
-      change((run, now) => setSteps(run, count, now, until)),
+      change((run, now) => setSteps(run, count, now, until), {
+        type: 'stepsCounted',
+        count,
+        until,
+      }),
+    /** Adds to the run's recording details what the recorder does not see for itself. */
+    note,
 
     /** Gives each reminder once, even across a restart. */
     takeReminder() {

@@ -2,6 +2,7 @@ import type { FinishedRun } from '@relaxed/core/recording/finishedRun'
 import { zonesForRun } from '@relaxed/core/route/hiddenZones'
 import { trimRun } from '@relaxed/core/route/trim'
 import type { Recording } from '@relaxed/core/schemas/run'
+import { removeSharedFiles } from '../device/files'
 import { secureRandom } from '../device/random'
 import type { Recorder } from '../recording/recorder'
 import { clearRunDraft, storedRunDraft, type RunDraft } from '../storage/runDraft'
@@ -44,10 +45,11 @@ export function previewAgain(recorder: Recorder) {
   }
 }
 
-/** Forgets the run and its draft, once it is saved or discarded. */
+/** Forgets the run and its draft, once it is saved or discarded, and any file of its details. */
 export function forgetRun(recorder: Recorder) {
   void recorder.clear()
   clearRunDraft()
+  removeSharedFiles()
 }
 
 /** Throws if the phone is full, and the run is then still waiting. */

@@ -23,6 +23,7 @@ import { saveRun, shapeForOthers, updateDraft, useRunDraft } from '../../../stor
 import { GAP } from '../../../theme'
 import { LeftOutLine, LeftOutParts } from './LeftOut'
 import { OutingHeading } from './OutingHeading'
+import { SomethingLooksWrong } from './SomethingLooksWrong'
 import { SummaryNotices, UncountedNotice } from './SummaryNotices'
 import { TooShort } from './TooShort'
 
@@ -116,6 +117,7 @@ function SavableRun({ run, onDiscard }: Props) {
           onChange={(visibility) => choose.run({ visibility })}
         />
         <UncountedNotice run={run} />
+        <SomethingLooksWrong />
         {!roomy && discard}
       </View>
     </Page>

@@ -6,6 +6,7 @@ import { ActionButton } from '../../../components/ActionButton'
 import { Message } from '../../../components/Message'
 import { Page } from '../../../components/Page'
 import { useProfile } from '../../../stores/profile'
+import { SomethingLooksWrong } from './SomethingLooksWrong'
 import { SummaryNotices, UncountedNotice } from './SummaryNotices'
 
 /** Someone out for this long has not just tapped the wrong button. */
@@ -33,6 +34,7 @@ export function TooShort({ run, onDiscard }: { run: FinishedRun; onDiscard(): vo
       />
       <UncountedNotice run={run} />
       <SummaryNotices />
+      <SomethingLooksWrong />
     </Page>
   )
 }

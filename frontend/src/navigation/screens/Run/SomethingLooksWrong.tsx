@@ -1,0 +1,60 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActionButton } from '../../../components/ActionButton'
+import { AppText } from '../../../components/AppText'
+import { ConfirmDialog } from '../../../components/ConfirmDialog'
+import { Choice } from '../../../components/Form/Choice'
+import { Sheet } from '../../../components/Sheet'
+import { useLiveRun } from '../../../stores/liveRun'
+import { hasRecordingDetails, shareRecordingDetails } from '../../../stores/recordingDetails'
+
+const PLACES = ['moved', 'real'] as const
+
+function SaveDetails({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation()
+  const [place, setPlace] = useState<(typeof PLACES)[number]>('moved')
+  return (
+    <ConfirmDialog
+      title={t('details.title')}
+      body={t('details.body')}
+      confirm={t('details.save')}
+      onConfirm={() => shareRecordingDetails({ disguised: place === 'moved' })}
+      onClose={onClose}
+    >
+      <Choice
+        label={t('details.place.label')}
+        options={PLACES}
+        labelOf={(option) => t(`details.place.${option}`)}
+        value={place}
+        onChange={setPlace}
+      />
+      <AppText variant="small" tone="muted">
+        {t(`details.explain.${place}`)}
+      </AppText>
+    </ConfirmDialog>
+  )
+}
+
+function NoDetails({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation()
+  return (
+    <Sheet title={t('details.title')} onClose={onClose}>
+      <AppText centred>{t('details.notKept')}</AppText>
+      <ActionButton kind="second" label={t('common.done')} onPress={onClose} />
+    </Sheet>
+  )
+}
+
+/** A quiet way from a finished run to the file that shows how it was recorded. */
+export function SomethingLooksWrong() {
+  const { t } = useTranslation()
+  const [isOpen, setOpen] = useState(false)
+  if (useLiveRun(({ isSample }) => isSample)) return null
+  const Dialog = isOpen && (hasRecordingDetails() ? SaveDetails : NoDetails)
+  return (
+    <>
+      <ActionButton kind="quiet" label={t('details.open')} onPress={() => setOpen(true)} />
+      {Dialog && <Dialog onClose={() => setOpen(false)} />}
+    </>
+  )
+}
