@@ -53,7 +53,7 @@ test('details of a run with a pause and a ride replay to its figures, and give n
     expect.arrayContaining(['pause', 'resume', 'finish']),
   )
   expect(String(file)).not.toMatch(/\b(52\.5\d|13\.[34]\d)/)
-  const times = String(file).match(/\d{13}/g)
+  const times = String(file).match(/(?<![.\d])\d{13}/g)
   expect(times.filter((t) => new Date(Number(t)).getUTCFullYear() !== 2020)).toEqual([])
 
   // Even the real file has no place from the pause.

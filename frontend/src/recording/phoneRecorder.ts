@@ -21,11 +21,13 @@ import { watchCounting } from './watchCounting'
 
 let recorder: Recorder | undefined
 
+export const phoneDetails = () => detailsLogOn(liveRunStorage())
+
 /** The one recorder that is wired to the real GPS, clock and storage. */
 export function phoneRecorder(): Recorder {
   return (recorder ??= createRecorder({
     journal: journalOn(liveRunStorage()),
-    details: detailsLogOn(liveRunStorage()),
+    details: phoneDetails(),
     location: {
       start: startLocationUpdates,
       stop: stopLocationUpdates,

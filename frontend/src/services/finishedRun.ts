@@ -4,7 +4,9 @@ import { trimRun } from '@relaxed/core/route/trim'
 import type { Recording } from '@relaxed/core/schemas/run'
 import { removeSharedFiles } from '../device/files'
 import { secureRandom } from '../device/random'
+import { phoneDetails } from '../recording/phoneRecorder'
 import type { Recorder } from '../recording/recorder'
+import { StorageFullError } from '../storage/jsonStore'
 import { clearRunDraft, storedRunDraft, type RunDraft } from '../storage/runDraft'
 import { readRun } from '../storage/runs'
 import { accountZones } from '../storage/zones'
@@ -56,7 +58,15 @@ export function forgetRun(recorder: Recorder) {
 export function addDraftedRun(run: Recording) {
   leaveDeletedAccount()
   const { note, visibility, previewedZones } = storedRunDraft.read()
-  addRun(run, { note: note.trim() || null, visibility }, previewedZones)
+  const add = () => addRun(run, { note: note.trim() || null, visibility }, previewedZones)
+  try {
+    add()
+  } catch (error) {
+    if (!(error instanceof StorageFullError)) throw error
+    // In a browser, the run's details may be what fills the storage.
+    phoneDetails().giveUp()
+    add()
+  }
 }
 
 /** Completes a Save that the app died in, and drops a draft that has lost its run. */

@@ -4,11 +4,7 @@ import { version } from '../../package.json'
 import { shareFile } from '../device/files'
 import { secureRandom } from '../device/random'
 import { systemName } from '../device/system'
-import { phoneRecorder } from '../recording/phoneRecorder'
-import { detailsLogOn } from '../storage/detailsLog'
-import { liveRunStorage } from '../storage/files'
-
-const phoneDetails = () => detailsLogOn(liveRunStorage())
+import { phoneDetails, phoneRecorder } from '../recording/phoneRecorder'
 
 /** False if the phone was too full for them, or an older release began the run. */
 export const hasRecordingDetails = () => phoneDetails().isKept()

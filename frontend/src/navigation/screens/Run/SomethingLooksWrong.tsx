@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet } from 'react-native'
 import { ActionButton } from '../../../components/ActionButton'
 import { AppText } from '../../../components/AppText'
 import { ConfirmDialog } from '../../../components/ConfirmDialog'
@@ -7,6 +8,7 @@ import { Choice } from '../../../components/Form/Choice'
 import { Sheet } from '../../../components/Sheet'
 import { useLiveRun } from '../../../stores/liveRun'
 import { hasRecordingDetails, shareRecordingDetails } from '../../../stores/recordingDetails'
+import { TOUCH_TARGET } from '../../../theme'
 
 const PLACES = ['moved', 'real'] as const
 
@@ -53,8 +55,22 @@ export function SomethingLooksWrong() {
   const Dialog = isOpen && (hasRecordingDetails() ? SaveDetails : NoDetails)
   return (
     <>
-      <ActionButton kind="quiet" label={t('details.open')} onPress={() => setOpen(true)} />
+      <Pressable
+        role="button"
+        onPress={() => setOpen(true)}
+        style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+      >
+        <AppText variant="small" tone="muted" centred style={styles.words}>
+          {t('details.open')}
+        </AppText>
+      </Pressable>
       {Dialog && <Dialog onClose={() => setOpen(false)} />}
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  link: { minHeight: TOUCH_TARGET, alignSelf: 'center', justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  words: { textDecorationLine: 'underline' },
+})
