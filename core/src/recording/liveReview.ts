@@ -2,10 +2,10 @@ import { countLeading } from '../search'
 import { stepM, type TrackPoint } from '../track'
 import type { RunFix } from './fix'
 import { distanceAlong, leaveOut } from './leaveOut'
+import { LOOK_AROUND } from './review/going'
 import { labelOn, stretchesOf, UNLABELLED } from './review/labels'
 import { lineOf, type Position } from './review/line'
 import { SAMPLE_MS, samplesOf, type Sample } from './review/samples'
-import { LOOK_AROUND } from './review/signs'
 import { addStrides, NO_STRIDES } from './review/strides'
 
 /** The latest fixes are gone over again, so one of them may come late. */

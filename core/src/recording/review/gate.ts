@@ -4,7 +4,7 @@ import { SIGNAL_GAP_MS } from '../fix'
 import { lastOf, median, splitAt, type NonEmpty } from './lists'
 
 /** How long fixes must agree with each other before a jump is real. Reflections pass sooner. */
-const JUMP_MS = 10_000
+const JUMP_MS = SIGNAL_GAP_MS
 /** How long they must agree in the middle of a gap. */
 const GLIMPSE_MS = 3000
 /** A shaky receiver is not shut out: a jump is also this many times its usual step. */

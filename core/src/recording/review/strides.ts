@@ -1,13 +1,12 @@
 import { isPlausibleSpeed, isPlausibleStep, metresBetween, type TrackPoint } from '../../track'
 import { MOVING_MPS, pointOf, SIGNAL_GAP_MS } from '../fix'
+import { DRIFT_M, LONG_GAP_MS } from './going'
 import type { Position } from './line'
-import { DRIFT_M, FASTEST_ON_FOOT_MPS } from './signs'
+import { FASTEST_ON_FOOT_MPS } from './signs'
 
 /** Shorter steps add points and wobble; longer ones cut corners. */
 const STRIDE_M = 4
-/** Over a longer gap, the runner's own pace limits how far they can have gone. */
-const LONG_GAP_MS = 30_000
-/** A gap may be covered this much faster than before, and a walker may break into a jog. */
+/** A long gap may be covered this much faster than before, and a walker may break into a jog. */
 const GAP_PACE = { times: 1.5, leastMps: 3 }
 const PACE_MEMORY_M = 200
 

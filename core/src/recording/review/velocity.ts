@@ -1,10 +1,11 @@
 import type { Offset } from '../../route/plane'
 import { MOVING_MPS, type RunFix } from '../fix'
+import { DRIFT_M } from './going'
 import { median } from './lists'
 import type { Reading } from './smoother'
 
 /** A shorter or more winding stretch says little about how far the reported speed is out. */
-const CALIBRATION = { ms: 30_000, metres: 10, straightness: 0.9 }
+const CALIBRATION = { ms: 30_000, straightness: 0.9 }
 /** Phones report from a little above the true speed to 40% below it. */
 const SPEED_SCALE = { least: 0.9, most: 1.7 }
 /** Over this long, a true velocity leads to within two accuracies and a share of the way. */
@@ -50,7 +51,7 @@ function around<T>(totals: readonly Total[], ms: number, compare: (from: Total, 
 /** Ground covered ÷ ground reported, or 0 if this stretch cannot tell. */
 function ratioOf(from: Total, to: Total) {
   const ledM = Math.hypot(to.ledX - from.ledX, to.ledY - from.ledY)
-  const leastM = Math.max(CALIBRATION.metres, CALIBRATION.straightness * (to.pathM - from.pathM))
+  const leastM = Math.max(DRIFT_M, CALIBRATION.straightness * (to.pathM - from.pathM))
   return ledM < leastM ? 0 : Math.hypot(to.wentX - from.wentX, to.wentY - from.wentY) / ledM
 }
 
