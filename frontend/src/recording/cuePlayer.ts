@@ -80,7 +80,7 @@ export function connectCues(recorder: Recorder) {
     clearTimeout(timer)
     const status = recorder.status()
     const isCueing =
-      status?.phase === 'recording' && !status.interrupted && hasCues(storedPreferences.read())
+      status?.phase === 'recording' && recorder.isTracking() && hasCues(storedPreferences.read())
     if (wasCueing && !isCueing) stopSpeaking()
     wasCueing = isCueing
     if (!isCueing) return

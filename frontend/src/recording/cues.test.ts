@@ -1,6 +1,7 @@
 import {
   button,
   holdToFinish,
+  kill,
   move,
   openAsGuest,
   press,
@@ -164,6 +165,20 @@ test('muted, the way home is still on screen, and the first turn that is heard s
   await move(10)
   await move(20)
   expect(phone().spoken.at(-1).text).toMatch(/jog.*It lasts about 30 seconds\.$/i)
+})
+
+test.each([
+  ['the runner resumes it', () => openAsGuest().then(() => tap('Resume'))],
+  ['the system revives it', startProcess],
+])('a run that was dead past its length names the present turn once %s', async (_, bringBack) => {
+  await startWithoutScreens({ rhythm: 'mostlyWalking', outingLength: 600 })
+  await move(20)
+  await kill()
+  jest.setSystemTime(Date.now() + 660_000)
+  // Only Android starts the app's code for a fix.
+  await (phone().os === 'ios' ? openAsGuest().then(() => tap('Resume')) : bringBack())
+  await move(10)
+  expect(kinds()).toEqual(['warmUp', 'walkNow'])
 })
 
 test('the eye on Live run shows the figures there, and leaves them quiet everywhere else', async () => {
