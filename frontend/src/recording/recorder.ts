@@ -197,6 +197,8 @@ export function createRecorder(ports: RecorderPorts) {
       open !== null &&
       needsLocation() &&
       !(open.restored && live.wasDeadUntil(open.run, timeOf(open))),
+    /** With rides and rests still in it, which costs nothing to ask for. */
+    allPoints: () => open?.fixes.measure(open.run.clock.readAt).allPoints ?? [],
     points: () => open?.fixes.measure(open.run.clock.readAt).points() ?? [],
     activeMs: () => (open ? live.activeMs(open.run, timeOf(open)) : 0),
     activeSpans: (until = Infinity) =>

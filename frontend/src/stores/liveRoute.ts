@@ -12,7 +12,7 @@ const REDRAW_GROWTH = 0.005
 /** The route so far, redrawn no more often than every `pointsPerRedraw`. */
 export function useLiveRoute(pointsPerRedraw = 1) {
   const { units } = useProfile()
-  const steps = Math.ceil(activeRecorder().points().length / pointsPerRedraw)
+  const steps = Math.ceil(activeRecorder().allPoints().length / pointsPerRedraw)
   const growth = Math.floor(Math.log1p(steps) / REDRAW_GROWTH)
   return useMemo(() => {
     const drawing = drawRoute(growth ? activeRecorder().points() : [], units)
@@ -20,4 +20,5 @@ export function useLiveRoute(pointsPerRedraw = 1) {
   }, [growth, units])
 }
 
-export const useMetresToStart = () => metresToStart(activeRecorder().points(), useProfile().units)
+export const useMetresToStart = () =>
+  metresToStart(activeRecorder().allPoints(), useProfile().units)

@@ -89,6 +89,7 @@ test('a shared run is saved hidden just as its preview was, through a trim and a
   await tap('Start')
   await jog(2500)
   await holdToFinish()
+  await tap(/^Private/)
   await choose(/Shared/)
   await tap(/Trim the run/)
   await slide('starts', 40)
