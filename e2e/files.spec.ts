@@ -1,3 +1,4 @@
+import { bus, jog, simulateFixes } from '@relaxed/core/testing/fixes'
 import { later, zipOf } from '@relaxed/core/testing/importing'
 import { loopPoints } from '@relaxed/core/testing/routes'
 import { fitFile, gpxFile, tcxFile } from '@relaxed/core/testing/trackFiles'
@@ -33,6 +34,35 @@ test('an export and loose files get one report, with a reason for what was left 
   await text('1.00 km').click()
   await expect(phone.figure('time')).toHaveText(/6:40/)
   await expect(text('<b>Canal</b>').first()).toBeVisible()
+})
+
+test('what was left out is named, and can be added anyway or whole', async ({ phone }) => {
+  const { tab, tap, text, page } = phone
+  await phone.beginAsGuest()
+  await tab('History')
+  await tap('Import runs')
+  const thenBus = simulateFixes([jog(400), ...bus(5)]).map((fix) => ({ ...fix, segment: 0 }))
+  await chooseFiles(phone, {
+    'export.zip': zipOf({
+      'activities.csv': [
+        'Activity Date,Activity Name,Activity Type,Filename',
+        '"Jun 2, 2025, 7:00:00 AM",Park,Run,1.gpx',
+        '"Jun 3, 2025, 7:00:00 AM",Circuits,Workout,2.gpx',
+        '"Jun 4, 2025, 7:00:00 AM",Treadmill,Run,',
+      ].join('\n'),
+      '1.gpx': gpxFile(thenBus),
+      '2.gpx': gpxFile(onDay(1)),
+    }),
+  })
+  for (const line of ['1 run added', 'that looked like a ride', 'Treadmill', 'Jun 4, 2025'])
+    await expect(text(line).first()).toBeVisible()
+  await page.getByRole('button', { name: /^Add anyway, Circuits/ }).dblclick()
+  await expect(text('2 runs added, as Private.')).toBeVisible()
+  await tap(/^Bring it in whole, Park/)
+  await expect(text('It is now here whole.')).toBeVisible()
+  await tap('Done')
+  await expect(text('Circuits')).toHaveCount(1)
+  await expect(text('Park')).toHaveCount(1)
 })
 
 test('an import carries on behind Back, and Cancel stops it', async ({ phone }) => {

@@ -9,6 +9,7 @@ import { basename } from 'node:path'
 const REASONS: Record<LeftOut['reason'], string> = {
   otherSport: 'Left out as another sport, such as a bike ride or a swim',
   ride: 'Left out as a ride, by its speed',
+  rest: 'Left out as time spent on one spot',
   noRoute: 'No recorded track with positions, as on a treadmill',
   inPart: 'Added without a ride or a rest',
 }

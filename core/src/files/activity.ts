@@ -1,17 +1,17 @@
 import type { HiddenZone, Pause, Recording } from '../schemas/run'
-import type { TrackPoint } from '../track'
+import { isAccurate, type TrackPoint } from '../track'
 import { FileError } from './fileError'
 import type { OwnFigures } from './formats/ownFigures'
 import type { Sport } from './sport'
 
 /** One reading of a device. What the file leaves out is NaN. */
-export type Sample = Omit<TrackPoint, 'segment'>
+export type Reading = Omit<TrackPoint, 'segment'>
 
 /** Most apps leave accuracy out, having filtered by it already. */
 export const ASSUMED_ACCURACY_M = 10
 
 /** Shows only that the clock was running. */
-export const sampleAt = (t: number): Sample => ({
+export const readingAt = (t: number): Reading => ({
   t,
   lat: NaN,
   lon: NaN,
@@ -19,8 +19,11 @@ export const sampleAt = (t: number): Sample => ({
 })
 
 /** Devices write 0,0 until they have a fix. */
-export const hasPosition = ({ lat, lon }: Sample) =>
+export const hasPosition = ({ lat, lon }: Reading) =>
   Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0)
+
+/** Good enough to be a point of the route. A rougher one still shows where the runner was. */
+export const isUsable = (reading: Reading) => isAccurate(reading.accuracyM) && hasPosition(reading)
 
 /** What a file, or an archive's index, says about an activity. */
 export interface Description {
@@ -36,7 +39,7 @@ export interface Description {
 /** What every reader gives: a track or session as the file has it, before any rule. */
 export interface Activity extends Description {
   /** In the file's order. The file marks a pause between one and the next. */
-  stretches: Sample[][]
+  spans: Reading[][]
   /** How long the device's own timer ran, if the file says. */
   timerSeconds?: number
   /** Points that should have had a time and a position, and did not. */
@@ -54,15 +57,15 @@ export type ImportedRun = Omit<Recording, 'id' | 'timeZone'> & {
 
 /** How much of a file a reader has in memory. */
 export interface Held {
-  samples: number
+  readings: number
   activities: number
 }
 
 /** A file may hold several runs, but 25 MB of GPX has room for no more points than this. */
-const MOST_HELD = { samples: 400_000, activities: 20_000 }
+const MOST_HELD = { readings: 400_000, activities: 20_000 }
 
-export function checkHeld({ samples, activities }: Held) {
-  if (samples > MOST_HELD.samples) throw new FileError('tooManyPoints')
+export function checkHeld({ readings, activities }: Held) {
+  if (readings > MOST_HELD.readings) throw new FileError('tooManyPoints')
   if (activities > MOST_HELD.activities) throw new FileError('overloaded')
 }
 

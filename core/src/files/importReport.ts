@@ -1,7 +1,8 @@
 import type { FileProblem } from './fileError'
 import type { FoundTrack } from './archives/walkArchive'
 import type { NamedSource } from './bytes/byteSource'
-import type { LeftOutPart, NotAdded } from './rules/runsOf'
+import type { LeftOutPart } from './rules/onFoot'
+import type { NotAdded } from './rules/runsOf'
 import type { Period } from './rules/outings'
 import type { Outing } from './sameOuting'
 

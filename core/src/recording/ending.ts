@@ -1,5 +1,5 @@
 import { countLeading } from '../search'
-import { activeMsAt } from '../timeline'
+import { activeMsAt, type Timeline } from '../timeline'
 import type { LiveRun } from './liveRun'
 import type { Stretch } from './review/labels'
 import type { Labelled } from './review/review'
@@ -37,9 +37,8 @@ export interface Ending {
 }
 
 /** Where the outing ended, if it leads through `leftOut` up to `end` as when Finish is forgotten. */
-export function endingOf(
-  run: LiveRun,
-  labelled: Labelled,
+export function lastLeftOut(
+  run: Timeline,
   leftOut: readonly Stretch[],
   end: number,
 ): Ending | null {
@@ -53,6 +52,18 @@ export function endingOf(
   }
   if (since >= end) return null
   const ms = msFrom(since)
-  const isOver = rideMs > 0 || (ms >= REST_ENDS_RUN_MS && !keptStepping(run, labelled, since, end))
-  return isOver ? { since, ms, rideMs } : null
+  return rideMs > 0 || ms >= REST_ENDS_RUN_MS ? { since, ms, rideMs } : null
+}
+
+/** The same for a recorded run, which is not over while the pedometer shows walking. */
+export function endingOf(
+  run: LiveRun,
+  labelled: Labelled,
+  leftOut: readonly Stretch[],
+  end: number,
+) {
+  const ending = lastLeftOut(run, leftOut, end)
+  return ending && (ending.rideMs > 0 || !keptStepping(run, labelled, ending.since, end))
+    ? ending
+    : null
 }

@@ -100,7 +100,7 @@ export function finishedRunOf(
         !run.abandoned &&
         signalTrouble(run, fixes.list, review.stretches, finishedAt).wentSilent),
     realEnds: [
-      ...realEndsOf(fixes.list, review.stretches, usual.points, finishedAt),
+      ...realEndsOf(fixes.list, review.stretches, usual.points),
       // Counting a stretch never takes a hidden zone away.
       ...(chosen === usual ? [] : endsOf(usual).map(({ lat, lon }) => ({ lat, lon }))),
     ],

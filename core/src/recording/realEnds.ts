@@ -1,17 +1,16 @@
-import { LONG_STOP_MS, RIDE_M, SUBSTANTIAL_M } from '../route/ends'
+import { LONG_STOP_MS, outermost, RIDE_M, SUBSTANTIAL_M } from '../route/ends'
 import { countLeading } from '../search'
 import { isPlausibleSpeed, metresBetween, type Place, type TrackPoint } from '../track'
 import { distanceAlong, isInside } from './leaveOut'
 import type { Stretch } from './review/labels'
-import { median } from './review/lists'
 import type { Sighting } from './review/samples'
+import { pastSlide } from './slides'
+import { stopsOf } from './stops'
 
 /** A rougher fix says too little about where the door is. */
 const ROUGHEST_M = 100
 /** A phone left indoors can jump about for hours. The jumps nearest the outing are what matter. */
 const MOST_JUMPS = 5
-/** A rest is labelled a little shorter than the stop was. */
-const LONG_REST_MS = LONG_STOP_MS - 60_000
 /** About 110 m at most, so never a jump. */
 const NEARBY_DEGREES = 0.001
 
@@ -22,7 +21,7 @@ function aroundBreaks(
   points: readonly TrackPoint[],
 ) {
   const [stops, early, late]: [Sighting[], Sighting[], Sighting[]] = [[], [], []]
-  const distanceAt = distanceAlong(points)
+  let distanceAt: ReturnType<typeof distanceAlong> | undefined
   fixes.forEach((to, i) => {
     const from = fixes[i - 1] ?? to
     const ms = to.t - from.t
@@ -33,10 +32,11 @@ function aroundBreaks(
     if (rides.some((ride) => isInside(ride, from.t) && isInside(ride, to.t))) return
     if (ms > LONG_STOP_MS || from.span !== to.span) stops.push(from, to)
     if (isPlausibleSpeed(metres, ms)) return
+    distanceAt ??= distanceAlong(points)
     if (distanceAt(from.t) < SUBSTANTIAL_M) early.push(to)
     if (distanceAt(Infinity) - distanceAt(to.t) < SUBSTANTIAL_M) late.push(from)
   })
-  return [...stops, ...early.slice(-MOST_JUMPS), ...late.slice(0, MOST_JUMPS)]
+  return [...outermost(stops), ...early.slice(-MOST_JUMPS), ...late.slice(0, MOST_JUMPS)]
 }
 
 /** Places that may be the runner's home, though only rough fixes show them and no point is near. */
@@ -44,22 +44,17 @@ export function realEndsOf(
   fixes: readonly Sighting[],
   stretches: readonly Stretch[],
   points: readonly TrackPoint[],
-  end: number,
 ): Place[] {
   const near = fixes.filter(({ accuracyM }) => accuracyM <= ROUGHEST_M)
   const countUntil = (until: number) => countLeading(near, ({ t }) => t <= until)
   const rides = stretches.filter(({ kind }) => kind === 'ride')
 
-  function spotOf({ kind, from, to }: Stretch) {
-    const within = kind === 'rest' ? near.slice(countUntil(from), countUntil(to)) : []
-    if (!within[0] || Math.min(to, end) - Math.max(from, fixes[0]?.t ?? 0) < LONG_REST_MS) return
-    return { lat: median(within.map(({ lat }) => lat)), lon: median(within.map(({ lon }) => lon)) }
-  }
-
   return [
     ...[fixes[0], near[0], near.at(-1), fixes.at(-1)],
     ...aroundBreaks(near, rides, points),
     ...rides.flatMap(({ from, to }) => [near[countUntil(from) - 1], near[countUntil(to)]]),
-    ...stretches.map(spotOf),
+    ...stopsOf(near),
+    ...pastSlide(near, 1),
+    ...pastSlide(near, -1),
   ].flatMap((place) => (place ? [{ lat: place.lat, lon: place.lon }] : []))
 }

@@ -42,7 +42,7 @@ function ridesAndStops(points: readonly TrackPoint[]): Place[] {
   return ends
 }
 
-const outermost = (ends: Place[]) =>
+export const outermost = (ends: Place[]) =>
   ends.filter((_, i) => Math.min(i, ends.length - 1 - i) < MOST_STOPS / 2)
 
 /** Every place on a run that could be where the runner lives. */

@@ -1,5 +1,6 @@
+import { bus, jog, simulateFixes } from '@relaxed/core/testing/fixes'
 import { later } from '@relaxed/core/testing/importing'
-import { loopPoints } from '@relaxed/core/testing/routes'
+import { loopPoints, MONDAY_MORNING } from '@relaxed/core/testing/routes'
 import { gpxFile } from '@relaxed/core/testing/trackFiles'
 import { chooseFiles } from '../files'
 import type { Visit } from './visit'
@@ -26,7 +27,13 @@ export async function visitFiles({ phone, words, arrive }: Visit) {
   const picked = {
     'run.gpx': gpxFile(points),
     'again.gpx': gpxFile(points),
-    'ride.gpx': gpxFile(points, { type: 'cycling' }),
+    'ride.gpx': gpxFile(later(points, -86_400), { name: 'To work', type: 'cycling' }),
+    'then-bus.gpx': gpxFile(
+      simulateFixes([jog(300), ...bus(4)], { startedAt: MONDAY_MORNING - 3 * 86_400_000 }).map(
+        (fix) => ({ ...fix, segment: 0 }),
+      ),
+      { name: 'Park, and the bus home', type: 'running' },
+    ),
     'Morning_Run_along_the_river_2025-06-01.gpx': '<gpx><trk>',
   }
   await chooseFiles(phone, picked, files.choose)

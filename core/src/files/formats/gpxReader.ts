@@ -1,4 +1,4 @@
-import { ASSUMED_ACCURACY_M, hasPosition, type Activity, type Sample } from '../activity'
+import { ASSUMED_ACCURACY_M, hasPosition, type Activity, type Reading } from '../activity'
 import { FileError } from '../fileError'
 import { sportListed, sportNamed } from '../sport'
 import { OWN_CREATOR, parseOwnFigures } from './ownFigures'
@@ -27,23 +27,23 @@ export function gpxReader(): XmlReader {
   const aboutFile: Record<string, string> = {}
   /** Of the track that is open, or else of the file. */
   let about = aboutFile
-  let stretches: Sample[][] = []
-  let sample: Sample | undefined
-  let [creator, skippedPoints, hasRoute, samples] = ['', 0, false, 0]
+  let spans: Reading[][] = []
+  let reading: Reading | undefined
+  let [creator, skippedPoints, hasRoute, readings] = ['', 0, false, 0]
 
-  function endPoint(point: Sample) {
+  function endPoint(point: Reading) {
     if (!(point.t > 0 && hasPosition(point))) skippedPoints++
-    if (!stretches.length) stretches.push([])
-    stretches[stretches.length - 1]?.push(point)
-    sample = undefined
-    samples++
+    if (!spans.length) spans.push([])
+    spans[spans.length - 1]?.push(point)
+    reading = undefined
+    readings++
   }
 
   function endTrack() {
     const isOwn = creator === OWN_CREATOR
     const figures = isOwn ? parseOwnFigures(about.figures ?? '') : undefined
     activities.push({
-      stretches,
+      spans,
       skippedPoints,
       sport: sportOf(creator, { activity: aboutFile.activity ?? '', ...about }),
       title: about.name || aboutFile.name,
@@ -51,24 +51,24 @@ export function gpxReader(): XmlReader {
       timeZone: figures?.timeZone,
       own: isOwn ? { figures } : undefined,
     })
-    ;[about, stretches, skippedPoints] = [aboutFile, [], 0]
+    ;[about, spans, skippedPoints] = [aboutFile, [], 0]
   }
 
   return {
     open(name, attributes) {
       if (name === 'trkpt') {
         const [lat, lon] = [numberOf(attributes.lat), numberOf(attributes.lon)]
-        sample = { t: NaN, lat, lon, accuracyM: ASSUMED_ACCURACY_M }
-      } else if (name === 'trkseg' && stretches.at(-1)?.length) stretches.push([])
+        reading = { t: NaN, lat, lon, accuracyM: ASSUMED_ACCURACY_M }
+      } else if (name === 'trkseg' && spans.at(-1)?.length) spans.push([])
       else if (name === 'gpx') creator = attributes.creator ?? ''
       else if (name === 'trk') about = {}
       else if (name === 'rte') hasRoute = true
     },
     close(name, parent, text) {
-      if (sample) {
-        if (name === 'trkpt') endPoint(sample)
-        else if (name === 'time' && parent === 'trkpt') sample.t = timeOf(text)
-        else if (name === 'hAcc' && numberOf(text) > 0) sample.accuracyM = numberOf(text)
+      if (reading) {
+        if (name === 'trkpt') endPoint(reading)
+        else if (name === 'time' && parent === 'trkpt') reading.t = timeOf(text)
+        else if (name === 'hAcc' && numberOf(text) > 0) reading.accuracyM = numberOf(text)
       } else if (name === 'trk') endTrack()
       else if (
         (DESCRIPTIONS.includes(name) && DESCRIBING.includes(parent ?? '')) ||
@@ -76,7 +76,7 @@ export function gpxReader(): XmlReader {
       )
         about[name] = text.trim()
     },
-    held: () => ({ samples, activities: activities.length }),
+    held: () => ({ readings, activities: activities.length }),
     end() {
       if (hasRoute && !activities.length) throw new FileError('noTimes')
       return activities

@@ -1,4 +1,4 @@
-import { hasPosition, sampleAt, type Activity, type Sample } from '../activity'
+import { hasPosition, readingAt, type Activity, type Reading } from '../activity'
 import { FileError } from '../fileError'
 import { sportNamed } from '../sport'
 import type { XmlReader } from './readXml'
@@ -9,44 +9,44 @@ const SPORT_FIELDS = ['activityType', 'type']
 /** Some apps write a table of figures as the description. */
 const MARKUP = /<\w[^>]*>/
 
-/** A timed KML file has `Track`s, whose nth time, position and accuracy make the nth sample. */
+/** A timed KML file has `Track`s, whose nth time, position and accuracy make the nth reading. */
 export function kmlReader(): XmlReader {
   const activities: Activity[] = []
   let about: Record<string, string> = {}
-  let stretches: Sample[][] = []
-  let track: Sample[] | undefined
-  let [times, places, accuracies, field, hasLine, samples] = [0, 0, 0, '', false, 0]
+  let spans: Reading[][] = []
+  let track: Reading[] | undefined
+  let [times, places, accuracies, field, hasLine, readings] = [0, 0, 0, '', false, 0]
 
-  function nth(within: Sample[], index: number) {
-    if (index === within.length) samples++
-    return (within[index] ??= sampleAt(NaN))
+  function nth(within: Reading[], index: number) {
+    if (index === within.length) readings++
+    return (within[index] ??= readingAt(NaN))
   }
 
-  function closeInTrack(within: Sample[], name: string, text: string) {
+  function closeInTrack(within: Reading[], name: string, text: string) {
     if (name === 'when') nth(within, times++).t = timeOf(text)
     else if (name === 'coord') {
       const [lon, lat] = text.trim().split(/\s+/)
       Object.assign(nth(within, places++), { lat: numberOf(lat), lon: numberOf(lon) })
     } else if (name === 'value' && field === 'accuracy_horizontal') {
-      const sample = within[accuracies++]
-      if (sample && numberOf(text) > 0) sample.accuracyM = numberOf(text)
+      const reading = within[accuracies++]
+      if (reading && numberOf(text) > 0) reading.accuracyM = numberOf(text)
     } else if (name === 'Track') {
-      if (within.length) stretches.push(within)
+      if (within.length) spans.push(within)
       track = undefined
     }
   }
 
   function endPlacemark() {
     const { name, description = '', activityType = '', type = '' } = about
-    if (stretches.length)
+    if (spans.length)
       activities.push({
-        stretches,
-        skippedPoints: stretches.flat().filter((it) => hasPosition(it) && !(it.t > 0)).length,
+        spans,
+        skippedPoints: spans.flat().filter((it) => hasPosition(it) && !(it.t > 0)).length,
         sport: sportNamed(activityType) ?? sportNamed(type),
         title: name,
         note: (!MARKUP.test(description) && description) || name,
       })
-    stretches = []
+    spans = []
   }
 
   return {
@@ -63,7 +63,7 @@ export function kmlReader(): XmlReader {
       else if (parent === 'Placemark' && (name === 'name' || name === 'description'))
         about[name] = text.trim()
     },
-    held: () => ({ samples, activities: activities.length }),
+    held: () => ({ readings, activities: activities.length }),
     end() {
       if (hasLine && !activities.length) throw new FileError('noTimes')
       return activities

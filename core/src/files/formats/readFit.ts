@@ -1,6 +1,6 @@
 import FitParser from 'fit-file-parser'
 import { countLeading } from '../../search'
-import { ASSUMED_ACCURACY_M, checkHeld, type Activity, type Sample } from '../activity'
+import { ASSUMED_ACCURACY_M, checkHeld, type Activity, type Reading } from '../activity'
 import type { Chunks } from '../bytes/byteSource'
 import type { Checkpoint } from '../checkpoint'
 import { FileError } from '../fileError'
@@ -19,18 +19,18 @@ function timeOf(timestamp?: string | Date): number {
 
 async function readMessages(chunks: Chunks, checkpoint: Checkpoint) {
   const parser = new FitParser()
-  const samples: Sample[] = []
+  const readings: Reading[] = []
   const timer: TimerEvent[] = []
   const sessions: { from: number; sport: string; timerSeconds?: number }[] = []
   let sport = ''
   for await (const piece of fitPieces(chunks)) {
     const fit = await parser.parseAsync(piece)
     const kind = fit.file_ids?.[0]?.type ?? 'activity'
-    if (kind !== 'activity' && samples.length) break
+    if (kind !== 'activity' && readings.length) break
     if (kind !== 'activity') throw new FileError(kind === 'course' ? 'noTimes' : 'notActivity')
     for (const { timestamp, position_lat: lat = NaN, position_long: lon = NaN } of fit.records ??
       [])
-      samples.push({ t: timeOf(timestamp), lat, lon, accuracyM: ASSUMED_ACCURACY_M })
+      readings.push({ t: timeOf(timestamp), lat, lon, accuracyM: ASSUMED_ACCURACY_M })
     for (const { event, event_type: type, timestamp } of fit.events ?? [])
       if (event === 'timer' && /^(start|stop)/.test(String(type)))
         timer.push({ t: timeOf(timestamp), running: type === 'start' })
@@ -41,20 +41,20 @@ async function readMessages(chunks: Chunks, checkpoint: Checkpoint) {
         timerSeconds: session.total_timer_time,
       })
     sport ||= String(fit.sports?.[0]?.sport ?? '')
-    checkHeld({ samples: samples.length + timer.length, activities: sessions.length })
+    checkHeld({ readings: readings.length + timer.length, activities: sessions.length })
     await checkpoint()
   }
   // A watch that died on the way wrote no session.
   if (!sessions.length) sessions.push({ from: 0, sport })
-  return { samples, pauses: pausesBetween(timer), sessions }
+  return { readings, pauses: pausesBetween(timer), sessions }
 }
 
 /** An activity for each session, so that a triathlon's run stands alone. */
 export async function readFit(chunks: Chunks, checkpoint: Checkpoint): Promise<Activity[]> {
-  const { samples, pauses, sessions } = await readMessages(chunks, checkpoint)
+  const { readings, pauses, sessions } = await readMessages(chunks, checkpoint)
   const starts = sessions
     .sort((a, b) => a.from - b.from)
-    .map(({ from }, i) => (i ? countLeading(samples, ({ t }) => !(t >= from)) : 0))
+    .map(({ from }, i) => (i ? countLeading(readings, ({ t }) => !(t >= from)) : 0))
   return sessions.flatMap(({ sport, timerSeconds }, i) =>
     sport === 'transition'
       ? []
@@ -62,7 +62,7 @@ export async function readFit(chunks: Chunks, checkpoint: Checkpoint): Promise<A
           sport: sportListed(sport),
           timerSeconds,
           pauses,
-          stretches: [samples.slice(starts[i], starts[i + 1])],
+          spans: [readings.slice(starts[i], starts[i + 1])],
         },
   )
 }

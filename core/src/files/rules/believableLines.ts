@@ -1,5 +1,5 @@
 import { isPlausibleStep } from '../../track'
-import { hasPosition, type Sample } from '../activity'
+import { isUsable, type Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 
 /** Points out of reach that agree with each other for this long are a jump that persists. */
@@ -11,22 +11,22 @@ const RIDE_AFTER_MS = 60_000
  * The lines that could have been covered on foot. There is no smoothing, as the app that wrote the
  * file has done its own.
  */
-export async function believableLines(samples: Sample[], checkpoint: Checkpoint) {
-  let line: Sample[] = []
+export async function believableLines(readings: Reading[], checkpoint: Checkpoint) {
+  let line: Reading[] = []
   const lines = [line]
-  let away: Sample[] = []
+  let away: Reading[] = []
   let awaySince = Infinity
-  const followsOn = (points: Sample[], sample: Sample) =>
-    !points.length || isPlausibleStep(points[points.length - 1] ?? sample, sample)
+  const followsOn = (points: Reading[], reading: Reading) =>
+    !points.length || isPlausibleStep(points[points.length - 1] ?? reading, reading)
 
-  await forEachInTurns(samples, checkpoint, (sample) => {
-    if (!hasPosition(sample)) return
-    if (sample.t - awaySince <= RIDE_AFTER_MS && followsOn(line, sample)) line.push(sample)
+  await forEachInTurns(readings, checkpoint, (reading) => {
+    if (!isUsable(reading)) return
+    if (reading.t - awaySince <= RIDE_AFTER_MS && followsOn(line, reading)) line.push(reading)
     else {
-      if (!followsOn(away, sample)) away = []
-      away.push(sample)
-      awaySince = Math.min(awaySince, sample.t)
-      const persists = sample.t - (away[0] ?? sample).t >= PERSISTS_MS
+      if (!followsOn(away, reading)) away = []
+      away.push(reading)
+      awaySince = Math.min(awaySince, reading.t)
+      const persists = reading.t - (away[0] ?? reading).t >= PERSISTS_MS
       if (!persists && away.length <= line.length) return
       lines.push((line = away))
     }

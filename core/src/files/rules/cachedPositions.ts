@@ -1,27 +1,27 @@
 import { isPlausibleStep } from '../../track'
-import { hasPosition, sampleAt, type Sample } from '../activity'
+import { hasPosition, readingAt, type Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 
 /** About 50 m. Measuring every step of a long run would cost as much as reading it. */
 const NEARBY_DEGREES = 0.0005
 
 /** Some phones mix in an old position. It shows as the very same place, jumped to more than once. */
-export async function withoutCachedPositions(samples: Sample[], checkpoint: Checkpoint) {
+export async function withoutCachedPositions(readings: Reading[], checkpoint: Checkpoint) {
   const longitudes = new Map<number, number>()
   const cached = new Map<number, number>()
-  let last: Sample | undefined
-  await forEachInTurns(samples, checkpoint, (sample) => {
-    if (!hasPosition(sample)) return
-    const { lat, lon } = sample
+  let last: Reading | undefined
+  await forEachInTurns(readings, checkpoint, (reading) => {
+    if (!hasPosition(reading)) return
+    const { lat, lon } = reading
     const isFar = last && Math.abs(lat - last.lat) + Math.abs(lon - last.lon) > NEARBY_DEGREES
-    if (last && isFar && !isPlausibleStep(last, sample))
+    if (last && isFar && !isPlausibleStep(last, reading))
       (longitudes.get(lat) === lon ? cached : longitudes).set(lat, lon)
-    last = sample
+    last = reading
   })
-  if (!cached.size) return samples
-  const kept: Sample[] = []
-  await forEachInTurns(samples, checkpoint, (sample) =>
-    kept.push(cached.get(sample.lat) === sample.lon ? sampleAt(sample.t) : sample),
+  if (!cached.size) return readings
+  const kept: Reading[] = []
+  await forEachInTurns(readings, checkpoint, (reading) =>
+    kept.push(cached.get(reading.lat) === reading.lon ? readingAt(reading.t) : reading),
   )
   return kept
 }

@@ -1,13 +1,48 @@
-import type { Checkpoint } from '../checkpoint'
-import { isRide } from './movement'
-import { periodOf, type Stretch } from './outings'
+import { labelOn, stretchesOf, UNLABELLED } from '../../recording/review/labels'
+import { samplesOf, type Sighting } from '../../recording/review/samples'
+import { hasPosition } from '../activity'
+import { forEachInTurns, type Checkpoint } from '../checkpoint'
+import type { Span } from './outings'
 
-export interface Label {
-  kind: 'ride' | 'rest'
-  from: number
-  to: number
+/** The labeller takes medians of ten seconds, for which three fixes are enough. */
+const FIX_EVERY_MS = 3000
+const AT_ONCE = { fixes: 500, samples: 100 }
+
+/** An outing's positions, rough ones too, as the recorder would have had them. */
+async function fixesOf(outing: Span[], checkpoint: Checkpoint) {
+  const fixes: Sighting[] = []
+  for (const [span, { readings }] of outing.entries()) {
+    const last = readings.findLast(hasPosition)
+    let keptAt = -Infinity
+    await forEachInTurns(readings, checkpoint, (reading) => {
+      if ((reading.t - keptAt < FIX_EVERY_MS && reading !== last) || !hasPosition(reading)) return
+      const { t, lat, lon, accuracyM } = reading
+      // One span may begin at the instant that another ends.
+      if (t > (fixes[fixes.length - 1]?.t ?? 0)) fixes.push({ t, lat, lon, accuracyM, span })
+      keptAt = t
+    })
+  }
+  return fixes
 }
 
-export async function labelsOf(outing: Stretch[], checkpoint: Checkpoint): Promise<Label[]> {
-  return (await isRide(outing, checkpoint)) ? [{ kind: 'ride', ...periodOf(outing) }] : []
+/** Runs the recorder's labeller over an outing, in turns. */
+export async function labelled(outing: Span[], checkpoint: Checkpoint) {
+  const fixes = await fixesOf(outing, checkpoint)
+  const samples = []
+  for (let from = 0; from < fixes.length; from += AT_ONCE.fixes) {
+    samples.push(...samplesOf(fixes.slice(from, from + AT_ONCE.fixes), fixes[from]?.t ?? 0))
+    await checkpoint()
+  }
+  let labelling = UNLABELLED
+  while (labelling.count < samples.length) {
+    labelling = labelOn(
+      labelling,
+      samples,
+      Math.min(samples.length, labelling.count + AT_ONCE.samples),
+    )
+    await checkpoint()
+  }
+  return { fixes, samples, stretches: stretchesOf(labelling) }
 }
+
+export type LabelledOuting = Awaited<ReturnType<typeof labelled>>

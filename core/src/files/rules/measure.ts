@@ -1,11 +1,11 @@
 import { activeMsAt } from '../../timeline'
 import { stepM, type TrackPoint } from '../../track'
-import type { Sample } from '../activity'
+import type { Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 import { believableLines } from './believableLines'
 
 /** A segment for each line. */
-export async function routeOf(lines: Sample[][], checkpoint: Checkpoint) {
+export async function pointsAlong(lines: Reading[][], checkpoint: Checkpoint) {
   const points: TrackPoint[] = []
   let distanceM = 0
   for (const [segment, line] of lines.entries())
@@ -17,23 +17,23 @@ export async function routeOf(lines: Sample[][], checkpoint: Checkpoint) {
   return { points, distanceM }
 }
 
-/** The figures of an outing, from its stretches between pauses. Null if it has no line to draw. */
-export async function measure(stretches: Sample[][], checkpoint: Checkpoint) {
-  const spans: { from: number; to: number; lines: Sample[][] }[] = []
-  for (const samples of stretches)
-    spans.push({
-      from: samples[0]?.t ?? 0,
-      to: samples.at(-1)?.t ?? 0,
-      lines: await believableLines(samples, checkpoint),
+/** The figures of an outing, from its spans between pauses. Null if it has no line to draw. */
+export async function measureOuting(spans: Reading[][], checkpoint: Checkpoint) {
+  const parts: { from: number; to: number; lines: Reading[][] }[] = []
+  for (const readings of spans)
+    parts.push({
+      from: readings[0]?.t ?? 0,
+      to: readings.at(-1)?.t ?? 0,
+      lines: await believableLines(readings, checkpoint),
     })
-  const isDrawn = ({ lines }: (typeof spans)[number]) => lines.length > 0
-  const kept = spans.slice(spans.findIndex(isDrawn), spans.findLastIndex(isDrawn) + 1)
+  const isDrawn = ({ lines }: (typeof parts)[number]) => lines.length > 0
+  const kept = parts.slice(parts.findIndex(isDrawn), parts.findLastIndex(isDrawn) + 1)
   const [first, last] = [kept[0], kept.at(-1)]
   if (!first || !last) return null
   const pauses = kept.slice(1).map(({ from }, i) => ({ from: kept[i]?.to ?? from, to: from }))
-  const lines = kept.flatMap((span) => span.lines)
+  const lines = kept.flatMap((part) => part.lines)
   return {
-    ...(await routeOf(lines, checkpoint)),
+    ...(await pointsAlong(lines, checkpoint)),
     startedAt: new Date(first.from).toISOString(),
     endedAt: new Date(last.to).toISOString(),
     activeSeconds: Math.floor(activeMsAt({ startedAt: first.from, pauses }, last.to) / 1000),

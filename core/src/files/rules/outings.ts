@@ -1,11 +1,13 @@
 import { countLeading } from '../../search'
-import type { Activity, Sample } from '../activity'
+import type { Activity, Reading } from '../activity'
 
-const NEW_RUN_AFTER_MS = 3600_000
+export const NEW_RUN_AFTER_MS = 3600_000
 
-export interface Stretch {
-  samples: Sample[]
+export interface Span {
+  readings: Reading[]
   activity: Activity
+  /** Dropped from the ends of the file's own span, for lying far off in time. */
+  stale: Reading[]
 }
 
 export interface Period {
@@ -13,26 +15,26 @@ export interface Period {
   to: number
 }
 
-export const periodOf = (outing: Stretch[]): Period => ({
-  from: outing[0]?.samples[0]?.t ?? 0,
-  to: outing.at(-1)?.samples.at(-1)?.t ?? 0,
+export const periodOf = (outing: Span[]): Period => ({
+  from: outing[0]?.readings[0]?.t ?? 0,
+  to: outing.at(-1)?.readings.at(-1)?.t ?? 0,
 })
 
-const startOf = ({ samples }: Stretch) => samples[0]?.t ?? 0
+const startOf = ({ readings }: Span) => readings[0]?.t ?? 0
 
-/** Groups a file's stretches by time, whichever tracks they were in. A time is counted once. */
-export function outingsOf(stretches: Stretch[]): Stretch[][] {
-  const outings: Stretch[][] = []
+/** Groups a file's spans by time, whichever tracks they were in. A time is counted once. */
+export function outingsOf(spans: Span[]): Span[][] {
+  const outings: Span[][] = []
   let reached = -Infinity
-  for (const { samples, activity } of [...stretches].sort((a, b) => startOf(a) - startOf(b))) {
-    if ((samples.at(-1)?.t ?? reached) <= reached) continue
-    const stretch = {
-      activity,
-      samples: samples.slice(countLeading(samples, ({ t }) => t < reached)),
+  for (const { readings, ...about } of [...spans].sort((a, b) => startOf(a) - startOf(b))) {
+    if ((readings.at(-1)?.t ?? reached) <= reached) continue
+    const span = {
+      ...about,
+      readings: readings.slice(countLeading(readings, ({ t }) => t < reached)),
     }
-    if (startOf(stretch) - reached > NEW_RUN_AFTER_MS) outings.push([])
-    outings.at(-1)?.push(stretch)
-    reached = samples.at(-1)?.t ?? reached
+    if (startOf(span) - reached > NEW_RUN_AFTER_MS) outings.push([])
+    outings.at(-1)?.push(span)
+    reached = readings.at(-1)?.t ?? reached
   }
   return outings
 }

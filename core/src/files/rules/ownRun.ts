@@ -1,16 +1,16 @@
 import { checkTrack } from '../../checkTrack'
 import { hasPosition, type Activity } from '../activity'
 import type { Checkpoint } from '../checkpoint'
-import { routeOf } from './measure'
+import { pointsAlong } from './measure'
 
 const POINTS_AT_ONCE = 2000
 /** A fix may be dated by the satellites' clock, and the run by the phone's. */
 const CLOCK_SKEW_MS = 60_000
 
 /** A run that this app exported, exactly as it was. Null if its route has been edited since. */
-export async function ownRun({ own, stretches }: Activity, checkpoint: Checkpoint) {
+export async function ownRun({ own, spans }: Activity, checkpoint: Checkpoint) {
   if (!own?.figures) return null
-  const { points, distanceM } = await routeOf(stretches, checkpoint)
+  const { points, distanceM } = await pointsAlong(spans, checkpoint)
   for (let from = 0; from < points.length; from += POINTS_AT_ONCE) {
     const part = points.slice(from, from + POINTS_AT_ONCE + 1)
     if (!part.every((point) => point.t > 0 && hasPosition(point))) return null

@@ -1,11 +1,14 @@
 import fc from 'fast-check'
 import { checkTrack } from '../../checkTrack'
 import { planeAround } from '../../route/plane'
+import { bus, jog, simulateFixes, stand, walk } from '../../testing/fixes'
+import { errorOf } from '../../testing/fixesRun'
 import { importAll, importOne, later } from '../../testing/importing'
 import { loopPoints, MONDAY_MORNING } from '../../testing/routes'
 import { fitFile, gpxFile, gpxOf, gpxTrack, kmlFile, tcxFile } from '../../testing/trackFiles'
 import { activeMsAt } from '../../timeline'
 import { trackDistanceM } from '../../track'
+import { readWhole } from '../readWhole'
 import { isSameOuting } from '../sameOuting'
 
 // 1,000 m in 400 s, with a point every 5 m.
@@ -154,6 +157,62 @@ test.each([
   ['with the second half first', [...later(points.slice(100), 600), ...points.slice(0, 100)], 398],
 ])('points written %s are put in order', async (_, given, activeSeconds) => {
   expect((await importOne(gpxFile(given))).runs).toMatchObject([{ activeSeconds }])
+})
+
+describe('by the recorder’s own labels', () => {
+  const fileOf = (legs, type = 'running') =>
+    gpxFile(
+      simulateFixes(legs)
+        .filter((_, i) => i % 3 === 0)
+        .map((fix) => ({ ...fix, segment: 0 })),
+      { type },
+    )
+  const drive = { seconds: 1800, speedMps: 16 }
+
+  test.each([
+    ['the bus home', [jog(900), stand(60), ...bus(6)], 'running', ['ride']],
+    ['a longer drive', [jog(900), drive], 'running', ['ride']],
+    ['a longer drive, with no sport named', [jog(900), drive], '', ['ride']],
+    ['a bus in the middle', [jog(450), ...bus(6), jog(450)], 'running', ['ride']],
+    ['an hour on the sofa', [jog(900), stand(3600)], 'running', ['rest']],
+  ])('a run with %s is the run, and can be had whole', async (_, legs, type, kinds) => {
+    const file = fileOf(legs, type)
+    const {
+      runs: [run],
+      leftOut,
+    } = await importOne(file)
+    expect(errorOf(run.distanceM, 2250)).toBeLessThan(0.05)
+    expect(errorOf(run.activeSeconds, 900)).toBeLessThan(0.1)
+    expect(checkTrack(run.points)).toEqual({ distanceM: run.distanceM })
+    expect(leftOut).toMatchObject([{ reason: 'inPart' }])
+    expect(leftOut[0].parts.map(({ kind }) => kind)).toEqual(expect.arrayContaining(kinds))
+
+    const [whole] = await readWhole(leftOut[0], Date.now(), async () => {})
+    const addedM = leftOut[0].parts.reduce((sum, { distanceM }) => sum + distanceM, 0)
+    expect(errorOf(whole.distanceM, run.distanceM + addedM)).toBeLessThan(0.01)
+    expect(whole.activeSeconds).toBeGreaterThan(1300)
+    expect((await importAll({ file }, { runsAround: () => [whole] })).alreadyHere).toBe(1)
+  })
+
+  test.each([
+    ['a slow walk', [{ seconds: 1200, speedMps: 0.5 }]],
+    [
+      'a jog with waits at crossings',
+      Array(5)
+        .fill([jog(120), stand(40)])
+        .flat(),
+    ],
+    ['a jog with a dash', [jog(200), { seconds: 15, speedMps: 6.5 }, jog(200)]],
+  ])('nothing is left out of %s', async (_, legs) => {
+    expect(await importOne(fileOf(legs, ''))).toMatchObject({ added: 1, leftOut: [] })
+  })
+
+  test.each([
+    ['ride', [walk(120), drive, walk(120)]],
+    ['rest', [stand(1800)]],
+  ])('what is all but wholly a %s is named and not added', async (reason, legs) => {
+    expect(await importOne(fileOf(legs, ''))).toMatchObject({ added: 0, leftOut: [{ reason }] })
+  })
 })
 
 test('a segment for each point marks no pause', async () => {

@@ -1,18 +1,16 @@
 import { isTimeZone } from '../../calendar'
 import { isLongEnough } from '../../figures'
 import { LIMITS } from '../../limits'
-import { hasPosition, type Activity, type ImportedRun, type Sample } from '../activity'
+import { hasPosition, type Activity, type ImportedRun, type Reading } from '../activity'
 import type { Checkpoint } from '../checkpoint'
 import type { FileProblem } from '../fileError'
 import type { Outing } from '../sameOuting'
-import { labelsOf, type Label } from './labels'
-import { measure } from './measure'
-import { outingsOf, periodOf, type Period, type Stretch } from './outings'
+import { labelled, type LabelledOuting } from './labels'
+import { seemsRidden } from './ridingPace'
+import { onFootPartOf, type LeftOutPart } from './onFoot'
+import { outingsOf, periodOf, type Period, type Span } from './outings'
 import { ownRun } from './ownRun'
-import { stretchesOf } from './stretches'
-
-/** A ride or a rest, with the distance that counting it would add. */
-export type LeftOutPart = Label & { distanceM: number }
+import { spansOf } from './spans'
 
 type About = Pick<Activity, 'title' | 'timeZone'> & { period?: Period }
 
@@ -24,7 +22,7 @@ export interface OnFoot extends About {
 }
 
 export interface NotAdded extends About {
-  reason: 'otherSport' | 'ride' | 'noRoute'
+  reason: 'otherSport' | 'ride' | 'rest' | 'noRoute'
 }
 
 export type Outcome = OnFoot | NotAdded | FileProblem
@@ -43,29 +41,19 @@ function runOf(run: Measured, { note, timeZone, zones }: Activity, now: number) 
   return { ...run, note: noteOf(note), timeZone: knownZone(timeZone), zones }
 }
 
-function about({ title, note, timeZone, stretches }: Activity, period?: Period): About {
-  const isTimed = ({ t }: Sample) => t > 0
-  const from = stretches.find((samples) => samples.some(isTimed))?.find(isTimed)?.t
-  const to = stretches.findLast((samples) => samples.some(isTimed))?.findLast(isTimed)?.t
+function about({ title, note, timeZone, spans }: Activity, period?: Period): About {
+  const isTimed = ({ t }: Reading) => t > 0
+  const from = spans.find((readings) => readings.some(isTimed))?.find(isTimed)?.t
+  const to = spans.findLast((readings) => readings.some(isTimed))?.findLast(isTimed)?.t
   period ??= from && to ? { from: Math.min(from, to), to: Math.max(from, to) } : undefined
   return { title: title || note, timeZone: knownZone(timeZone), period }
 }
 
-const describerOf = (outing: Stretch[]) =>
-  (outing.find(({ activity }) => activity.note) ?? (outing[0] as Stretch)).activity
-
-/** Hidden zones go where the outing began and ended, even if only rough points show it. */
-function realEndsOf({ startedAt, endedAt }: Measured, outing: Stretch[]) {
-  const first = outing[0]?.activity.stretches[0]?.find(hasPosition)
-  const last = outing.at(-1)?.activity.stretches.at(-1)?.findLast(hasPosition)
-  return [first ?? [], last ?? []]
-    .flat()
-    .filter(({ t }) => t >= Date.parse(startedAt) && t <= Date.parse(endedAt))
-    .map(({ lat, lon }) => ({ lat, lon }))
-}
+const describerOf = (outing: Span[]) =>
+  (outing.find(({ activity }) => activity.note) ?? (outing[0] as Span)).activity
 
 function whyNothingIn(activities: Activity[]): Outcome {
-  const placed = activities.flatMap(({ stretches }) => stretches.flat().filter(hasPosition))
+  const placed = activities.flatMap(({ spans }) => spans.flat().filter(hasPosition))
   const times = placed.map(({ t }) => t).filter((t) => t > 0)
   if (!placed.length)
     return activities[0] ? { reason: 'noRoute', ...about(activities[0]) } : 'noTrack'
@@ -73,32 +61,52 @@ function whyNothingIn(activities: Activity[]): Outcome {
   return times.length > 2 && times.every((t) => t === times[0]) ? 'sameTime' : 'tooShort'
 }
 
-async function wholeRunOf(outing: Stretch[], now: number, checkpoint: Checkpoint) {
-  const run = await measure(
-    outing.map(({ samples }) => samples),
-    checkpoint,
-  )
-  return run && runOf({ ...run, realEnds: realEndsOf(run, outing) }, describerOf(outing), now)
+async function outcomeOf(
+  outing: Span[],
+  labels: LabelledOuting,
+  now: number,
+  checkpoint: Checkpoint,
+): Promise<Outcome | null> {
+  const [activity, period] = [describerOf(outing), periodOf(outing)]
+  const measured = await onFootPartOf(outing, labels, checkpoint)
+  const rode = labels.stretches.some(({ kind }) => kind === 'ride')
+  const run = measured && runOf(measured.onFoot, activity, now)
+  if (measured && run && typeof run !== 'string')
+    return { ...about(activity, period), run, whole: measured.whole, parts: measured.parts }
+  const isTooShort = !run || run === 'tooShort'
+  if (isTooShort && (rode || (measured && isLongEnough(measured.whole))))
+    return { ...about(activity, period), reason: rode ? 'ride' : 'rest' }
+  return typeof run === 'string' ? run : null
 }
 
 /** What becomes of a file's activities, by the rules that every format meets. It is never empty. */
 export async function runsOf(activities: Activity[], now: number, checkpoint: Checkpoint) {
   const outcomes: Outcome[] = []
-  const stretches: Stretch[] = []
-  const add = (run: ImportedRun | FileProblem | null) =>
-    run && outcomes.push(typeof run === 'string' ? run : { run, whole: run, parts: [] })
+  const spans: Span[] = []
+  const labelsByPeriod = new Map<string, LabelledOuting>()
+  async function labelsOf(outing: Span[]) {
+    const key = JSON.stringify([periodOf(outing), outing.length])
+    const labels = labelsByPeriod.get(key) ?? (await labelled(outing, checkpoint))
+    labelsByPeriod.set(key, labels)
+    return labels
+  }
+
   for (const activity of activities) {
     const own = await ownRun(activity, checkpoint)
-    if (own) add(runOf(own, activity, now))
+    const run = own && runOf(own, activity, now)
+    if (run) outcomes.push(typeof run === 'string' ? run : { run, whole: run, parts: [] })
     else if (activity.sport === 'other') outcomes.push({ reason: 'otherSport', ...about(activity) })
     // A logger's one track may hold a run on Monday and a ride on Friday.
     else
-      for (const outing of outingsOf(await stretchesOf(activity, checkpoint)))
-        if ((await labelsOf(outing, checkpoint)).length)
+      for (const outing of outingsOf(await spansOf(activity, checkpoint)))
+        if (!activity.sport && (await seemsRidden(await labelsOf(outing), checkpoint)))
           outcomes.push({ reason: 'ride', ...about(activity, periodOf(outing)) })
-        else for (const stretch of outing) stretches.push(stretch)
+        else for (const span of outing) spans.push(span)
   }
-  for (const outing of outingsOf(stretches)) add(await wholeRunOf(outing, now, checkpoint))
+  for (const outing of outingsOf(spans)) {
+    const outcome = await outcomeOf(outing, await labelsOf(outing), now, checkpoint)
+    if (outcome) outcomes.push(outcome)
+  }
   return outcomes.length ? outcomes : [whyNothingIn(activities)]
 }
 
@@ -110,14 +118,16 @@ export async function wholeRunsOf(
   checkpoint: Checkpoint,
 ) {
   const { from, to } = period ?? { from: 0, to: Infinity }
-  const stretches: Stretch[] = []
+  const spans: Span[] = []
   for (const activity of activities)
-    for (const stretch of await stretchesOf(activity, checkpoint)) {
-      const own = periodOf([stretch])
-      if (own.from < to && own.to > from) stretches.push(stretch)
+    for (const span of await spansOf(activity, checkpoint)) {
+      const own = periodOf([span])
+      if (own.from < to && own.to > from) spans.push(span)
     }
   const runs: (ImportedRun | FileProblem)[] = []
-  for (const outing of outingsOf(stretches))
-    runs.push((await wholeRunOf(outing, now, checkpoint)) ?? 'noTrack')
+  for (const outing of outingsOf(spans)) {
+    const measured = await onFootPartOf(outing, await labelled(outing, checkpoint), checkpoint)
+    runs.push(measured ? runOf(measured.whole, describerOf(outing), now) : 'tooShort')
+  }
   return runs
 }

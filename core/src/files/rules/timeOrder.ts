@@ -1,76 +1,75 @@
 import { countLeading } from '../../search'
-import { isAccurate, roundPoint } from '../../track'
-import { hasPosition, sampleAt, type Activity, type Sample } from '../activity'
+import { roundPoint } from '../../track'
+import { hasPosition, isUsable, readingAt, type Activity, type Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 import { withoutCachedPositions } from './cachedPositions'
 
 /** A step back in time of more than this, if it lasts, is another part of the track. */
 const OUT_OF_PLACE_MS = 5 * 60_000
 
-/** Rounded as it will be stored. Without a good position, it still shows the clock running. */
-const tidied = (sample: Sample): Sample =>
-  hasPosition(sample) && isAccurate(sample.accuracyM)
-    ? roundPoint({ ...sample, segment: 0 })
-    : sampleAt(Math.round(sample.t))
+/** Rounded as it will be stored. Without a position, it still shows the clock running. */
+const tidied = (reading: Reading): Reading =>
+  hasPosition(reading) ? roundPoint({ ...reading, segment: 0 }) : readingAt(Math.round(reading.t))
 
 /**
- * Leaves out the samples whose times are out of step. Sorting by time would keep them, and zigzag
+ * Leaves out the readings whose times are out of step. Sorting by time would keep them, and zigzag
  * along the route: the file's order is the better witness of where the runner went.
  */
-async function inStep(samples: Sample[], checkpoint: Checkpoint): Promise<Sample[][]> {
-  const timed: Sample[] = []
+async function inStep(readings: Reading[], checkpoint: Checkpoint): Promise<Reading[][]> {
+  const timed: Reading[] = []
   let forwards = 0
-  await forEachInTurns(samples, checkpoint, (sample) => {
-    if (!(sample.t > 0)) return
-    forwards += Math.sign(sample.t - (timed[timed.length - 1] ?? sample).t)
-    timed.push(tidied(sample))
+  await forEachInTurns(readings, checkpoint, (reading) => {
+    if (!(reading.t > 0)) return
+    forwards += Math.sign(reading.t - (timed[timed.length - 1] ?? reading).t)
+    timed.push(tidied(reading))
   })
   if (forwards < -timed.length / 2) timed.reverse()
 
-  let part: Sample[] = []
+  let part: Reading[] = []
   const parts = [part]
-  await forEachInTurns(timed, checkpoint, (sample, i) => {
+  await forEachInTurns(timed, checkpoint, (reading, i) => {
     const last = part[part.length - 1]
     const lastT = last?.t ?? 0
     const next = timed[i + 1]?.t ?? Infinity
-    const isAhead = next > lastT && next < sample.t && (timed[i + 2]?.t ?? next) < sample.t
+    const isAhead = next > lastT && next < reading.t && (timed[i + 2]?.t ?? next) < reading.t
     if (isAhead) return
-    if (sample.t > lastT) part.push(sample)
-    else if (last && sample.t === lastT && !hasPosition(last)) part[part.length - 1] = sample
-    else if (Math.max(sample.t, next) < lastT - OUT_OF_PLACE_MS) parts.push((part = [sample]))
+    if (reading.t > lastT) part.push(reading)
+    else if (last && reading.t === lastT && !isUsable(last) && hasPosition(reading))
+      part[part.length - 1] = reading
+    else if (Math.max(reading.t, next) < lastT - OUT_OF_PLACE_MS) parts.push((part = [reading]))
   })
   return parts
 }
 
 /** Cuts out the pauses that the file gives by time. The clock ran right up to each. */
-function cutAtPauses(samples: Sample[], { pauses = [] }: Activity): Sample[][] {
-  const [first = 0, last = 0] = [samples[0]?.t, samples.at(-1)?.t]
+function cutAtPauses(readings: Reading[], { pauses = [] }: Activity): Reading[][] {
+  const [first = 0, last = 0] = [readings[0]?.t, readings.at(-1)?.t]
   const inside = pauses.filter(({ from, to }) => to > first && from < last)
   const edges = [first, ...inside.flatMap(({ from, to }) => [from, to]), last]
   return Array.from({ length: inside.length + 1 }, (_, i) => {
     const [from = 0, to = 0] = edges.slice(2 * i, 2 * i + 2)
-    const stretch = samples.slice(
-      countLeading(samples, ({ t }) => t < from),
-      countLeading(samples, ({ t }) => t <= to),
+    const span = readings.slice(
+      countLeading(readings, ({ t }) => t < from),
+      countLeading(readings, ({ t }) => t <= to),
     )
-    if ((stretch[0]?.t ?? 0) > from) stretch.unshift(sampleAt(from))
-    if ((stretch.at(-1)?.t ?? to) < to) stretch.push(sampleAt(to))
-    return stretch
+    if ((span[0]?.t ?? 0) > from) span.unshift(readingAt(from))
+    if ((span.at(-1)?.t ?? to) < to) span.push(readingAt(to))
+    return span
   })
 }
 
 /** Some loggers open a segment for every point, which marks no pause. */
-function markedStretches({ stretches, own }: Activity) {
-  const single = stretches.filter(({ length }) => length === 1).length
-  return !own && single > Math.max(2, stretches.length / 2) ? [stretches.flat()] : stretches
+function markedSpans({ spans, own }: Activity) {
+  const single = spans.filter(({ length }) => length === 1).length
+  return !own && single > Math.max(2, spans.length / 2) ? [spans.flat()] : spans
 }
 
-/** The stretches between the pauses that an activity marks, each with its times in order. */
-export async function orderedStretches(activity: Activity, checkpoint: Checkpoint) {
-  const stretches: Sample[][] = []
-  for (const samples of markedStretches(activity))
-    for (const part of await inStep(samples, checkpoint))
-      for (const stretch of cutAtPauses(await withoutCachedPositions(part, checkpoint), activity))
-        if (stretch.length) stretches.push(stretch)
-  return stretches
+/** The spans between the pauses that an activity marks, each with its times in order. */
+export async function orderedSpans(activity: Activity, checkpoint: Checkpoint) {
+  const spans: Reading[][] = []
+  for (const readings of markedSpans(activity))
+    for (const part of await inStep(readings, checkpoint))
+      for (const span of cutAtPauses(await withoutCachedPositions(part, checkpoint), activity))
+        if (span.length) spans.push(span)
+  return spans
 }

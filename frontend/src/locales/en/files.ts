@@ -53,6 +53,7 @@ export const files = {
     reason: {
       otherSport: 'Marked as another sport.',
       ride: 'It looks like a ride, by its speed.',
+      rest: 'It looks like time spent on one spot.',
       noRoute: 'It has no route, as on a treadmill.',
     },
     part: {

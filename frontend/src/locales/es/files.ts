@@ -51,6 +51,7 @@ export const files = {
     reason: {
       otherSport: 'Marcada como otro deporte.',
       ride: 'Por su velocidad, parece un trayecto sobre ruedas.',
+      rest: 'Parece un rato pasado en el mismo sitio.',
       noRoute: 'No tiene ruta, como en una cinta de correr.',
     },
     part: {

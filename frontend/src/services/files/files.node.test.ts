@@ -1,3 +1,4 @@
+import { bus, jog, simulateFixes } from '@relaxed/core/testing/fixes'
 import { importOne, later, sourceOf, zipOf } from '@relaxed/core/testing/importing'
 import { loopPoints, MONDAY_MORNING, recordingOf } from '@relaxed/core/testing/routes'
 import { fitFile, gpxFile } from '@relaxed/core/testing/trackFiles'
@@ -129,6 +130,19 @@ test('a ride can be added anyway, once', async () => {
   const [ride] = (await importInto(phone, zip)).leftOut
   expect([await phone.addWhole(ride), await phone.addWhole(ride)]).toEqual(['added', 'alreadyHere'])
   expect(runsOn(phone)).toMatchObject([{ activeSeconds: 400, visibility: 'private' }])
+})
+
+test('a run that was added without its ride gives way to the whole, and keeps its note and zones', async () => {
+  const phone = syncingPhone()
+  const fixes = simulateFixes([jog(600), ...bus(6)]).map((fix) => ({ ...fix, segment: 0 }))
+  const [inPart] = (await importInto(phone, gpxFile(fixes))).leftOut
+  const [{ id, zones, distanceM }] = runsOn(phone)
+  phone.editRun(id, { note: 'Wet' })
+  expect(await phone.addWhole(inPart)).toBe('added')
+  expect(runsOn(phone.restart())).toMatchObject([
+    { note: 'Wet', zones: expect.arrayContaining(zones), activeSeconds: 1080 },
+  ])
+  expect(runsOn(phone)[0].distanceM).toBeGreaterThan(distanceM)
 })
 
 describe('Download my data', () => {

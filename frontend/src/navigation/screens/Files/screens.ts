@@ -1,6 +1,6 @@
-import { titled } from '../../screenOptions'
+import { screenAt, titled } from '../../screenOptions'
 import { ImportRuns } from './ImportRuns'
 
 export const fileScreens = {
-  ImportRuns: { screen: ImportRuns, options: titled('files.import'), linking: 'import' },
+  ImportRuns: screenAt('import', () => ImportRuns, titled('files.import')),
 }
