@@ -13,6 +13,8 @@ async function start() {
   return { ...server, greedy, other, hold }
 }
 
+const bodyOfRun = () => Buffer.from(JSON.stringify(uploadOf(loopPoints({ metres: 300 }))))
+
 const until = async (isDone) => {
   while (!(await isDone())) await new Promise((resolve) => setTimeout(resolve, 20))
 }
@@ -37,11 +39,27 @@ test('24 long uploads held open stop no other account, nor that one once they ar
 
 test('past 100 waiting an account is told to slow down, and those that waited go through', async () => {
   const { hold } = await start()
-  const held = hold(110, Buffer.from(JSON.stringify(uploadOf(loopPoints({ metres: 300 })))))
+  const held = hold(110, bodyOfRun())
   const statuses = []
   for (const { status } of held) void status.then((code) => statuses.push(code))
   await until(() => statuses.length === 8)
   for (const { finish } of held) finish()
   await until(() => statuses.length === 110)
   expect(statuses).toEqual([...Array(8).fill(429), ...Array(102).fill(200)])
+})
+
+test('hanging up gives no more turns, and loses none', async () => {
+  const { api, app, greedy, hold } = await start()
+  const blocked = await api.db.startTransaction().execute()
+  await blocked.updateTable('users').set('revision', 0).execute()
+  const sockets = []
+  app.server.on('request', ({ socket }) => sockets.push(socket))
+  const held = hold(10, bodyOfRun())
+  for (const { finish } of held) finish()
+  await until(() => sockets.length === 10)
+  for (const { drop } of held) drop()
+  await until(() => sockets.every(({ destroyed }) => destroyed))
+  await blocked.rollback().execute()
+  await greedy.run()
+  expect((await greedy.ok('GET /runs')).runs.length).toBeLessThanOrEqual(3)
 })

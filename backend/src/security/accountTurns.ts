@@ -1,9 +1,16 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify'
-import { finished } from 'node:stream/promises'
+import { finished } from 'node:stream'
 import { Refusal } from '../api'
 
 const AT_ONCE = 2
 const MOST_WAITING = 100
+
+/** Hanging up does not stop a handler, so a turn lasts until both have ended. */
+interface Turn {
+  isHandling: boolean
+  isClosed: boolean
+  leave(): void
+}
 
 /**
  * An account's requests take turns, before their bodies are read, so that no account holds more
@@ -12,7 +19,7 @@ const MOST_WAITING = 100
 export function takeTurnsByAccount(app: FastifyInstance) {
   /** The first few of each queue are under way. */
   const queues = new Map<string, (() => void)[]>()
-  const handlers = new WeakMap<FastifyRequest, { ended: Promise<void>; end(): void }>()
+  const turns = new WeakMap<FastifyRequest, Turn>()
 
   function join(key: string, start: () => void) {
     const queue = queues.get(key) ?? []
@@ -28,26 +35,32 @@ export function takeTurnsByAccount(app: FastifyInstance) {
 
   app.addHook('preParsing', async (request, reply) => {
     if (!request.userId) return
-    const key = `${request.userId} ${request.routeOptions.url === '/runs/:id' && request.method === 'PUT'}`
+    const isUpload = request.method === 'PUT' && request.routeOptions.url === '/runs/:id'
     // A request that is dropped while it waits never goes on.
     await new Promise<void>((start, refuse) => {
-      const leave = join(key, start)
+      const leave = join(`${request.userId} ${isUpload}`, start)
       if (!leave) {
         reply.header('Connection', 'close')
         const message = `An account has at most ${MOST_WAITING} requests waiting`
         return refuse(new Refusal('too_many_requests', message, { retryAfterSeconds: 5 }))
       }
-      // Hanging up does not stop a handler, so its turn lasts until that has ended too.
-      void finished(reply.raw)
-        .catch(() => {})
-        .then(() => handlers.get(request)?.ended)
-        .then(leave)
+      const turn = { isHandling: false, isClosed: false, leave }
+      turns.set(request, turn)
+      finished(reply.raw, () => {
+        turn.isClosed = true
+        if (!turn.isHandling) leave()
+      })
     })
   })
   app.addHook('preHandler', async (request) => {
-    let end = () => {}
-    const ended = new Promise<void>((resolve) => (end = resolve))
-    handlers.set(request, { ended, end })
+    const turn = turns.get(request)
+    if (turn?.isClosed) throw new Refusal('invalid_request', 'The connection has closed')
+    if (turn) turn.isHandling = true
   })
-  app.addHook('onSend', async (request) => handlers.get(request)?.end())
+  app.addHook('onSend', async (request) => {
+    const turn = turns.get(request)
+    if (!turn?.isHandling) return
+    turn.isHandling = false
+    if (turn.isClosed) turn.leave()
+  })
 }
