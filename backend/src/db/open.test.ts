@@ -7,6 +7,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { keepHouse } from '../jobs/housekeeping'
 import { startApi } from '../testing/harness'
+import { loggedKinds, restart } from '../testing/restore'
 
 let folder
 beforeEach(() => (folder = mkdtempSync(join(tmpdir(), 'relaxed-data-'))) && undefined)
@@ -21,7 +22,7 @@ async function openFixture(name, change = () => {}) {
   return { ...server, runner: await server.signIn('Early bird', 'runner@example.org') }
 }
 
-test.each(['001-first-release', '005-edit-counts'])(
+test.each(['001-first-release', '005-edit-counts', '009-released-zones'])(
   'a database at %s opens whole',
   async (name) => {
     const { runner } = await openFixture(name)
@@ -46,6 +47,13 @@ test.each(['001-first-release', '005-edit-counts'])(
     })
   },
 )
+
+test('what 1.2.0 added is read back, and its erasures reach a new log', async () => {
+  const server = await openFixture('009-released-zones')
+  expect((await server.runner.ok('GET /me')).preferences).toMatchObject({ rhythm: 'shortJogs' })
+  await restart(server)
+  expect(loggedKinds(server)).toEqual(['name', 'feedRun'])
+})
 
 test("the first release's runs get zones at the ends that it missed", async () => {
   const loop = loopPoints({ metres: 6000 })
