@@ -1,3 +1,5 @@
+import { createMmkvLog } from './mmkvLog'
+
 /** All that could be read from a phone's files, with what was removed but not yet written over. */
 export const textOnDisk = (phone) =>
   [...phone.disk.values()]
@@ -11,8 +13,10 @@ export const keysIn = (phone, id) =>
 
 /** Puts a fixture's files on a phone. */
 export function loadDisk(phone, files) {
-  for (const [id, values] of Object.entries(files))
+  for (const [id, values] of Object.entries(files)) {
     phone.disk.set(id, new Map(Object.entries(values)))
+    createMmkvLog(phone.disk.get(id), phone.pageBytes)
+  }
 }
 
 /** The files as they are now, bytes and all. */

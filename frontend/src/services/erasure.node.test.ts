@@ -33,11 +33,11 @@ const foundOn = ({ phone }, traces) => traces.filter((trace) => textOnDisk(phone
 
 /** Lets the process die at each change that `erase` makes, and checks the launch after it. */
 function afterEveryCrash(app, erase, check) {
-  const disks = []
-  app.phone.onDiskChange = () => disks.push(copyOfDisk(app.phone))
+  const disks = new Map()
+  app.phone.onDiskChange = () => disks.set(textOnDisk(app.phone), copyOfDisk(app.phone))
   erase()
   app.phone.onDiskChange = undefined
-  const outcomes = disks.map((disk) => {
+  const outcomes = [...disks.values()].map((disk) => {
     app.phone.disk = disk
     launch(app)
     return check()
