@@ -39,7 +39,7 @@ test('a kilometre at 40 m accuracy is said not to count, live and on the summary
   await start()
   await jog(150)
   await move(700, { speedMps: 1.4, steps: 2, accuracy: 40 })
-  expect([shows(/Distance waits for a better/), shows(/treadmill/)]).toEqual([true, false])
+  expect([shows(/Distance waits for a clearer/), shows(/treadmill/)]).toEqual([true, false])
   await holdToFinish()
   expect([figure('distance'), shows(/signal was too weak/)]).toEqual(['0.15', true])
 })
