@@ -9,6 +9,7 @@ import { createURL } from 'expo-linking'
 import { hideAsync } from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
 import { Navigator } from '.'
+import { connectAfterFirstScreen } from '../stores/connectApp'
 import { useInvitationToOpen } from '../stores/invitations'
 import { useLiveRun } from '../stores/liveRun'
 import { useAccount, useStage } from '../stores/account'
@@ -30,6 +31,8 @@ export function Router() {
   const inApp = useStage() === 'app' && ready
   const code = useInvitationToOpen()
   const accountId = useAccount()?.id
+
+  useEffect(() => (ready ? connectAfterFirstScreen() : undefined), [ready])
 
   // Opening the app on a run goes straight to it.
   useEffect(() => {

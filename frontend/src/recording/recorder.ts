@@ -1,4 +1,5 @@
-import { deliveryInput, type Input } from '@relaxed/core/details/entries'
+import { deliveryInput } from '@relaxed/core/details/delivery'
+import type { Input } from '@relaxed/core/details/entries'
 import { finishedRunOf } from '@relaxed/core/recording/finishedRun'
 import type { RawFix, RunFix } from '@relaxed/core/recording/fix'
 import * as live from '@relaxed/core/recording/liveRun'

@@ -1,7 +1,7 @@
 import { createMMKV, deleteMMKV, existsMMKV } from 'react-native-mmkv'
 import { z } from 'zod'
 import { ifThereIsRoom } from './ifThereIsRoom'
-import { createJsonStore, type JsonStore } from './jsonStore'
+import { createJsonStore, formatOf, STORAGE_FORMAT, type JsonStore } from './jsonStore'
 import { migrate } from './migrate'
 import { MIGRATIONS, type FileKind } from './migrations'
 import { storageFileNames } from './ownerFiles'
@@ -17,7 +17,8 @@ export function openStorage(id: string): JsonStore {
   if (!storage) {
     // The default is to discard the whole file on finding any damage.
     const file = withWiping(createMMKV({ id, recoveryStrategy: 'recover-on-error' }))
-    const steps = MIGRATIONS[kindOf(id)]
+    // Naming the steps loads them, which most launches can do without.
+    const steps = formatOf(file) < STORAGE_FORMAT ? MIGRATIONS[kindOf(id)] : []
     storage = createJsonStore(migrate(file, steps), () => unmarkEmptied([id]))
     opened.set(id, storage)
   }

@@ -10,6 +10,7 @@ import { settleAccount } from './account'
 import { connectDailyMessage } from './dailyMessage'
 import { connectGroups } from './groups'
 import { forgetLeftGuestRuns, offerLeftGuestRuns } from './guestRuns'
+import { connectInvitations } from './invitations'
 import { connectLiveRun, useLiveRun } from './liveRun'
 import { checkPermissions } from './permissions'
 import { connectRuns } from './runs'
@@ -21,6 +22,9 @@ function catchUp() {
   followDeviceLanguage()
   refreshCalendar()
   settleAccount()
+}
+
+function lookOutside() {
   contactServer()
   void checkPermissions()
 }
@@ -32,10 +36,8 @@ export function connectApp() {
   const stops = [
     connectLiveRun(),
     connectRuns(),
-    connectGroups(),
-    ...connectDailyMessage(),
+    connectInvitations(),
     onForeground(catchUp),
-    onReconnect(contactServer),
     onSynced(() => findOutIfDeleted().catch(() => {})),
     onOwnerChange(forgetLeftGuestRuns),
     storedAccount.subscribe(settleAccount),
@@ -46,5 +48,17 @@ export function connectApp() {
   // iOS also starts the screens in the background, for a fix, with nobody looking.
   if (isInFront()) catchUp()
   offerLeftGuestRuns()
+  return () => stops.forEach((stop) => stop())
+}
+
+/** The same for what the first screen need not wait for. */
+export function connectAfterFirstScreen() {
+  const stops = [
+    connectGroups(),
+    ...connectDailyMessage(),
+    onForeground(lookOutside),
+    onReconnect(contactServer),
+  ]
+  if (isInFront()) lookOutside()
   return () => stops.forEach((stop) => stop())
 }

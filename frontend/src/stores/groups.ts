@@ -13,7 +13,6 @@ import {
   refreshGroups,
   runsStillShared,
 } from './groupsCache'
-import { connectInvitations } from './invitations'
 
 export const useGroupList = () => useQuery(listQuery(), queryClient)
 
@@ -74,6 +73,6 @@ const dropWithdrawnRuns = () =>
 export function connectGroups() {
   // A run can also be withdrawn while there are no screens.
   dropWithdrawnRuns()
-  const stops = [connectInvitations(), onSynced(refreshGroups), onRunsChange(dropWithdrawnRuns)]
+  const stops = [onSynced(refreshGroups), onRunsChange(dropWithdrawnRuns)]
   return () => stops.forEach((stop) => stop())
 }
