@@ -74,6 +74,36 @@ test('format 2 opens whole: sent and unsent runs, a delete, two notes and a paus
   expect([figure('distance'), shows('By the river')]).toEqual(['0.60', true])
 })
 
+test("format 3 opens whole: a refused run, a guest's, a cleared note, cues and a paused run", async () => {
+  loadDisk(phone(), require('./fixtures/format-3.json'))
+  phone().keychainLocked = true
+  await openApp()
+  expect(figure('time')).toBe('2:40')
+  await holdToFinish()
+  await tap('Discard')
+  await tap('Discard')
+  expect(shows(/, Early bird$/)).toBe(true)
+  expect(require('./preferences').storedPreferences.read()).toMatchObject({
+    rhythm: 'halfAndHalf',
+    outingLength: 1800,
+  })
+  expect([
+    require('./badges').hasUnsentBadges(),
+    require('./joiningRuns').storedJoiningRunIds.read(),
+  ]).toEqual([false, [expect.any(String)]])
+  await tab('History')
+  expect([/Windy/, /No room/, /As a guest/, /To go/].map(shows)).toEqual([true, true, true, false])
+  await tap(/No room/)
+  expect([figure('distance'), shows(/^Not backed up yet. Your account is full/)]).toEqual([
+    '0.60',
+    true,
+  ])
+  await openApp()
+  await tab('History')
+  await tap(/Windy/)
+  expect(shows(/changed on one phone and cleared on another/)).toBe(true)
+})
+
 test('a run that History finds unreadable comes back by itself', async () => {
   await openAsGuest()
   await saveARun()

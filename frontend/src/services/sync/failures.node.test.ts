@@ -18,6 +18,7 @@ test('runs that a full account refuses stay with the reason, and one retry sends
 
 test('a fault in the app is not called a lost connection, and does not stop the runs', async () => {
   const { a, serverRuns } = await twoPhones()
+  a.phone.settings.sentryDsn = 'https://key@sentry.example.org/1'
   jest.spyOn(a.storedProfile, 'read').mockImplementation(() => {
     throw new TypeError('A fault')
   })
@@ -25,4 +26,5 @@ test('a fault in the app is not called a lost connection, and does not stop the 
   a.addRuns([a.prepareRun(runAt(100), { calories: 1 })])
   await a.sync()
   expect([a.syncProblem.read(), Object.keys(await serverRuns()).length]).toEqual(['failed', 1])
+  expect(a.phone.crashes).toEqual([new TypeError('A fault')])
 })
