@@ -43,13 +43,15 @@ age-keygen -o "$scratch/key" 2>/dev/null
 write() { gzip | age --recipient "$recipient" --encrypt --identity "$scratch/key" >"$file.part"; }
 read_back() { age --decrypt --identity "$scratch/key" "$file.part" | gunzip; }
 
+is_ok() { [ "$1" = ok ] || { echo "The database is damaged: $1" >&2 && false; }; }
+
 back_up_sqlite() {
   copy=$scratch/data.sqlite
+  is_ok "$(query 'pragma quick_check')"
   query "vacuum into '$copy'"
   write <"$copy"
   read_back >"$copy"
-  verdict=$(sqlite3 -bail -readonly "$copy" 'pragma integrity_check')
-  [ "$verdict" = ok ] || { echo "$verdict" >&2 && false; }
+  is_ok "$(sqlite3 -bail -readonly "$copy" 'pragma integrity_check')"
   # SQLite does not notice when the last page of a long value is zeroed. It leaves the page at
   # 1 GB empty itself.
   perl -e '$/ = \4096; while (<>) { /[^\0]/ or $. == 262145 or die "Page $. is all zeros\n" }' "$copy"
