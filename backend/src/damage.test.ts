@@ -23,13 +23,11 @@ test.each([
     .where(table === 'runs' ? 'id' : 'runId', '=', damaged.id)
     .execute()
   const [feed, list] = [(await detail()).runs, (await member.ok('GET /runs')).runs]
-  const [shownOf, { status }] = [
-    ({ id }) => ({
-      inFeed: feed.some((run) => run.id === id),
-      listed: list.some((run) => run.id === id),
-    }),
-    await member.call(`GET /runs/${damaged.id}`),
-  ]
+  const { status } = await member.call(`GET /runs/${damaged.id}`)
+  const shownOf = ({ id }) => ({
+    inFeed: feed.some((run) => run.id === id),
+    listed: list.some((run) => run.id === id),
+  })
   expect({ ...shownOf(damaged), status }).toEqual(expected)
   expect(shownOf(whole)).toEqual({ inFeed: true, listed: true })
   expect(new Set(logged.map(({ damagedRun }) => damagedRun))).toEqual(new Set([damaged.id]))

@@ -40,16 +40,20 @@ export function erasureLog(server: Replayer, dataDir: string) {
   const markOf = ({ place, line } = { place: 0, line: '' }) => ({ place, entry: readEntry(line) })
 
   async function rewrite() {
-    let [last, count] = [markOf(), 0]
+    let last = markOf()
+    let count = 0
     async function* everyLine() {
       yield unrepeated.map((entry) => JSON.stringify(entry))
       for await (const rows of table.rowsAfter(db, 0)) {
         yield rows.map(({ line }) => line)
-        ;[last, count] = [markOf(rows.at(-1)), count + rows.length]
+        last = markOf(rows.at(-1))
+        count += rows.length
       }
     }
     await replaceLog(path, everyLine())
-    ;[copied, lines, rewritten] = [last, count, { at: now(), lines: count }]
+    copied = last
+    lines = count
+    rewritten = { at: now(), lines }
   }
 
   async function append(after: number) {
@@ -58,7 +62,8 @@ export function erasureLog(server: Replayer, dataDir: string) {
         path,
         rows.map(({ line }) => line),
       )
-      ;[copied, lines] = [markOf(rows.at(-1)), lines + rows.length]
+      copied = markOf(rows.at(-1))
+      lines += rows.length
     }
   }
 
@@ -77,7 +82,9 @@ export function erasureLog(server: Replayer, dataDir: string) {
       const entries = readLog(path, (line) => log({ erasureLog: 'Unreadable line', line }))
       unrepeated = await replay(server, entries)
       // Should the rewrite fail, the whole table is appended, which needs no second file.
-      ;[copied, rewritten, lastAdded] = [markOf(), undefined, 0]
+      copied = markOf()
+      rewritten = undefined
+      lastAdded = 0
       await write(rewrite())
     }
     await write(append(copied?.place ?? 0))

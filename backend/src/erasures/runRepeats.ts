@@ -13,7 +13,8 @@ import { withErasedEdits, type ErasedEdit } from './erasedEdits'
 /** What has been erased of a run, whether or not the server has the run. */
 export async function erasuresOfRun(db: Db, runId: string) {
   const keys = (['run', 'sharing', 'note'] as const).map((kind) => keyOf({ kind, runId }))
-  return [...(await findEntries(db, keys)).values()] as (ErasureOf<'run'> | ErasedEdit)[]
+  const entries = [...(await findEntries(db, keys)).values()]
+  return entries.filter(Boolean) as (ErasureOf<'run'> | ErasedEdit)[]
 }
 
 /**
