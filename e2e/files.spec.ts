@@ -54,7 +54,7 @@ test('what was left out is named, and can be added anyway or whole', async ({ ph
       '2.gpx': gpxFile(onDay(1)),
     }),
   })
-  for (const line of ['1 run added', 'that looked like a ride', 'Treadmill', 'Jun 4, 2025'])
+  for (const line of ['1 run added', 'that looked like a ride', 'Treadmill', '4 Jun 2025'])
     await expect(text(line).first()).toBeVisible()
   await page.getByRole('button', { name: /^Add anyway, Circuits/ }).dblclick()
   await expect(text('2 runs added, as Private.')).toBeVisible()

@@ -113,6 +113,11 @@ test('a gzip header that never ends is refused early', async () => {
   expect([reasons, work < 50]).toEqual([['damaged'], true])
 })
 
+test('a file of nothing but pauses is refused', async () => {
+  const hourly = Array.from({ length: 20_100 }, (_, i) => later(points.slice(0, 1), -4000 * i)[0])
+  expect((await importOne(gpxFile(hourly))).reasons).toEqual(['overloaded'])
+})
+
 test('a day’s recording on one spot, which packs very small, is still read', async () => {
   const still = Array.from({ length: 20_000 }, (_, i) => later(points.slice(-1), i + 1)[0])
   const sensors = `<Extensions>${'<Speed>0.000</Speed>'.repeat(20)}</Extensions></Trackpoint>`

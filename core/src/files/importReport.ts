@@ -1,3 +1,4 @@
+import { isTimeZone } from '../calendar'
 import type { FileProblem } from './fileError'
 import type { FoundTrack } from './archives/walkArchive'
 import type { NamedSource } from './bytes/byteSource'
@@ -49,7 +50,9 @@ export const emptyReport = (): ImportReport => ({
 export function addLeftOut(report: ImportReport, activity: LeftOut) {
   // Copied by code point, so that a title does not keep its whole file's text in memory.
   const title = [...activity.title.trim().slice(0, 160)].slice(0, 80).join('')
-  if (report.leftOut.length < MOST_NAMED) report.leftOut.push({ ...activity, title })
+  const timeZone =
+    activity.timeZone && isTimeZone(activity.timeZone) ? activity.timeZone : undefined
+  if (report.leftOut.length < MOST_NAMED) report.leftOut.push({ ...activity, title, timeZone })
   else report.moreLeftOut++
 }
 

@@ -16,3 +16,8 @@ export function sportNamed(label: string): Sport | undefined {
 /** From a format's own list of sports, where whatever is not on foot is another sport. */
 export const sportListed = (label: string): Sport | undefined =>
   UNSPECIFIC.test(label) ? undefined : (sportNamed(label) ?? 'other')
+
+const WORD_FOR_ON_FOOT = new RegExp(`(^|[^a-z])(${ON_FOOT.source})`, 'i')
+
+/** A title such as "Morning Run" vouches for a quick pace. It never makes a run another sport. */
+export const isTitledOnFoot = (title = '') => WORD_FOR_ON_FOOT.test(title) && !OTHER.test(title)

@@ -139,12 +139,12 @@ test('Apple Health’s workouts give sports, pauses and time zones, from invalid
     zipOf({
       'apple_health_export/workout-routes/route_1.gpx': gpxOn(1),
       'apple_health_export/workout-routes/route_2.gpx': gpxOn(2),
-      'apple_health_export/exportación.xml': `<HealthData><Workout workoutActivityType="HKWorkoutActivityTypeYoga"/>${workout('Running', 1, details)}${workout('Cycling', 2)}</HealthData>`,
+      'apple_health_export/exportación.xml': `<HealthData><Workout workoutActivityType="HKWorkoutActivityTypeYoga"/>${workout('Running', 1, details)}${workout('Cycling', 2, details.replace('Asia/Tokyo', 'Mars/Olympus'))}</HealthData>`,
     }),
   )
   expect(report).toMatchObject({
     runs: [{ activeSeconds: 360, distanceM: expect.closeTo(900, -1.5), timeZone: 'Asia/Tokyo' }],
-    notOnFoot: 1,
+    leftOut: [{ reason: 'otherSport', title: 'Cycling', timeZone: undefined }],
     reasons: [],
   })
 })

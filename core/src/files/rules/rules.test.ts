@@ -259,6 +259,15 @@ test.each([
   },
 )
 
+test.each([
+  ['Runkeeper Run', 1],
+  ['Brunswick loop', 0],
+  ['School run by bike', 0],
+])('at 17 km/h with only the title %s, %d is added', async (name, added) => {
+  const file = gpxFile(loopPoints({ metres: 2000, speedMps: 4.7 }), { name })
+  expect(await importOne(file)).toMatchObject({ added, notOnFoot: 1 - added })
+})
+
 test('a run of over 100,000 points is refused', async () => {
   const endless = loopPoints({ metres: 250_010, everySeconds: 1 })
   expect((await importOne(gpxFile(endless))).reasons).toEqual(['tooManyPoints'])

@@ -5,12 +5,13 @@ import { hasPosition, type Activity, type ImportedRun, type Reading } from '../a
 import type { Checkpoint } from '../checkpoint'
 import type { FileProblem } from '../fileError'
 import type { Outing } from '../sameOuting'
+import { isTitledOnFoot } from '../sport'
 import { labelled, type LabelledOuting } from './labels'
 import { seemsRidden } from './ridingPace'
 import { onFootPartOf, type LeftOutPart } from './onFoot'
 import { outingsOf, periodOf, type Period, type Span } from './outings'
 import { ownRun } from './ownRun'
-import { spansOf } from './spans'
+import { createSpanFinder } from './spans'
 
 type About = Pick<Activity, 'title' | 'timeZone'> & { period?: Period }
 
@@ -46,8 +47,10 @@ function about({ title, note, timeZone, spans }: Activity, period?: Period): Abo
   const from = spans.find((readings) => readings.some(isTimed))?.find(isTimed)?.t
   const to = spans.findLast((readings) => readings.some(isTimed))?.findLast(isTimed)?.t
   period ??= from && to ? { from: Math.min(from, to), to: Math.max(from, to) } : undefined
-  return { title: title || note, timeZone: knownZone(timeZone), period }
+  return { title: title || note, timeZone, period }
 }
+
+const isNamedOnFoot = ({ sport, title }: Activity) => sport === 'onFoot' || isTitledOnFoot(title)
 
 const describerOf = (outing: Span[]) =>
   (outing.find(({ activity }) => activity.note) ?? (outing[0] as Span)).activity
@@ -83,6 +86,7 @@ async function outcomeOf(
 export async function runsOf(activities: Activity[], now: number, checkpoint: Checkpoint) {
   const outcomes: Outcome[] = []
   const spans: Span[] = []
+  const spansOf = createSpanFinder(checkpoint)
   const labelsByPeriod = new Map<string, LabelledOuting>()
   async function labelsOf(outing: Span[]) {
     const key = JSON.stringify([periodOf(outing), outing.length])
@@ -98,8 +102,8 @@ export async function runsOf(activities: Activity[], now: number, checkpoint: Ch
     else if (activity.sport === 'other') outcomes.push({ reason: 'otherSport', ...about(activity) })
     // A logger's one track may hold a run on Monday and a ride on Friday.
     else
-      for (const outing of outingsOf(await spansOf(activity, checkpoint)))
-        if (!activity.sport && (await seemsRidden(await labelsOf(outing), checkpoint)))
+      for (const outing of outingsOf(await spansOf(activity)))
+        if (!isNamedOnFoot(activity) && (await seemsRidden(await labelsOf(outing), checkpoint)))
           outcomes.push({ reason: 'ride', ...about(activity, periodOf(outing)) })
         else for (const span of outing) spans.push(span)
   }
@@ -119,8 +123,9 @@ export async function wholeRunsOf(
 ) {
   const { from, to } = period ?? { from: 0, to: Infinity }
   const spans: Span[] = []
+  const spansOf = createSpanFinder(checkpoint)
   for (const activity of activities)
-    for (const span of await spansOf(activity, checkpoint)) {
+    for (const span of await spansOf(activity)) {
       const own = periodOf([span])
       if (own.from < to && own.to > from) spans.push(span)
     }

@@ -10,6 +10,8 @@ import { LeftOutRow } from './LeftOutRow'
 
 const ROWS_AT_ONCE = 25
 
+const isJudged = (reason: LeftOut['reason']) => reason === 'ride' || reason === 'rest'
+
 interface Props extends Pick<Imported, 'adding'> {
   title: string
   activities: LeftOut[]
@@ -24,8 +26,8 @@ export function LeftOutRows({ title, activities, adding, unnamed = 0 }: Props) {
   const isWorking = [...adding.values()].includes('working')
   // Those that the app judged come first, since it may have been wrong.
   const inOrder = [
-    ...activities.filter(({ reason }) => reason === 'ride'),
-    ...activities.filter(({ reason }) => reason !== 'ride'),
+    ...activities.filter(({ reason }) => isJudged(reason)),
+    ...activities.filter(({ reason }) => !isJudged(reason)),
   ]
   const hasMore = inOrder.length > shown
   return (
