@@ -1,21 +1,25 @@
 import { labelOn, stretchesOf, UNLABELLED } from '../../recording/review/labels'
-import { samplesOf, type Sighting } from '../../recording/review/samples'
+import { SAMPLE_MS, samplesOf, type Sighting } from '../../recording/review/samples'
 import { hasPosition } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
-import type { Span } from './outings'
+import { periodOf, type Span } from './outings'
 
 /** The labeller takes medians of ten seconds, for which three fixes are enough. */
 const FIX_EVERY_MS = 3000
+/** Real ends are found in one go, so an outing of many hours gives down to one fix a sample. */
+const MOST_FIXES = 6000
 const AT_ONCE = { fixes: 500, samples: 100 }
 
 /** An outing's positions, rough ones too, as the recorder would have had them. */
 async function fixesOf(outing: Span[], checkpoint: Checkpoint) {
   const fixes: Sighting[] = []
+  const { from, to } = periodOf(outing)
+  const everyMs = Math.min(SAMPLE_MS, Math.max(FIX_EVERY_MS, (to - from) / MOST_FIXES))
   for (const [span, { readings }] of outing.entries()) {
     const last = readings.findLast(hasPosition)
     let keptAt = -Infinity
     await forEachInTurns(readings, checkpoint, (reading) => {
-      if ((reading.t - keptAt < FIX_EVERY_MS && reading !== last) || !hasPosition(reading)) return
+      if ((reading.t - keptAt < everyMs && reading !== last) || !hasPosition(reading)) return
       const { t, lat, lon, accuracyM } = reading
       // One span may begin at the instant that another ends.
       if (t > (fixes[fixes.length - 1]?.t ?? 0)) fixes.push({ t, lat, lon, accuracyM, span })
