@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs'
 import { delimiter, join } from 'node:path'
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome']
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome', 'chromium-headless-shell']
 
 /** Launch options for the Chromium named in CHROMIUM_PATH, or else the one on PATH. */
 export function chromiumOptions() {

@@ -6,6 +6,8 @@ import { openPhone } from './phone'
 // Chromium itself logs every refusal and dropped connection, which some tests bring about.
 const FAILED_REQUEST =
   /^Failed to load resource: (net::ERR_(INTERNET_DISCONNECTED|FAILED)|.* status of 4\d\d)/
+// React Native says this when two scrolls come over half a second apart, as on a busy machine.
+const BUSY_MACHINE = /^VirtualizedList: You have a large list that is slow to update/
 
 export const newEmail = () => `${randomUUID()}@example.org`
 
@@ -30,6 +32,7 @@ export const test = base.extend({
         'console',
         (message) =>
           (expectsFailedRequests && FAILED_REQUEST.test(message.text())) ||
+          BUSY_MACHINE.test(message.text()) ||
           complaints.push(message.text()),
       )
       phone.context.on(
