@@ -53,7 +53,7 @@ const node = (folder, more) => ({
 module.exports = {
   // With an empty cache, the first phone test waits for Babel to compile the whole app.
   testTimeout: 360_000,
-  maxWorkers: Math.min(4, Math.max(2, require('node:os').availableParallelism() - 1)),
+  maxWorkers: Math.min(4, Math.max(2, require('node:os').availableParallelism())),
   // Each restart that a test acts out loads the whole app again.
   workerIdleMemoryLimit: '1.5GB',
   projects: [
