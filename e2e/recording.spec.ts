@@ -55,7 +55,7 @@ test('ground covered while paused is not counted, and the map shows two lines', 
 
 test('a run of 30 seconds can only be discarded', async ({ phone }) => {
   await phone.record(80)
-  await expect(phone.page.getByRole('button')).toHaveText(['Discard'])
+  await expect(phone.page.getByRole('button')).toHaveText(['Something looks wrong?', 'Discard'])
   await phone.tap('Discard')
   await expect(phone.text('0 runs this week')).toBeVisible()
 })
