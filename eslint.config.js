@@ -20,8 +20,7 @@ const oneWayImports = [
   })),
   { target: './core', from: ['./frontend', './backend'] },
   { target: './frontend', from: './backend' },
-  // Mail and pages take their words from the app's list, so that a language is one folder.
-  { target: './backend', from: './frontend', except: ['./src/locales'] },
+  { target: './backend', from: './frontend' },
 ]
 
 const message = 'Hermes, the JavaScript engine on the phone, lacks this.'

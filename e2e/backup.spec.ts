@@ -1,5 +1,5 @@
 import { loopPoints, MONDAY_MORNING } from '@relaxed/core/testing/routes'
-import { es } from '../frontend/src/locales/es'
+import { es } from '@relaxed/core/words/es/index'
 import { expect, newEmail, test } from './support/fixtures'
 
 test.use({ expectsFailedRequests: true })

@@ -1,5 +1,5 @@
-import { cues } from '../frontend/src/locales/en/cues'
-import { cues as spanish } from '../frontend/src/locales/es/cues'
+import { cues } from '@relaxed/core/words/en/cues'
+import { cues as spanish } from '@relaxed/core/words/es/cues'
 import { expect, test } from './support/fixtures'
 
 /** Stands in for the browser's voice and motor, and notes what they were given across reloads. */

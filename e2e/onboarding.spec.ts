@@ -1,5 +1,5 @@
 import { source as axeSource } from 'axe-core'
-import { TEXTS } from '../frontend/src/locales/languages'
+import { TEXTS } from '@relaxed/core/words/languages'
 import { expect, newEmail, test } from './support/fixtures'
 
 for (const way of ['as a guest', 'with an account'])

@@ -3,7 +3,7 @@ import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from 'expo/co
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { version } from './package.json'
-import english from './src/locales/en/purposes.json'
+import english from '../core/src/words/en/purposes.json'
 
 // These belong in .env. This file runs again inside Xcode's build, which has no shell's exports.
 const API_URL = process.env.API_URL || undefined
@@ -23,15 +23,15 @@ const invites = API_URL ? new URL(`${API_URL.replace(/\/$/, '')}/join/`) : undef
 /** The stores want a number that rises with each release: 1.2.3 is 10203. */
 const buildNumber = version.split('.').reduce((sum, part) => sum * 100 + parseInt(part, 10), 0)
 
-const LOCALES = join(__dirname, 'src/locales')
+const WORDS = join(__dirname, '../core/src/words')
 
 /** By language, what iOS says when it asks for a permission. Each folder is a language. */
 const PURPOSES: Record<string, Record<string, string>> = Object.fromEntries(
-  readdirSync(LOCALES, { withFileTypes: true })
+  readdirSync(WORDS, { withFileTypes: true })
     .filter((entry) => entry.isDirectory())
     .map(({ name }) => [
       name,
-      JSON.parse(readFileSync(join(LOCALES, name, 'purposes.json'), 'utf8')),
+      JSON.parse(readFileSync(join(WORDS, name, 'purposes.json'), 'utf8')),
     ]),
 )
 

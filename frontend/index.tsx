@@ -2,7 +2,7 @@ import './src/configureSchemas'
 import { registerRootComponent } from 'expo'
 import { App } from './src/App'
 import { startCrashReports } from './src/device/crashReports'
-import { claimPage, isOpenElsewhere } from './src/device/page'
+import { claimPage, isOpenElsewhere } from './src/device/screen/page'
 import { registerRecorder } from './src/recording/phoneRecorder'
 import { needsNewerApp } from './src/storage/newerApp'
 

@@ -5,7 +5,7 @@ import { cpSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { join, resolve } from 'node:path'
 
 // Inside the repository, so that the copy finds the installed packages.
-const copy = resolve('dist/prebuild')
+const copy = resolve('dist/prebuild/frontend')
 const API_URL = 'https://runs.example.org'
 const IOS = 'ios/RelaxedRunning'
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml'
@@ -50,13 +50,13 @@ function runInCopy(script: string, ...args: string[]) {
   })
 }
 
-const remove = () => rmSync(copy, { recursive: true, force: true })
+const remove = () => rmSync(join(copy, '..'), { recursive: true, force: true })
 const has = (file: string, text: RegExp) => text.test(readFileSync(join(copy, file), 'utf8'))
 
 remove()
 try {
   mkdirSync(copy, { recursive: true })
-  for (const name of ['app.config.ts', 'package.json', 'assets', 'src/locales'])
+  for (const name of ['app.config.ts', 'package.json', 'assets', '../core/src/words'])
     cpSync(join('frontend', name), join(copy, name), { recursive: true })
   writeFileSync(join(copy, '.env'), `API_URL=${API_URL}\n`)
   runInCopy('expo/bin/cli', 'prebuild', '--no-install')

@@ -1,7 +1,7 @@
 import type { LeftOutPart } from '@relaxed/core/recording/leftOutPart'
 import { traceSchema } from '@relaxed/core/recording/trace'
 import type { Recording } from '@relaxed/core/schemas/run'
-import { splitSegments } from '@relaxed/core/track'
+import { splitSegments } from '@relaxed/core/track/track'
 import { readFileSync } from 'node:fs'
 import { resolve } from 'node:path'
 import { z } from 'zod'

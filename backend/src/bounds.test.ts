@@ -1,6 +1,6 @@
 import { LIMITS } from '@relaxed/core/limits'
 import { loopPoints, PARK, seededRandom } from '@relaxed/core/testing/routes'
-import { encodeTrack } from '@relaxed/core/trackCodec'
+import { encodeTrack } from '@relaxed/core/track/trackCodec'
 import { randomUUID } from 'node:crypto'
 import { keepHouse } from './jobs/housekeeping'
 import { startApi } from './testing/harness'

@@ -1,5 +1,5 @@
 import { loopPoints } from '@relaxed/core/testing/routes'
-import { encodeTrack } from '@relaxed/core/trackCodec'
+import { encodeTrack } from '@relaxed/core/track/trackCodec'
 import { startApi } from './testing/harness'
 
 const CUT_SHORT = Buffer.from([1, 255])

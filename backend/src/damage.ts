@@ -1,5 +1,5 @@
-import { isPossiblePoint } from '@relaxed/core/checkTrack'
-import { decodeTrack } from '@relaxed/core/trackCodec'
+import { isPossiblePoint } from '@relaxed/core/track/checkTrack'
+import { decodeTrack } from '@relaxed/core/track/trackCodec'
 import { loggable } from './errors'
 import type { Log } from './progress'
 

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import { en } from '../../frontend/src/locales/en'
+import { en } from '@relaxed/core/words/en/index'
 import type { Phone } from './phone'
 
 type Files = Record<string, string | Uint8Array>

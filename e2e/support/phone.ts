@@ -1,7 +1,7 @@
 import { expect, type Browser, type BrowserContextOptions } from '@playwright/test'
 import { planeAround } from '@relaxed/core/route/plane'
 import { PARK } from '@relaxed/core/testing/routes'
-import type { Place } from '@relaxed/core/track'
+import type { Place } from '@relaxed/core/track/track'
 
 const PHONE = {
   viewport: { width: 390, height: 844 },

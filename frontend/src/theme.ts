@@ -1,5 +1,5 @@
 import { Platform, useColorScheme, useWindowDimensions } from 'react-native'
-import { useTextScale } from './device/textScale'
+import { useTextScale } from './device/screen/textScale'
 
 export const LIGHT = {
   ground: '#f9f9f9',

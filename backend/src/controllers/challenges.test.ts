@@ -1,4 +1,4 @@
-import { partsContributed, totalOf } from '@relaxed/core/challenges'
+import { partsContributed, totalOf } from '@relaxed/core/groups/challenges'
 import { loopPoints, seededRandom } from '@relaxed/core/testing/routes'
 import { startApi } from '../testing/harness'
 import { editOf, uploadOf } from '../testing/uploads'

@@ -1,4 +1,4 @@
-import { periodOf } from '@relaxed/core/challenges'
+import { periodOf } from '@relaxed/core/groups/challenges'
 import { LIMITS } from '@relaxed/core/limits'
 import type { ChallengeDraft } from '@relaxed/core/schemas/group'
 import { randomUUID } from 'node:crypto'

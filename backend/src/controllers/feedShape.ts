@@ -1,8 +1,8 @@
-import { distinctZones } from '@relaxed/core/route/hiddenZones'
-import { sharedShape, type Shape } from '@relaxed/core/route/shape'
-import { zonesNear } from '@relaxed/core/route/zonesNear'
+import { distinctZones } from '@relaxed/core/hiding/hiddenZones'
+import { sharedShape, type Shape } from '@relaxed/core/hiding/shape'
+import { zonesNear } from '@relaxed/core/hiding/zonesNear'
 import type { HiddenZone } from '@relaxed/core/schemas/run'
-import { splitSegments, type TrackPoint } from '@relaxed/core/track'
+import { splitSegments, type TrackPoint } from '@relaxed/core/track/track'
 
 /** So many zones would leave next to nothing of a route, and cutting each out takes time. */
 const MOST_ZONES_ON_A_ROUTE = 300

@@ -1,4 +1,4 @@
-import { membershipStart } from '@relaxed/core/challenges'
+import { membershipStart } from '@relaxed/core/groups/challenges'
 import { LIMITS } from '@relaxed/core/limits'
 import type { GroupDraft, JoinRequest } from '@relaxed/core/schemas/group'
 import { randomUUID } from 'node:crypto'

@@ -1,4 +1,4 @@
-import { sharingEffect } from '@relaxed/core/challenges'
+import { sharingEffect } from '@relaxed/core/groups/challenges'
 import { randomUUID } from 'node:crypto'
 import { keepHouse } from '../jobs/housekeeping'
 import { startApi } from '../testing/harness'

@@ -1,5 +1,5 @@
 import { dayIn } from '@relaxed/core/calendar'
-import { challengeState, endedEarlyOn, roundTotal, totalOf } from '@relaxed/core/challenges'
+import { challengeState, endedEarlyOn, roundTotal, totalOf } from '@relaxed/core/groups/challenges'
 import type { Challenge, Group } from '@relaxed/core/schemas/group'
 import { isoOf } from '../api'
 import type { endedMemberships } from '../db/groups'

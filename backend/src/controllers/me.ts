@@ -1,5 +1,5 @@
-import { missingBadges } from '@relaxed/core/badges'
-import { dateEdits, fieldsIn, laterEdits, withEdits } from '@relaxed/core/profileEdits'
+import { missingBadges } from '@relaxed/core/habits/badges'
+import { dateEdits, fieldsIn, laterEdits, withEdits } from '@relaxed/core/sync/profileEdits'
 import type { EarnedBadges, User } from '@relaxed/core/schemas/account'
 import type { ProfilePatch } from '@relaxed/core/schemas/profile'
 import { isoOf, type Api } from '../api'

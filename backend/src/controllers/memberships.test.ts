@@ -1,4 +1,4 @@
-import { sharingEffect } from '@relaxed/core/challenges'
+import { sharingEffect } from '@relaxed/core/groups/challenges'
 import { startApi } from '../testing/harness'
 
 async function start() {

@@ -1,4 +1,4 @@
-import { checksumOfDeletion, checksumOfRun, sumOfChecksums } from '@relaxed/core/runChecksum'
+import { checksumOfDeletion, checksumOfRun, sumOfChecksums } from '@relaxed/core/sync/runChecksum'
 import type { RunChanges } from '@relaxed/core/schemas/runChanges'
 import { setImmediate as letOthersRun } from 'node:timers/promises'
 import type { Api } from '../api'

@@ -1,5 +1,5 @@
 import { isTimeZone } from '@relaxed/core/calendar'
-import { averagePaceSecPerKm } from '@relaxed/core/figures'
+import { averagePaceSecPerKm } from '@relaxed/core/track/figures'
 import type { Pause } from '@relaxed/core/schemas/run'
 import { isoOf } from '../api'
 import { editCountsIn } from '../db/runs'

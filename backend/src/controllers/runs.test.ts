@@ -1,5 +1,5 @@
 import { loopPoints, PARK } from '@relaxed/core/testing/routes'
-import { metresBetween } from '@relaxed/core/track'
+import { metresBetween } from '@relaxed/core/track/track'
 import { randomUUID } from 'node:crypto'
 import { gzipSync } from 'node:zlib'
 import { startApi } from '../testing/harness'

@@ -1,4 +1,4 @@
-import { DAYS_COMPLETION_IS_RECENT } from '@relaxed/core/challenges'
+import { DAYS_COMPLETION_IS_RECENT } from '@relaxed/core/groups/challenges'
 import type { ChallengeRow, Db } from './tables'
 
 const CLOSED_CHALLENGES_SHOWN = 30

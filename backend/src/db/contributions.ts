@@ -1,4 +1,4 @@
-import { countsToward, partsContributed, type Membership } from '@relaxed/core/challenges'
+import { countsToward, partsContributed, type Membership } from '@relaxed/core/groups/challenges'
 import { sql } from 'kysely'
 import { challengesOf } from './challenges'
 import type { ChallengeRow, Db, RunRow } from './tables'

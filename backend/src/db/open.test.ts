@@ -1,6 +1,6 @@
 import { loopPoints } from '@relaxed/core/testing/routes'
-import { metresBetween, trackDistanceM } from '@relaxed/core/track'
-import { encodeTrack } from '@relaxed/core/trackCodec'
+import { metresBetween, trackDistanceM } from '@relaxed/core/track/track'
+import { encodeTrack } from '@relaxed/core/track/trackCodec'
 import Sqlite from 'better-sqlite3'
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'

@@ -1,4 +1,4 @@
-import type { EditCounts } from '@relaxed/core/editCounts'
+import type { EditCounts } from '@relaxed/core/sync/editCounts'
 import type { Db, RunRow } from './tables'
 
 export const editCountsIn = (run?: RunRow): EditCounts => JSON.parse(run?.editCounts ?? '{}')

@@ -1,4 +1,4 @@
-import { isSharedDuring } from '@relaxed/core/challenges'
+import { isSharedDuring } from '@relaxed/core/groups/challenges'
 import { countRun, withdrawRun, withdrawUser, type CountedRun } from './contributions'
 import { feedsWithout } from './creatorActions'
 import { endMembership, groupsOf, lockGroupsOfUser, removeGroup } from './groups'

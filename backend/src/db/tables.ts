@@ -1,9 +1,9 @@
-import type { BadgeCode } from '@relaxed/core/badges'
-import type { Membership, Period } from '@relaxed/core/challenges'
+import type { BadgeCode } from '@relaxed/core/habits/badges'
+import type { Membership, Period } from '@relaxed/core/groups/challenges'
 import type { ChallengeDraft } from '@relaxed/core/schemas/group'
 import type { Visibility } from '@relaxed/core/schemas/run'
-import type { Units } from '@relaxed/core/units'
-import type { WeightUnit } from '@relaxed/core/weight'
+import type { Units } from '@relaxed/core/units/units'
+import type { WeightUnit } from '@relaxed/core/units/weight'
 import type { Generated, Kysely } from 'kysely'
 
 // Instants are epoch milliseconds and booleans are 0 or 1, which both databases read alike.

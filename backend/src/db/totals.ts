@@ -1,4 +1,4 @@
-import { isCompleted } from '@relaxed/core/challenges'
+import { isCompleted } from '@relaxed/core/groups/challenges'
 import type { ChallengeRow, Db } from './tables'
 
 const ROWS_PER_STATEMENT = 1000

@@ -1,4 +1,4 @@
-import type { ProfileEdits } from '@relaxed/core/profileEdits'
+import type { ProfileEdits } from '@relaxed/core/sync/profileEdits'
 import { NOTHING_CHOSEN, type DatedPreferences } from '@relaxed/core/schemas/preferences'
 import { DEFAULT_MESSAGE_TIME, type EditTimes } from '@relaxed/core/schemas/profile'
 import { randomUUID } from 'node:crypto'

@@ -1,4 +1,4 @@
-import { settleZones } from '@relaxed/core/route/zoneRelease'
+import { settleZones } from '@relaxed/core/hiding/zoneRelease'
 import type { HiddenZone } from '@relaxed/core/schemas/run'
 import { setImmediate as letOthersRun } from 'node:timers/promises'
 import { resizeAccount } from './accountSizes'

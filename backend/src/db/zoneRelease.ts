@@ -1,4 +1,4 @@
-import { zoneKey } from '@relaxed/core/route/hiddenZones'
+import { zoneKey } from '@relaxed/core/hiding/hiddenZones'
 import type { HiddenZone } from '@relaxed/core/schemas/run'
 import type { Bearer } from '../security/tokens'
 import { sizeOfAccount } from './accountSizes'

@@ -1,4 +1,4 @@
-import { zoneKey } from '@relaxed/core/route/hiddenZones'
+import { zoneKey } from '@relaxed/core/hiding/hiddenZones'
 import type { HiddenZone } from '@relaxed/core/schemas/run'
 import type { Db, RunRow } from './tables'
 

@@ -1,4 +1,4 @@
-import { editCountsSchema } from '@relaxed/core/editCounts'
+import { editCountsSchema } from '@relaxed/core/sync/editCounts'
 import { z } from 'zod'
 
 const id = z.string().max(36)

@@ -1,4 +1,4 @@
-import { hasUnseenEdit, mergeEditCounts } from '@relaxed/core/editCounts'
+import { hasUnseenEdit, mergeEditCounts } from '@relaxed/core/sync/editCounts'
 import { editCountsIn } from '../db/runs'
 import type { RunRow } from '../db/tables'
 import type { ErasureOf } from './entries'

@@ -1,4 +1,4 @@
-import { LANGUAGES, TEXTS } from '../../../frontend/src/locales/languages'
+import { LANGUAGES, TEXTS } from '@relaxed/core/words/languages'
 import { contactOf, type Config } from '../config'
 import { html, page } from './page'
 

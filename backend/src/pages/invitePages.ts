@@ -1,6 +1,6 @@
-import { looksLikeInviteCode, readInviteCode } from '@relaxed/core/inviteCode'
+import { looksLikeInviteCode, readInviteCode } from '@relaxed/core/groups/inviteCode'
 import type { FastifyInstance, FastifyRequest } from 'fastify'
-import { chooseLanguage } from '../../../frontend/src/locales/languages'
+import { chooseLanguage } from '@relaxed/core/words/languages'
 import type { Api } from '../api'
 import { previewInvite } from '../controllers/groups'
 import { isWrongCode, type GuessLimit } from '../security/inviteGuesses'

@@ -1,4 +1,4 @@
-import { TEXTS, type Language } from '../../../frontend/src/locales/languages'
+import { TEXTS, type Language } from '@relaxed/core/words/languages'
 import type { Config } from '../config'
 import { invitationPicture } from './invitationPicture'
 import { html, page } from './page'

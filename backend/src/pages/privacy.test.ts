@@ -1,4 +1,4 @@
-import { LANGUAGES, TEXTS } from '../../../frontend/src/locales/languages'
+import { LANGUAGES, TEXTS } from '@relaxed/core/words/languages'
 import { startApi } from '../testing/harness'
 
 test.each(['/privacy', '/delete-my-data'])(

@@ -1,4 +1,4 @@
-import { INVITE_ALPHABET, INVITE_LENGTH } from '@relaxed/core/inviteCode'
+import { INVITE_ALPHABET, INVITE_LENGTH } from '@relaxed/core/groups/inviteCode'
 import { createHmac, randomBytes, randomInt } from 'node:crypto'
 import { existsSync, readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'

@@ -1,5 +1,5 @@
 import { loopPoints, recordingOf } from '@relaxed/core/testing/routes'
-import { encodeTrack } from '@relaxed/core/trackCodec'
+import { encodeTrack } from '@relaxed/core/track/trackCodec'
 
 /** The body of PUT /runs/{id}, with only the fields that every client must send. */
 export function uploadOf(points = loopPoints(), changes = {}) {

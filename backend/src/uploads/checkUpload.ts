@@ -1,8 +1,8 @@
-import { checkTrack } from '@relaxed/core/checkTrack'
-import { isLongEnough, MIN_RUN_M, MIN_RUN_SECONDS } from '@relaxed/core/figures'
+import { checkTrack } from '@relaxed/core/track/checkTrack'
+import { isLongEnough, MIN_RUN_M, MIN_RUN_SECONDS } from '@relaxed/core/track/figures'
 import { LIMITS } from '@relaxed/core/limits'
 import type { RunUpload } from '@relaxed/core/schemas/sync'
-import type { TrackPoint } from '@relaxed/core/track'
+import type { TrackPoint } from '@relaxed/core/track/track'
 import { Refusal } from '../api'
 import type { RunRow } from '../db/tables'
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '@relaxed/core/limits'
-import { zoneKey } from '@relaxed/core/route/hiddenZones'
+import { zoneKey } from '@relaxed/core/hiding/hiddenZones'
 import type { HiddenZone } from '@relaxed/core/schemas/run'
 import { Refusal } from '../api'
 import { resizeAccount, type AccountSize } from '../db/accountSizes'

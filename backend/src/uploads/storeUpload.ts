@@ -1,5 +1,5 @@
-import { countEdit } from '@relaxed/core/editCounts'
-import { distinctZones, zonesForEnds } from '@relaxed/core/route/hiddenZones'
+import { countEdit } from '@relaxed/core/sync/editCounts'
+import { distinctZones, zonesForEnds } from '@relaxed/core/hiding/hiddenZones'
 import { MOST_ZONES } from '@relaxed/core/schemas/sync'
 import { Refusal } from '../api'
 import { bytesOfRun, bytesOfTracks } from '../db/accountSizes'

@@ -1,5 +1,5 @@
 import { loopPoints } from '@relaxed/core/testing/routes'
-import { encodeTrack } from '@relaxed/core/trackCodec'
+import { encodeTrack } from '@relaxed/core/track/trackCodec'
 import { buildSync } from 'esbuild'
 import fc from 'fast-check'
 import { randomUUID } from 'node:crypto'

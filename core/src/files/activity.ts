@@ -1,5 +1,5 @@
 import type { HiddenZone, Pause, Recording } from '../schemas/run'
-import { isAccurate, type TrackPoint } from '../track'
+import { isAccurate, type TrackPoint } from '../track/track'
 import { FileError } from './fileError'
 import type { OwnFigures } from './formats/ownFigures'
 import type { Sport } from './sport'

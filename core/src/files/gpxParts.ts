@@ -1,5 +1,5 @@
 import type { Run } from '../schemas/run'
-import type { TrackPoint } from '../track'
+import type { TrackPoint } from '../track/track'
 import { OWN_CREATOR, type OwnFigures } from './formats/ownFigures'
 
 type ExportedRun = OwnFigures & Pick<Run, 'note'>

@@ -1,4 +1,4 @@
-import type { EditCounts } from '../editCounts'
+import type { EditCounts } from '../sync/editCounts'
 import type { Run } from '../schemas/run'
 
 export type Outing = Pick<Run, 'startedAt' | 'endedAt' | 'distanceM'> & { editCounts?: EditCounts }

@@ -1,5 +1,5 @@
 import { countLeading } from '../search'
-import { activeMsAt, type Timeline } from '../timeline'
+import { activeMsAt, type Timeline } from '../track/timeline'
 import type { LiveRun } from './liveRun'
 import type { Stretch } from './review/labels'
 import type { Labelled } from './review/review'

@@ -1,4 +1,4 @@
-import { isAccurate, roundPoint, type Place, type TrackPoint } from '../track'
+import { isAccurate, roundPoint, type Place, type TrackPoint } from '../track/track'
 
 /** Fixes come every second, so this long without one is a gap in the signal. */
 export const SIGNAL_GAP_MS = 10_000

@@ -1,4 +1,4 @@
-import { MIN_RUN_M } from '../figures'
+import { MIN_RUN_M } from '../track/figures'
 import { keptStepping } from './ending'
 import { activeMs, clockEnd, type LiveRun } from './liveRun'
 import type { Labelled } from './review/review'

@@ -1,6 +1,6 @@
 import { countLeading } from '../search'
-import { activeMsAt, type Timeline } from '../timeline'
-import { trackDistanceM, type Place } from '../track'
+import { activeMsAt, type Timeline } from '../track/timeline'
+import { trackDistanceM, type Place } from '../track/track'
 import { leaveOut } from './leaveOut'
 import type { Stretch } from './review/labels'
 import type { Review } from './review/review'

@@ -1,5 +1,5 @@
 import { countLeading } from '../search'
-import { stepM, type TrackPoint } from '../track'
+import { stepM, type TrackPoint } from '../track/track'
 import type { RunFix } from './fix'
 import { distanceAlong, leaveOut } from './leaveOut'
 import { LOOK_AROUND } from './review/going'

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { pauseSchema } from '../schemas/run'
-import { activeMsAt } from '../timeline'
+import { activeMsAt } from '../track/timeline'
 import { newRunClock, runClockSchema } from './runClock'
 
 const ABANDONED_AFTER_MS = 6 * 3600_000

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits'
-import { spanAt } from '../timeline'
-import type { Place } from '../track'
+import { spanAt } from '../track/timeline'
+import type { Place } from '../track/track'
 import { hasPosition, inTimeOrder, runFixOf, SIGNAL_GAP_MS } from './fix'
 import type { Fix, RawFix, RunFix } from './fix'
 import { abandonIfLeft, clockEnd, finish, newLiveRun, reopen, revive } from './liveRun'

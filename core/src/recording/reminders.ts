@@ -1,4 +1,4 @@
-import { metresBetween } from '../track'
+import { metresBetween } from '../track/track'
 import { endingOf, withLastSilence } from './ending'
 import { isUsable, type Fix } from './fix'
 import { phaseOf, type LiveRun, type Reminder } from './liveRun'

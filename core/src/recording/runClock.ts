@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { isPlausibleSpeed, metresBetween } from '../track'
+import { isPlausibleSpeed, metresBetween } from '../track/track'
 import { SIGNAL_GAP_MS, type Fix } from './fix'
 
 /** Two clocks that are both right differ by less than this. */

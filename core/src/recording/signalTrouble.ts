@@ -1,5 +1,5 @@
-import { activeMsAt, type Timeline } from '../timeline'
-import { isAccurate } from '../track'
+import { activeMsAt, type Timeline } from '../track/timeline'
+import { isAccurate } from '../track/track'
 import type { RunFix } from './fix'
 import { isInside } from './leaveOut'
 import type { Stretch } from './review/labels'

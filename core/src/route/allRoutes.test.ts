@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { loopPoints, PARK, seededRandom } from '../testing/routes'
-import { metresBetween } from '../track'
+import { metresBetween } from '../track/track'
 import { drawAllRoutesNow, MOST_DRAWN_ROUTES, MOST_DRAWN_VERTICES, RECENT_RUNS } from './allRoutes'
 import { nearestRoute } from './nearestRoute'
 import { overviewOf } from './overview'

@@ -1,4 +1,4 @@
-import type { Place } from '../track'
+import type { Place } from '../track/track'
 import { createAreas, type MapRoute } from './areas'
 import { createCoverage } from './coverage'
 import { simplifyLines } from './outline'

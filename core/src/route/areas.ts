@@ -1,4 +1,4 @@
-import type { Place } from '../track'
+import type { Place } from '../track/track'
 import { extentOf, planeAround, type Offset, type Plane } from './plane'
 
 /** Runs that start this near an area's newest one belong to it. */

@@ -1,6 +1,6 @@
 import { simulateFixes } from '../testing/fixes'
 import { loopPoints, recordingOf } from '../testing/routes'
-import { metresBetween } from '../track'
+import { metresBetween } from '../track/track'
 import { drawRoute, placesOf, spacedMarks } from './drawing'
 import { paceRange, paceSeries } from './paceSeries'
 import { extentOf, planeAround } from './plane'

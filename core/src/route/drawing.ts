@@ -1,6 +1,6 @@
 import { SIGNAL_GAP_MS } from '../recording/fix'
-import { metresBetween, runningDistancesM, type Place, type TrackPoint } from '../track'
-import { METRES_PER_UNIT, type Units } from '../units'
+import { metresBetween, runningDistancesM, type Place, type TrackPoint } from '../track/track'
+import { METRES_PER_UNIT, type Units } from '../units/units'
 import { simplifyLines } from './outline'
 import { placeBetween } from './plane'
 

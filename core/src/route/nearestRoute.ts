@@ -1,4 +1,4 @@
-import type { Place } from '../track'
+import type { Place } from '../track/track'
 import type { MapRoute } from './areas'
 import { planeAround, type Offset } from './plane'
 

@@ -1,5 +1,5 @@
 import simplify from 'simplify-js'
-import { splitSegments, type Place, type TrackPoint } from '../track'
+import { splitSegments, type Place, type TrackPoint } from '../track/track'
 import { planeAround, type Offset } from './plane'
 
 // Simplifying is quadratic at worst, so long lines are done a window at a time.

@@ -1,5 +1,5 @@
 import { decode, encode } from '@googlemaps/polyline-codec'
-import { splitSegments, type Place, type TrackPoint } from '../track'
+import { splitSegments, type Place, type TrackPoint } from '../track/track'
 import { simplifyLines } from './outline'
 
 const MOST_VERTICES = 100

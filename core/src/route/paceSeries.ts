@@ -1,7 +1,7 @@
 import type { Recording } from '../schemas/run'
 import { countLeading } from '../search'
-import { activeMsAt } from '../timeline'
-import { runningDistancesM, splitSegments, type TrackPoint } from '../track'
+import { activeMsAt } from '../track/timeline'
+import { runningDistancesM, splitSegments, type TrackPoint } from '../track/track'
 
 const MOST_SAMPLES = 180
 /** Long enough to hide GPS wobble, short enough to show a minute of walking. */

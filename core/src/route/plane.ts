@@ -1,5 +1,5 @@
-import { metresPerDegree } from '../ellipsoid'
-import type { Place } from '../track'
+import { metresPerDegree } from '../track/ellipsoid'
+import type { Place } from '../track/track'
 
 /** Metres east and north of a plane's origin. */
 export interface Offset {

@@ -1,4 +1,4 @@
-import { metresBetween } from '../track'
+import { metresBetween } from '../track/track'
 import type { RouteDrawing } from './drawing'
 import { placeBetween } from './plane'
 

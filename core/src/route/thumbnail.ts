@@ -1,5 +1,5 @@
 import simplify from 'simplify-js'
-import { splitSegments, type TrackPoint } from '../track'
+import { splitSegments, type TrackPoint } from '../track/track'
 import { extentOf, planeAround } from './plane'
 
 export const THUMBNAIL_SIZE = 100

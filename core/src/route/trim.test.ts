@@ -1,8 +1,8 @@
 import fc from 'fast-check'
-import { isLongEnough } from '../figures'
+import { isLongEnough } from '../track/figures'
 import { loopPoints, MONDAY_MORNING, recordingOf } from '../testing/routes'
-import { metresBetween, trackDistanceM } from '../track'
-import { endsOf } from './ends'
+import { metresBetween, trackDistanceM } from '../track/track'
+import { endsOf } from '../hiding/ends'
 import { scaleCalories, trimLimits, trimRun, trimSteps } from './trim'
 
 const MINUTE = 60_000

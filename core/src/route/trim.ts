@@ -1,9 +1,9 @@
-import { isLongEnough } from '../figures'
+import { isLongEnough } from '../track/figures'
 import type { Recording } from '../schemas/run'
 import { countLeading } from '../search'
-import { activeMsAt } from '../timeline'
-import { renumberSegments, runningDistancesM, trackDistanceM } from '../track'
-import { endsOf } from './ends'
+import { activeMsAt } from '../track/timeline'
+import { renumberSegments, runningDistancesM, trackDistanceM } from '../track/track'
+import { endsOf } from '../hiding/ends'
 
 const STEP_M = 10
 /** Both sides of a longer wait are steps, since that is where an outing starts or ends. */

@@ -1,4 +1,4 @@
-import type { Place } from '../track'
+import type { Place } from '../track/track'
 import { extentOf, planeAround, type Offset } from './plane'
 
 /** A short route is not blown up beyond this, where GPS wobble would fill the picture. */

@@ -1,5 +1,5 @@
-import { metresBetween, type Place } from '../track'
-import { METRES_PER_UNIT, type Units } from '../units'
+import { metresBetween, type Place } from '../track/track'
+import { METRES_PER_UNIT, type Units } from '../units/units'
 
 /** Nearer than this, GPS error would be much of the figure. */
 const CLOSE_BY_M = 100

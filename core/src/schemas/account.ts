@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { BADGES } from '../badges'
+import { BADGES } from '../habits/badges'
 import { datedPreferencesSchema, NOTHING_CHOSEN } from './preferences'
 import { editTimesSchema, profileSchema } from './profile'
 import { instantSchema } from './run'

@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { readInviteCode } from '../inviteCode'
+import { readInviteCode } from '../groups/inviteCode'
 import { LIMITS } from '../limits'
-import { SHAPE_SIZE } from '../route/shape'
+import { SHAPE_SIZE } from '../hiding/shape'
 import { instantSchema, timeZoneSchema } from './run'
 import { visibleText } from './text'
 

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { isTimeZone } from '../calendar'
 import { LIMITS } from '../limits'
-import type { Place, TrackPoint } from '../track'
+import type { Place, TrackPoint } from '../track/track'
 import { boundedText } from './text'
 
 export const LATEST_INSTANT = Date.UTC(10000, 0) - 1

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { editCountsSchema } from '../editCounts'
+import { editCountsSchema } from '../sync/editCounts'
 import { LARGEST_COUNT, LIMITS } from '../limits'
 import {
   hiddenZoneSchema,

@@ -1,5 +1,5 @@
 import { planeAround } from '../route/plane'
-import type { TrackPoint } from '../track'
+import type { TrackPoint } from '../track/track'
 import { normalNoise } from './fixes'
 import { beginRun } from './fixesRun'
 import { MONDAY_MORNING, PARK } from './routes'

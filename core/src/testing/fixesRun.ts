@@ -1,11 +1,11 @@
-import { checkTrack } from '../checkTrack'
+import { checkTrack } from '../track/checkTrack'
 import { finishedRunOf } from '../recording/finishedRun'
 import type { RawFix } from '../recording/fix'
 import { finish, newLiveRun, pause, resume } from '../recording/liveRun'
 import { addFixes, openRun, timeAt } from '../recording/openRun'
 import { readoutOf } from '../recording/readout'
 import { addSteps, setSteps } from '../recording/stepCount'
-import { splitSegments } from '../track'
+import { splitSegments } from '../track/track'
 import { simulateFixes, type Leg } from './fixes'
 import { MONDAY_MORNING } from './routes'
 

@@ -1,5 +1,5 @@
 import { planeAround } from '../route/plane'
-import type { Place } from '../track'
+import type { Place } from '../track/track'
 
 /** How near any part of any line comes, not just its vertices. */
 export function nearestM(pieces: Place[][], place: Place) {

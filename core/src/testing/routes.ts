@@ -1,5 +1,5 @@
 import { planeAround } from '../route/plane'
-import { roundPoint, trackDistanceM } from '../track'
+import { roundPoint, trackDistanceM } from '../track/track'
 
 export const PARK = { lat: 52.5145, lon: 13.3501 }
 export const MONDAY_MORNING = Date.parse('2025-06-02T07:00:00Z')

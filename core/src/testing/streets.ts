@@ -1,5 +1,5 @@
 import { planeAround, type Offset } from '../route/plane'
-import { roundPoint } from '../track'
+import { roundPoint } from '../track/track'
 import { MONDAY_MORNING, PARK, seededRandom } from './routes'
 
 const BLOCK_M = 130

@@ -1,5 +1,5 @@
 import { FitBaseType, FitEncoder } from 'fit-file-parser/encoder'
-import { splitSegments, type TrackPoint } from '../track'
+import { splitSegments, type TrackPoint } from '../track/track'
 
 // Files as other apps write them. A change of segment is a pause that the file marks.
 

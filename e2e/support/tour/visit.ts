@@ -1,5 +1,5 @@
-import { en } from '../../../frontend/src/locales/en'
-import { es } from '../../../frontend/src/locales/es'
+import { en } from '@relaxed/core/words/en/index'
+import { es } from '@relaxed/core/words/es/index'
 import type { startLocalServer } from '../../../scripts/localServer'
 import type { Phone } from '../phone'
 

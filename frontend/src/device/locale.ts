@@ -1,6 +1,6 @@
 import { isTimeZone } from '@relaxed/core/calendar'
 import { getCalendars, getLocales } from 'expo-localization'
-import { chooseLanguage } from '../locales/languages'
+import { chooseLanguage } from '@relaxed/core/words/languages'
 
 export const deviceLanguage = () =>
   chooseLanguage(getLocales().map(({ languageCode }) => languageCode))

@@ -1,5 +1,5 @@
 import { NO_CUES, patternOf, RHYTHMS } from '@relaxed/core/cues/settings'
-import { TEXTS } from './languages'
+import { TEXTS } from '@relaxed/core/words/languages'
 
 const NAMES = {
   en: { jog: /jog/i, walk: /walk/i, rest: /rest/i, turnHome: /home/i, closing: /plenty/i },

@@ -1,7 +1,7 @@
 import { daysBetween, type Day } from '@relaxed/core/calendar'
-import { MIN_RUN_M } from '@relaxed/core/figures'
-import { METRES_PER_UNIT, type Units } from '@relaxed/core/units'
-import { weightIn, type WeightUnit } from '@relaxed/core/weight'
+import { MIN_RUN_M } from '@relaxed/core/track/figures'
+import { METRES_PER_UNIT, type Units } from '@relaxed/core/units/units'
+import { weightIn, type WeightUnit } from '@relaxed/core/units/weight'
 import { deviceRegion } from '../device/locale'
 import { i18n } from './i18n'
 

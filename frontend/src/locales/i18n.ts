@@ -3,8 +3,8 @@ import 'intl-pluralrules'
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 import { deviceLanguage } from '../device/locale'
-import { declareLanguage } from '../device/page'
-import { LANGUAGES, TEXTS } from './languages'
+import { declareLanguage } from '../device/screen/page'
+import { LANGUAGES, TEXTS } from '@relaxed/core/words/languages'
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,7 +1,7 @@
-import { en } from './en'
-import { dailyMessages as englishDaily } from './en/dailyMessages'
-import { es } from './es'
-import { dailyMessages as spanishDaily } from './es/dailyMessages'
+import { en } from '@relaxed/core/words/en/index'
+import { dailyMessages as englishDaily } from '@relaxed/core/words/en/dailyMessages'
+import { es } from '@relaxed/core/words/es/index'
+import { dailyMessages as spanishDaily } from '@relaxed/core/words/es/dailyMessages'
 
 const linesOf = (node, path = '') =>
   typeof node === 'string'

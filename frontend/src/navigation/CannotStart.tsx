@@ -1,10 +1,10 @@
 import { hideAsync } from 'expo-splash-screen'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../components/ActionButton'
-import { Message } from '../components/Message'
-import { Page } from '../components/Page'
-import { takePageBack } from '../device/page'
+import { ActionButton } from '../components/Basics/ActionButton'
+import { Message } from '../components/Messages/Message'
+import { Page } from '../components/Layout/Page'
+import { takePageBack } from '../device/screen/page'
 
 export function OpenElsewhere() {
   const { t } = useTranslation()

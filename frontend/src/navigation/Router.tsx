@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native'
-import { isInviteLink } from '@relaxed/core/inviteCode'
+import { isInviteLink } from '@relaxed/core/groups/inviteCode'
 import { createURL } from 'expo-linking'
 import { hideAsync } from 'expo-splash-screen'
 import { useEffect, useState } from 'react'

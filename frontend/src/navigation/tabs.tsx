@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
-import { GreetingHeader } from '../components/GreetingHeader'
-import { Icon } from '../components/Icon'
+import { GreetingHeader } from '../components/Layout/GreetingHeader'
+import { Icon } from '../components/Basics/Icon'
 import { i18n } from '../locales/i18n'
 import { DARK, FONT_FAMILY, LIGHT } from '../theme'
 import { screenAt } from './screenOptions'

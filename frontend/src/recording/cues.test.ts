@@ -15,7 +15,7 @@ import {
 } from '../../testing/app'
 import { currentPhone as phone } from '../../testing/phone'
 import { callTask } from '../../testing/sensors'
-import { TEXTS } from '../locales/languages'
+import { TEXTS } from '@relaxed/core/words/languages'
 
 const SHORT_TURNS = { rhythm: 'own', own: { warmUp: 60, jog: 30, walk: 30 } }
 let startedAt

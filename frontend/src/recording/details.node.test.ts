@@ -1,9 +1,9 @@
-import { disguise } from '@relaxed/core/details/disguise'
-import { traceOf } from '@relaxed/core/details/entries'
+import { disguise } from '@relaxed/core/recording/details/disguise'
+import { traceOf } from '@relaxed/core/recording/details/entries'
 import { traceSchema } from '@relaxed/core/recording/trace'
 import { bus, jog, simulateFixes, stand, walk } from '@relaxed/core/testing/fixes'
 import { MONDAY_MORNING, seededRandom } from '@relaxed/core/testing/routes'
-import { metresBetween } from '@relaxed/core/track'
+import { metresBetween } from '@relaxed/core/track/track'
 import { valuesInMemory } from '../storage/jsonStore'
 import { playbackRecorder, playTrace } from './playback'
 

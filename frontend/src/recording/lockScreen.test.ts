@@ -143,7 +143,7 @@ describe('the line about not counting', () => {
     async (_, mishap) => {
       await startLocked()
       await goOn(100)
-      await require('../device/notifier').notifier.cancelAll()
+      await require('../device/notifications/notifier').notifier.cancelAll()
       await mishap()
       await goOn(100, { silent: true })
       expect(line()).toBeUndefined()

@@ -1,5 +1,5 @@
 import { isWayHome, turnAt } from '@relaxed/core/cues/turns'
-import { createRunNotification, type RunContent } from '../device/runNotification'
+import { createRunNotification, type RunContent } from '../device/notifications/runNotification'
 import { i18n } from '../locales/i18n'
 import { storedPreferences } from '../storage/preferences'
 import type { Recorder } from './recorder'

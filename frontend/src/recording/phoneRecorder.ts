@@ -5,9 +5,9 @@ import {
   QUEUE_WAIT_MS,
   startLocationUpdates,
   stopLocationUpdates,
-} from '../device/locationUpdates'
+} from '../device/sensors/locationUpdates'
 import { newId } from '../device/random'
-import { keepAudioReleased } from '../device/speech'
+import { keepAudioReleased } from '../device/feedback/speech'
 import { detailsLogOn } from '../storage/detailsLog'
 import { liveRunStorage } from '../storage/files'
 import { ifThereIsRoom } from '../storage/ifThereIsRoom'

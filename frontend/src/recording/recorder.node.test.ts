@@ -1,4 +1,4 @@
-import { checkTrack } from '@relaxed/core/checkTrack'
+import { checkTrack } from '@relaxed/core/track/checkTrack'
 import { bus, jog, moved, simulateFixes, stand } from '@relaxed/core/testing/fixes'
 import { MONDAY_MORNING, seededRandom } from '@relaxed/core/testing/routes'
 import { journalOn } from '../storage/journal'

@@ -1,7 +1,7 @@
 import { monotonicNow } from '../device/clock'
-import { isInFront } from '../device/foreground'
-import { readPermission } from '../device/permissions'
-import { KEEPS_STEP_HISTORY, stepsDuring, watchSteps } from '../device/steps'
+import { isInFront } from '../device/screen/foreground'
+import { readPermission } from '../device/sensors/permissions'
+import { KEEPS_STEP_HISTORY, stepsDuring, watchSteps } from '../device/sensors/steps'
 import type { Recorder } from './recorder'
 
 const COUNT_EVERY_MS = { inFront: 5000, behind: 20_000 }

@@ -1,6 +1,6 @@
-import { isInFront, onAppStateChange } from '../device/foreground'
-import { REVIVES_IN_BACKGROUND } from '../device/locationUpdates'
-import { dismissReminder, showReminder } from '../device/runFeedback'
+import { isInFront, onAppStateChange } from '../device/screen/foreground'
+import { REVIVES_IN_BACKGROUND } from '../device/sensors/locationUpdates'
+import { dismissReminder, showReminder } from '../device/feedback/runFeedback'
 import type { Recorder } from './recorder'
 import { countStepsIfDue } from './stepCounting'
 

@@ -1,10 +1,10 @@
-import { readPermission } from '../device/permissions'
+import { readPermission } from '../device/sensors/permissions'
 import {
   scheduleNotCounting,
   showNotCounting,
   withdrawNotCounting,
   type NotCounting,
-} from '../device/runFeedback'
+} from '../device/feedback/runFeedback'
 import type { Recorder } from './recorder'
 
 /** Each look that finds it counting moves a system alarm, so looks are kept this far apart. */

@@ -1,4 +1,4 @@
-import type { Units } from '@relaxed/core/units'
+import type { Units } from '@relaxed/core/units/units'
 import { removeSharedFiles } from '../device/files'
 import {
   storedAccount,

@@ -1,4 +1,4 @@
-import { dateEdits, fieldsIn, laterEdits, withEdits } from '@relaxed/core/profileEdits'
+import { dateEdits, fieldsIn, laterEdits, withEdits } from '@relaxed/core/sync/profileEdits'
 import type { Preferences } from '@relaxed/core/schemas/preferences'
 import type { Profile } from '@relaxed/core/schemas/profile'
 import { storedProfile, writeProfile } from '../storage/profile'

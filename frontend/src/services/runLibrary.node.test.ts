@@ -1,6 +1,6 @@
 import { planeAround } from '@relaxed/core/route/plane'
 import { PARK, recordingOf } from '@relaxed/core/testing/routes'
-import { roundPoint } from '@relaxed/core/track'
+import { roundPoint } from '@relaxed/core/track/track'
 import { textOnDisk } from '../../testing/disk'
 import { EMAIL, idsOn, PRIVATE, runAt, SHARED, twoPhones } from '../../testing/twoPhones'
 

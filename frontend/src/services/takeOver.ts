@@ -1,4 +1,4 @@
-import { missingBadges } from '@relaxed/core/badges'
+import { missingBadges } from '@relaxed/core/habits/badges'
 import { profileSchema } from '@relaxed/core/schemas/profile'
 import { moveRunsFrom } from '../storage/moveRuns'
 import { eraseOwner, hasData } from '../storage/owner'

@@ -1,5 +1,5 @@
 import { tokensSchema, type Tokens } from '@relaxed/core/schemas/account'
-import { readSecret, removeSecret, writeSecret } from '../device/secrets'
+import { readSecret, removeSecret, writeSecret } from '../device/keychain/secrets'
 
 let known: Tokens | null | undefined
 

@@ -1,4 +1,4 @@
-import { settleZones } from '@relaxed/core/route/zoneRelease'
+import { settleZones } from '@relaxed/core/hiding/zoneRelease'
 import { storedCursor, storedRestored } from './cursor'
 import { deletions, removeDeletion } from './deletions'
 import { ownerStorage } from './owner'

@@ -1,4 +1,4 @@
-import { BADGES } from '@relaxed/core/badges'
+import { BADGES } from '@relaxed/core/habits/badges'
 import { earnedBadgesSchema } from '@relaxed/core/schemas/account'
 import { z } from 'zod'
 import { createOwnerValue } from './owner'

@@ -1,6 +1,6 @@
 import { cueProgressSchema, NOTHING_GIVEN } from '@relaxed/core/cues/progress'
 import { z } from 'zod'
-import { createEmitter } from './emitter'
+import { createEmitter } from '@relaxed/core/emitter'
 import { liveRunStorage } from './files'
 import { ifThereIsRoom } from './ifThereIsRoom'
 

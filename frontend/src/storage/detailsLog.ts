@@ -1,4 +1,4 @@
-import { entrySchema, type Entry } from '@relaxed/core/details/entries'
+import { entrySchema, type Entry } from '@relaxed/core/recording/details/entries'
 import { ifThereIsRoom } from './ifThereIsRoom'
 import type { JsonStore } from './jsonStore'
 

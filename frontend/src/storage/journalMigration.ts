@@ -1,5 +1,5 @@
-import { spanAt } from '@relaxed/core/timeline'
-import type { TrackPoint } from '@relaxed/core/track'
+import { spanAt } from '@relaxed/core/track/timeline'
+import type { TrackPoint } from '@relaxed/core/track/track'
 import { z } from 'zod'
 import type { Migration } from './migrate'
 import { packedPointsSchema, packPoints } from './packedPoints'

@@ -1,5 +1,5 @@
-import { UNITS } from '@relaxed/core/units'
-import { WEIGHT_UNITS } from '@relaxed/core/weight'
+import { UNITS } from '@relaxed/core/units/units'
+import { WEIGHT_UNITS } from '@relaxed/core/units/weight'
 import { z } from 'zod'
 import { createOwnerValue } from './owner'
 

@@ -1,7 +1,7 @@
 import { z, type ZodType } from 'zod'
 import { storedAccount } from './device'
 import { deviceStorage, eraseStorage, openStorage, storageIds } from './files'
-import { createEmitter } from './emitter'
+import { createEmitter } from '@relaxed/core/emitter'
 import { createStoredValue, type StoredValue } from './storedValue'
 
 const storedGuest = createStoredValue(deviceStorage, 'guest', z.int(), () => 1)

@@ -1,5 +1,5 @@
-import type { TrackPoint } from '@relaxed/core/track'
-import { decodeTrack, encodeTrack } from '@relaxed/core/trackCodec'
+import type { TrackPoint } from '@relaxed/core/track/track'
+import { decodeTrack, encodeTrack } from '@relaxed/core/track/trackCodec'
 import { fromByteArray, toByteArray } from 'base64-js'
 import { z } from 'zod'
 

@@ -1,5 +1,5 @@
 import type { Run } from '@relaxed/core/schemas/run'
-import { renumberSegments, type TrackPoint } from '@relaxed/core/track'
+import { renumberSegments, type TrackPoint } from '@relaxed/core/track/track'
 import { z } from 'zod'
 import { ifThereIsRoom } from './ifThereIsRoom'
 import { ownerStorage, routesStorage } from './owner'

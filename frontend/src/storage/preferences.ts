@@ -1,5 +1,5 @@
 import { cueSettingsSchema } from '@relaxed/core/cues/settings'
-import { dateEdits, laterEdits, withEdits } from '@relaxed/core/profileEdits'
+import { dateEdits, laterEdits, withEdits } from '@relaxed/core/sync/profileEdits'
 import type { Preferences } from '@relaxed/core/schemas/preferences'
 import { z } from 'zod'
 import { storedAccount, storedAsGuest } from './device'

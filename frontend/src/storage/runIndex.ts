@@ -1,5 +1,5 @@
 import { dayOfRun } from '@relaxed/core/calendar'
-import { checksumOfRun } from '@relaxed/core/runChecksum'
+import { checksumOfRun } from '@relaxed/core/sync/runChecksum'
 import { visibilitySchema } from '@relaxed/core/schemas/run'
 import { z } from 'zod'
 import { ifThereIsRoom } from './ifThereIsRoom'

@@ -1,5 +1,5 @@
 import { runSchema } from '@relaxed/core/schemas/run'
-import { createEmitter } from './emitter'
+import { createEmitter } from '@relaxed/core/emitter'
 import { createOwnerCache, currentOwner, onOwnerChange, ownerStorage, routesStorage } from './owner'
 import { openRunIndex } from './runIndex'
 import { RUN_PREFIX, storedRunSchema, type StoredRun } from './storedRun'

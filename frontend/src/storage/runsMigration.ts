@@ -1,4 +1,4 @@
-import { zoneKey } from '@relaxed/core/route/hiddenZones'
+import { zoneKey } from '@relaxed/core/hiding/hiddenZones'
 import { hiddenZoneSchema } from '@relaxed/core/schemas/run'
 import { z } from 'zod'
 import type { JsonStore } from './jsonStore'

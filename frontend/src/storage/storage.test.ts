@@ -44,7 +44,7 @@ test('format 1 opens whole: profile, run, route, zone, badge, queue and a paused
   const { readRunOverview, storedRunIndex } = require('./runs')
   const [{ id, distanceM }] = storedRunIndex.read()
   const points = require('./points').readPoints(id)
-  expect(require('@relaxed/core/track').trackDistanceM(points)).toBeCloseTo(distanceM, 3)
+  expect(require('@relaxed/core/track/track').trackDistanceM(points)).toBeCloseTo(distanceM, 3)
   expect(readRunOverview(id)).toBe(require('@relaxed/core/route/overview').overviewOf(points))
   expect([accountZones().length, require('./outbox').storedOutbox.read()]).toEqual([
     1,

@@ -1,4 +1,4 @@
-import { editCountsSchema } from '@relaxed/core/editCounts'
+import { editCountsSchema } from '@relaxed/core/sync/editCounts'
 import { runSchema } from '@relaxed/core/schemas/run'
 import { z } from 'zod'
 

@@ -1,6 +1,6 @@
 import type { ZodType } from 'zod'
 import type { JsonStore } from './jsonStore'
-import { createEmitter } from './emitter'
+import { createEmitter } from '@relaxed/core/emitter'
 
 export interface StoredValue<T> {
   read(): T

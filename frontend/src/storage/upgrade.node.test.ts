@@ -1,4 +1,4 @@
-import { entersZone } from '@relaxed/core/route/sharedRoute'
+import { entersZone } from '@relaxed/core/hiding/sharedRoute'
 import { recordingOf } from '@relaxed/core/testing/routes'
 import { loadDisk, textOnDisk } from '../../testing/disk'
 import { EMAIL, idsOn, runAt, SHARED, twoPhones } from '../../testing/twoPhones'

@@ -1,4 +1,4 @@
-import { zoneKey } from '@relaxed/core/route/hiddenZones'
+import { zoneKey } from '@relaxed/core/hiding/hiddenZones'
 import { hiddenZoneSchema, type HiddenZone } from '@relaxed/core/schemas/run'
 import { createOwnerCache, ownerStorage } from './owner'
 import { ZONE_PREFIX } from './storedRun'

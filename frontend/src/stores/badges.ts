@@ -1,4 +1,4 @@
-import { deservedBadges, missingBadges, type BadgeCode } from '@relaxed/core/badges'
+import { deservedBadges, missingBadges, type BadgeCode } from '@relaxed/core/habits/badges'
 import { useEffect, useState } from 'react'
 import { onLibraryChange, type LibraryChange } from '../services/runLibrary'
 import { onSynced, sync } from '../services/sync/queue'

@@ -1,5 +1,5 @@
 import { dayIn } from '@relaxed/core/calendar'
-import { isRecentlyCompleted } from '@relaxed/core/challenges'
+import { isRecentlyCompleted } from '@relaxed/core/groups/challenges'
 import { useState } from 'react'
 import { storedToldCompletions } from '../storage/groupChoices'
 import { ifThereIsRoom } from '../storage/ifThereIsRoom'

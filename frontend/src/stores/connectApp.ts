@@ -1,5 +1,5 @@
 import { onReconnect } from '../device/connection'
-import { isInFront, onForeground } from '../device/foreground'
+import { isInFront, onForeground } from '../device/screen/foreground'
 import { followDeviceLanguage } from '../locales/i18n'
 import { findOutIfDeleted } from '../services/deleteAccount'
 import { contactServer, tidyUpAfterLastLaunch } from '../services/startUp'

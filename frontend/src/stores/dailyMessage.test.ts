@@ -43,7 +43,7 @@ test('it is cancelled when switched off, and on deletion', async () => {
 test('a launch schedules the messages once', async () => {
   let schedule
   await openAsGuest(() => {
-    schedule = jest.spyOn(require('../device/notifier').notifier, 'scheduleDaily')
+    schedule = jest.spyOn(require('../device/notifications/notifier').notifier, 'scheduleDaily')
   })
   expect(schedule).toHaveBeenCalledTimes(1)
 })

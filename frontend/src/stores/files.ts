@@ -1,4 +1,4 @@
-import type { BadgeCode } from '@relaxed/core/badges'
+import type { BadgeCode } from '@relaxed/core/habits/badges'
 import { Stopped } from '@relaxed/core/files/checkpoint'
 import { FileError, type FileProblem } from '@relaxed/core/files/fileError'
 import type { LeftOut } from '@relaxed/core/files/importReport'

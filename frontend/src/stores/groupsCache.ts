@@ -1,5 +1,5 @@
 import { dayIn } from '@relaxed/core/calendar'
-import { isOpen, isRecentlyCompleted } from '@relaxed/core/challenges'
+import { isOpen, isRecentlyCompleted } from '@relaxed/core/groups/challenges'
 import { groupSchema, type Group, type GroupDetail } from '@relaxed/core/schemas/group'
 import { infiniteQueryOptions, QueryClient, queryOptions } from '@tanstack/react-query'
 import { failedWith } from '../services/client'

@@ -1,4 +1,4 @@
-import { isInviteLink, looksLikeInviteCode, readInviteCode } from '@relaxed/core/inviteCode'
+import { isInviteLink, looksLikeInviteCode, readInviteCode } from '@relaxed/core/groups/inviteCode'
 import { useQuery } from '@tanstack/react-query'
 import * as Linking from 'expo-linking'
 import { create } from 'zustand'

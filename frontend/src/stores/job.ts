@@ -1,5 +1,5 @@
 import { create } from 'zustand'
-import { keepScreenOn } from '../device/screenAwake'
+import { keepScreenOn } from '../device/screen/screenAwake'
 import type { Watcher } from '../services/files/checkpoints'
 import { currentOwner, onOwnerChange } from '../storage/owner'
 

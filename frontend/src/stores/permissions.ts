@@ -1,8 +1,8 @@
 import { useEffect } from 'react'
 import { create } from 'zustand'
-import { isInFront } from '../device/foreground'
-import { askPermission, PERMISSION_KINDS, readPermission } from '../device/permissions'
-import type { PermissionKind, PermissionState } from '../device/permissionTypes'
+import { isInFront } from '../device/screen/foreground'
+import { askPermission, PERMISSION_KINDS, readPermission } from '../device/sensors/permissions'
+import type { PermissionKind, PermissionState } from '../device/sensors/permissionTypes'
 
 const RECHECK_MS = 5000
 

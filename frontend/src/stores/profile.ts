@@ -1,5 +1,5 @@
 import type { Profile } from '@relaxed/core/schemas/profile'
-import { readWeightKg } from '@relaxed/core/weight'
+import { readWeightKg } from '@relaxed/core/units/weight'
 import { formatWeight } from '../locales/format'
 import { editProfile, keepDefaults } from '../services/profile'
 import { syncProfile } from '../services/sync/syncProfile'

@@ -1,5 +1,5 @@
 import { useEffect, useState, useSyncExternalStore } from 'react'
-import { isInFront, onAppStateChange } from '../device/foreground'
+import { isInFront, onAppStateChange } from '../device/screen/foreground'
 import { activeRecorder, usePhase } from './liveRun'
 
 const TICK_MS = 1000

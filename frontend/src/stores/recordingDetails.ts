@@ -1,5 +1,5 @@
-import { disguise } from '@relaxed/core/details/disguise'
-import { traceOf } from '@relaxed/core/details/entries'
+import { disguise } from '@relaxed/core/recording/details/disguise'
+import { traceOf } from '@relaxed/core/recording/details/entries'
 import { version } from '../../package.json'
 import { shareFile } from '../device/files'
 import { secureRandom } from '../device/random'

@@ -1,4 +1,4 @@
-import type { TrackPoint } from '@relaxed/core/track'
+import type { TrackPoint } from '@relaxed/core/track/track'
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react'
 import { fetchPoints } from '../services/sync/fetchPoints'
 import { fillOverviews } from '../services/sync/fillOverviews'

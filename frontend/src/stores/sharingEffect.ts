@@ -1,4 +1,4 @@
-import { sharingEffect } from '@relaxed/core/challenges'
+import { sharingEffect } from '@relaxed/core/groups/challenges'
 import { useQuery } from '@tanstack/react-query'
 import { useAccount } from './account'
 import { listQuery, queryClient } from './groupsCache'

@@ -1,11 +1,11 @@
-import { hasFeeling } from '@relaxed/core/feelings'
+import { hasFeeling } from '@relaxed/core/habits/feelings'
 import {
   isAfterBreak,
   mayOfferHeavyDays,
   thoughtAfter,
   thoughtsFor,
   toughKey,
-} from '@relaxed/core/thoughts'
+} from '@relaxed/core/habits/thoughts'
 import { deviceTimeZone } from '../device/locale'
 import { i18n } from '../locales/i18n'
 import { storedDismissedThoughts } from '../storage/thoughts'

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { BADGES } from '../../badges'
+import { BADGES } from '../../habits/badges'
 import { earnedBadgesSchema, type EarnedBadges } from '../../schemas/account'
 import { hiddenZoneSchema } from '../../schemas/run'
 import { baseName, type Listing } from '../activity'

@@ -10,7 +10,7 @@ import {
   kmlFile,
   tcxFile,
 } from '../../testing/trackFiles'
-import { trackDistanceM } from '../../track'
+import { trackDistanceM } from '../../track/track'
 import { readWhole } from '../readWhole'
 import { sportListed, sportNamed } from '../sport'
 

@@ -1,4 +1,4 @@
-import { isPlausibleStep } from '../../track'
+import { isPlausibleStep } from '../../track/track'
 import { hasPosition, readingAt, type Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 

@@ -1,6 +1,6 @@
 import { FASTEST_ON_FOOT_MPS } from '../../recording/review/signs'
 import { countLeading } from '../../search'
-import { metresBetween } from '../../track'
+import { metresBetween } from '../../track/track'
 import { isUsable, type Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 

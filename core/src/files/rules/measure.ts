@@ -1,5 +1,5 @@
-import { activeMsAt } from '../../timeline'
-import { stepM, type TrackPoint } from '../../track'
+import { activeMsAt } from '../../track/timeline'
+import { stepM, type TrackPoint } from '../../track/track'
 import type { Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 import { believableLines } from './believableLines'

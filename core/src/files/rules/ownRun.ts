@@ -1,4 +1,4 @@
-import { checkTrack } from '../../checkTrack'
+import { checkTrack } from '../../track/checkTrack'
 import { hasPosition, type Activity } from '../activity'
 import type { Checkpoint } from '../checkpoint'
 import { pointsAlong } from './measure'

@@ -1,5 +1,5 @@
 import { isInside } from '../../recording/leaveOut'
-import { metresBetween } from '../../track'
+import { metresBetween } from '../../track/track'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 import type { LabelledOuting } from './labels'
 

@@ -1,5 +1,5 @@
 import { isTimeZone } from '../../calendar'
-import { isLongEnough } from '../../figures'
+import { isLongEnough } from '../../track/figures'
 import { LIMITS } from '../../limits'
 import { hasPosition, type Activity, type ImportedRun, type Reading } from '../activity'
 import type { Checkpoint } from '../checkpoint'

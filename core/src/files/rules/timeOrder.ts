@@ -1,5 +1,5 @@
 import { countLeading } from '../../search'
-import { roundPoint } from '../../track'
+import { roundPoint } from '../../track/track'
 import { hasPosition, isUsable, readingAt, type Activity, type Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 import { withoutCachedPositions } from './cachedPositions'

@@ -1,5 +1,5 @@
 import { distanceBetween, type Offset } from '../../route/plane'
-import { isPlausibleSpeed } from '../../track'
+import { isPlausibleSpeed } from '../../track/track'
 import { SIGNAL_GAP_MS } from '../fix'
 import { lastOf, median, splitAt, type NonEmpty } from './lists'
 

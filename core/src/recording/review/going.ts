@@ -1,4 +1,4 @@
-import { metresBetween } from '../../track'
+import { metresBetween } from '../../track/track'
 import { isPlaced, SAMPLE_MS, type Sample } from './samples'
 
 /** How far a phone at rest wanders, even with a good signal. */

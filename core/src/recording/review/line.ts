@@ -1,5 +1,5 @@
 import { planeAround } from '../../route/plane'
-import { isAccurate, type Place } from '../../track'
+import { isAccurate, type Place } from '../../track/track'
 import type { RunFix } from '../fix'
 import { believedFixes, type Link } from './gate'
 import { splitAt, type NonEmpty } from './lists'

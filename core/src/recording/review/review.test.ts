@@ -1,4 +1,4 @@
-import { checkTrack } from '../../checkTrack'
+import { checkTrack } from '../../track/checkTrack'
 import { bus, jog, moved, simulateFixes, stand, walk } from '../../testing/fixes'
 import { seededRandom } from '../../testing/routes'
 import { runFixOf } from '../fix'

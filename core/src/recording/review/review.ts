@@ -1,4 +1,4 @@
-import type { TrackPoint } from '../../track'
+import type { TrackPoint } from '../../track/track'
 import type { RunFix } from '../fix'
 import { labelSamples, type Stretch } from './labels'
 import { lineOf, type Position } from './line'

@@ -1,4 +1,4 @@
-import { isAccurate, type Place } from '../../track'
+import { isAccurate, type Place } from '../../track/track'
 import type { RunFix } from '../fix'
 import { lastOf, median, splitAt, type NonEmpty } from './lists'
 

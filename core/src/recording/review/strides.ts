@@ -1,4 +1,9 @@
-import { isPlausibleSpeed, isPlausibleStep, metresBetween, type TrackPoint } from '../../track'
+import {
+  isPlausibleSpeed,
+  isPlausibleStep,
+  metresBetween,
+  type TrackPoint,
+} from '../../track/track'
 import { MOVING_MPS, pointOf, SIGNAL_GAP_MS } from '../fix'
 import { DRIFT_M, LONG_GAP_MS } from './going'
 import type { Position } from './line'

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native'
 
 import { TOUCH_TARGET, useLargeText, usePalette } from '../../theme'
-import { AppText } from '../AppText'
+import { AppText } from '../Basics/AppText'
 
 interface Props<T extends string | number> {
   label: string

@@ -1,9 +1,9 @@
 import { Input } from '@rneui/themed'
 import { useState } from 'react'
 import { StyleSheet, View, type TextInputProps } from 'react-native'
-import { fontSize } from '../../device/textScale'
+import { fontSize } from '../../device/screen/textScale'
 import { TOUCH_TARGET, usePalette } from '../../theme'
-import { AppText } from '../AppText'
+import { AppText } from '../Basics/AppText'
 import { FieldError } from './FieldError'
 
 interface Props extends TextInputProps {

@@ -1,4 +1,4 @@
-import { AppText } from '../AppText'
+import { AppText } from '../Basics/AppText'
 
 export function FieldError({ error }: { error?: string }) {
   if (!error) return null

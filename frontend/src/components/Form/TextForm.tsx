@@ -1,8 +1,8 @@
 import { revalidateLogic, useForm } from '@tanstack/react-form'
 import type { ComponentProps, ReactNode } from 'react'
-import { ActionButton } from '../ActionButton'
-import { Card } from '../Card'
-import { useAction } from '../useAction'
+import { ActionButton } from '../Basics/ActionButton'
+import { Card } from '../Layout/Card'
+import { useAction } from '../Basics/useAction'
 import { Field } from './Field'
 import { bind } from './fieldRules'
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '../AppText'
+import { AppText } from '../Basics/AppText'
 import { FieldError } from './FieldError'
 import { WhenPicker, type WhenPickerProps } from './WhenPicker'
 

@@ -3,7 +3,7 @@ import moment from 'moment'
 import { useState } from 'react'
 import { Platform, StyleSheet } from 'react-native'
 import { formatDay, formatTimeOfDay } from '../../locales/format'
-import { ActionButton } from '../ActionButton'
+import { ActionButton } from '../Basics/ActionButton'
 
 export interface WhenPickerProps {
   label: string

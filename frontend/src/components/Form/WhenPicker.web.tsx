@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useColorScheme } from 'react-native'
-import { fontSize } from '../../device/textScale'
+import { fontSize } from '../../device/screen/textScale'
 import { FONT_FAMILY, TOUCH_TARGET, usePalette } from '../../theme'
 import type { WhenPickerProps } from './WhenPicker'
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '@relaxed/core/limits'
 import { profileSchema } from '@relaxed/core/schemas/profile'
-import { readWeightKg, weightIn } from '@relaxed/core/weight'
+import { readWeightKg, weightIn } from '@relaxed/core/units/weight'
 import { i18n } from '../../locales/i18n'
 import type { ProfileText } from '../../storage/onboarding'
 import { nameProblem } from './nameProblem'

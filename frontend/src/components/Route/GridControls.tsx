@@ -2,7 +2,7 @@ import { WHOLE_ROUTE, type Camera, type Viewport } from '@relaxed/core/route/vie
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import { IconButton } from '../IconButton'
+import { IconButton } from '../Basics/IconButton'
 import type { OnMapPress } from './nativeDrawing'
 
 const ZOOM = { least: 1 / 32, most: 32, step: 1.6 }

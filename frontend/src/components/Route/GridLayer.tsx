@@ -1,6 +1,6 @@
 import { roundStepAbove } from '@relaxed/core/route/drawing'
 import type { Viewport } from '@relaxed/core/route/viewport'
-import { METRES_PER_UNIT, type Units } from '@relaxed/core/units'
+import { METRES_PER_UNIT, type Units } from '@relaxed/core/units/units'
 import { useTranslation } from 'react-i18next'
 import { G, Path, Rect, Text } from 'react-native-svg'
 import { formatNumber } from '../../locales/format'

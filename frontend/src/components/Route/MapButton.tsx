@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { usePalette } from '../../theme'
-import { Icon } from '../Icon'
+import { Icon } from '../Basics/Icon'
 
 interface Props {
   children: ReactNode

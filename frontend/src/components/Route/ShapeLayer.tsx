@@ -1,4 +1,4 @@
-import { SHAPE_SIZE, type Shape } from '@relaxed/core/route/shape'
+import { SHAPE_SIZE, type Shape } from '@relaxed/core/hiding/shape'
 import type { Size } from '@relaxed/core/route/viewport'
 import { G, Path } from 'react-native-svg'
 import { usePalette } from '../../theme'

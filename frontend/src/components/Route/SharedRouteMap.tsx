@@ -1,8 +1,8 @@
-import type { Shape } from '@relaxed/core/route/shape'
+import type { Shape } from '@relaxed/core/hiding/shape'
 import { StyleSheet, View } from 'react-native'
 import Svg from 'react-native-svg'
 import { usePalette } from '../../theme'
-import { Icon } from '../Icon'
+import { Icon } from '../Basics/Icon'
 import { ShapeLayer } from './ShapeLayer'
 
 const SIZE = { width: 96, height: 96 }

@@ -1,4 +1,4 @@
-import type { Place } from '@relaxed/core/track'
+import type { Place } from '@relaxed/core/track/track'
 import type { ReactNode } from 'react'
 
 /** What the phone's map shows. It cannot take an animation, so this is always a finished drawing. */

@@ -1,5 +1,5 @@
 import type { Viewport } from '@relaxed/core/route/viewport'
-import type { Place } from '@relaxed/core/track'
+import type { Place } from '@relaxed/core/track/track'
 
 /** "x y", with enough digits to stay smooth when the picture is enlarged. */
 export function pixelOf(place: Place, { toPixel }: Viewport): string {

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native'
 import { TOUCH_TARGET, usePalette } from '../../theme'
-import { AppText } from '../AppText'
-import { Icon, type IconName } from '../Icon'
+import { AppText } from '../Basics/AppText'
+import { Icon, type IconName } from '../Basics/Icon'
 
 interface Props {
   label: string

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 import { useLargeText } from '../../theme'
-import { Card } from '../Card'
+import { Card } from '../Layout/Card'
 import { FigureText, type Figure } from './FigureText'
 
 /** Figures on one card, in the order given: three across, or one under another in large text. */

@@ -1,10 +1,10 @@
-import { formatDuration, formatPace, type Units } from '@relaxed/core/units'
+import { formatDuration, formatPace, type Units } from '@relaxed/core/units/units'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
-import { fontSize } from '../../device/textScale'
+import { fontSize } from '../../device/screen/textScale'
 import { distanceIn, formatNumber } from '../../locales/format'
 import { useProfile } from '../../stores/profile'
-import { AppText } from '../AppText'
+import { AppText } from '../Basics/AppText'
 
 const pace = (value: number, units: Units) => [formatPace(value, units), `/${units}`]
 

@@ -1,14 +1,14 @@
-import { FEELINGS, hasFeeling, toggleFeeling } from '@relaxed/core/feelings'
+import { FEELINGS, hasFeeling, toggleFeeling } from '@relaxed/core/habits/feelings'
 import { LIMITS } from '@relaxed/core/limits'
 import { noteSchema } from '@relaxed/core/schemas/run'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native'
-import { fontSize, useTextScale } from '../../device/textScale'
+import { fontSize, useTextScale } from '../../device/screen/textScale'
 import { COLUMN, FONT_FAMILY, GAP, usePalette } from '../../theme'
 import { FieldError } from '../Form/FieldError'
 import { textProblem } from '../Form/fieldRules'
-import { Icon } from '../Icon'
+import { Icon } from '../Basics/Icon'
 import { Chip } from './Chip'
 
 const LINE_HEIGHT = 22

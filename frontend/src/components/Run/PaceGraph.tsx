@@ -1,7 +1,7 @@
 import { roundStepAbove } from '@relaxed/core/route/drawing'
 import { paceRange, paceSeries, type PaceSample } from '@relaxed/core/route/paceSeries'
 import type { Recording } from '@relaxed/core/schemas/run'
-import { formatPace, METRES_PER_UNIT } from '@relaxed/core/units'
+import { formatPace, METRES_PER_UNIT } from '@relaxed/core/units/units'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -9,9 +9,9 @@ import Svg, { G, Path, Text } from 'react-native-svg'
 import { formatMinutes } from '../../locales/format'
 import { useProfile } from '../../stores/profile'
 import { FONT_FAMILY, usePalette } from '../../theme'
-import { AppText } from '../AppText'
-import { Card } from '../Card'
-import { useSize } from '../useSize'
+import { AppText } from '../Basics/AppText'
+import { Card } from '../Layout/Card'
+import { useSize } from '../Layout/useSize'
 
 const HEIGHT = 190
 const EDGE = { left: 42, right: 10, top: 28, bottom: 38 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet } from 'react-native'
 import { TOUCH_TARGET } from '../../theme'
-import { AppText } from '../AppText'
-import { guardTaps } from '../DoubleTapGuard'
-import { Icon } from '../Icon'
+import { AppText } from '../Basics/AppText'
+import { guardTaps } from '../Layout/DoubleTapGuard'
+import { Icon } from '../Basics/Icon'
 
 /** Stands in for the choice of who sees a run, while there is nobody to share it with. */
 export function PrivateLine({ hint, onOpen }: { hint: string; onOpen(): void }) {

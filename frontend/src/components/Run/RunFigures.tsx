@@ -1,6 +1,6 @@
-import { averagePaceSecPerKm, believablePace } from '@relaxed/core/figures'
+import { averagePaceSecPerKm, believablePace } from '@relaxed/core/track/figures'
 import type { Run } from '@relaxed/core/schemas/run'
-import type { TrackPoint } from '@relaxed/core/track'
+import type { TrackPoint } from '@relaxed/core/track/track'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Chip } from './Chip'

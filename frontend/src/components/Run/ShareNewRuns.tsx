@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet } from 'react-native'
 import { setSharesNewRuns, useSharesNewRuns } from '../../stores/newRunSharing'
 import { TOUCH_TARGET } from '../../theme'
-import { AppText } from '../AppText'
-import { Icon } from '../Icon'
+import { AppText } from '../Basics/AppText'
+import { Icon } from '../Basics/Icon'
 
 /** Whether Run summary starts at Shared. It is kept as it is tapped. */
 export function ShareNewRuns() {

@@ -1,4 +1,4 @@
-import type { Shape } from '@relaxed/core/route/shape'
+import type { Shape } from '@relaxed/core/hiding/shape'
 import { useTranslation } from 'react-i18next'
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg'
 import { FONT_FAMILY, usePalette } from '../../theme'

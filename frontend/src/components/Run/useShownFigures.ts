@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useQuietFigures } from '../../stores/preferences'
-import { guardTaps } from '../DoubleTapGuard'
+import { guardTaps } from '../Layout/DoubleTapGuard'
 
 /** Quiet figures on one screen. Asking for the rest there does not change the preference. */
 export function useShownFigures() {

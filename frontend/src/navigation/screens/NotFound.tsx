@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../components/ActionButton'
-import { Message } from '../../components/Message'
-import { Page } from '../../components/Page'
+import { ActionButton } from '../../components/Basics/ActionButton'
+import { Message } from '../../components/Messages/Message'
+import { Page } from '../../components/Layout/Page'
 import { useStage } from '../../stores/account'
 
 const FIRST_SCREENS = { welcome: 'Welcome', onboarding: 'Onboarding', app: 'Tabs' } as const

@@ -1,5 +1,5 @@
 import { outlineOf } from '@relaxed/core/route/outline'
-import { sharedRoute } from '@relaxed/core/route/sharedRoute'
+import { sharedRoute } from '@relaxed/core/hiding/sharedRoute'
 import { trimRun } from '@relaxed/core/route/trim'
 import {
   DOOR,

@@ -1,7 +1,7 @@
 import { fileNameOf } from '@relaxed/core/files/exportArchive'
 import { gpxParts } from '@relaxed/core/files/gpxParts'
 import type { Run } from '@relaxed/core/schemas/run'
-import type { TrackPoint } from '@relaxed/core/track'
+import type { TrackPoint } from '@relaxed/core/track/track'
 import { shareFile } from '../../device/files'
 import { checkpointFor } from './checkpoints'
 

@@ -1,7 +1,7 @@
-import { sameField } from '@relaxed/core/editCounts'
-import { checksumOfDeletion, checksumOfRun } from '@relaxed/core/runChecksum'
+import { sameField } from '@relaxed/core/sync/editCounts'
+import { checksumOfDeletion, checksumOfRun } from '@relaxed/core/sync/runChecksum'
 import type { ServerRun } from '@relaxed/core/schemas/sync'
-import { trackDistanceM } from '@relaxed/core/track'
+import { trackDistanceM } from '@relaxed/core/track/track'
 import { deletions, writeDeletion } from '../../storage/deletions'
 import {
   hasPoints,

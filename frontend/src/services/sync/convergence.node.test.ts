@@ -1,6 +1,6 @@
 import { trimRun } from '@relaxed/core/route/trim'
 import { seededRandom } from '@relaxed/core/testing/routes'
-import { trackDistanceM } from '@relaxed/core/track'
+import { trackDistanceM } from '@relaxed/core/track/track'
 import {
   EMAIL,
   idsOn,

@@ -1,5 +1,5 @@
-import { sameField } from '@relaxed/core/editCounts'
-import type { TrackPoint } from '@relaxed/core/track'
+import { sameField } from '@relaxed/core/sync/editCounts'
+import type { TrackPoint } from '@relaxed/core/track/track'
 import { ifThereIsRoom } from '../../storage/ifThereIsRoom'
 import { unpackFor, writePackedPoints } from '../../storage/points'
 import { readRun } from '../../storage/runs'

@@ -1,4 +1,4 @@
-import { zonesForRun } from '@relaxed/core/route/hiddenZones'
+import { zonesForRun } from '@relaxed/core/hiding/hiddenZones'
 import { overviewOf } from '@relaxed/core/route/overview'
 import { secureRandom } from '../../device/random'
 import { ifThereIsRoom } from '../../storage/ifThereIsRoom'

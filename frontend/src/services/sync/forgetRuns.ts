@@ -1,5 +1,5 @@
 import { overviewOf } from '@relaxed/core/route/overview'
-import { settleZones } from '@relaxed/core/route/zoneRelease'
+import { settleZones } from '@relaxed/core/hiding/zoneRelease'
 import { ifThereIsRoom } from '../../storage/ifThereIsRoom'
 import { readPoints } from '../../storage/points'
 import {

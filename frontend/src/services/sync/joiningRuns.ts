@@ -1,5 +1,5 @@
 import { isSameOuting } from '@relaxed/core/files/sameOuting'
-import { distinctZones } from '@relaxed/core/route/hiddenZones'
+import { distinctZones } from '@relaxed/core/hiding/hiddenZones'
 import { storedJoiningRunIds } from '../../storage/joiningRuns'
 import { hasPoints } from '../../storage/points'
 import { changeRuns, readRun, storedRunIndex, writeRuns, type StoredRun } from '../../storage/runs'

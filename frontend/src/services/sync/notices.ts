@@ -1,4 +1,4 @@
-import { createEmitter } from '../../storage/emitter'
+import { createEmitter } from '@relaxed/core/emitter'
 
 /** Why a pass did not finish. With `failed`, the fault is the app's own. */
 export type SyncProblem = 'unreachable' | 'full' | 'failed'

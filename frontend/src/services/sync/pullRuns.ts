@@ -1,4 +1,4 @@
-import { sumOfChecksums } from '@relaxed/core/runChecksum'
+import { sumOfChecksums } from '@relaxed/core/sync/runChecksum'
 import { deletions, writeDeletion } from '../../storage/deletions'
 import { storedCursor, storedRestored } from '../../storage/cursor'
 import { changeRuns, runIndex } from '../../storage/runs'

@@ -1,5 +1,5 @@
-import { hasUnseenEdit } from '@relaxed/core/editCounts'
-import { zonesPassedBy } from '@relaxed/core/route/zoneRelease'
+import { hasUnseenEdit } from '@relaxed/core/sync/editCounts'
+import { zonesPassedBy } from '@relaxed/core/hiding/zoneRelease'
 import { runSchema } from '@relaxed/core/schemas/run'
 import { MOST_ZONES } from '@relaxed/core/schemas/sync'
 import { deletions, removeDeletion } from '../../storage/deletions'

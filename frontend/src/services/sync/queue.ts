@@ -1,6 +1,6 @@
 import { reportCrash } from '../../device/crashReports'
 import { storedAccount } from '../../storage/device'
-import { createEmitter } from '../../storage/emitter'
+import { createEmitter } from '@relaxed/core/emitter'
 import { StorageFullError } from '../../storage/jsonStore'
 import { storedCursor, storedRestored } from '../../storage/cursor'
 import { storedOutbox } from '../../storage/outbox'

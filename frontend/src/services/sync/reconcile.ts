@@ -5,12 +5,12 @@ import {
   mergeEditCounts,
   sameField,
   type EditableField,
-} from '@relaxed/core/editCounts'
-import { distinctZones } from '@relaxed/core/route/hiddenZones'
+} from '@relaxed/core/sync/editCounts'
+import { distinctZones } from '@relaxed/core/hiding/hiddenZones'
 import { scaleCalories, trimRun } from '@relaxed/core/route/trim'
 import { runSchema, type Run } from '@relaxed/core/schemas/run'
 import type { ServerRun } from '@relaxed/core/schemas/sync'
-import type { TrackPoint } from '@relaxed/core/track'
+import type { TrackPoint } from '@relaxed/core/track/track'
 import type { StoredRun } from '../../storage/storedRun'
 import { editedAfter, routeOf, sameVersion, versionOf } from './versions'
 

@@ -1,4 +1,4 @@
-import { splitSegments, trackDistanceM, type TrackPoint } from '@relaxed/core/track'
+import { splitSegments, trackDistanceM, type TrackPoint } from '@relaxed/core/track/track'
 import { deviceTimeZone } from '../../device/locale'
 import { storedAccount } from '../../storage/device'
 import { readPoints } from '../../storage/points'

@@ -1,4 +1,4 @@
-import { missingBadges } from '@relaxed/core/badges'
+import { missingBadges } from '@relaxed/core/habits/badges'
 import { hasUnsentBadges, storedBadges, storedSentBadges } from '../../storage/badges'
 import { putBadges } from '../meService'
 

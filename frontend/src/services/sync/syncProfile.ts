@@ -1,4 +1,4 @@
-import { fieldsIn, laterEdits, withEdits } from '@relaxed/core/profileEdits'
+import { fieldsIn, laterEdits, withEdits } from '@relaxed/core/sync/profileEdits'
 import type { User } from '@relaxed/core/schemas/account'
 import { storedProfile, writeProfile, type StoredProfile } from '../../storage/profile'
 import { getMe, patchMe } from '../meService'

@@ -1,8 +1,8 @@
 import { planeAround } from '@relaxed/core/route/plane'
-import { sharedRoute } from '@relaxed/core/route/sharedRoute'
+import { sharedRoute } from '@relaxed/core/hiding/sharedRoute'
 import { nearestM } from '@relaxed/core/testing/nearest'
 import { PARK, recordingOf } from '@relaxed/core/testing/routes'
-import { roundPoint } from '@relaxed/core/track'
+import { roundPoint } from '@relaxed/core/track/track'
 import { keepHouse } from '../../../../backend/src/jobs/housekeeping'
 import { EMAIL, offline, PRIVATE, runAt, SHARED, twoPhones } from '../../../testing/twoPhones'
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '../../../components/AppText'
+import { AppText } from '../../../components/Basics/AppText'
 import { Choice } from '../../../components/Form/Choice'
 import { updatePreferences, useQuietFigures } from '../../../stores/preferences'
 

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../../components/ActionButton'
-import { Notice } from '../../../components/Notice'
-import { stopSpeaking } from '../../../device/speech'
+import { ActionButton } from '../../../components/Basics/ActionButton'
+import { Notice } from '../../../components/Messages/Notice'
+import { stopSpeaking } from '../../../device/feedback/speech'
 import { previewCue } from '../../../stores/cues'
 import { usePreferences } from '../../../stores/preferences'
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '../../../components/AppText'
-import { IconButton } from '../../../components/IconButton'
+import { AppText } from '../../../components/Basics/AppText'
+import { IconButton } from '../../../components/Basics/IconButton'
 import { TOUCH_TARGET, usePalette } from '../../../theme'
 import { formatLength } from './words'
 

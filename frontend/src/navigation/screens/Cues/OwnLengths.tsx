@@ -1,7 +1,7 @@
 import { TURN_LENGTHS, WARM_UP_LENGTHS } from '@relaxed/core/cues/settings'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../../components/ActionButton'
-import { Sheet } from '../../../components/Sheet'
+import { ActionButton } from '../../../components/Basics/ActionButton'
+import { Sheet } from '../../../components/Messages/Sheet'
 import { updatePreferences, usePreferences } from '../../../stores/preferences'
 import { LengthStepper } from './LengthStepper'
 

@@ -1,7 +1,7 @@
 import type { CueSettings } from '@relaxed/core/cues/settings'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet } from 'react-native'
-import { AppText } from '../../../components/AppText'
+import { AppText } from '../../../components/Basics/AppText'
 import { TOUCH_TARGET, useLargeText, usePalette } from '../../../theme'
 import { describeRhythm } from './words'
 

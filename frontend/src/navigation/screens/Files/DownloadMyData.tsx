@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../../components/ActionButton'
-import { Notice } from '../../../components/Notice'
+import { ActionButton } from '../../../components/Basics/ActionButton'
+import { Notice } from '../../../components/Messages/Notice'
 import { cancelDownload, clearDownload, downloadMyData, useDownload } from '../../../stores/files'
 import { JobProgress } from './JobProgress'
 

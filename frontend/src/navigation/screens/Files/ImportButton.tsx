@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../../components/ActionButton'
+import { ActionButton } from '../../../components/Basics/ActionButton'
 import { useImport } from '../../../stores/files'
 
 /** Also the way back to an import that is under way, or whose report has not been seen. */

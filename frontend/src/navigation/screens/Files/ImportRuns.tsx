@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../../components/ActionButton'
-import { Card } from '../../../components/Card'
-import { Message } from '../../../components/Message'
-import { Notice } from '../../../components/Notice'
-import { Page } from '../../../components/Page'
-import { Row } from '../../../components/Row'
-import { RestoreNotice } from '../../../components/Sync/RestoreNotice'
-import { useAction } from '../../../components/useAction'
+import { ActionButton } from '../../../components/Basics/ActionButton'
+import { Card } from '../../../components/Layout/Card'
+import { Message } from '../../../components/Messages/Message'
+import { Notice } from '../../../components/Messages/Notice'
+import { Page } from '../../../components/Layout/Page'
+import { Row } from '../../../components/Basics/Row'
+import { RestoreNotice } from '../../../components/Account/RestoreNotice'
+import { useAction } from '../../../components/Basics/useAction'
 import {
   cancelImport,
   clearImportReport,

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { ActionButton } from '../../../components/ActionButton'
-import { AppText } from '../../../components/AppText'
-import { ProgressBar } from '../../../components/ProgressBar'
+import { ActionButton } from '../../../components/Basics/ActionButton'
+import { AppText } from '../../../components/Basics/AppText'
+import { ProgressBar } from '../../../components/Basics/ProgressBar'
 import type { Progress } from '../../../stores/job'
 
 interface Props {

@@ -1,10 +1,10 @@
 import { Fragment, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../../components/ActionButton'
-import { AppText } from '../../../components/AppText'
-import { Notice } from '../../../components/Notice'
-import { Sheet } from '../../../components/Sheet'
-import { useAction } from '../../../components/useAction'
+import { ActionButton } from '../../../components/Basics/ActionButton'
+import { AppText } from '../../../components/Basics/AppText'
+import { Notice } from '../../../components/Messages/Notice'
+import { Sheet } from '../../../components/Messages/Sheet'
+import { useAction } from '../../../components/Basics/useAction'
 import { failedWith } from '../../../services/client'
 
 export interface SheetChoice {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../../components/ActionButton'
-import { Message } from '../../../components/Message'
-import { Page } from '../../../components/Page'
+import { ActionButton } from '../../../components/Basics/ActionButton'
+import { Message } from '../../../components/Messages/Message'
+import { Page } from '../../../components/Layout/Page'
 import { useGroupNavigation } from './useGroupNavigation'
 
 export function GroupGone() {

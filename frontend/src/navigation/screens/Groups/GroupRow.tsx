@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
-import { isRecentlyCompleted } from '@relaxed/core/challenges'
+import { isRecentlyCompleted } from '@relaxed/core/groups/challenges'
 import type { Challenge, Group } from '@relaxed/core/schemas/group'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '../../../components/AppText'
-import { ProgressBar } from '../../../components/ProgressBar'
-import { Row } from '../../../components/Row'
+import { AppText } from '../../../components/Basics/AppText'
+import { ProgressBar } from '../../../components/Basics/ProgressBar'
+import { Row } from '../../../components/Basics/Row'
 import { useToday } from '../../../stores/today'
-import { useProgress } from './useProgress'
+import { useProgress } from './Challenges/useProgress'
 
 function ChallengeBar({ challenge }: { challenge: Challenge }) {
   const { share, words } = useProgress(challenge)

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../../components/ActionButton'
-import { Message } from '../../../components/Message'
-import { Page } from '../../../components/Page'
+import { ActionButton } from '../../../components/Basics/ActionButton'
+import { Message } from '../../../components/Messages/Message'
+import { Page } from '../../../components/Layout/Page'
 import { keepInvitation } from '../../../stores/invitations'
-import { useInvitationWords } from './useInvitationWords'
+import { useInvitationWords } from './Joining/useInvitationWords'
 
 export function NeedsAccount({ code, canForget }: { code?: string | null; canForget?: boolean }) {
   const { t } = useTranslation()

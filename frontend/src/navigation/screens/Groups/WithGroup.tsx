@@ -1,6 +1,6 @@
 import type { Group, GroupDetail } from '@relaxed/core/schemas/group'
 import type { ReactNode } from 'react'
-import { Page } from '../../../components/Page'
+import { Page } from '../../../components/Layout/Page'
 import { useAccount } from '../../../stores/account'
 import { useGroup, useKnownGroups } from '../../../stores/groups'
 import { Freshness } from './Freshness'

@@ -1,11 +1,11 @@
 import { screenAt, titled } from '../../screenOptions'
-import { CreateChallenge } from './CreateChallenge'
+import { CreateChallenge } from './Challenges/CreateChallenge'
 import { CreateGroup } from './CreateGroup'
 import { GroupDetail } from './GroupDetail'
 import { GroupSettings } from './GroupSettings'
-import { Invite } from './Invite'
-import { JoinGroup } from './JoinGroup'
-import { Members } from './Members'
+import { Invite } from './Joining/Invite'
+import { JoinGroup } from './Joining/JoinGroup'
+import { Members } from './Members/Members'
 
 // The server answers /join/CODE with a page of its own, so here the code is a query parameter.
 export const inviteScreens = {

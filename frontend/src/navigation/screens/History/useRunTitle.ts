@@ -1,5 +1,5 @@
 import { dayOfRun } from '@relaxed/core/calendar'
-import { timeOfDayOf } from '@relaxed/core/outing'
+import { timeOfDayOf } from '@relaxed/core/habits/outing'
 import type { Run } from '@relaxed/core/schemas/run'
 import { useTranslation } from 'react-i18next'
 import { formatDay } from '../../../locales/format'

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../../components/ActionButton'
+import { ActionButton } from '../../../components/Basics/ActionButton'
 import { createSampleRun } from '../../../recording/sampleRun'
 import { isLocalServer } from '../../../services/authService'
 import { startSampleRun, usePhase } from '../../../stores/liveRun'

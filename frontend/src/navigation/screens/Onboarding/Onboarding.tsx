@@ -1,10 +1,10 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../../components/ActionButton'
+import { ActionButton } from '../../../components/Basics/ActionButton'
 import { ProfileForm } from '../../../components/Form/ProfileForm'
-import { Notice } from '../../../components/Notice'
-import { PermissionList } from '../../../components/PermissionList'
-import { Section } from '../../../components/Section'
+import { Notice } from '../../../components/Messages/Notice'
+import { PermissionList } from '../../../components/Permissions/PermissionList'
+import { Section } from '../../../components/Layout/Section'
 import {
   changesTo,
   profileTextOf,

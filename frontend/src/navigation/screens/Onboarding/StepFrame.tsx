@@ -1,10 +1,10 @@
 import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackHandler, Platform, StyleSheet, View } from 'react-native'
-import { AccountNotice } from '../../../components/AccountNotice'
-import { AppText } from '../../../components/AppText'
-import { IconButton } from '../../../components/IconButton'
-import { Page } from '../../../components/Page'
+import { AccountNotice } from '../../../components/Account/AccountNotice'
+import { AppText } from '../../../components/Basics/AppText'
+import { IconButton } from '../../../components/Basics/IconButton'
+import { Page } from '../../../components/Layout/Page'
 import { TOUCH_TARGET, usePalette } from '../../../theme'
 
 const STEPS = [1, 2, 3, 4]

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next'
-import { ConfirmButton } from '../../../components/ConfirmButton'
+import { ConfirmButton } from '../../../components/Messages/ConfirmButton'
 import { ApiError } from '../../../services/client'
 import { DeletionUnconfirmed } from '../../../services/deleteAccount'
 import { deleteMyData, useAccount } from '../../../stores/account'
 import { useDownload } from '../../../stores/files'
 import { DownloadMyData } from '../Files/DownloadMyData'
-import { HandOverOffer } from '../Groups/HandOverOffer'
+import { HandOverOffer } from '../Groups/Members/HandOverOffer'
 
 class StillDownloading extends Error {}
 

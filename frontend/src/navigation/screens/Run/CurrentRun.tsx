@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { usePhase } from '../../../stores/liveRun'
 import { useFinishedRun } from '../../../stores/summary'
 import { NotFound } from '../NotFound'
-import { LiveRun } from './LiveRun'
-import { RunSummary } from './RunSummary'
+import { LiveRun } from './Live/LiveRun'
+import { RunSummary } from './Summary/RunSummary'
 
 /** Live run or Run summary. The recorder decides which, however the run came to end. */
 export function CurrentRun() {

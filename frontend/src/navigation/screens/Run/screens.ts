@@ -1,7 +1,7 @@
 import { screenAt, titled } from '../../screenOptions'
 import { CurrentRun } from './CurrentRun'
-import { LiveMap } from './LiveMap'
-import { TrimRun } from './TrimRun'
+import { LiveMap } from './Live/LiveMap'
+import { TrimRun } from './Trim/TrimRun'
 
 export const runScreens = {
   CurrentRun: screenAt('now', () => CurrentRun, titled('live.title')),

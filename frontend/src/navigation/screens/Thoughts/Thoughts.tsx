@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { AppText } from '../../../components/AppText'
-import { Page } from '../../../components/Page'
+import { AppText } from '../../../components/Basics/AppText'
+import { Page } from '../../../components/Layout/Page'
 import { useOnboarding } from '../../../stores/profile'
 import { useSuitableThoughts } from '../../../stores/thoughts'
 import { ThoughtCard } from './ThoughtCard'

@@ -2,7 +2,7 @@ import { CODE_LENGTH } from '@relaxed/core/schemas/account'
 import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet, View } from 'react-native'
 import { CodeField } from 'react-native-confirmation-code-field'
-import { AppText } from '../../../components/AppText'
+import { AppText } from '../../../components/Basics/AppText'
 import { usePalette } from '../../../theme'
 
 /** Long enough for a pasted sentence, from which the digits are taken. */

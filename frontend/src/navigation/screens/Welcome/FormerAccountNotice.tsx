@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { ConfirmButton } from '../../../components/ConfirmButton'
-import { Notice } from '../../../components/Notice'
+import { ConfirmButton } from '../../../components/Messages/ConfirmButton'
+import { Notice } from '../../../components/Messages/Notice'
 import { eraseFormerAccount } from '../../../services/formerAccounts'
 import { dismissAccountNews, useAccountNews, useFormerAccounts } from '../../../stores/account'
 

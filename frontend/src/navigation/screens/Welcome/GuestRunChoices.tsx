@@ -1,10 +1,10 @@
 import type { Day } from '@relaxed/core/calendar'
 import { useTranslation } from 'react-i18next'
-import { ActionButton } from '../../../components/ActionButton'
-import { AppText } from '../../../components/AppText'
-import { ConfirmButton } from '../../../components/ConfirmButton'
-import { Notice } from '../../../components/Notice'
-import { useAction } from '../../../components/useAction'
+import { ActionButton } from '../../../components/Basics/ActionButton'
+import { AppText } from '../../../components/Basics/AppText'
+import { ConfirmButton } from '../../../components/Messages/ConfirmButton'
+import { Notice } from '../../../components/Messages/Notice'
+import { useAction } from '../../../components/Basics/useAction'
 import { formatDay } from '../../../locales/format'
 
 interface Props {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { Notice } from '../../../components/Notice'
-import { Sheet } from '../../../components/Sheet'
+import { Notice } from '../../../components/Messages/Notice'
+import { Sheet } from '../../../components/Messages/Sheet'
 import {
   setAskingAboutGuestRuns,
   settleLeftGuestRuns,

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { Linking } from 'react-native'
-import { ActionButton } from '../../../components/ActionButton'
+import { ActionButton } from '../../../components/Basics/ActionButton'
 import { FieldError } from '../../../components/Form/FieldError'
-import { useAction } from '../../../components/useAction'
+import { useAction } from '../../../components/Basics/useAction'
 import { privacyUrl } from '../../../services/aboutService'
 
 export function PrivacyLink() {

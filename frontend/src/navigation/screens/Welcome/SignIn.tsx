@@ -1,5 +1,5 @@
 import { Illustration } from '../../../components/Illustrations/Illustration'
-import { Page } from '../../../components/Page'
+import { Page } from '../../../components/Layout/Page'
 import { EmailForm } from './EmailForm'
 import { PrivacyLink } from './PrivacyLink'
 

@@ -1,6 +1,6 @@
 import type { MapRoute } from '@relaxed/core/route/areas'
 import { nearestRoute } from '@relaxed/core/route/nearestRoute'
-import type { Place } from '@relaxed/core/track'
+import type { Place } from '@relaxed/core/track/track'
 import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'

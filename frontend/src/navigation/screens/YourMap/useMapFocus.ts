@@ -1,6 +1,6 @@
 import type { Day } from '@relaxed/core/calendar'
 import type { Area } from '@relaxed/core/route/allRoutes'
-import type { Place } from '@relaxed/core/track'
+import type { Place } from '@relaxed/core/track/track'
 import { useMemo, useState } from 'react'
 import type { RunEntry } from '../../../storage/runs'
 import { drawRuns } from './useAllRoutes'

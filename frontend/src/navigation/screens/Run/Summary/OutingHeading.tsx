@@ -1,0 +1,34 @@
+import { dayOfRun } from '@relaxed/core/calendar'
+import type { Recording } from '@relaxed/core/schemas/run'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '../../../../components/Basics/AppText'
+import { formatInstant } from '../../../../locales/format'
+import { OutingWeek } from './OutingWeek'
+import { useWarmLine } from './useWarmLine'
+
+export function OutingHeading({ run }: { run: Recording }) {
+  return (
+    <View style={styles.heading}>
+      <AppText variant="subtitle" testID="warm-line">
+        {useWarmLine(run)}
+      </AppText>
+      <View style={styles.when}>
+        <AppText variant="small" tone="muted">
+          {formatInstant(Date.parse(run.startedAt), run.timeZone, 'moment')}
+        </AppText>
+        <OutingWeek day={dayOfRun(run)} />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 4 },
+  when: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+  },
+})

@@ -1,0 +1,76 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet } from 'react-native'
+import { ActionButton } from '../../../../components/Basics/ActionButton'
+import { AppText } from '../../../../components/Basics/AppText'
+import { ConfirmDialog } from '../../../../components/Messages/ConfirmDialog'
+import { Choice } from '../../../../components/Form/Choice'
+import { Sheet } from '../../../../components/Messages/Sheet'
+import { useLiveRun } from '../../../../stores/liveRun'
+import { hasRecordingDetails, shareRecordingDetails } from '../../../../stores/recordingDetails'
+import { TOUCH_TARGET } from '../../../../theme'
+
+const PLACES = ['moved', 'real'] as const
+
+function SaveDetails({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation()
+  const [place, setPlace] = useState<(typeof PLACES)[number]>('moved')
+  return (
+    <ConfirmDialog
+      title={t('details.title')}
+      body={t('details.body')}
+      confirm={t('details.save')}
+      onConfirm={() => shareRecordingDetails({ disguised: place === 'moved' })}
+      onClose={onClose}
+    >
+      <Choice
+        label={t('details.place.label')}
+        options={PLACES}
+        labelOf={(option) => t(`details.place.${option}`)}
+        value={place}
+        onChange={setPlace}
+      />
+      <AppText variant="small" tone="muted">
+        {t(`details.explain.${place}`)}
+      </AppText>
+    </ConfirmDialog>
+  )
+}
+
+function NoDetails({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation()
+  return (
+    <Sheet title={t('details.title')} onClose={onClose}>
+      <AppText centred>{t('details.notKept')}</AppText>
+      <ActionButton kind="second" label={t('common.done')} onPress={onClose} />
+    </Sheet>
+  )
+}
+
+/** A quiet way from a finished run to the file that shows how it was recorded. */
+export function SomethingLooksWrong() {
+  const { t } = useTranslation()
+  const [isOpen, setOpen] = useState(false)
+  if (useLiveRun(({ isSample }) => isSample)) return null
+  const Dialog = isOpen && (hasRecordingDetails() ? SaveDetails : NoDetails)
+  return (
+    <>
+      <Pressable
+        role="button"
+        onPress={() => setOpen(true)}
+        style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+      >
+        <AppText variant="small" tone="muted" centred style={styles.words}>
+          {t('details.open')}
+        </AppText>
+      </Pressable>
+      {Dialog && <Dialog onClose={() => setOpen(false)} />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  link: { minHeight: TOUCH_TARGET, alignSelf: 'center', justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  words: { textDecorationLine: 'underline' },
+})
