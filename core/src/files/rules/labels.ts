@@ -4,8 +4,8 @@ import { hasPosition } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 import { periodOf, type Span } from './outings'
 
-/** The labeller takes medians of ten seconds, for which three fixes are enough. */
-const FIX_EVERY_MS = 3000
+/** A long outing is thinned, as the labeller takes medians of ten seconds anyway. */
+const THINNED = { toFixes: 1800, atMostEveryMs: 3000 }
 /** Real ends are found in one go, so an outing of many hours gives down to one fix a sample. */
 const MOST_FIXES = 6000
 const AT_ONCE = { fixes: 500, samples: 100 }
@@ -14,7 +14,8 @@ const AT_ONCE = { fixes: 500, samples: 100 }
 async function fixesOf(outing: Span[], checkpoint: Checkpoint) {
   const fixes: Sighting[] = []
   const { from, to } = periodOf(outing)
-  const everyMs = Math.min(SAMPLE_MS, Math.max(FIX_EVERY_MS, (to - from) / MOST_FIXES))
+  const thinnedMs = Math.min(THINNED.atMostEveryMs, (to - from) / THINNED.toFixes)
+  const everyMs = Math.min(SAMPLE_MS, Math.max(thinnedMs, (to - from) / MOST_FIXES))
   for (const [span, { readings }] of outing.entries()) {
     const last = readings.findLast(hasPosition)
     let keptAt = -Infinity
