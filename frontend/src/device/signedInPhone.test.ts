@@ -29,7 +29,7 @@ async function reply({ method, url, data }) {
   return { status: 200, data: run || replies[url] }
 }
 
-const useCannedReplies = () => (require('../services/client').http.defaults.adapter = reply)
+const useCannedReplies = () => (require('../services/api/client').http.defaults.adapter = reply)
 
 async function openSignedIn() {
   loadDisk(phone(), { ...FORMAT_1, 'live-run': {} })
@@ -38,7 +38,7 @@ async function openSignedIn() {
 }
 
 const syncStates = () =>
-  require('../storage/runs')
+  require('../storage/runs/runs')
     .readAllRuns()
     .map(({ syncState }) => syncState)
 

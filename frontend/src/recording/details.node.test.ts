@@ -4,7 +4,7 @@ import { traceSchema } from '@relaxed/core/recording/trace'
 import { bus, jog, simulateFixes, stand, walk } from '@relaxed/core/testing/fixes'
 import { MONDAY_MORNING, seededRandom } from '@relaxed/core/testing/routes'
 import { metresBetween } from '@relaxed/core/track/track'
-import { valuesInMemory } from '../storage/jsonStore'
+import { valuesInMemory } from '../storage/disk/jsonStore'
 import { playbackRecorder, playTrace } from './playback'
 
 const LEGS = [jog(150, { curve: 0.4 }), stand(60), walk(90, { turn: 90 }), ...bus(2), jog(120)]

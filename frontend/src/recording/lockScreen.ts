@@ -1,7 +1,7 @@
 import { isWayHome, turnAt } from '@relaxed/core/cues/turns'
 import { createRunNotification, type RunContent } from '../device/notifications/runNotification'
 import { i18n } from '../locales/i18n'
-import { storedPreferences } from '../storage/preferences'
+import { storedPreferences } from '../storage/owner/preferences'
 import type { Recorder } from './recorder'
 
 function turnWords(seconds: number) {

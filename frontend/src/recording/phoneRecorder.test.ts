@@ -56,7 +56,7 @@ test("a fix reaches the recorder with the phone's speed and heading", async () =
 test('two taps on Start make one run, and location waits for a prompt to close', async () => {
   await openAsGuest()
   await setAppState('background')
-  const { startRun } = require('../stores/liveRun')
+  const { startRun } = require('../stores/run/liveRun')
   const outcomes = Promise.all([startRun(), startRun()])
   await settle()
   expect(recorder().status()).toBeNull()
@@ -119,7 +119,7 @@ test('a full phone is reported, and nothing is lost once there is room', async (
   expect(shows(/That did not work/)).toBe(true)
   phone().diskFull = false
   await openApp()
-  expect([figure('distance'), require('../storage/runs').readAllRuns()]).toEqual(['0.40', []])
+  expect([figure('distance'), require('../storage/runs/runs').readAllRuns()]).toEqual(['0.40', []])
 })
 
 test('moving on after a forgotten Resume brings one reminder, and the screen rests meanwhile', async () => {

@@ -1,8 +1,8 @@
 import type { RawFix } from '@relaxed/core/recording/fix'
 import type { Trace, TraceEvent } from '@relaxed/core/recording/trace'
-import { detailsLogOn } from '../storage/detailsLog'
-import { journalOn } from '../storage/journal'
-import { createJsonStore, valuesInMemory } from '../storage/jsonStore'
+import { detailsLogOn } from '../storage/liveRun/detailsLog'
+import { journalOn } from '../storage/liveRun/journal'
+import { createJsonStore, valuesInMemory } from '../storage/disk/jsonStore'
 import { createRecorder, type Recorder } from './recorder'
 
 interface Clock {

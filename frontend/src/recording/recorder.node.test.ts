@@ -1,8 +1,8 @@
 import { checkTrack } from '@relaxed/core/track/checkTrack'
 import { bus, jog, moved, simulateFixes, stand } from '@relaxed/core/testing/fixes'
 import { MONDAY_MORNING, seededRandom } from '@relaxed/core/testing/routes'
-import { journalOn } from '../storage/journal'
-import { createJsonStore, valuesInMemory } from '../storage/jsonStore'
+import { journalOn } from '../storage/liveRun/journal'
+import { createJsonStore, valuesInMemory } from '../storage/disk/jsonStore'
 import { createRecorder } from './recorder'
 
 /** A phone whose process can die, even between two writes, while its disk and GPS live on. */

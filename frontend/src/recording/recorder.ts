@@ -8,9 +8,9 @@ import { readoutOf, SILENT_AFTER_MS, whyNotCounting } from '@relaxed/core/record
 import { remindToFinish, takeReminder } from '@relaxed/core/recording/reminders'
 import { addSteps, setSteps } from '@relaxed/core/recording/stepCount'
 import { activeMsAt, activeSpans } from '@relaxed/core/track/timeline'
-import type { DetailsLog } from '../storage/detailsLog'
+import type { DetailsLog } from '../storage/liveRun/detailsLog'
 import { createEmitter } from '@relaxed/core/emitter'
-import type { Journal } from '../storage/journal'
+import type { Journal } from '../storage/liveRun/journal'
 import { locationSwitch, type LocationUpdates } from './locationSwitch'
 
 /** How often a check with nothing else to store notes that the recorder is alive. */

@@ -46,7 +46,7 @@ test('a finished run and its note survive a restart, and two taps on Save make o
   await openApp()
   const { onClick } = button('Save').props
   await settle(() => [onClick({}), onClick({})], 100)
-  expect(require('../storage/runs').readAllRuns()).toMatchObject([
+  expect(require('../storage/runs/runs').readAllRuns()).toMatchObject([
     { note: 'Breezy', visibility: 'private' },
   ])
   expect(shows('A new badge')).toBe(true)
@@ -133,7 +133,7 @@ test('a death partway through Save leaves one saved run, and no summary to disca
   await startAndJog(200)
   await holdToFinish()
   await settle(() =>
-    require('../services/runLibrary').addRun(recorder().finishedRun(), {
+    require('../services/runs/runLibrary').addRun(recorder().finishedRun(), {
       note: null,
       visibility: 'private',
     }),

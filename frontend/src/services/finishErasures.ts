@@ -1,9 +1,9 @@
-import { deletions, removeDeletion } from '../storage/deletions'
+import { deletions, removeDeletion } from '../storage/runs/deletions'
 import { storedAccount } from '../storage/device'
-import { wipeEveryFile } from '../storage/files'
-import { eraseOwnerlessRoutes } from '../storage/owner'
-import { cutUncutPoints } from '../storage/points'
-import { forgetRuns } from './sync/forgetRuns'
+import { wipeEveryFile } from '../storage/disk/openStorage'
+import { eraseOwnerlessRoutes } from '../storage/owner/owner'
+import { cutUncutPoints } from '../storage/runs/points'
+import { forgetRuns } from './runs/forgetRuns'
 
 /** A deletion is written before its run is removed. A guest's has no server to go to afterwards. */
 export function removeDeletedRuns(ids = [...deletions().keys()]) {

@@ -1,7 +1,7 @@
 import { dateEdits, fieldsIn, laterEdits, withEdits } from '@relaxed/core/sync/profileEdits'
 import type { Preferences } from '@relaxed/core/schemas/preferences'
 import type { Profile } from '@relaxed/core/schemas/profile'
-import { storedProfile, writeProfile } from '../storage/profile'
+import { storedProfile, writeProfile } from '../storage/owner/profile'
 import { sync } from './sync/queue'
 
 /** Give only the fields that were edited: the others may have changed on another phone. */

@@ -1,12 +1,12 @@
 import { storedAccount, storedCodeRequest, storedReceipts } from '../storage/device'
-import { deleteEmptiedFiles } from '../storage/files'
-import { currentOwner, hasData, ownersWithFile } from '../storage/owner'
-import { recoverLostAccounts } from './account'
+import { deleteEmptiedFiles } from '../storage/disk/openStorage'
+import { currentOwner, hasData, ownersWithFile } from '../storage/owner/owner'
+import { recoverLostAccounts } from './account/account'
 import { finishErasures } from './finishErasures'
-import { checkDeletions, isFormerAccount, rememberFormerAccount } from './formerAccounts'
-import { addGuestProfile, eraseGuestData, guestRunDays } from './guestData'
+import { checkDeletions, isFormerAccount, rememberFormerAccount } from './account/formerAccounts'
+import { addGuestProfile, eraseGuestData, guestRunDays } from './account/guestData'
 import { sync } from './sync/queue'
-import { removeTokens } from './tokens'
+import { removeTokens } from './api/tokens'
 
 /** Long enough to come back for a new code without typing the address again. */
 const ADDRESS_LIFE_MS = 24 * 3600_000

@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { deviceStorage } from './files'
-import { createStoredValue } from './storedValue'
+import { deviceStorage } from './disk/openStorage'
+import { createStoredValue } from './disk/storedValue'
 
 const accountSchema = z.object({
   id: z.string(),

@@ -1,5 +1,5 @@
-import { deviceStorage, liveRunStorage } from './files'
-import { ownerStorage } from './owner'
+import { deviceStorage, liveRunStorage } from './disk/openStorage'
+import { ownerStorage } from './owner/owner'
 
 /** Whether a newer release has used this phone's storage. If so, nothing else may be started. */
 export const needsNewerApp = () =>

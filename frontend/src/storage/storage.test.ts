@@ -40,13 +40,13 @@ test('format 1 opens whole: profile, run, route, zone, badge, queue and a paused
     figure('calories'),
     screen().getByRole('radio', { checked: true, name: 'Shared to my groups' }),
   ]).toEqual(['0.60', '36', expect.anything()])
-  const { accountZones } = require('./zones')
-  const { readRunOverview, storedRunIndex } = require('./runs')
+  const { accountZones } = require('./runs/zones')
+  const { readRunOverview, storedRunIndex } = require('./runs/runs')
   const [{ id, distanceM }] = storedRunIndex.read()
-  const points = require('./points').readPoints(id)
+  const points = require('./runs/points').readPoints(id)
   expect(require('@relaxed/core/track/track').trackDistanceM(points)).toBeCloseTo(distanceM, 3)
   expect(readRunOverview(id)).toBe(require('@relaxed/core/route/overview').overviewOf(points))
-  expect([accountZones().length, require('./outbox').storedOutbox.read()]).toEqual([
+  expect([accountZones().length, require('./runs/outbox').storedOutbox.read()]).toEqual([
     1,
     { [id]: 'put' },
   ])
@@ -64,8 +64,11 @@ test('format 2 opens whole: sent and unsent runs, a delete, two notes and a paus
   await tab('History')
   const notes = [/Windy/, /From the old phone/, /Not sent yet/, /To go/]
   expect(notes.map(shows)).toEqual([true, true, true, false])
-  expect(Object.values(require('./outbox').storedOutbox.read())).toEqual(['put', 'deleteShared'])
-  expect(require('./zones').accountZones()).toHaveLength(2)
+  expect(Object.values(require('./runs/outbox').storedOutbox.read())).toEqual([
+    'put',
+    'deleteShared',
+  ])
+  expect(require('./runs/zones').accountZones()).toHaveLength(2)
 
   await fire(screen().UNSAFE_getByType(require('react-native').RefreshControl), 'refresh')
   await settle(undefined, 500)
@@ -83,13 +86,13 @@ test("format 3 opens whole: a refused run, a guest's, a cleared note, cues and a
   await tap('Discard')
   await tap('Discard')
   expect(shows(/, Early bird$/)).toBe(true)
-  expect(require('./preferences').storedPreferences.read()).toMatchObject({
+  expect(require('./owner/preferences').storedPreferences.read()).toMatchObject({
     rhythm: 'halfAndHalf',
     outingLength: 1800,
   })
   expect([
-    require('./badges').hasUnsentBadges(),
-    require('./joiningRuns').storedJoiningRunIds.read(),
+    require('./owner/badges').hasUnsentBadges(),
+    require('./owner/joiningRuns').storedJoiningRunIds.read(),
   ]).toEqual([false, [expect.any(String)]])
   await tab('History')
   expect([/Windy/, /No room/, /As a guest/, /To go/].map(shows)).toEqual([true, true, true, false])

@@ -1,7 +1,7 @@
-import { deleteAccount } from '../services/deleteAccount'
-import { eraseGuestData } from '../services/guestData'
-import { leaveAccount, leaveGuest, syncBeforeSignOut } from '../services/leaveAccount'
-import { endAccount } from '../services/signedIn'
+import { deleteAccount } from '../services/account/deleteAccount'
+import { eraseGuestData } from '../services/account/guestData'
+import { leaveAccount, leaveGuest, syncBeforeSignOut } from '../services/account/leaveAccount'
+import { endAccount } from '../services/api/signedIn'
 import {
   storedAccount,
   storedAccountNews,
@@ -9,7 +9,7 @@ import {
   storedCodeRequest,
   storedFormerAccounts,
 } from '../storage/device'
-import { clearRun, useLiveRun } from './liveRun'
+import { clearRun, useLiveRun } from './run/liveRun'
 import { useOnboarding } from './profile'
 import { useStoredValue } from './useStoredValue'
 

@@ -1,10 +1,10 @@
 import type { Day } from '@relaxed/core/calendar'
 import { create } from 'zustand'
-import { enterAccount } from '../services/account'
-import type { SignIn } from '../services/authService'
-import { addGuestRuns, eraseGuestData, guestRunDays } from '../services/guestData'
+import { enterAccount } from '../services/account/account'
+import type { SignIn } from '../services/api/authService'
+import { addGuestRuns, eraseGuestData, guestRunDays } from '../services/account/guestData'
 import { storedAccount } from '../storage/device'
-import { useLiveRun } from './liveRun'
+import { useLiveRun } from './run/liveRun'
 
 interface LeftGuestRuns {
   /** Of the runs that are still the guest's though an account is signed in. */

@@ -1,7 +1,7 @@
 import { create } from 'zustand'
 import { keepScreenOn } from '../device/screen/screenAwake'
 import type { Watcher } from '../services/files/checkpoints'
-import { currentOwner, onOwnerChange } from '../storage/owner'
+import { currentOwner, onOwnerChange } from '../storage/owner/owner'
 
 // Long jobs live in a store and not in a screen, so that they carry on, once, wherever the runner goes.
 

@@ -1,6 +1,6 @@
 import { editPreferences } from '../services/profile'
-import { storedPreferences } from '../storage/preferences'
-import { storedRunDraft } from '../storage/runDraft'
+import { storedPreferences } from '../storage/owner/preferences'
+import { storedRunDraft } from '../storage/liveRun/runDraft'
 import { toastIfNotStored } from './toastIfNotStored'
 import { useStoredValue } from './useStoredValue'
 

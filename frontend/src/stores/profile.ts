@@ -3,8 +3,8 @@ import { readWeightKg } from '@relaxed/core/units/weight'
 import { formatWeight } from '../locales/format'
 import { editProfile, keepDefaults } from '../services/profile'
 import { syncProfile } from '../services/sync/syncProfile'
-import { storedOnboarding, type Onboarding, type ProfileText } from '../storage/onboarding'
-import { storedProfile } from '../storage/profile'
+import { storedOnboarding, type Onboarding, type ProfileText } from '../storage/owner/onboarding'
+import { storedProfile } from '../storage/owner/profile'
 import { useStoredValue } from './useStoredValue'
 
 export const useProfile = () => useStoredValue(storedProfile)

@@ -1,11 +1,11 @@
 import { useState } from 'react'
-import { offerRefusedRuns } from '../services/runLibrary'
+import { offerRefusedRuns } from '../services/runs/runLibrary'
 import { syncNotices } from '../services/sync/notices'
 import { sync, syncProblem } from '../services/sync/queue'
 import { storedAccount } from '../storage/device'
-import { storedRestored } from '../storage/cursor'
-import { hasPoints } from '../storage/points'
-import type { StoredRun } from '../storage/runs'
+import { storedRestored } from '../storage/owner/cursor'
+import { hasPoints } from '../storage/runs/points'
+import type { StoredRun } from '../storage/runs/runs'
 import { useStoredValue } from './useStoredValue'
 
 /** True until an account's runs have all been fetched once. Till then, "no runs" may be untrue. */

@@ -8,7 +8,7 @@ import {
 } from '@relaxed/core/habits/thoughts'
 import { deviceTimeZone } from '../device/locale'
 import { i18n } from '../locales/i18n'
-import { storedDismissedThoughts } from '../storage/thoughts'
+import { storedDismissedThoughts } from '../storage/owner/thoughts'
 import { updateOnboarding, useOnboarding } from './profile'
 import { useRun, useRunIndex } from './runs'
 import { useToday } from './today'

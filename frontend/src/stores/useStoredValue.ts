@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react'
-import type { StoredValue } from '../storage/storedValue'
+import type { StoredValue } from '../storage/disk/storedValue'
 
 /** Follows a stored value, so screens update whoever writes it. */
 export const useStoredValue = <T>({

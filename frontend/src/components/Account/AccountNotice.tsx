@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { useAccount } from '../../stores/account'
-import { usePhase } from '../../stores/liveRun'
+import { usePhase } from '../../stores/run/liveRun'
 import { Notice } from '../Messages/Notice'
 
 /** Says what will become of the account, and of the run, if the account is about to be left. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import type { StoredRun } from '../../storage/runs'
+import type { StoredRun } from '../../storage/runs/runs'
 import { useAccount } from '../../stores/account'
 import { backUpAgain, whyNotBackedUp } from '../../stores/sync'
 import { ActionButton } from '../Basics/ActionButton'

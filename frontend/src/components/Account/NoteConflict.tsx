@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { settleOtherNote } from '../../services/runLibrary'
-import type { StoredRun } from '../../storage/runs'
+import { settleOtherNote } from '../../services/runs/runLibrary'
+import type { StoredRun } from '../../storage/runs/runs'
 import { ActionButton } from '../Basics/ActionButton'
 import { AppText } from '../Basics/AppText'
 import { Notice } from '../Messages/Notice'

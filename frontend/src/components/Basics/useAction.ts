@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react'
 import { i18n } from '../../locales/i18n'
-import { ApiError } from '../../services/client'
+import { ApiError } from '../../services/api/client'
 
 /** What went wrong, in the runner's words. */
 export function explain(error: unknown): string {

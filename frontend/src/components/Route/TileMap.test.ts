@@ -7,7 +7,7 @@ const firstPlace = () => screen().UNSAFE_root.findAllByType('Polyline')[0].props
 test('a map that was covered comes back with the route as it is now', async () => {
   phone().settings.hasAndroidMapsKey = true
   await openAsGuest(() =>
-    require('../../services/runLibrary').addRun(recordingOf(loopPoints()), {
+    require('../../services/runs/runLibrary').addRun(recordingOf(loopPoints()), {
       note: null,
       visibility: 'private',
     }),

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet } from 'react-native'
-import { setSharesNewRuns, useSharesNewRuns } from '../../stores/newRunSharing'
+import { setSharesNewRuns, useSharesNewRuns } from '../../stores/groups/newRunSharing'
 import { TOUCH_TARGET } from '../../theme'
 import { AppText } from '../Basics/AppText'
 import { Icon } from '../Basics/Icon'

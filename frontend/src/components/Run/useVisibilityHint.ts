@@ -1,7 +1,7 @@
 import type { Visibility } from '@relaxed/core/schemas/run'
 import { useTranslation } from 'react-i18next'
 import { useAccount } from '../../stores/account'
-import { useSharingEffect } from '../../stores/sharingEffect'
+import { useSharingEffect } from '../../stores/groups/sharingEffect'
 
 /** Who would see a run and what it would add to. It claims only what the phone knows. */
 export function useVisibilityHint(startedAt: string, visibility: Visibility, hasShape: boolean) {

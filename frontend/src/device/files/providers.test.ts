@@ -7,7 +7,7 @@ import { currentPhone as phone } from '../../../testing/phone'
 const daysAgo = (days) =>
   gpxFile(later(loopPoints({ metres: 1000, everySeconds: 4 }), -days * 86_400))
 const startImport = () => void require('../../stores/files').importPickedFiles()
-const runCount = () => require('../../storage/runs').storedRunIndex.read().length
+const runCount = () => require('../../storage/runs/runs').storedRunIndex.read().length
 
 test.each([true, false])('a streamed file is imported whole (size known: %s)', async (known) => {
   await openAsGuest()

@@ -5,7 +5,7 @@ import { encodeTrack } from '@relaxed/core/track/trackCodec'
 import { fromByteArray } from 'base64-js'
 import { deviceTimeZone } from '../../device/locale'
 import { newId } from '../../device/random'
-import { prepareRun, type PreparedRun } from '../runLibrary'
+import { prepareRun, type PreparedRun } from '../runs/runLibrary'
 
 // `prepareRun` goes through a whole route at once, which for a day's hike would hold the screen.
 

@@ -1,6 +1,6 @@
 import type { Outing } from '@relaxed/core/files/sameOuting'
 import { countLeading } from '@relaxed/core/search'
-import { readRun, storedRunIndex } from '../../storage/runs'
+import { readRun, storedRunIndex } from '../../storage/runs/runs'
 
 /** The same outing, as another device saw it, began within this long. */
 const SAME_OUTING_WITHIN_MS = 24 * 3600_000

@@ -2,7 +2,7 @@ import { sameField } from '@relaxed/core/sync/editCounts'
 import { checksumOfDeletion, checksumOfRun } from '@relaxed/core/sync/runChecksum'
 import type { ServerRun } from '@relaxed/core/schemas/sync'
 import { trackDistanceM } from '@relaxed/core/track/track'
-import { deletions, writeDeletion } from '../../storage/deletions'
+import { deletions, writeDeletion } from '../../storage/runs/deletions'
 import {
   hasPoints,
   readPackedPoints,
@@ -10,13 +10,13 @@ import {
   removePoints,
   unpackFor,
   writeTrimmedRun,
-} from '../../storage/points'
-import { changeRuns, readRun, runIndex, writeRuns } from '../../storage/runs'
-import { NEVER_SENT, storedRunSchema, type StoredRun } from '../../storage/storedRun'
-import { forgetRuns } from './forgetRuns'
+} from '../../storage/runs/points'
+import { changeRuns, readRun, runIndex, writeRuns } from '../../storage/runs/runs'
+import { NEVER_SENT, storedRunSchema, type StoredRun } from '../../storage/runs/storedRun'
+import { forgetRuns } from '../runs/forgetRuns'
 import { syncNotices } from './notices'
 import { reconcile } from './reconcile'
-import { withEdit } from './versions'
+import { withEdit } from '../runs/versions'
 
 const SAME_ROUTE_WITHIN_M = 0.01
 

@@ -1,10 +1,10 @@
 import { sameField } from '@relaxed/core/sync/editCounts'
 import type { TrackPoint } from '@relaxed/core/track/track'
-import { ifThereIsRoom } from '../../storage/ifThereIsRoom'
-import { unpackFor, writePackedPoints } from '../../storage/points'
-import { readRun } from '../../storage/runs'
-import { ApiError } from '../client'
-import { getRun } from '../runService'
+import { ifThereIsRoom } from '../../storage/disk/ifThereIsRoom'
+import { unpackFor, writePackedPoints } from '../../storage/runs/points'
+import { readRun } from '../../storage/runs/runs'
+import { ApiError } from '../api/client'
+import { getRun } from '../api/runService'
 
 /** The points of a restored run, which are fetched when it is first opened. */
 export async function fetchPoints(id: string): Promise<TrackPoint[]> {

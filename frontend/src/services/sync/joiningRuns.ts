@@ -1,11 +1,17 @@
 import { isSameOuting } from '@relaxed/core/files/sameOuting'
 import { distinctZones } from '@relaxed/core/hiding/hiddenZones'
-import { storedJoiningRunIds } from '../../storage/joiningRuns'
-import { hasPoints } from '../../storage/points'
-import { changeRuns, readRun, storedRunIndex, writeRuns, type StoredRun } from '../../storage/runs'
-import { forgetRuns } from './forgetRuns'
+import { storedJoiningRunIds } from '../../storage/owner/joiningRuns'
+import { hasPoints } from '../../storage/runs/points'
+import {
+  changeRuns,
+  readRun,
+  storedRunIndex,
+  writeRuns,
+  type StoredRun,
+} from '../../storage/runs/runs'
+import { forgetRuns } from '../runs/forgetRuns'
 import { syncNotices } from './notices'
-import { withEdit } from './versions'
+import { withEdit } from '../runs/versions'
 
 const DAY_MS = 24 * 3600_000
 

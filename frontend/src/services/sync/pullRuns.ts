@@ -1,8 +1,8 @@
 import { sumOfChecksums } from '@relaxed/core/sync/runChecksum'
-import { deletions, writeDeletion } from '../../storage/deletions'
-import { storedCursor, storedRestored } from '../../storage/cursor'
-import { changeRuns, runIndex } from '../../storage/runs'
-import { getRunChanges } from '../runService'
+import { deletions, writeDeletion } from '../../storage/runs/deletions'
+import { storedCursor, storedRestored } from '../../storage/owner/cursor'
+import { changeRuns, runIndex } from '../../storage/runs/runs'
+import { getRunChanges } from '../api/runService'
 import { acceptDeletions, acceptLoss, acceptRuns } from './acceptRuns'
 import { admitJoiningRuns } from './joiningRuns'
 

@@ -11,8 +11,8 @@ import { scaleCalories, trimRun } from '@relaxed/core/route/trim'
 import { runSchema, type Run } from '@relaxed/core/schemas/run'
 import type { ServerRun } from '@relaxed/core/schemas/sync'
 import type { TrackPoint } from '@relaxed/core/track/track'
-import type { StoredRun } from '../../storage/storedRun'
-import { editedAfter, routeOf, sameVersion, versionOf } from './versions'
+import type { StoredRun } from '../../storage/runs/storedRun'
+import { editedAfter, routeOf, sameVersion, versionOf } from '../runs/versions'
 
 type ReadPoints = () => TrackPoint[] | undefined
 

@@ -1,12 +1,12 @@
 import { splitSegments, trackDistanceM, type TrackPoint } from '@relaxed/core/track/track'
 import { deviceTimeZone } from '../../device/locale'
 import { storedAccount } from '../../storage/device'
-import { readPoints } from '../../storage/points'
-import { damagedRunIds, unlistRun } from '../../storage/runs'
-import { failedWith } from '../client'
-import { getRun } from '../runService'
+import { readPoints } from '../../storage/runs/points'
+import { damagedRunIds, unlistRun } from '../../storage/runs/runs'
+import { failedWith } from '../api/client'
+import { getRun } from '../api/runService'
 import { acceptRuns } from './acceptRuns'
-import { prepareRun, storeNewRun } from './newRuns'
+import { prepareRun, storeNewRun } from '../runs/newRuns'
 
 function recordingFrom(id: string, points: TrackPoint[]) {
   const spans = splitSegments(points).map((line) => ({

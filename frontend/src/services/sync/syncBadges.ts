@@ -1,6 +1,6 @@
 import { missingBadges } from '@relaxed/core/habits/badges'
-import { hasUnsentBadges, storedBadges, storedSentBadges } from '../../storage/badges'
-import { putBadges } from '../meService'
+import { hasUnsentBadges, storedBadges, storedSentBadges } from '../../storage/owner/badges'
+import { putBadges } from '../api/meService'
 
 export async function syncBadges() {
   const offered = storedBadges.read()

@@ -1,7 +1,7 @@
 import { fieldsIn, laterEdits, withEdits } from '@relaxed/core/sync/profileEdits'
 import type { User } from '@relaxed/core/schemas/account'
-import { storedProfile, writeProfile, type StoredProfile } from '../../storage/profile'
-import { getMe, patchMe } from '../meService'
+import { storedProfile, writeProfile, type StoredProfile } from '../../storage/owner/profile'
+import { getMe, patchMe } from '../api/meService'
 import { isRefusal } from './pushRuns'
 
 /** What was edited later on this phone than on the server. Null if nothing was. */

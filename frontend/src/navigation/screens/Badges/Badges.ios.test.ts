@@ -19,7 +19,7 @@ const cards = () =>
     .map(({ props }) => props.testID.slice('badge-'.length))
 
 function importRuns(daysAgo) {
-  const { addRuns, prepareRun } = require('../../../services/runLibrary')
+  const { addRuns, prepareRun } = require('../../../services/runs/runLibrary')
   const runAt = (days) =>
     recordingOf(streetPoints({ startedAt: MONDAY_MORNING - days * 86_400_000, stepsPerBlock: 1 }))
   return settle(() => addRuns(daysAgo.map((days) => prepareRun(runAt(days), {}))))

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/Basics/ActionButton'
 import { Notice } from '../../../components/Messages/Notice'
 import { stopSpeaking } from '../../../device/feedback/speech'
-import { previewCue } from '../../../stores/cues'
+import { previewCue } from '../../../stores/run/cues'
 import { usePreferences } from '../../../stores/preferences'
 
 export function HearCueButton({ kind }: { kind: 'second' | 'quiet' }) {

@@ -71,7 +71,7 @@ test('a long import shows its progress, and Cancel keeps what it had added', asy
   while (percent() < 10) await settle(undefined, 20)
   clock.mockRestore()
   await tap('Cancel')
-  const { length } = require('../../../storage/runs').storedRunIndex.read()
+  const { length } = require('../../../storage/runs/runs').storedRunIndex.read()
   expect([length > 1, length < 40]).toEqual([true, true])
   expect([shows(`${length} runs added, as Private.`), shows(/You stopped/)]).toEqual([true, true])
   expect([Boolean(button('Done')), phone().files.size]).toEqual([true, 0])

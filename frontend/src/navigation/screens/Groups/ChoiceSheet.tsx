@@ -5,7 +5,7 @@ import { AppText } from '../../../components/Basics/AppText'
 import { Notice } from '../../../components/Messages/Notice'
 import { Sheet } from '../../../components/Messages/Sheet'
 import { useAction } from '../../../components/Basics/useAction'
-import { failedWith } from '../../../services/client'
+import { failedWith } from '../../../services/api/client'
 
 export interface SheetChoice {
   label: string

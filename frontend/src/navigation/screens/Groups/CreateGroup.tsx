@@ -7,7 +7,7 @@ import { toast } from 'sonner-native'
 import { textProblem } from '../../../components/Form/fieldRules'
 import { TextForm } from '../../../components/Form/TextForm'
 import { Page } from '../../../components/Layout/Page'
-import { createGroup } from '../../../stores/groupsActions'
+import { createGroup } from '../../../stores/groups/groupsActions'
 import { useGroupNavigation } from './useGroupNavigation'
 import { useNameQuestion } from './useNameQuestion'
 

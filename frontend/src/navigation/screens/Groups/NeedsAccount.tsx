@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/Basics/ActionButton'
 import { Message } from '../../../components/Messages/Message'
 import { Page } from '../../../components/Layout/Page'
-import { keepInvitation } from '../../../stores/invitations'
+import { keepInvitation } from '../../../stores/groups/invitations'
 import { useInvitationWords } from './Joining/useInvitationWords'
 
 export function NeedsAccount({ code, canForget }: { code?: string | null; canForget?: boolean }) {

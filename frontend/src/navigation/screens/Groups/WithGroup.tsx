@@ -2,7 +2,7 @@ import type { Group, GroupDetail } from '@relaxed/core/schemas/group'
 import type { ReactNode } from 'react'
 import { Page } from '../../../components/Layout/Page'
 import { useAccount } from '../../../stores/account'
-import { useGroup, useKnownGroups } from '../../../stores/groups'
+import { useGroup, useKnownGroups } from '../../../stores/groups/groups'
 import { Freshness } from './Freshness'
 import { GroupGone } from './GroupGone'
 

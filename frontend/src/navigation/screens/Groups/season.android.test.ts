@@ -28,8 +28,9 @@ const completed = {
 
 const offer = () => screen().queryByRole('checkbox', { name: 'Share my new runs' })
 const isChecked = (name) => Boolean(screen().queryByRole('radio', { name, checked: true }))
-const draft = () => require('../../../storage/runDraft').storedRunDraft.read()
-const refresh = () => settle(() => require('../../../stores/groupsCache').refreshGroups(), 100)
+const draft = () => require('../../../storage/liveRun/runDraft').storedRunDraft.read()
+const refresh = () =>
+  settle(() => require('../../../stores/groups/groupsCache').refreshGroups(), 100)
 
 async function record() {
   await tap('Start')
@@ -107,7 +108,7 @@ test('"Share my new runs" is offered on sharing, is off until chosen, and overru
   await discard()
 
   await tap('Start')
-  await settle(() => require('../../../stores/newRunSharing').setSharesNewRuns(false))
+  await settle(() => require('../../../stores/groups/newRunSharing').setSharesNewRuns(false))
   expect(draft().visibility).toBe('private')
 })
 

@@ -5,7 +5,7 @@ import { Notice } from '../../../components/Messages/Notice'
 import { Row } from '../../../components/Basics/Row'
 import { useAction } from '../../../components/Basics/useAction'
 import { exportRun } from '../../../services/files/exportRun'
-import type { StoredRun } from '../../../storage/runs'
+import type { StoredRun } from '../../../storage/runs/runs'
 
 export function ExportRow({ run, points }: { run: StoredRun; points: TrackPoint[] }) {
   const { t } = useTranslation()

@@ -9,7 +9,7 @@ const gridShows = () => native('RNSVGPath').some(({ props }) => props.testID ===
 
 async function openRun(points = loopPoints()) {
   await openAsGuest(() =>
-    require('../../../services/runLibrary').addRun(recordingOf(points), {
+    require('../../../services/runs/runLibrary').addRun(recordingOf(points), {
       note: null,
       visibility: 'private',
     }),

@@ -15,7 +15,7 @@ import { sharePicture } from '../../../device/files'
 import { formatDay, formatDistance, formatMinutes } from '../../../locales/format'
 import { fileNameOf } from '../../../services/files/exportRun'
 import { useProfile } from '../../../stores/profile'
-import { shapeForOthers } from '../../../stores/summary'
+import { shapeForOthers } from '../../../stores/run/summary'
 import { WithRecording, type RunScreenProps } from './WithRecording'
 
 const EXPORT_SIZE = { width: 3 * PICTURE.width, height: 3 * PICTURE.height }

@@ -7,7 +7,7 @@ import { Loading } from '../../../components/Basics/Loading'
 import { Notice } from '../../../components/Messages/Notice'
 import { Page } from '../../../components/Layout/Page'
 import { useRecording } from '../../../stores/runs'
-import { useFinishedRun } from '../../../stores/summary'
+import { useFinishedRun } from '../../../stores/run/summary'
 import { NotFound } from '../NotFound'
 
 export type RunScreenProps = StaticScreenProps<{ id: string }>

@@ -6,8 +6,8 @@ import { toast } from 'sonner-native'
 import { ConfirmDialog } from '../../../components/Messages/ConfirmDialog'
 import { noteProblem } from '../../../components/Run/NoteField'
 import { useAction } from '../../../components/Basics/useAction'
-import { editRun, saveNote } from '../../../services/runLibrary'
-import type { StoredRun } from '../../../storage/runs'
+import { editRun, saveNote } from '../../../services/runs/runLibrary'
+import type { StoredRun } from '../../../storage/runs/runs'
 
 interface Edits {
   note?: string

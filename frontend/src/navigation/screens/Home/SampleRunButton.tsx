@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/Basics/ActionButton'
 import { createSampleRun } from '../../../recording/sampleRun'
-import { isLocalServer } from '../../../services/authService'
-import { startSampleRun, usePhase } from '../../../stores/liveRun'
+import { isLocalServer } from '../../../services/api/authService'
+import { startSampleRun, usePhase } from '../../../stores/run/liveRun'
 
 /** Only in the web build, and only against a server in local mode. */
 export function SampleRunButton() {

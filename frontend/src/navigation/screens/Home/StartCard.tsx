@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/Basics/AppText'
 import { Icon } from '../../../components/Basics/Icon'
 import { useTextScale } from '../../../device/screen/textScale'
-import { usePhase } from '../../../stores/liveRun'
+import { usePhase } from '../../../stores/run/liveRun'
 import { RADIUS, usePalette } from '../../../theme'
 import { useStart } from './useStart'
 

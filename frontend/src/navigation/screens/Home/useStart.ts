@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
-import { startRun } from '../../../stores/liveRun'
+import { startRun } from '../../../stores/run/liveRun'
 
 /** What a tap on Start does, from Home or from the screen that explains location. */
 export function useStart() {

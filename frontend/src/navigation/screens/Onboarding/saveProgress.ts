@@ -1,4 +1,4 @@
-import type { StartingPoint } from '../../../storage/onboarding'
+import type { StartingPoint } from '../../../storage/owner/onboarding'
 import { updatePreferences } from '../../../stores/preferences'
 import { updateOnboarding } from '../../../stores/profile'
 import { toastIfNotStored } from '../../../stores/toastIfNotStored'

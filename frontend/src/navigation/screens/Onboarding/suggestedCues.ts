@@ -1,5 +1,5 @@
 import type { CueSettings } from '@relaxed/core/cues/settings'
-import type { StartingPoint } from '../../../storage/onboarding'
+import type { StartingPoint } from '../../../storage/owner/onboarding'
 
 type Suggestion = Pick<CueSettings, 'rhythm' | 'outingLength'>
 

@@ -5,7 +5,7 @@ import { openAsGuest, settle, shows, tap } from '../../../../testing/app'
 function save(hoursAgo, note) {
   const startedAt = MONDAY_MORNING - hoursAgo * 3_600_000
   const run = recordingOf(streetPoints({ startedAt, stepsPerBlock: 1 }))
-  const { addRun } = require('../../../services/runLibrary')
+  const { addRun } = require('../../../services/runs/runLibrary')
   return settle(() => addRun(run, { note, visibility: 'private' }))
 }
 

@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/Basics/ActionButton'
 import { TextForm } from '../../../components/Form/TextForm'
-import { sendCode } from '../../../services/account'
+import { sendCode } from '../../../services/account/account'
 import { useCodeRequest } from '../../../stores/account'
 import { explainUnsentCode } from './explainUnsentCode'
 

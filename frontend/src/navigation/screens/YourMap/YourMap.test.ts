@@ -16,7 +16,7 @@ test("the phone's map gets every route at once, moves between towns, stays put t
     return recordingOf(streetPoints({ seed, origin, startedAt, stepsPerBlock: 1 }))
   })
   await openAsGuest(() => {
-    const { addRuns, prepareRun } = require('../../../services/runLibrary')
+    const { addRuns, prepareRun } = require('../../../services/runs/runLibrary')
     addRuns(runs.map((run) => prepareRun(run, {})))
   })
   await tap(/^Your map/)
@@ -33,7 +33,7 @@ test("the phone's map gets every route at once, moves between towns, stays put t
 
   const { native: shown } = map()
   const moves = shown.moves.length
-  const { editRun } = require('../../../services/runLibrary')
+  const { editRun } = require('../../../services/runs/runLibrary')
   await settle(() => editRun(runs[3].id, { note: 'Windy' }), 500)
   expect([map().native === shown, shown.moves.length]).toEqual([true, moves])
 
@@ -48,7 +48,7 @@ test("the phone's map gets every route at once, moves between towns, stays put t
 test('towns are told apart by month, day or time, and the time outside is added up', async () => {
   const starts = ['03-01T09', '01-20T09', '01-20T07', '01-05T09', '02-02T09']
   await openAsGuest(() => {
-    const { addRuns, prepareRun } = require('../../../services/runLibrary')
+    const { addRuns, prepareRun } = require('../../../services/runs/runLibrary')
     const runs = starts.map((start, i) => {
       const startedAt = Date.parse(`${new Date(MONDAY_MORNING).getUTCFullYear()}-${start}:00:00Z`)
       const origin = { lat: 40 + i, lon: 0 }

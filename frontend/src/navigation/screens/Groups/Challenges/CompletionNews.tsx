@@ -9,7 +9,7 @@ import { IconButton } from '../../../../components/Basics/IconButton'
 import { Row } from '../../../../components/Basics/Row'
 import { isInFront, onForeground } from '../../../../device/screen/foreground'
 import { useAccount } from '../../../../stores/account'
-import { markCompletionTold, useCompletionNews } from '../../../../stores/completions'
+import { markCompletionTold, useCompletionNews } from '../../../../stores/groups/completions'
 import { useLargeText, usePalette } from '../../../../theme'
 
 function News() {

@@ -1,6 +1,6 @@
 import type { SharedRun } from '@relaxed/core/schemas/group'
 import { useTranslation } from 'react-i18next'
-import { hideMember, removeRunner, takeOutRun } from '../../../../stores/groupsActions'
+import { hideMember, removeRunner, takeOutRun } from '../../../../stores/groups/groupsActions'
 import { ChoiceSheet } from '../ChoiceSheet'
 import { useRunReport } from './useRunReport'
 import type { LoadedGroup } from '../WithGroup'

@@ -2,7 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { Page } from '../../../../components/Layout/Page'
 import { useAccount } from '../../../../stores/account'
-import { keepInvitation, useInvitation } from '../../../../stores/invitations'
+import { keepInvitation, useInvitation } from '../../../../stores/groups/invitations'
 import { JoinForm } from './JoinForm'
 import { NeedsAccount } from '../NeedsAccount'
 

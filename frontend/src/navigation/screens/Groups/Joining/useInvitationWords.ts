@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { useInvitePreview } from '../../../../stores/invitations'
+import { useInvitePreview } from '../../../../stores/groups/invitations'
 
 /** What an invitation is. `advice` is there only if it leads nowhere. */
 export function useInvitationWords(code: string | null | undefined) {

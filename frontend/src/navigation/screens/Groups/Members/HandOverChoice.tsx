@@ -9,9 +9,9 @@ import { guardTaps } from '../../../../components/Layout/DoubleTapGuard'
 import { Notice } from '../../../../components/Messages/Notice'
 import { Row } from '../../../../components/Basics/Row'
 import { useAction } from '../../../../components/Basics/useAction'
-import { failedWith } from '../../../../services/client'
+import { failedWith } from '../../../../services/api/client'
 import { useAccount } from '../../../../stores/account'
-import { handOverGroup } from '../../../../stores/groupsActions'
+import { handOverGroup } from '../../../../stores/groups/groupsActions'
 import { nameWith, useMemberMarks } from './useMemberMarks'
 
 type Member = GroupDetail['members'][number]

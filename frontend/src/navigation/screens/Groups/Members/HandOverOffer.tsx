@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../../components/Basics/ActionButton'
 import { Notice } from '../../../../components/Messages/Notice'
-import { useGroup, useGroupList } from '../../../../stores/groups'
+import { useGroup, useGroupList } from '../../../../stores/groups/groups'
 import { Freshness } from '../Freshness'
 import { HandOverChoice } from './HandOverChoice'
 

@@ -1,6 +1,6 @@
 import type { GroupDetail } from '@relaxed/core/schemas/group'
 import { useTranslation } from 'react-i18next'
-import { hideMember, removeMember, unhideMember } from '../../../../stores/groupsActions'
+import { hideMember, removeMember, unhideMember } from '../../../../stores/groups/groupsActions'
 import { ChoiceSheet } from '../ChoiceSheet'
 import { nameWith, useMemberMarks } from './useMemberMarks'
 

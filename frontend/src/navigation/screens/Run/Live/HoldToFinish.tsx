@@ -12,7 +12,7 @@ import Animated, {
 import { AppText } from '../../../../components/Basics/AppText'
 import { ConfirmDialog } from '../../../../components/Messages/ConfirmDialog'
 import { ignoreRelease } from '../../../../device/screen/page'
-import { finishRun } from '../../../../stores/liveRun'
+import { finishRun } from '../../../../stores/run/liveRun'
 import { RADIUS, usePalette } from '../../../../theme'
 
 const HOLD_MS = 1000

@@ -8,9 +8,9 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { RouteMap } from '../../../../components/Route/RouteMap'
 import { useMapHeader } from '../../../../components/Route/useMapHeader'
-import { useLiveRoute } from '../../../../stores/liveRoute'
-import { usePhase } from '../../../../stores/liveRun'
-import { useReadout } from '../../../../stores/readout'
+import { useLiveRoute } from '../../../../stores/run/liveRoute'
+import { usePhase } from '../../../../stores/run/liveRun'
+import { useReadout } from '../../../../stores/run/readout'
 import { WayBack } from './WayBack'
 
 /** The phone's map adds its lines afresh at every change. */

@@ -7,7 +7,7 @@ import { Notice } from '../../../../components/Messages/Notice'
 import { SettingsButton } from '../../../../components/Permissions/SettingsButton'
 import { isBatteryLow } from '../../../../device/sensors/battery'
 import { TRACKS_WHILE_LOCKED } from '../../../../device/sensors/locationUpdates'
-import { useLiveRun } from '../../../../stores/liveRun'
+import { useLiveRun } from '../../../../stores/run/liveRun'
 import { useLocationState } from '../../../../stores/permissions'
 import { useRunIndex } from '../../../../stores/runs'
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { MapButton } from '../../../../components/Route/MapButton'
 import { RouteMap } from '../../../../components/Route/RouteMap'
-import { useLiveRoute } from '../../../../stores/liveRoute'
+import { useLiveRoute } from '../../../../stores/run/liveRoute'
 import { RADIUS, usePalette } from '../../../../theme'
 import { WayBack } from './WayBack'
 

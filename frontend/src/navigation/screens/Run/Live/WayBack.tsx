@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText } from '../../../../components/Basics/AppText'
 import { formatDistance } from '../../../../locales/format'
-import { useMetresToStart } from '../../../../stores/liveRoute'
-import { usePhase } from '../../../../stores/liveRun'
+import { useMetresToStart } from '../../../../stores/run/liveRoute'
+import { usePhase } from '../../../../stores/run/liveRun'
 import { useProfile } from '../../../../stores/profile'
 
 /** About how far away the start is. It is no measure of the run, so quiet figures keep it. */

@@ -7,7 +7,7 @@ import { AppText } from '../../../../components/Basics/AppText'
 import { Card } from '../../../../components/Layout/Card'
 import { useAction } from '../../../../components/Basics/useAction'
 import { formatInstant, formatMinutes } from '../../../../locales/format'
-import { setCounted } from '../../../../stores/summary'
+import { setCounted } from '../../../../stores/run/summary'
 
 const lengthOf = (parts: readonly OfferedPart[]) =>
   formatMinutes(

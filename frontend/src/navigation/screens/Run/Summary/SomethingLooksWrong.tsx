@@ -6,8 +6,8 @@ import { AppText } from '../../../../components/Basics/AppText'
 import { ConfirmDialog } from '../../../../components/Messages/ConfirmDialog'
 import { Choice } from '../../../../components/Form/Choice'
 import { Sheet } from '../../../../components/Messages/Sheet'
-import { useLiveRun } from '../../../../stores/liveRun'
-import { hasRecordingDetails, shareRecordingDetails } from '../../../../stores/recordingDetails'
+import { useLiveRun } from '../../../../stores/run/liveRun'
+import { hasRecordingDetails, shareRecordingDetails } from '../../../../stores/run/recordingDetails'
 import { TOUCH_TARGET } from '../../../../theme'
 
 const PLACES = ['moved', 'real'] as const

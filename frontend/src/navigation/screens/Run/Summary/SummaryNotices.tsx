@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { AccountNotice } from '../../../../components/Account/AccountNotice'
 import { BatteryAdvice } from '../../../../components/Permissions/BatteryAdvice'
 import { Notice } from '../../../../components/Messages/Notice'
-import { useLiveRun } from '../../../../stores/liveRun'
+import { useLiveRun } from '../../../../stores/run/liveRun'
 
 /** What bears on the choices that follow. */
 export function SummaryNotices() {

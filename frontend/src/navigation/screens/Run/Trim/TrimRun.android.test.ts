@@ -16,13 +16,13 @@ import {
 
 const slider = (end) => screen().getByLabelText(`Where the run ${end}`)
 const slide = (end, step) => fire(slider(end), 'valueChange', step)
-const savedRun = () => require('../../../../storage/runs').readAllRuns()[0]
+const savedRun = () => require('../../../../storage/runs/runs').readAllRuns()[0]
 
 test('a run left for five hours is cut a few metres at a time, at either end', async () => {
   const recording = recordingOf(loopPoints({ everySeconds: 1 }))
   const endedAt = new Date(Date.parse(recording.endedAt) + 5 * 3600_000).toISOString()
   await openAsGuest(() =>
-    require('../../../../services/runLibrary').addRun(
+    require('../../../../services/runs/runLibrary').addRun(
       { ...recording, endedAt, activeSeconds: 19_200 },
       { note: null, visibility: 'private' },
     ),
@@ -73,7 +73,7 @@ test('a trim that falls outside a run which is then ended early is let go', asyn
   await standStill(400)
   await holdToFinish()
   await tap('Keep it whole')
-  const { updateDraft } = require('../../../../stores/summary')
+  const { updateDraft } = require('../../../../stores/run/summary')
   await settle(() => updateDraft({ trimFrom: Date.now() - 60_000 }))
   await tap('End where I stopped')
   await tap(/Trim the run/)
@@ -95,7 +95,7 @@ test('a shared run is saved hidden just as its preview was, through a trim and a
   await slide('starts', 40)
   await tap('Trim')
   const shown = preview()
-  const { previewedZones } = require('../../../../storage/runDraft').storedRunDraft.read()
+  const { previewedZones } = require('../../../../storage/liveRun/runDraft').storedRunDraft.read()
   // The real start, the trimmed start and the finish.
   expect([shown.length, previewedZones.length]).toEqual([1, 3])
 

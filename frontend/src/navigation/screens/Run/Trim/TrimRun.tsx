@@ -8,7 +8,7 @@ import { Notice } from '../../../../components/Messages/Notice'
 import { useAction } from '../../../../components/Basics/useAction'
 import { formatDistance } from '../../../../locales/format'
 import { useProfile } from '../../../../stores/profile'
-import { replaceWithTrimmed, updateDraft, useFinishedRun } from '../../../../stores/summary'
+import { replaceWithTrimmed, updateDraft, useFinishedRun } from '../../../../stores/run/summary'
 import { WithRecording, type RunScreenProps } from '../../History/WithRecording'
 import { TrimEditor } from './TrimEditor'
 

@@ -1,0 +1,153 @@
+import { dayIn } from '@relaxed/core/calendar'
+import { isOpen, isRecentlyCompleted } from '@relaxed/core/groups/challenges'
+import { groupSchema, type Group, type GroupDetail } from '@relaxed/core/schemas/group'
+import { infiniteQueryOptions, QueryClient, queryOptions } from '@tanstack/react-query'
+import { failedWith } from '../../services/api/client'
+import { getGroup, getGroups } from '../../services/api/groupService'
+import { deletions } from '../../storage/runs/deletions'
+import {
+  readGroup,
+  readGroupList,
+  writeGroup,
+  writeGroupList,
+  type CachedGroup,
+  type CachedList,
+} from '../../storage/owner/groups'
+import { currentOwner, onOwnerChange } from '../../storage/owner/owner'
+import { readRun } from '../../storage/runs/runs'
+
+// A failure shows at once, beside the last copy, and loaded pages last as long as the app.
+export const queryClient = new QueryClient({
+  defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: Infinity } },
+})
+onOwnerChange(() => queryClient.clear())
+
+// Keys hold the owner, so that a screen which outlasts a sign-in moves to the new owner's copy.
+export const listQuery = () =>
+  queryOptions({
+    queryKey: ['groups', currentOwner()],
+    queryFn: async (): Promise<CachedList> => ({ value: await getGroups(), fetchedAt: Date.now() }),
+    initialData: readGroupList,
+    initialDataUpdatedAt: 0,
+  })
+
+const isWithdrawn = (runId: string) =>
+  deletions().has(runId) || readRun(runId)?.visibility === 'private'
+
+/** The feed less the user's own runs that are deleted or private, whatever the server knows yet. */
+export const runsStillShared = ({ runs }: GroupDetail) => runs.filter(({ id }) => !isWithdrawn(id))
+
+const pageOf = (group: GroupDetail): CachedGroup => ({
+  value: { ...group, runs: runsStillShared(group) },
+  fetchedAt: Date.now(),
+})
+
+/** Null for a group that is gone, or that the user is no longer in. */
+async function fetchPage(id: string, cursor?: string): Promise<CachedGroup | null> {
+  try {
+    return pageOf(await getGroup(id, cursor))
+  } catch (error) {
+    const isGone = failedWith(error, 'not_found') || failedWith(error, 'invalid_request')
+    if (isGone && !cursor) return null
+    throw error
+  }
+}
+
+const firstPage = (page: CachedGroup | null) => ({ pages: [page], pageParams: [undefined] })
+
+/** Each page is the group with more of its feed. Only the first is stored. */
+export const groupQuery = (id: string) =>
+  infiniteQueryOptions({
+    queryKey: ['group', currentOwner(), id],
+    queryFn: ({ pageParam }) => fetchPage(id, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page?.value.nextCursor,
+    initialData() {
+      const stored = readGroup(id)
+      return stored && firstPage(stored)
+    },
+    initialDataUpdatedAt: 0,
+  })
+
+/** Reads the stored copy into the cache if it is not there yet, and fetches nothing. */
+function pagesOf(id: string) {
+  const { queryKey, initialData, initialDataUpdatedAt } = groupQuery(id)
+  queryClient.getQueryCache().build(queryClient, { queryKey, initialData, initialDataUpdatedAt })
+  return queryClient.getQueryData(queryKey)
+}
+
+export function setGroup(id: string, group: GroupDetail | null) {
+  queryClient.setQueryData(groupQuery(id).queryKey, firstPage(group && pageOf(group)))
+  updateListWith(id, group ?? undefined)
+}
+
+type Edit = (group: GroupDetail) => Partial<GroupDetail>
+
+function editPages(id: string, edit: Edit) {
+  const data = pagesOf(id)
+  if (!data) return undefined
+  const pages = data.pages.map(
+    (page) => page && { ...page, value: { ...page.value, ...edit(page.value) } },
+  )
+  queryClient.setQueryData(groupQuery(id).queryKey, { ...data, pages })
+  return pages[0]?.value
+}
+
+/** Applies what a reply said to every loaded page. "Last updated" stays as it was. */
+export function editGroup(id: string, edit: Edit) {
+  const group = editPages(id, edit)
+  if (group) updateListWith(id, group)
+}
+
+/** Edits the copy of each group that `concerns`, opened since launch or not. The list stays. */
+export function editGroupsWhere(concerns: (group: GroupDetail) => boolean, edit: Edit) {
+  const list = queryClient.getQueryData(listQuery().queryKey) ?? readGroupList()
+  for (const { id } of list?.value ?? [])
+    if (pagesOf(id)?.pages.some((page) => page && concerns(page.value))) editPages(id, edit)
+}
+
+function listEntryOf(group: GroupDetail): Group {
+  const challenges = group.challenges.filter(
+    (each) => isOpen(each) || isRecentlyCompleted(each, dayIn(Date.now(), each.timeZone)),
+  )
+  return groupSchema.parse({ ...group, challenges })
+}
+
+function updateListWith(id: string, group: GroupDetail | undefined) {
+  queryClient.setQueryData(listQuery().queryKey, (list = readGroupList()) => {
+    if (!list && !group) return undefined
+    const others = list?.value.filter((other) => other.id !== id) ?? []
+    const value = group ? [...others, listEntryOf(group)] : others
+    return { ...(list ?? { fetchedAt: Date.now(), isPartial: true }), value }
+  })
+}
+
+function storeIfThereIsRoom(write: () => void) {
+  try {
+    write()
+  } catch {
+    // On a full phone the screens still have the reply, and the older copy keeps its own date.
+  }
+}
+
+// Whatever changes a query, by a fetch or by an edit, reaches the storage from here.
+queryClient.getQueryCache().subscribe((event) => {
+  if (event.type !== 'updated' || event.action.type !== 'success') return
+  const [kind, owner, id] = event.query.queryKey
+  if (owner !== currentOwner()) return
+  const list = kind === 'groups' && queryClient.getQueryData(listQuery().queryKey)
+  if (list) storeIfThereIsRoom(() => writeGroupList(list))
+  if (kind !== 'group') return
+  const page = queryClient.getQueryData(groupQuery(id).queryKey)?.pages[0]
+  if (!event.action.manual) updateListWith(id, page?.value)
+  if (page) storeIfThereIsRoom(() => writeGroup(page))
+})
+
+/** Fetches the list, which Run summary may need offline, and any group that is open. */
+export async function refreshGroups() {
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: ['group'] }),
+    queryClient.invalidateQueries({ queryKey: ['groups'] }),
+    queryClient.prefetchQuery(listQuery()),
+  ])
+}

@@ -1,0 +1,109 @@
+import type { FinishedRun } from '@relaxed/core/recording/finishedRun'
+import { create } from 'zustand'
+import { isInFront, whenInFront } from '../../device/screen/foreground'
+import { finishFeedback, tapFeedback } from '../../device/feedback/runFeedback'
+import { phoneRecorder } from '../../recording/phoneRecorder'
+import type { Recorder, StartOutcome } from '../../recording/recorder'
+import { createSampleRun } from '../../recording/sampleRun'
+import { restartStepCounting } from '../../recording/stepCounting'
+import { forgetRun, previewAgain, recoverFinishedRun } from '../../services/runs/finishedRun'
+import { presetVisibility } from '../../services/runs/newRunSharing'
+import { storedRunDraft } from '../../storage/liveRun/runDraft'
+import { checkPermission, requestPermission, usePermissions } from '../permissions'
+
+let sample: Recorder | undefined
+
+/** The phone's recorder, unless the sample run is playing. */
+export const activeRecorder = () => sample ?? phoneRecorder()
+
+interface LiveRunState {
+  status: ReturnType<Recorder['status']>
+  finished: FinishedRun | null
+  isSample: boolean
+}
+
+/** Changes with the run's phase, not with each fix, so nothing renders in a pocket. */
+export const useLiveRun = create<LiveRunState>(() => ({
+  status: null,
+  finished: null,
+  isSample: false,
+}))
+
+export const usePhase = () => useLiveRun(({ status }) => status?.phase)
+
+function publish() {
+  const status = activeRecorder().status()
+  const finished = activeRecorder().finishedRun()
+  if (finished) previewAgain(activeRecorder())
+  const unchanged = JSON.stringify(status) === JSON.stringify(useLiveRun.getState().status)
+  if (finished || !unchanged) useLiveRun.setState({ status, finished, isSample: Boolean(sample) })
+}
+
+/** Ties the run to newly mounted screens. Gives the way to undo it. */
+export function connectLiveRun() {
+  const recorder = phoneRecorder()
+  recoverFinishedRun(recorder)
+  void restartStepCounting(recorder)
+  publish()
+  const stops = [
+    recorder.subscribe(publish),
+    // Android delivers nothing after location is switched back on, until it is asked again.
+    usePermissions.subscribe((now, before) => {
+      if (now.location === 'granted' && before.location === 'servicesOff' && isInFront())
+        void recorder.setInFront(true)
+    }),
+  ]
+  return () => stops.forEach((stop) => stop())
+}
+
+let starting: Promise<StartOutcome | 'needsLocation'> | undefined
+
+async function askAndStart() {
+  const before = await checkPermission('location')
+  // Even if it reads as blocked: so does a prompt that was only dismissed, on Android.
+  const shouldAsk = before !== 'granted' && before !== 'servicesOff'
+  if ((shouldAsk ? await requestPermission('location') : before) !== 'granted')
+    return 'needsLocation'
+  // Android refuses to start the service until its permission prompt has fully gone.
+  await whenInFront()
+  const outcome = await phoneRecorder().start()
+  if (outcome === 'started') {
+    presetVisibility()
+    tapFeedback()
+  }
+  return outcome
+}
+
+/** No run is created unless location can be used. A second tap joins the first. */
+export const startRun = () => (starting ??= askAndStart().finally(() => (starting = undefined)))
+
+export async function startSampleRun(note: string) {
+  if (!createSampleRun || activeRecorder().status()) return
+  const { recorder, play } = createSampleRun()
+  sample = recorder
+  recorder.subscribe(publish)
+  storedRunDraft.update((draft) => ({ ...draft, note }))
+  await play()
+}
+
+export function pauseRun() {
+  activeRecorder().pause()
+  tapFeedback()
+}
+
+export function resumeRun() {
+  void activeRecorder().resume()
+  tapFeedback()
+}
+
+export function finishRun() {
+  void activeRecorder().finish()
+  finishFeedback()
+}
+
+/** Forgets the run in progress, once it is saved or discarded. */
+export function clearRun() {
+  const recorder = activeRecorder()
+  sample = undefined
+  forgetRun(recorder)
+}
