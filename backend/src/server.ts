@@ -6,7 +6,7 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 import { compile, type ZodType } from 'zod'
 import { notFound, Refusal, type Api } from './api'
 import { errorHandler, loggable } from './errors'
-import { addRoutes } from './routes'
+import { addRoutes } from './routes/index'
 import { takeTurnsByAccount } from './security/accountTurns'
 import { jsonCounter, TOO_MANY_FIELDS } from './security/jsonBody'
 import { guardTransport, tlsOptions } from './security/transport'

@@ -1,5 +1,5 @@
 import { hasUnseenEdit, mergeEditCounts } from '@relaxed/core/sync/editCounts'
-import { editCountsIn } from '../db/runs'
+import { editCountsIn } from '../db/runs/runs'
 import type { RunRow } from '../db/tables'
 import type { ErasureOf } from './entries'
 

@@ -1,11 +1,11 @@
 import type { Api } from '../api'
-import { eraseUser, pendingDeletions } from '../db/deletions'
-import { eraseDeletedGroups } from '../db/groupsErasure'
+import { eraseUser, pendingDeletions } from '../db/accounts/deletions'
+import { eraseDeletedGroups } from '../db/groups/eraseGroups'
 import { flushErasedRows } from '../db/open'
-import { removeStaleSessions } from '../db/sessions'
-import { removeStaleCodes } from '../db/signInCodes'
+import { removeStaleSessions } from '../db/accounts/sessions'
+import { removeStaleCodes } from '../db/accounts/signInCodes'
 import { inTransaction } from '../db/transaction'
-import { eraseOverdueZones } from '../db/zoneRelease'
+import { eraseOverdueZones } from '../db/runs/zoneRelease'
 import { loggable } from '../errors'
 
 const EVERY_MS = 10 * 60_000

@@ -2,7 +2,7 @@ import { looksLikeInviteCode, readInviteCode } from '@relaxed/core/groups/invite
 import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { chooseLanguage } from '@relaxed/core/words/languages'
 import type { Api } from '../api'
-import { previewInvite } from '../controllers/groups'
+import { previewInvite } from '../controllers/groups/groups'
 import { isWrongCode, type GuessLimit } from '../security/inviteGuesses'
 import { androidAppLinks, appleAppLinks } from './appLinks'
 import { joinPage, type Invitation } from './join'

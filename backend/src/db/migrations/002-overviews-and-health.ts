@@ -7,7 +7,7 @@ import { progressLog, type Log } from '../../progress'
 import { secureRandom } from '../../security/secrets'
 import type { Db } from '../tables'
 import { inTransaction } from '../transaction'
-import { addZoneUses, zonesIn, zonesOfUsers } from '../zones'
+import { addZoneUses, zonesIn, zonesOfUsers } from '../runs/zones'
 import { addColumn } from './steps'
 
 const RUNS_PER_PAGE = 100

@@ -1,0 +1,18 @@
+import { bytesOfRun, bytesOfTracks, resizeAccount } from '../accounts/sizes'
+import { logChange } from './changes'
+import { removeRun } from './runs'
+import { updateFeedsAndTotals } from '../groups/sharing'
+import type { Db, RunRow } from '../tables'
+import { releaseZones } from './zoneRelease'
+import { zonesIn } from './zones'
+
+/** Leaves only the run's id, which marks it as deleted. Its owner must be locked. */
+export async function eraseRun(db: Db, run: RunRow, now: number) {
+  const { id, userId } = run
+  const bytes = bytesOfRun(run) + (await bytesOfTracks(db, 'runId', id))
+  await resizeAccount(db, userId, { runs: -1, bytes: -bytes })
+  await removeRun(db, id)
+  await logChange(db, userId, id)
+  await releaseZones(db, userId, zonesIn(run), now)
+  await updateFeedsAndTotals(db, run, undefined)
+}
