@@ -1,3 +1,4 @@
+import { placeBetween } from '@relaxed/core/route/plane'
 import { streetPoints } from '@relaxed/core/testing/streets'
 import type { Visit } from './visit'
 
@@ -18,7 +19,10 @@ export async function visitLiveRun({ phone, words, at, arrive, back }: Visit) {
   await text(live.signal.good).waitFor()
   const lap = streetPoints({ seed: 35, blocks: 6 }).slice(1)
   for (const [i, place] of lap.entries()) {
-    await phone.moveTo(place, Math.floor(i / 15) % 3 ? 10 : 15)
+    // A current pace needs fixes closer together than the rest of the lap has them.
+    const isPictured = i > 81 && i <= 85
+    if (isPictured) await phone.moveTo(placeBetween(lap[i - 1] ?? place, place, 0.5), 5)
+    await phone.moveTo(place, isPictured ? 5 : Math.floor(i / 15) % 3 ? 10 : 15)
     if (i === 85) await arrive('live', live.signal.good)
   }
   await tap(new RegExp(`^${live.routeSoFar}`))

@@ -21,11 +21,33 @@ async function visitMishaps({ phone, words, arrive }: Visit) {
   await phone.confirm(run.summary.discard)
 }
 
+/** A ride in the middle and another at the end, which the summary offers one by one. */
+async function visitRides({ phone, words, arrive }: Visit) {
+  const { home, leftOut, live, run } = words
+  let [x, y] = [0, 0]
+  async function go(fixes: number, east: number, north: number) {
+    for (let fix = 0; fix < fixes; fix++)
+      await phone.moveTo(planeAround(PARK).toPlace({ x: (x += east), y: (y += north) }), 20)
+  }
+  await phone.tap(home.start)
+  for (const way of [1, -1]) {
+    await go(12, 50, 0)
+    await go(4, 0, way * 220)
+  }
+  await phone.tap(live.holdToFinish)
+  await phone.confirm(live.finish)
+  await phone.context.clock.runFor(2000)
+  await arrive('left-out', leftOut.countAll)
+  await phone.tap(run.summary.discard)
+  await phone.confirm(run.summary.discard)
+}
+
 export async function visitRefusals(visit: Visit) {
   const { phone, words, arrive } = visit
   const { common } = words
   const { page } = phone
   await visitMishaps(visit)
+  await visitRides(visit)
   await phone.context.clearPermissions()
   await page.goto('/location')
   await arrive('location-help', common.settings)
