@@ -4,6 +4,8 @@ const globals = require('globals')
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', '**/__mocks__/**', 'e2e/**']
 
+const inApp = (folders) => folders.map((folder) => `./frontend/src/${folder}`)
+
 // Each layer of the app may import only from its own row and the rows below it.
 const LAYERS = [
   ['navigation'],
@@ -11,7 +13,27 @@ const LAYERS = [
   ['stores'],
   ['recording', 'services'],
   ['storage', 'device'],
-].map((row) => row.map((folder) => `./frontend/src/${folder}`))
+].map(inApp)
+
+// Screens and components get the app's state from stores/ alone. Of device/ they may use what
+// holds none of it.
+const VIEWS = inApp(['navigation', 'components'])
+const STATELESS_DEVICE = [
+  'buildSettings',
+  'clipboard',
+  'connection',
+  'crashReports',
+  'files',
+  'locale',
+  'random',
+  'screen',
+  'sensors/battery',
+  'sensors/permissionTypes',
+].flatMap((name) => [name, `${name}.ts`, `${name}.web.ts`])
+const throughStores = [
+  { from: inApp(['storage', 'services', 'recording']) },
+  { from: inApp(['device']), except: STATELESS_DEVICE },
+].map((zone) => ({ ...zone, target: VIEWS, message: 'Go by way of stores/.' }))
 
 const oneWayImports = [
   ...LAYERS.slice(1).map((row, above) => ({
@@ -40,7 +62,7 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': ['error', { zones: oneWayImports }],
+      'import/no-restricted-paths': ['error', { zones: [...oneWayImports, ...throughStores] }],
       'import/no-named-as-default-member': 'off',
     },
   },

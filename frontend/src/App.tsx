@@ -12,8 +12,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { CrashBoundary } from './components/Layout/CrashBoundary'
 import { DoubleTapGuard } from './components/Layout/DoubleTapGuard'
 import { ICON_FONT } from './components/Basics/Icon'
-import { useSyncToasts } from './components/Account/useSyncToasts'
-import { useAccountToasts } from './components/Account/useAccountToasts'
 import { isOpenElsewhere } from './device/screen/page'
 // Screens find their words through react-i18next, which this sets up.
 import './locales/i18n'
@@ -22,6 +20,7 @@ import { Router } from './navigation/Router'
 import { LeftGuestRuns } from './navigation/screens/Welcome/LeftGuestRuns'
 import { needsNewerApp } from './storage/newerApp'
 import { connectApp } from './stores/connectApp'
+import { useNewsToasts } from './stores/newsToasts'
 import { DARK, usePalette } from './theme'
 
 void preventAutoHideAsync()
@@ -29,8 +28,7 @@ void preventAutoHideAsync()
 function Connected() {
   // Before the navigator's own effects, which would rewrite an invite link's address.
   useLayoutEffect(connectApp, [])
-  useSyncToasts()
-  useAccountToasts()
+  useNewsToasts()
   return (
     <>
       <Router />

@@ -4,6 +4,8 @@ import { isInFront } from '../device/screen/foreground'
 import { askPermission, PERMISSION_KINDS, readPermission } from '../device/sensors/permissions'
 import type { PermissionKind, PermissionState } from '../device/sensors/permissionTypes'
 
+export { openSettings, PERMISSION_KINDS } from '../device/sensors/permissions'
+
 const RECHECK_MS = 5000
 
 export const usePermissions = create<Partial<Record<PermissionKind, PermissionState>>>(() => ({}))

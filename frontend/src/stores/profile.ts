@@ -7,6 +7,9 @@ import { storedOnboarding, type Onboarding, type ProfileText } from '../storage/
 import { storedProfile } from '../storage/owner/profile'
 import { useStoredValue } from './useStoredValue'
 
+export { editProfile }
+export { STARTING_POINTS, type ProfileText, type StartingPoint } from '../storage/owner/onboarding'
+
 export const useProfile = () => useStoredValue(storedProfile)
 export const useOnboarding = () => useStoredValue(storedOnboarding)
 

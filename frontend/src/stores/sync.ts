@@ -8,6 +8,8 @@ import { hasPoints } from '../storage/runs/points'
 import type { StoredRun } from '../storage/runs/runs'
 import { useStoredValue } from './useStoredValue'
 
+export { sync }
+
 /** True until an account's runs have all been fetched once. Till then, "no runs" may be untrue. */
 export function useIsRestoring() {
   const [account, restored] = [useStoredValue(storedAccount), useStoredValue(storedRestored)]

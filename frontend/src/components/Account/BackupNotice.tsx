@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import type { StoredRun } from '../../storage/runs/runs'
 import { useAccount } from '../../stores/account'
+import type { StoredRun } from '../../stores/savedRun'
 import { backUpAgain, whyNotBackedUp } from '../../stores/sync'
 import { ActionButton } from '../Basics/ActionButton'
 import { FieldError } from '../Form/FieldError'

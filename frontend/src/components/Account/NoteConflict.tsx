@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { settleOtherNote } from '../../services/runs/runLibrary'
-import type { StoredRun } from '../../storage/runs/runs'
+import { settleOtherNote, type StoredRun } from '../../stores/savedRun'
 import { ActionButton } from '../Basics/ActionButton'
 import { AppText } from '../Basics/AppText'
 import { Notice } from '../Messages/Notice'

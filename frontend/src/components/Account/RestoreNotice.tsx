@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { sync } from '../../services/sync/queue'
 import { useRunIndex } from '../../stores/runs'
-import { useIsRestoring, useSyncProblem } from '../../stores/sync'
+import { sync, useIsRestoring, useSyncProblem } from '../../stores/sync'
 import { ActionButton } from '../Basics/ActionButton'
 import { Notice } from '../Messages/Notice'
 import { useAction } from '../Basics/useAction'

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react'
 import { i18n } from '../../locales/i18n'
-import { ApiError } from '../../services/api/client'
+import { ApiError } from '../../stores/errors'
 
 /** What went wrong, in the runner's words. */
 export function explain(error: unknown): string {

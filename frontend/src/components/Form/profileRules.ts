@@ -2,7 +2,7 @@ import { LIMITS } from '@relaxed/core/limits'
 import { profileSchema } from '@relaxed/core/schemas/profile'
 import { readWeightKg, weightIn } from '@relaxed/core/units/weight'
 import { i18n } from '../../locales/i18n'
-import type { ProfileText } from '../../storage/owner/onboarding'
+import type { ProfileText } from '../../stores/profile'
 import { nameProblem } from './nameProblem'
 
 function weightProblem({ weight, weightUnit: unit }: ProfileText) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 import Svg, { Text } from 'react-native-svg'
-import type { StartingPoint } from '../../storage/owner/onboarding'
+import type { StartingPoint } from '../../stores/profile'
 import { FONT_FAMILY, usePalette } from '../../theme'
 import { Person } from './Person'
 import { Cloud, Dot, Fill, House, Line, Sun, Tree } from './scenery'

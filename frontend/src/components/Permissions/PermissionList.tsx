@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { PERMISSION_KINDS } from '../../device/sensors/permissions'
 import { needsSettings, type PermissionKind } from '../../device/sensors/permissionTypes'
-import { checkPermissions, requestPermission, usePermissions } from '../../stores/permissions'
+import {
+  checkPermissions,
+  PERMISSION_KINDS,
+  requestPermission,
+  usePermissions,
+} from '../../stores/permissions'
 import { ActionButton } from '../Basics/ActionButton'
 import { AppText } from '../Basics/AppText'
 import { Card } from '../Layout/Card'

@@ -1,6 +1,6 @@
 import { useState, type ComponentProps } from 'react'
 import { useTranslation } from 'react-i18next'
-import { openSettings } from '../../device/sensors/permissions'
+import { openSettings } from '../../stores/permissions'
 import type { PermissionState } from '../../device/sensors/permissionTypes'
 import { ActionButton } from '../Basics/ActionButton'
 import { AppText } from '../Basics/AppText'

@@ -5,6 +5,7 @@ import { playCue } from '../../recording/cuePlayer'
 import { onRunCuesChange, readRunCues } from '../../storage/liveRun/cues'
 import { useLiveRun } from './liveRun'
 
+export { stopSpeaking } from '../../device/feedback/speech'
 export { setCuesMuted } from '../../recording/cuePlayer'
 
 export function useCuesMuted() {

@@ -11,6 +11,8 @@ import { presetVisibility } from '../../services/runs/newRunSharing'
 import { storedRunDraft } from '../../storage/liveRun/runDraft'
 import { checkPermission, requestPermission, usePermissions } from '../permissions'
 
+export { TRACKS_WHILE_LOCKED } from '../../device/sensors/locationUpdates'
+
 let sample: Recorder | undefined
 
 /** The phone's recorder, unless the sample run is playing. */

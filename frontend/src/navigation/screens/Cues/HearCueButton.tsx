@@ -2,9 +2,8 @@ import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/Basics/ActionButton'
 import { Notice } from '../../../components/Messages/Notice'
-import { stopSpeaking } from '../../../device/feedback/speech'
-import { previewCue } from '../../../stores/run/cues'
 import { usePreferences } from '../../../stores/preferences'
+import { previewCue, stopSpeaking } from '../../../stores/run/cues'
 
 export function HearCueButton({ kind }: { kind: 'second' | 'quiet' }) {
   const { t } = useTranslation()

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/Basics/AppText'
 import { Notice } from '../../../components/Messages/Notice'
 import { Sheet } from '../../../components/Messages/Sheet'
 import { useAction } from '../../../components/Basics/useAction'
-import { failedWith } from '../../../services/api/client'
+import { failedWith } from '../../../stores/errors'
 
 export interface SheetChoice {
   label: string

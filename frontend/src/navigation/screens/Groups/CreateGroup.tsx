@@ -1,12 +1,12 @@
 import { LIMITS } from '@relaxed/core/limits'
 import { groupNameSchema } from '@relaxed/core/schemas/group'
-import { randomUUID } from 'expo-crypto'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
 import { textProblem } from '../../../components/Form/fieldRules'
 import { TextForm } from '../../../components/Form/TextForm'
 import { Page } from '../../../components/Layout/Page'
+import { newId } from '../../../device/random'
 import { createGroup } from '../../../stores/groups/groupsActions'
 import { useGroupNavigation } from './useGroupNavigation'
 import { useNameQuestion } from './useNameQuestion'
@@ -16,7 +16,7 @@ export function CreateGroup() {
   const { openGroup } = useGroupNavigation()
   const nameQuestion = useNameQuestion()
   // One id for every try, so that a lost reply cannot make two groups.
-  const [id] = useState(randomUUID)
+  const [id] = useState(newId)
 
   async function create(name: string) {
     if (!(await nameQuestion.save())) return

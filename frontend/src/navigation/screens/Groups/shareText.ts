@@ -1,6 +1,6 @@
-import { setStringAsync } from 'expo-clipboard'
 import { Platform, Share } from 'react-native'
 import { toast } from 'sonner-native'
+import { copyText } from '../../../device/clipboard'
 import { i18n } from '../../../locales/i18n'
 
 // Desktop browsers often have no share sheet.
@@ -10,5 +10,5 @@ export const CAN_SHARE = Platform.OS !== 'web' || 'share' in navigator
 export async function shareText(message: string) {
   // A browser rejects when its sheet is dismissed, so a failure there is not shown.
   if (CAN_SHARE) await Share.share({ message }).catch(() => {})
-  else toast(i18n.t((await setStringAsync(message)) ? 'groups.copied' : 'groups.notCopied'))
+  else toast(i18n.t((await copyText(message)) ? 'groups.copied' : 'groups.notCopied'))
 }

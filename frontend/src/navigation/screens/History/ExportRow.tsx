@@ -4,8 +4,7 @@ import { Card } from '../../../components/Layout/Card'
 import { Notice } from '../../../components/Messages/Notice'
 import { Row } from '../../../components/Basics/Row'
 import { useAction } from '../../../components/Basics/useAction'
-import { exportRun } from '../../../services/files/exportRun'
-import type { StoredRun } from '../../../storage/runs/runs'
+import { exportRun, type StoredRun } from '../../../stores/savedRun'
 
 export function ExportRow({ run, points }: { run: StoredRun; points: TrackPoint[] }) {
   const { t } = useTranslation()

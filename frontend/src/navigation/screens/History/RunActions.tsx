@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/Basics/AppText'
 import { ConfirmDialog } from '../../../components/Messages/ConfirmDialog'
 import { Icon, type IconName } from '../../../components/Basics/Icon'
-import { removeRun } from '../../../services/runs/runLibrary'
+import { removeRun } from '../../../stores/savedRun'
 import { TOUCH_TARGET, useLargeText } from '../../../theme'
 
 interface ActionProps {

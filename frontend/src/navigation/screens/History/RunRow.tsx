@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native'
 import { RouteSketch } from '../../../components/Route/RouteSketch'
 import { Row } from '../../../components/Basics/Row'
 import { formatDay, formatDistance } from '../../../locales/format'
-import { mayBeShared } from '../../../services/sync/reconcile'
-import type { RunEntry } from '../../../storage/runs/runs'
+import { useAccount } from '../../../stores/account'
 import { useProfile } from '../../../stores/profile'
 import { useRun } from '../../../stores/runs'
-import { useAccount } from '../../../stores/account'
+import { mayBeShared, type RunEntry } from '../../../stores/savedRun'
 import { usePalette } from '../../../theme'
 
 const EXCERPT = /^.{60}(?=.)/u

@@ -13,9 +13,9 @@ import { PICTURE, SharePicture } from '../../../components/Run/SharePicture'
 import { useAction } from '../../../components/Basics/useAction'
 import { sharePicture } from '../../../device/files'
 import { formatDay, formatDistance, formatMinutes } from '../../../locales/format'
-import { fileNameOf } from '../../../services/files/exportRun'
 import { useProfile } from '../../../stores/profile'
 import { shapeForOthers } from '../../../stores/run/summary'
+import { fileNameOf } from '../../../stores/savedRun'
 import { WithRecording, type RunScreenProps } from './WithRecording'
 
 const EXPORT_SIZE = { width: 3 * PICTURE.width, height: 3 * PICTURE.height }

@@ -6,8 +6,7 @@ import { toast } from 'sonner-native'
 import { ConfirmDialog } from '../../../components/Messages/ConfirmDialog'
 import { noteProblem } from '../../../components/Run/NoteField'
 import { useAction } from '../../../components/Basics/useAction'
-import { editRun, saveNote } from '../../../services/runs/runLibrary'
-import type { StoredRun } from '../../../storage/runs/runs'
+import { editRun, saveNote, type StoredRun } from '../../../stores/savedRun'
 
 interface Edits {
   note?: string

@@ -2,19 +2,15 @@ import { useNavigation } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/Basics/ActionButton'
-import { createSampleRun } from '../../../recording/sampleRun'
-import { isLocalServer } from '../../../services/api/authService'
 import { startSampleRun, usePhase } from '../../../stores/run/liveRun'
+import { offersSampleRun } from '../../../stores/server'
 
-/** Only in the web build, and only against a server in local mode. */
 export function SampleRunButton() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const phase = usePhase()
   const [offered, setOffered] = useState(false)
-  useEffect(() => {
-    if (createSampleRun) isLocalServer().then(setOffered, () => {})
-  }, [])
+  useEffect(() => void offersSampleRun().then(setOffered, () => {}), [])
   if (!offered || phase) return null
   const play = () =>
     startSampleRun(t('live.sampleNote')).then(() => navigation.navigate('CurrentRun'))

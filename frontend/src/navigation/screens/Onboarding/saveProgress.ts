@@ -1,6 +1,5 @@
-import type { StartingPoint } from '../../../storage/owner/onboarding'
 import { updatePreferences } from '../../../stores/preferences'
-import { updateOnboarding } from '../../../stores/profile'
+import { updateOnboarding, type StartingPoint } from '../../../stores/profile'
 import { toastIfNotStored } from '../../../stores/toastIfNotStored'
 import { firstCuesFor } from './suggestedCues'
 

@@ -1,5 +1,5 @@
 import type { CueSettings } from '@relaxed/core/cues/settings'
-import type { StartingPoint } from '../../../storage/owner/onboarding'
+import type { StartingPoint } from '../../../stores/profile'
 
 type Suggestion = Pick<CueSettings, 'rhythm' | 'outingLength'>
 

@@ -12,7 +12,7 @@ import { Notice } from '../../../components/Messages/Notice'
 import { Row } from '../../../components/Basics/Row'
 import { Sheet } from '../../../components/Messages/Sheet'
 import { explain, useAction } from '../../../components/Basics/useAction'
-import { getAbout } from '../../../services/api/aboutService'
+import { getAbout } from '../../../stores/server'
 import { PrivacyLink } from '../Welcome/PrivacyLink'
 
 function Contact() {

@@ -6,8 +6,7 @@ import { Choice } from '../../../components/Form/Choice'
 import { FieldError } from '../../../components/Form/FieldError'
 import { WhenField } from '../../../components/Form/WhenField'
 import { useAction } from '../../../components/Basics/useAction'
-import { editProfile } from '../../../services/profile'
-import { useProfile } from '../../../stores/profile'
+import { editProfile, useProfile } from '../../../stores/profile'
 
 export function DailyMessageSetting() {
   const { t } = useTranslation()

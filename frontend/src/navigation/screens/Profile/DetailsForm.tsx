@@ -2,8 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
 import { ProfileForm } from '../../../components/Form/ProfileForm'
-import { editProfile } from '../../../services/profile'
-import { profileTextOf, saveRetypedText, useProfile } from '../../../stores/profile'
+import { editProfile, profileTextOf, saveRetypedText, useProfile } from '../../../stores/profile'
 
 /** A choice holds at once, as it does everywhere on Profile. Only typing waits for Save. */
 export function DetailsForm() {

@@ -6,7 +6,7 @@ import { Card } from '../../../components/Layout/Card'
 import { guardTaps } from '../../../components/Layout/DoubleTapGuard'
 import { Icon, type IconName } from '../../../components/Basics/Icon'
 import { IconButton } from '../../../components/Basics/IconButton'
-import type { StartingPoint } from '../../../storage/owner/onboarding'
+import type { StartingPoint } from '../../../stores/profile'
 import { TOUCH_TARGET, useLargeText } from '../../../theme'
 
 type Name = Thought | `easingIn.${StartingPoint}`

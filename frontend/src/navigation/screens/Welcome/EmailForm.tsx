@@ -4,8 +4,8 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/Basics/ActionButton'
 import { TextForm } from '../../../components/Form/TextForm'
-import { sendCode } from '../../../services/account/account'
 import { useCodeRequest } from '../../../stores/account'
+import { sendCode } from '../../../stores/signIn'
 import { explainUnsentCode } from './explainUnsentCode'
 
 export function EmailForm({ knownEmail }: { knownEmail?: string }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { ConfirmButton } from '../../../components/Messages/ConfirmButton'
 import { Notice } from '../../../components/Messages/Notice'
-import { eraseFormerAccount } from '../../../services/account/formerAccounts'
 import { dismissAccountNews, useAccountNews, useFormerAccounts } from '../../../stores/account'
+import { eraseFormerAccount } from '../../../stores/signIn'
 
 /** Why the last account was left, and the way to erase what any has left behind. */
 export function FormerAccountNotice() {

@@ -3,7 +3,7 @@ import { Linking } from 'react-native'
 import { ActionButton } from '../../../components/Basics/ActionButton'
 import { FieldError } from '../../../components/Form/FieldError'
 import { useAction } from '../../../components/Basics/useAction'
-import { privacyUrl } from '../../../services/api/aboutService'
+import { privacyUrl } from '../../../stores/server'
 
 export function PrivacyLink() {
   const { t } = useTranslation()

@@ -3,11 +3,15 @@ import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Message } from '../../../components/Messages/Message'
 import { Page } from '../../../components/Layout/Page'
-import { checkCode, forgetCode } from '../../../services/account/account'
-import { revokeSession, type SignIn as Verified } from '../../../services/api/authService'
-import { guestRunDays } from '../../../services/account/guestData'
 import { useCodeRequest } from '../../../stores/account'
 import { completeSignIn } from '../../../stores/guestRuns'
+import {
+  checkCode,
+  forgetCode,
+  guestRunDays,
+  revokeSession,
+  type SignIn as Verified,
+} from '../../../stores/signIn'
 import { CodeForm } from './CodeForm'
 import { GuestRunChoices } from './GuestRunChoices'
 import { SignIn } from './SignIn'

@@ -1,5 +1,5 @@
 import { i18n } from '../../../locales/i18n'
-import { failedWith } from '../../../services/api/client'
+import { failedWith } from '../../../stores/errors'
 
 export const explainUnsentCode = (error: unknown) =>
   failedWith(error, 'unavailable') && i18n.t('signIn.mailFailed')

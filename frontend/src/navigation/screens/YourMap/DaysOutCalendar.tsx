@@ -5,7 +5,7 @@ import { StyleSheet, Text, View } from 'react-native'
 import { AppText } from '../../../components/Basics/AppText'
 import { IconButton } from '../../../components/Basics/IconButton'
 import { formatDay } from '../../../locales/format'
-import type { RunEntry } from '../../../storage/runs/runs'
+import type { RunEntry } from '../../../stores/savedRun'
 import { TOUCH_TARGET, usePalette } from '../../../theme'
 import { CalendarDay } from './CalendarDay'
 

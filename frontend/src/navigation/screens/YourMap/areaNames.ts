@@ -1,6 +1,6 @@
 import type { Day } from '@relaxed/core/calendar'
 import { formatDay, formatInstant, needsYear } from '../../../locales/format'
-import type { RunEntry } from '../../../storage/runs/runs'
+import type { RunEntry } from '../../../stores/savedRun'
 
 type LastRun = Pick<RunEntry, 'day' | 'startedAt'>
 

@@ -5,7 +5,7 @@ import {
   type AllRoutes,
 } from '@relaxed/core/route/allRoutes'
 import { useEffect, useMemo, useState } from 'react'
-import { readRunOverview, type RunEntry } from '../../../storage/runs/runs'
+import { readRunOverview, type RunEntry } from '../../../stores/savedRun'
 
 /** Short enough that dragging the map stays smooth meanwhile. */
 const SLICE_MS = 12

@@ -2,7 +2,7 @@ import type { Day } from '@relaxed/core/calendar'
 import type { Area } from '@relaxed/core/route/allRoutes'
 import type { Place } from '@relaxed/core/track/track'
 import { useMemo, useState } from 'react'
-import type { RunEntry } from '../../../storage/runs/runs'
+import type { RunEntry } from '../../../stores/savedRun'
 import { drawRuns } from './useAllRoutes'
 
 /** The same list for as long as it holds the same places, since a new one moves the map. */

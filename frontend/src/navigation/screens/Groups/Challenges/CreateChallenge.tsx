@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native'
 import { addDays } from '@relaxed/core/calendar'
 import { METRICS } from '@relaxed/core/schemas/group'
 import { revalidateLogic, useForm } from '@tanstack/react-form'
-import { randomUUID } from 'expo-crypto'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
@@ -15,6 +14,7 @@ import { WhenField } from '../../../../components/Form/WhenField'
 import { Notice } from '../../../../components/Messages/Notice'
 import { Page } from '../../../../components/Layout/Page'
 import { useAction } from '../../../../components/Basics/useAction'
+import { newId } from '../../../../device/random'
 import { createChallenge } from '../../../../stores/groups/groupsActions'
 import { useProfile } from '../../../../stores/profile'
 import { useToday } from '../../../../stores/today'
@@ -29,7 +29,7 @@ export function CreateChallenge({ route: { params } }: StaticScreenProps<{ id: s
   const today = useToday()
   const { units } = useProfile()
   // One id for every try, so that a lost reply cannot make two challenges.
-  const [id] = useState(randomUUID)
+  const [id] = useState(newId)
   const submit = useAction(async (typed: TypedChallenge) => {
     const draft = draftOf(typed, units)
     const challenge = await createChallenge(params.id, { id, ...draft })

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native'
 import { inviteLink } from '@relaxed/core/groups/inviteCode'
-import { setStringAsync } from 'expo-clipboard'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
@@ -11,6 +10,7 @@ import { Card } from '../../../../components/Layout/Card'
 import { ConfirmButton } from '../../../../components/Messages/ConfirmButton'
 import { Page } from '../../../../components/Layout/Page'
 import { useAction } from '../../../../components/Basics/useAction'
+import { copyText } from '../../../../device/clipboard'
 import { buildSettings } from '../../../../device/buildSettings'
 import { renewInvite } from '../../../../stores/groups/groupsActions'
 import { usePalette } from '../../../../theme'
@@ -24,7 +24,7 @@ function Invitation({ group: { id, name, inviteCode: code }, freshness }: Loaded
   const link = inviteLink(buildSettings().apiUrl ?? '', code ?? '')
   const share = useAction(() => shareText(t('groups.invite.message', { name, code, link })))
   const copy = async () =>
-    toast(t((await setStringAsync(link)) ? 'groups.invite.copied' : 'groups.invite.notCopied'))
+    toast(t((await copyText(link)) ? 'groups.invite.copied' : 'groups.invite.notCopied'))
 
   if (!code) return <NotFound body={t('groups.invite.creatorOnly')} />
   return (

@@ -6,9 +6,8 @@ import { locationProblem } from '../../../../components/Permissions/locationProb
 import { Notice } from '../../../../components/Messages/Notice'
 import { SettingsButton } from '../../../../components/Permissions/SettingsButton'
 import { isBatteryLow } from '../../../../device/sensors/battery'
-import { TRACKS_WHILE_LOCKED } from '../../../../device/sensors/locationUpdates'
-import { useLiveRun } from '../../../../stores/run/liveRun'
 import { useLocationState } from '../../../../stores/permissions'
+import { TRACKS_WHILE_LOCKED, useLiveRun } from '../../../../stores/run/liveRun'
 import { useRunIndex } from '../../../../stores/runs'
 
 /** The one thing, if any, that the runner needs to know right now. */
