@@ -1,7 +1,7 @@
 import { LONG_STOP_MS, outermost, RIDE_M, SUBSTANTIAL_M } from './ends'
 import { countLeading } from '../search'
 import { isPlausibleSpeed, metresBetween, type Place, type TrackPoint } from '../track/track'
-import { distanceAlong, isInside } from '../recording/leaveOut'
+import { distanceAlong, isInside } from '../recording/leftOut/leaveOut'
 import type { Stretch } from '../recording/review/labels'
 import type { Sighting } from '../recording/review/samples'
 import { pastSlide } from './slides'

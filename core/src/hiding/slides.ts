@@ -1,5 +1,5 @@
 import { metresBetween, type Place } from '../track/track'
-import { median } from '../recording/review/lists'
+import { median } from '../lists'
 import type { Sighting } from '../recording/review/samples'
 import { FASTEST_ON_FOOT_MPS } from '../recording/review/signs'
 

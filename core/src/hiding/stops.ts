@@ -1,7 +1,7 @@
 import { LONG_STOP_MS, outermost, RIDE_M } from './ends'
 import { countLeading } from '../search'
 import { metresBetween, type Place } from '../track/track'
-import { lastOf, median, splitAt } from '../recording/review/lists'
+import { lastOf, median, splitAt } from '../lists'
 import type { Sighting } from '../recording/review/samples'
 import { FASTEST_ON_FOOT_MPS } from '../recording/review/signs'
 

@@ -1,5 +1,5 @@
 import { MIN_RUN_M } from '../track/figures'
-import { keptStepping } from './ending'
+import { keptStepping } from './leftOut/ending'
 import { activeMs, clockEnd, type LiveRun } from './liveRun'
 import type { Labelled } from './review/review'
 

@@ -1,7 +1,7 @@
 import { countLeading } from '../search'
 import { activeMsAt, type Timeline } from '../track/timeline'
 import { trackDistanceM, type Place } from '../track/track'
-import { leaveOut } from './leaveOut'
+import { leaveOut } from './leftOut/leaveOut'
 import type { Stretch } from './review/labels'
 import type { Review } from './review/review'
 

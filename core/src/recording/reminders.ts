@@ -1,5 +1,5 @@
 import { metresBetween } from '../track/track'
-import { endingOf, withLastSilence } from './ending'
+import { endingOf, withLastSilence } from './leftOut/ending'
 import { isUsable, type Fix } from './fix'
 import { phaseOf, type LiveRun, type Reminder } from './liveRun'
 import type { OpenRun } from './openRun'

@@ -1,6 +1,6 @@
 import { countLeading } from '../search'
 import type { RunFix } from './fix'
-import { createLiveReview, UNSETTLED_FIXES, type LiveMeasure } from './liveReview'
+import { createLiveReview, UNSETTLED_FIXES, type LiveMeasure } from './review/liveReview'
 import { review, type Review } from './review/review'
 
 /** The live figures follow the fixes this often. */

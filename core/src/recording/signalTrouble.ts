@@ -1,7 +1,7 @@
 import { activeMsAt, type Timeline } from '../track/timeline'
 import { isAccurate } from '../track/track'
 import type { RunFix } from './fix'
-import { isInside } from './leaveOut'
+import { isInside } from './leftOut/leaveOut'
 import type { Stretch } from './review/labels'
 
 /** Longer than a tunnel or an underpass usually lasts. */

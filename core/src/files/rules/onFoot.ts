@@ -1,6 +1,6 @@
 import { MIN_RUN_M } from '../../track/figures'
-import { lastLeftOut } from '../../recording/ending'
-import { distanceAlong, leaveOut, pausesWith } from '../../recording/leaveOut'
+import { lastLeftOut } from '../../recording/leftOut/ending'
+import { distanceAlong, leaveOut, pausesWith } from '../../recording/leftOut/leaveOut'
 import { realEndsOf } from '../../hiding/realEnds'
 import type { Stretch } from '../../recording/review/labels'
 import { countLeading } from '../../search'

@@ -1,4 +1,4 @@
-import { isInside } from '../../recording/leaveOut'
+import { isInside } from '../../recording/leftOut/leaveOut'
 import { metresBetween } from '../../track/track'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 import type { LabelledOuting } from './labels'

@@ -1,7 +1,7 @@
 import { distanceBetween, type Offset } from '../../route/plane'
 import { isPlausibleSpeed } from '../../track/track'
 import { SIGNAL_GAP_MS } from '../fix'
-import { lastOf, median, splitAt, type NonEmpty } from './lists'
+import { lastOf, median, splitAt, type NonEmpty } from '../../lists'
 
 /** How long fixes must agree with each other before a jump is real. Reflections pass sooner. */
 const JUMP_MS = SIGNAL_GAP_MS

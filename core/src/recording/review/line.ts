@@ -2,7 +2,7 @@ import { planeAround } from '../../route/plane'
 import { isAccurate, type Place } from '../../track/track'
 import type { RunFix } from '../fix'
 import { believedFixes, type Link } from './gate'
-import { splitAt, type NonEmpty } from './lists'
+import { splitAt, type NonEmpty } from '../../lists'
 import { smooth, type Motion, type Reading } from './smoother'
 import { checkVelocities, velocityOf } from './velocity'
 

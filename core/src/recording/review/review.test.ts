@@ -2,7 +2,7 @@ import { checkTrack } from '../../track/checkTrack'
 import { bus, jog, moved, simulateFixes, stand, walk } from '../../testing/fixes'
 import { seededRandom } from '../../testing/routes'
 import { runFixOf } from '../fix'
-import { leaveOut } from '../leaveOut'
+import { leaveOut } from '../leftOut/leaveOut'
 import { createRunFixes } from '../runFixes'
 import { review } from './review'
 

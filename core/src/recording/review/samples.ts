@@ -1,6 +1,6 @@
 import { isAccurate, type Place } from '../../track/track'
 import type { RunFix } from '../fix'
-import { lastOf, median, splitAt, type NonEmpty } from './lists'
+import { lastOf, median, splitAt, type NonEmpty } from '../../lists'
 
 export const SAMPLE_MS = 10_000
 /** Rougher fixes than this are too far out to give a speed. */

@@ -1,7 +1,7 @@
 import type { Offset } from '../../route/plane'
 import { MOVING_MPS, type RunFix } from '../fix'
 import { DRIFT_M } from './going'
-import { median } from './lists'
+import { median } from '../../lists'
 import type { Reading } from './smoother'
 
 /** A shorter or more winding stretch says little about how far the reported speed is out. */

@@ -1,9 +1,9 @@
-import { zonesForRun } from '../hiding/hiddenZones'
-import { bus, jog, moved, simulateFixes, stand, walk } from '../testing/fixes'
-import { always, at, beginRun, between, errorOf, every, noSpeed, record } from '../testing/fixesRun'
-import { seededRandom } from '../testing/routes'
-import { metresBetween } from '../track/track'
-import { middleOf } from './leftOutPart'
+import { zonesForRun } from '../../hiding/hiddenZones'
+import { bus, jog, moved, simulateFixes, stand, walk } from '../../testing/fixes'
+import { always, at, beginRun, between, errorOf, every, noSpeed, record } from '../../testing/fixesRun'
+import { seededRandom } from '../../testing/routes'
+import { metresBetween } from '../../track/track'
+import { middleOf } from '../leftOutPart'
 
 const lengthOf = (legs) => legs.reduce((sum, leg) => sum + leg.seconds * leg.speedMps, 0)
 const secondsOf = (legs) => legs.reduce((sum, leg) => sum + leg.seconds, 0)

@@ -1,8 +1,8 @@
-import { MIN_RUN_M } from '../track/figures'
-import type { Pause } from '../schemas/run'
-import { countLeading } from '../search'
-import { isPlausibleStep, runningDistancesM, stepM, type TrackPoint } from '../track/track'
-import type { Stretch } from './review/labels'
+import { MIN_RUN_M } from '../../track/figures'
+import type { Pause } from '../../schemas/run'
+import { countLeading } from '../../search'
+import { isPlausibleStep, runningDistancesM, stepM, type TrackPoint } from '../../track/track'
+import type { Stretch } from '../review/labels'
 
 export const isInside = ({ from, to }: Stretch, t: number) => t > from && t < to
 

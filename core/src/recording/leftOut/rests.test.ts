@@ -1,8 +1,8 @@
-import { planeAround } from '../route/plane'
-import { jog, moved, normalNoise, simulateFixes, stand, walk } from '../testing/fixes'
-import { always, at, beginRun, between, errorOf, every, noSpeed, record } from '../testing/fixesRun'
-import { seededRandom } from '../testing/routes'
-import { AT_THE_END } from './leftOutPart'
+import { planeAround } from '../../route/plane'
+import { jog, moved, normalNoise, simulateFixes, stand, walk } from '../../testing/fixes'
+import { always, at, beginRun, between, errorOf, every, noSpeed, record } from '../../testing/fixesRun'
+import { seededRandom } from '../../testing/routes'
+import { AT_THE_END } from '../leftOutPart'
 
 /** A position that wanders by some ten metres, with made-up speeds, as under a roof. */
 function indoors(seed) {

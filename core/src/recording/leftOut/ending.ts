@@ -1,9 +1,9 @@
-import { countLeading } from '../search'
-import { activeMsAt, type Timeline } from '../track/timeline'
-import type { LiveRun } from './liveRun'
-import type { Stretch } from './review/labels'
-import type { Labelled } from './review/review'
-import { WALKING_CADENCE } from './review/signs'
+import { countLeading } from '../../search'
+import { activeMsAt, type Timeline } from '../../track/timeline'
+import type { LiveRun } from '../liveRun'
+import type { Stretch } from '../review/labels'
+import type { Labelled } from '../review/review'
+import { WALKING_CADENCE } from '../review/signs'
 
 const REST_ENDS_RUN_MS = 5 * 60_000
 const RUNNING_CADENCE = 3

@@ -1,6 +1,6 @@
-import { bus, jog, simulateFixes, stand, walk } from '../testing/fixes'
-import { always, beginRun, between, errorOf, every, noSpeed, record } from '../testing/fixesRun'
-import { metresBetween } from '../track/track'
+import { bus, jog, simulateFixes, stand, walk } from '../../testing/fixes'
+import { always, beginRun, between, errorOf, every, noSpeed, record } from '../../testing/fixesRun'
+import { metresBetween } from '../../track/track'
 
 const queue = [2, 3.2, 1, 0, 0, 2.4, 2.4, 2, 0.8, 0, 3.6, 1.6, 0].map((speedMps) => ({
   seconds: 15,

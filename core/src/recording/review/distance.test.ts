@@ -1,7 +1,7 @@
-import { planeAround } from '../route/plane'
-import { jog, moved, normalNoise, simulateFixes, stand, walk } from '../testing/fixes'
-import { always, at, beginRun, between, errorOf, every, noSpeed, record } from '../testing/fixesRun'
-import { PARK, seededRandom } from '../testing/routes'
+import { planeAround } from '../../route/plane'
+import { jog, moved, normalNoise, simulateFixes, stand, walk } from '../../testing/fixes'
+import { always, at, beginRun, between, errorOf, every, noSpeed, record } from '../../testing/fixesRun'
+import { PARK, seededRandom } from '../../testing/routes'
 
 function shaky(seed, metres, accuracyM) {
   const noise = normalNoise(seededRandom(seed))

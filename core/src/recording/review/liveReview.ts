@@ -1,12 +1,12 @@
-import { countLeading } from '../search'
-import { stepM, type TrackPoint } from '../track/track'
-import type { RunFix } from './fix'
-import { distanceAlong, leaveOut } from './leaveOut'
-import { LOOK_AROUND } from './review/going'
-import { labelOn, stretchesOf, UNLABELLED } from './review/labels'
-import { lineOf, type Position } from './review/line'
-import { SAMPLE_MS, samplesOf, type Sample } from './review/samples'
-import { addStrides, NO_STRIDES } from './review/strides'
+import { countLeading } from '../../search'
+import { stepM, type TrackPoint } from '../../track/track'
+import type { RunFix } from '../fix'
+import { distanceAlong, leaveOut } from '../leftOut/leaveOut'
+import { LOOK_AROUND } from './going'
+import { labelOn, stretchesOf, UNLABELLED } from './labels'
+import { lineOf, type Position } from './line'
+import { SAMPLE_MS, samplesOf, type Sample } from './samples'
+import { addStrides, NO_STRIDES } from './strides'
 
 /** The latest fixes are gone over again, so one of them may come late. */
 export const UNSETTLED_FIXES = 20
