@@ -5,7 +5,7 @@ const SHORTEST_TURN = 30
 /** How long the closing words stay, for someone who did not hear them. */
 const CLOSING_LASTS = 300
 
-/** One stretch of an outing, in active seconds. `justWalk` is an outing that is all one walk. */
+/** One part of an outing, in active seconds. `justWalk` is an outing that is all one walk. */
 export interface Turn {
   kind: Step['kind'] | 'warmUp' | 'justWalk' | 'byFeel' | 'lastWalk' | 'closing' | 'afterwards'
   from: number

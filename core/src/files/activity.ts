@@ -1,5 +1,5 @@
 import type { HiddenZone, Pause, Recording } from '../schemas/run'
-import { isAccurate, type TrackPoint } from '../track/track'
+import type { TrackPoint } from '../track/track'
 import { FileError } from './fileError'
 import type { OwnFigures } from './formats/ownFigures'
 import type { Sport } from './sport'
@@ -17,13 +17,6 @@ export const readingAt = (t: number): Reading => ({
   lon: NaN,
   accuracyM: ASSUMED_ACCURACY_M,
 })
-
-/** Devices write 0,0 until they have a fix. */
-export const hasPosition = ({ lat, lon }: Reading) =>
-  Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0)
-
-/** Good enough to be a point of the route. A rougher one still shows where the runner was. */
-export const isUsable = (reading: Reading) => isAccurate(reading.accuracyM) && hasPosition(reading)
 
 /** What a file, or an archive's index, says about an activity. */
 export interface Description {

@@ -10,8 +10,8 @@ import { shareOut, Stopped, type Checkpoint } from './checkpoint'
 import { FileError, problemOf } from './fileError'
 import { headOf, readTrackFile } from './formats/readTrackFile'
 import {
-  addLeftOut,
-  addProblem,
+  listLeftOut,
+  listProblem,
   countOutcomes,
   emptyReport,
   type ImportReport,
@@ -44,7 +44,7 @@ export async function importFiles<Saved extends Outing>(
     } catch (error) {
       if (error instanceof Stopped) throw error
       const problem = problemOf(error)
-      if (isPicked || problem !== 'notActivity') addProblem(report, problem, name)
+      if (isPicked || problem !== 'notActivity') listProblem(report, problem, name)
     }
   }
 
@@ -67,7 +67,7 @@ export async function importFiles<Saved extends Outing>(
   ) {
     const { name, listing = {} } = found
     const leaveOut = (activity: Omit<LeftOut, 'title'> & { title?: string }) =>
-      addLeftOut(report, { ...activity, title: activity.title || name })
+      listLeftOut(report, { ...activity, title: activity.title || name })
     const { title, date, timeZone } = listing
     if (listing.sport === 'other' && date)
       return leaveOut({ reason: 'otherSport', title, date, timeZone, origin: { file, found } })
@@ -76,11 +76,16 @@ export async function importFiles<Saved extends Outing>(
     const addedBefore = report.added
     for (const outcome of await runsOf(activities, ports.now, unpacking.checkpoint)) {
       if (typeof outcome === 'string') {
-        addProblem(report, outcome, name)
+        listProblem(report, outcome, name)
         continue
       }
-      const { title, timeZone, period } = outcome
-      const about = { title, timeZone, date: period?.from ?? date, origin: { file, found, period } }
+      const { title, timeZone, interval } = outcome
+      const about = {
+        title,
+        timeZone,
+        date: interval?.from ?? date,
+        origin: { file, found, interval },
+      }
       if (!('run' in outcome)) leaveOut({ ...about, reason: outcome.reason })
       else if ((await addOnce(outcome)) && outcome.parts.length)
         leaveOut({ ...about, reason: 'inPart', added: outingOf(outcome.run), parts: outcome.parts })
@@ -90,7 +95,7 @@ export async function importFiles<Saved extends Outing>(
   }
 
   function listedWithoutTrack({ sport, title = '', date, timeZone }: Listing) {
-    addLeftOut(report, {
+    listLeftOut(report, {
       reason: sport === 'other' ? 'otherSport' : 'noRoute',
       title,
       date,

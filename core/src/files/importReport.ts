@@ -1,10 +1,10 @@
 import { isTimeZone } from '../calendar'
+import type { LeftOutPart } from '../recording/leftOutPart'
+import type { Interval } from '../track/timeline'
 import type { FileProblem } from './fileError'
 import type { FoundTrack } from './archives/walkArchive'
 import type { NamedSource } from './bytes/byteSource'
-import type { LeftOutPart } from './rules/onFoot'
 import type { NotAdded } from './rules/runsOf'
-import type { Period } from './rules/outings'
 import type { Outing } from './sameOuting'
 
 const NAMES_KEPT = 5
@@ -18,7 +18,7 @@ export interface LeftOut {
   date?: number | string
   timeZone?: string
   /** Where to read it again, and the time that it covers if the file has been read. */
-  origin?: { file: NamedSource; found: FoundTrack; period?: Period }
+  origin?: { file: NamedSource; found: FoundTrack; interval?: Interval }
   /** The run that was added without these parts. */
   added?: Outing
   parts?: LeftOutPart[]
@@ -47,7 +47,7 @@ export const emptyReport = (): ImportReport => ({
   stopped: false,
 })
 
-export function addLeftOut(report: ImportReport, activity: LeftOut) {
+export function listLeftOut(report: ImportReport, activity: LeftOut) {
   // Copied by code point, so that a title does not keep its whole file's text in memory.
   const title = [...activity.title.trim().slice(0, 160)].slice(0, 80).join('')
   const timeZone =
@@ -56,7 +56,7 @@ export function addLeftOut(report: ImportReport, activity: LeftOut) {
   else report.moreLeftOut++
 }
 
-export function addProblem({ problems }: ImportReport, problem: FileProblem, name: string) {
+export function listProblem({ problems }: ImportReport, problem: FileProblem, name: string) {
   const listed = problems.find((entry) => entry.problem === problem)
   if (!listed) return void problems.push({ problem, count: 1, names: [name] })
   listed.count++

@@ -29,7 +29,7 @@ export interface Period {
   closesAt: number
 }
 
-const isInside = (instant: number, { opensAt, closesAt }: Period) =>
+const isInPeriod = (instant: number, { opensAt, closesAt }: Period) =>
   instant >= opensAt && instant < closesAt
 
 /** A challenge's dates are inclusive, in its creator's time zone. */
@@ -76,7 +76,7 @@ export function countsToward(
   memberships: readonly Membership[],
 ): boolean {
   return (
-    isInside(run.startedAt, challenge) &&
+    isInPeriod(run.startedAt, challenge) &&
     memberships.some((membership) => isSharedDuring(run, membership))
   )
 }
@@ -147,7 +147,7 @@ export function sharingEffect(groups: readonly Group[], startedAt: number) {
     groups: groups.filter(isDuring).map(({ name }) => name),
     challenges: counting
       .flatMap(({ challenges }) => challenges)
-      .filter((challenge) => isOpen(challenge) && isInside(startedAt, periodOf(challenge)))
+      .filter((challenge) => isOpen(challenge) && isInPeriod(startedAt, periodOf(challenge)))
       .map(({ title }) => title),
   }
 }

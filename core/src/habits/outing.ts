@@ -2,12 +2,12 @@ import { dayOfRun, wallClock, type Day } from '../calendar'
 import type { Run } from '../schemas/run'
 import { isAfterBreak } from './thoughts'
 
-type Outing = Pick<Run, 'startedAt' | 'timeZone'>
+type RunStart = Pick<Run, 'startedAt' | 'timeZone'>
 
 export type TimeOfDay = 'dawn' | 'morning' | 'afternoon' | 'evening' | 'night'
 
 /** By the clock where the run started. */
-export function timeOfDayOf({ startedAt, timeZone }: Outing): TimeOfDay {
+export function timeOfDayOf({ startedAt, timeZone }: RunStart): TimeOfDay {
   const hour = wallClock(Date.parse(startedAt), timeZone).hour()
   if (hour < 4 || hour >= 21) return 'night'
   if (hour < 7) return 'dawn'
@@ -21,7 +21,7 @@ export type Occasion = 'first' | 'return' | 'again' | 'minutes' | 'route' | Time
  * What the summary speaks of, given the saved runs, newest first. Ordinary outings take
  * three subjects in turn, and `turn` counts up within each, so that a line is long in coming round.
  */
-export function occasionOf(run: Outing, saved: readonly { day: Day; startedAt: number }[]) {
+export function occasionOf(run: RunStart, saved: readonly { day: Day; startedAt: number }[]) {
   const ordinary = [timeOfDayOf(run), 'minutes', 'route'] as const
   const [latest, beforeThat] = saved
   const day = dayOfRun(run)

@@ -16,15 +16,15 @@ export type Thought = (typeof THOUGHTS)[number]
 const BREAK_AFTER_DAYS = 14
 const QUIET_DAYS = 28
 
-interface Outing {
+interface PastRun {
   startedAt: number
   day: Day
 }
 
-export const isAfterBreak = (latest: Outing, today: Day) =>
+export const isAfterBreak = (latest: PastRun, today: Day) =>
   daysBetween(latest.day, today) >= BREAK_AFTER_DAYS
 
-function thoughtsCalledFor(outing: Outing, previous: Outing, timeZone: string): Thought[] {
+function thoughtsCalledFor(outing: PastRun, previous: PastRun, timeZone: string): Thought[] {
   const hour = wallClock(outing.startedAt, timeZone).hour()
   const called: Thought[] = []
   if (daysBetween(previous.day, outing.day) <= 1) called.push('restDays')
@@ -38,7 +38,7 @@ export const thoughtsFor = (alreadyRuns: boolean) =>
 
 /** The one of `thoughts` that fits the latest of the first few outings, which come newest first. */
 export function thoughtAfter(
-  outings: readonly Outing[],
+  outings: readonly PastRun[],
   timeZone: string,
   thoughts: readonly Thought[] = THOUGHTS,
 ): Thought | undefined {
@@ -58,5 +58,5 @@ export function thoughtAfter(
 export const toughKey = (day: Day) => `tough ${day}`
 
 /** A tough outing brings the thought about heavy days, unless that was put away in the weeks before. */
-export const mayOfferHeavyDays = ({ day }: Outing, dismissed: readonly string[]) =>
+export const mayOfferHeavyDays = ({ day }: PastRun, dismissed: readonly string[]) =>
   !dismissed.some((key) => key >= toughKey(addDays(day, -QUIET_DAYS)) && key < toughKey(day))

@@ -4,7 +4,7 @@ import { metresBetween, type Place } from '../track/track'
 import { endsOf } from './ends'
 import { planeAround } from '../route/plane'
 
-export const HIDDEN_WITHIN_M = 200
+const HIDDEN_WITHIN_M = 200
 const ZONE_RADIUS_M = 300
 // Less than the spare 100 m, so that GPS scatter at one door does not call for a second zone.
 const MAX_OFFSET_M = 70

@@ -1,18 +1,23 @@
-import { LONG_STOP_MS, outermost, RIDE_M, SUBSTANTIAL_M } from './ends'
+import { SUBSTANTIAL_M } from './ends'
 import { countLeading } from '../search'
-import { isPlausibleSpeed, metresBetween, type Place, type TrackPoint } from '../track/track'
+import {
+  isNearby,
+  isPlausibleSpeed,
+  metresBetween,
+  placeOf,
+  type Place,
+  type TrackPoint,
+} from '../track/track'
 import { distanceAlong, isInside } from '../recording/leftOut/leaveOut'
 import type { Stretch } from '../recording/review/labels'
 import type { Sighting } from '../recording/review/samples'
 import { pastSlide } from './slides'
-import { stopsOf } from './stops'
+import { LONG_STOP_MS, outermost, RIDE_M, stopsAmongFixes } from './stops'
 
 /** A rougher fix says too little about where the door is. */
 const ROUGHEST_M = 100
 /** A phone left indoors can jump about for hours. The jumps nearest the outing are what matter. */
 const MOST_JUMPS = 5
-/** About 110 m at most, so never a jump. */
-const NEARBY_DEGREES = 0.001
 
 /** Either side of a long pause or silence, and the true side of a jump before or after the outing. */
 function aroundBreaks(
@@ -25,9 +30,7 @@ function aroundBreaks(
   fixes.forEach((to, i) => {
     const from = fixes[i - 1] ?? to
     const ms = to.t - from.t
-    // Measuring every step of a long run would hold up Finish.
-    const degrees = Math.abs(to.lat - from.lat) + Math.abs(to.lon - from.lon)
-    const metres = degrees < NEARBY_DEGREES ? 0 : metresBetween(from, to)
+    const metres = isNearby(from, to) ? 0 : metresBetween(from, to)
     if (ms <= LONG_STOP_MS && metres <= RIDE_M) return
     if (rides.some((ride) => isInside(ride, from.t) && isInside(ride, to.t))) return
     if (ms > LONG_STOP_MS || from.span !== to.span) stops.push(from, to)
@@ -53,8 +56,8 @@ export function realEndsOf(
     ...[fixes[0], near[0], near.at(-1), fixes.at(-1)],
     ...aroundBreaks(near, rides, points),
     ...rides.flatMap(({ from, to }) => [near[countUntil(from) - 1], near[countUntil(to)]]),
-    ...stopsOf(near),
+    ...stopsAmongFixes(near),
     ...pastSlide(near, 1),
     ...pastSlide(near, -1),
-  ].flatMap((place) => (place ? [{ lat: place.lat, lon: place.lon }] : []))
+  ].flatMap((place) => (place ? placeOf(place) : []))
 }

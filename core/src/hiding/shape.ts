@@ -1,5 +1,5 @@
 import type { HiddenZone } from '../schemas/run'
-import { metresBetween, type Place, type TrackPoint } from '../track/track'
+import { lineLengthM, type TrackPoint } from '../track/track'
 import { extentOf, planeAround } from '../route/plane'
 import { sharedRoute } from './sharedRoute'
 
@@ -10,14 +10,12 @@ const SHORTEST_SHAPE_M = 150
 /** Lines of [x, y] in whole numbers, with north up and y downward. It has no place or scale. */
 export type Shape = [number, number][][]
 
-const lengthM = (line: Place[]) =>
-  line.reduce((sum, place, i) => sum + metresBetween(line[i - 1] ?? place, place), 0)
-
 /** All that other people get of a route: what the zones leave of it, fitted to a box. */
 export function sharedShape(outline: readonly TrackPoint[], zones: readonly HiddenZone[]): Shape {
   const route = sharedRoute(outline, zones)
   const origin = route[0]?.[0]
-  if (!origin || route.reduce((sum, line) => sum + lengthM(line), 0) < SHORTEST_SHAPE_M) return []
+  if (!origin || route.reduce((sum, line) => sum + lineLengthM(line), 0) < SHORTEST_SHAPE_M)
+    return []
   const { toOffset } = planeAround(origin)
   const lines = route.map((line) => line.map(toOffset))
   const { centre, width, height } = extentOf(lines.flat())

@@ -1,10 +1,10 @@
 import type { HiddenZone } from '../schemas/run'
 import { splitSegments, type Place, type TrackPoint } from '../track/track'
 import { planeAround, type Offset } from '../route/plane'
+import { zonesNear } from './zonesNear'
 
 // Covers the flat map's error at a zone's edge.
 const MARGIN_M = 2
-const METRES_PER_DEGREE_AT_LEAST = 110_000
 
 /** The shares of the way from `a` to `b` at which the line enters and leaves a circle at 0,0. */
 function crossing(a: Offset, b: Offset, radius: number): [number, number] | null {
@@ -48,12 +48,9 @@ export function sharedRoute(
   outline: readonly TrackPoint[],
   zones: readonly HiddenZone[],
 ): Place[][] {
-  const lats = outline.map(({ lat }) => lat)
-  const [south, north] = [Math.min(...lats), Math.max(...lats)]
-  const nearby = zones.filter(({ lat, radiusM }) => {
-    const reach = (radiusM + MARGIN_M) / METRES_PER_DEGREE_AT_LEAST
-    return lat + reach >= south && lat - reach <= north
-  })
   const lines: Place[][] = splitSegments(outline).filter(({ length }) => length > 1)
-  return nearby.reduce((pieces, zone) => pieces.flatMap((piece) => cutOut(piece, zone)), lines)
+  return zonesNear(lines, zones).reduce(
+    (pieces, zone) => pieces.flatMap((piece) => cutOut(piece, zone)),
+    lines,
+  )
 }

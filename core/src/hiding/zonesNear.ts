@@ -1,15 +1,16 @@
+import { wrapLongitude } from '../route/plane'
 import type { HiddenZone } from '../schemas/run'
 import type { Place } from '../track/track'
 
 const METRES_PER_DEGREE_AT_LEAST = 110_000
-const MARGIN_M = 10
+/** More than the margin with which a zone is cut out. */
+const SLACK_M = 10
 
-const degreesEast = (from: Place, to: Place) =>
-  to.lon - from.lon - 360 * Math.round((to.lon - from.lon) / 360)
+const degreesEast = (from: Place, to: Place) => wrapLongitude(to.lon - from.lon)
 
 /** Gives a test of whether the box between two places reaches the square round a zone. */
 function reaches(zone: HiddenZone, beyondM = 0) {
-  const north = (zone.radiusM + beyondM + MARGIN_M) / METRES_PER_DEGREE_AT_LEAST
+  const north = (zone.radiusM + beyondM + SLACK_M) / METRES_PER_DEGREE_AT_LEAST
   const east = north / Math.cos((zone.lat * Math.PI) / 180)
   return (a: Place, b: Place) => {
     if (Math.min(a.lat, b.lat) > zone.lat + north || Math.max(a.lat, b.lat) < zone.lat - north)

@@ -1,4 +1,4 @@
-import { isAccurate, roundPoint, type Place, type TrackPoint } from '../track/track'
+import { hasPosition, roundPoint, type Place, type TrackPoint } from '../track/track'
 
 /** Fixes come every second, so this long without one is a gap in the signal. */
 export const SIGNAL_GAP_MS = 10_000
@@ -29,15 +29,10 @@ export interface RunFix extends Fix {
   steps: number | null
 }
 
-/** Phones report an unknown accuracy as null, 0 or -1, and an unknown position as 0,0. */
-export function hasPosition(fix: RawFix): fix is Fix {
-  const { lat, lon, accuracyM } = fix
-  const onEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0)
-  return onEarth && accuracyM !== null && accuracyM > 0 && accuracyM < MEANINGLESS_M
-}
-
-export function isUsable(fix: RawFix): fix is Fix {
-  return hasPosition(fix) && isAccurate(fix.accuracyM)
+/** Phones report an unknown accuracy as null, 0 or -1. */
+export function isFix(raw: RawFix): raw is Fix {
+  const { accuracyM } = raw
+  return hasPosition(raw) && accuracyM !== null && accuracyM > 0 && accuracyM < MEANINGLESS_M
 }
 
 export function pointOf(fix: Omit<TrackPoint, 'segment'>, segment: number): TrackPoint {

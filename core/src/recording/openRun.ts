@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits'
 import { spanAt } from '../track/timeline'
 import type { Place } from '../track/track'
-import { hasPosition, inTimeOrder, runFixOf, SIGNAL_GAP_MS } from './fix'
+import { isFix, inTimeOrder, runFixOf, SIGNAL_GAP_MS } from './fix'
 import type { Fix, RawFix, RunFix } from './fix'
 import { abandonIfLeft, clockEnd, finish, newLiveRun, reopen, revive } from './liveRun'
 import type { LiveRun } from './liveRun'
@@ -99,7 +99,7 @@ function keepFix({ run, fixes }: OpenRun, fix: Fix): RunFix[] {
 /** Takes a delivery from the phone, and gives the fixes to store. */
 export function addFixes(open: OpenRun, delivery: readonly RawFix[], moment: Moment): RunFix[] {
   const { run } = open
-  const located = inTimeOrder(delivery.filter(hasPosition).filter(({ t }) => Number.isFinite(t)))
+  const located = inTimeOrder(delivery.filter(isFix).filter(({ t }) => Number.isFinite(t)))
   timeAt(open, moment, located.at(-1)?.t ?? null)
   const fixes = dateFixes(run.clock, located, run.startedAt, open.fixes.list.at(-1))
   const now = run.clock.readAt

@@ -1,5 +1,5 @@
 import { jog, moved, simulateFixes, stand } from '../testing/fixes'
-import { always, at, beginRun, between, errorOf, every, record } from '../testing/fixesRun'
+import { always, at, beginRun, between, relativeError, every, record } from '../testing/fixesRun'
 
 function readoutsOf(fixes) {
   const { feed, readout, result } = beginRun()
@@ -12,20 +12,20 @@ test('the live distance keeps close to the truth, and to the summary', () => {
   const { readouts, result } = readoutsOf(simulateFixes([jog(200, { curve: 1 })]))
   const errorsM = readouts.map(({ distanceM }, second) => Math.abs(distanceM - 2.5 * second))
   expect(Math.max(...errorsM)).toBeLessThan(15)
-  expect(errorOf(readouts.at(-1).distanceM, result().distanceM)).toBeLessThan(0.02)
+  expect(relativeError(readouts.at(-1).distanceM, result().distanceM)).toBeLessThan(0.02)
 })
 
 test('current pace is steady, hidden under 100 m, and falls away when standing', () => {
   const paces = pacesOf(simulateFixes([jog(120), stand(30)]))
   expect(paces[35]).toBeNull()
-  for (const pace of paces.slice(45, 120)) expect(errorOf(pace, 400)).toBeLessThan(0.06)
+  for (const pace of paces.slice(45, 120)) expect(relativeError(pace, 400)).toBeLessThan(0.06)
   expect(paces.slice(-20)).toEqual(Array(20).fill(null))
 })
 
 test('current pace holds between sparse fixes, but not through a lost signal', () => {
   const { feed, readout } = beginRun()
   feed(simulateFixes([jog(96)]).map(every(8)))
-  expect(errorOf(readout(104).currentPaceSecPerKm, 400)).toBeLessThan(0.06)
+  expect(relativeError(readout(104).currentPaceSecPerKm, 400)).toBeLessThan(0.06)
   expect(readout(107).currentPaceSecPerKm).toBeNull()
 })
 
@@ -38,7 +38,7 @@ test.each([
     i < 180 ? null : { ...moved(fix, offsetM(i - 180)), speedMps: null },
   )
   const paces = pacesOf(simulateFixes([{ seconds: 240, speedMps: 1 }]).map(spoil)).slice(180)
-  for (const pace of paces) expect(errorOf(pace ?? 1000, 1000)).toBeLessThan(0.25)
+  for (const pace of paces) expect(relativeError(pace ?? 1000, 1000)).toBeLessThan(0.25)
   expect(paces.at(-1)).not.toBeNull()
 })
 

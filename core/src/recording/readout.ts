@@ -1,10 +1,10 @@
 import { believablePace, MIN_PACE_DISTANCE_M } from '../track/figures'
 import { activeMsAt } from '../track/timeline'
-import { isAccurate, metresBetween } from '../track/track'
+import { isAccurate, lineLengthM } from '../track/track'
 import { MOVING_MPS, SIGNAL_GAP_MS } from './fix'
 import { seemsIndoors } from './indoors'
-import { pausesWith } from './leftOut/leaveOut'
-import type { LiveMeasure } from './review/liveReview'
+import { withoutRides } from './leftOut/leaveOut'
+import type { LiveReview } from './review/liveReview'
 import { clockEnd, phaseOf, resumedAt, silentSince, type LiveRun } from './liveRun'
 import type { Position } from './review/line'
 import { lastOf, splitAt } from '../lists'
@@ -66,7 +66,7 @@ export function whyNotCounting(run: LiveRun, labelled: Labelled, now: number) {
 const isLost = (from: Position, to: Position) =>
   to.link === 'jump' || (to.link === 'gap' && to.t - from.t > SETTLING_MS)
 
-function currentPace(run: LiveRun, { latest, stretches }: LiveMeasure, now: number) {
+function currentPace(run: LiveRun, { latest, stretches }: LiveReview, now: number) {
   const unbroken = splitAt(
     latest.filter(({ t }) => t >= resumedAt(run)),
     isLost,
@@ -79,29 +79,28 @@ function currentPace(run: LiveRun, { latest, stretches }: LiveMeasure, now: numb
   const settledAt = unbroken.length > 1 ? line[0].t + SETTLING_MS : 0
   const recent = line.filter(({ t }) => t >= Math.max(settledAt, now - PACE_WINDOW_MS))
   const elapsedMs = last.t - (recent[0] ?? last).t
-  const metres = recent.reduce((sum, to, i) => sum + metresBetween(recent[i - 1] ?? to, to), 0)
+  const metres = lineLengthM(recent)
   return elapsedMs >= PACE_WINDOW_MS / 3 && metres > 0 ? elapsedMs / metres : null
 }
 
-export function readoutOf(run: LiveRun, measure: LiveMeasure, now: number): Readout {
-  const { distanceM, stretches, points } = measure
-  const [{ startedAt }, end] = [run, clockEnd(run, now)]
+export function readoutOf(run: LiveRun, live: LiveReview, now: number): Readout {
+  const { distanceM, stretches, points } = live
+  const end = clockEnd(run, now)
   // The clock on screen never runs back, but a pace would be wrong with a ride's time in it.
-  const pauses = pausesWith(run.pauses, stretches, startedAt, end)
-  const onFootSeconds = Math.floor(activeMsAt({ startedAt, pauses }, end) / 1000)
+  const onFootSeconds = Math.floor(activeMsAt(withoutRides(run, stretches, end), end) / 1000)
   const going = phaseOf(run) === 'recording'
   const signal = signalOf(run, now)
   const hasPace = going && distanceM >= MIN_PACE_DISTANCE_M && signal !== 'searching'
   return {
     activeSeconds: Math.floor(activeMsAt(run, end) / 1000),
     distanceM,
-    currentPaceSecPerKm: hasPace ? currentPace(run, measure, now) : null,
+    currentPaceSecPerKm: hasPace ? currentPace(run, live, now) : null,
     averagePaceSecPerKm: believablePace({ activeSeconds: onFootSeconds, distanceM }, points),
-    steps: believableSteps(run, measure.distanceAt, now),
+    steps: believableSteps(run, live.distanceAt, now),
     signal,
     silent: going && now - silentSince(run) > SILENT_AFTER_MS,
-    notCounting: whyNotCounting(run, measure, now),
-    resting: going && leftOutNow(run, measure, now) === 'rest',
-    seemsIndoors: going && seemsIndoors(run, measure, distanceM, now),
+    notCounting: whyNotCounting(run, live, now),
+    resting: going && leftOutNow(run, live, now) === 'rest',
+    seemsIndoors: going && seemsIndoors(run, live, distanceM, now),
   }
 }

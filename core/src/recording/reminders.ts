@@ -1,6 +1,6 @@
-import { metresBetween } from '../track/track'
+import { isUsable, metresBetween } from '../track/track'
 import { endingOf, withLastSilence } from './leftOut/ending'
-import { isUsable, type Fix } from './fix'
+import type { Fix } from './fix'
 import { phaseOf, type LiveRun, type Reminder } from './liveRun'
 import type { OpenRun } from './openRun'
 import { SAMPLE_MS } from './review/samples'

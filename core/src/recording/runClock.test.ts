@@ -1,5 +1,5 @@
 import { jog, simulateFixes, stand } from '../testing/fixes'
-import { at, beginRun, errorOf } from '../testing/fixesRun'
+import { at, beginRun, relativeError } from '../testing/fixesRun'
 import { addFixes, timeAt } from './openRun'
 
 const HOUR = 3600
@@ -31,7 +31,7 @@ describe.each([
   ])('a clock set %s changes neither time nor distance', (_, errorAt) => {
     const run = jogWithClock(errorAt, phone)
     expect(Math.abs(run.activeSeconds - 400)).toBeLessThanOrEqual(2)
-    expect(errorOf(run.distanceM, 1000)).toBeLessThan(0.02)
+    expect(relativeError(run.distanceM, 1000)).toBeLessThan(0.02)
     expect(run).toMatchObject({ segments: 1, abandoned: false })
   })
 })
@@ -47,7 +47,7 @@ test('fixes that were held back for 20 minutes are not taken for a clock that wa
   feed(fixes, 0, 200)
   for (let from = 200; from <= 1400; from += 5) batch(1400, fixes.slice(from, from + 5))
   expect(result().activeSeconds).toBe(1400)
-  expect(errorOf(result().distanceM, 3500)).toBeLessThan(0.02)
+  expect(relativeError(result().distanceM, 3500)).toBeLessThan(0.02)
 })
 
 test.each([

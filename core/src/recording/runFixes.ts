@@ -1,6 +1,6 @@
 import { countLeading } from '../search'
 import type { RunFix } from './fix'
-import { createLiveReview, UNSETTLED_FIXES, type LiveMeasure } from './review/liveReview'
+import { createLiveReviewer, UNSETTLED_FIXES, type LiveReview } from './review/liveReview'
 import { review, type Review } from './review/review'
 
 /** The live figures follow the fixes this often. */
@@ -9,9 +9,9 @@ const MEASURE_EVERY_MS = 3000
 /** The fixes of the run in progress, and what they amount to. The order of arrival changes nothing. */
 export function createRunFixes() {
   const fixes: RunFix[] = []
-  let live = createLiveReview(fixes)
+  let live = createLiveReviewer(fixes)
   let [settledAt, measuredAt, isMeasured] = [-Infinity, -Infinity, true]
-  let measured: LiveMeasure | undefined
+  let measured: LiveReview | undefined
   let reviewed: Review | undefined
 
   function following() {
@@ -29,7 +29,7 @@ export function createRunFixes() {
       const index = isNewest ? fixes.length : countLeading(fixes, ({ t }) => t < fix.t)
       if (fixes[index]?.t === fix.t) return false
       fixes.splice(index, 0, fix)
-      if (fix.t < settledAt) [live, settledAt] = [createLiveReview(fixes), -Infinity]
+      if (fix.t < settledAt) [live, settledAt] = [createLiveReviewer(fixes), -Infinity]
       reviewed = undefined
       isMeasured = false
       return true
@@ -37,10 +37,10 @@ export function createRunFixes() {
 
     labels: () => following().labels(),
 
-    measure(now: number): LiveMeasure {
+    measure(now: number): LiveReview {
       if (measured && (isMeasured || now - measuredAt < MEASURE_EVERY_MS)) return measured
       ;[measuredAt, isMeasured] = [now, true]
-      return (measured = following().measure())
+      return (measured = following().soFar())
     },
 
     review: () => (reviewed ??= review(fixes)),

@@ -1,8 +1,10 @@
-import { activeMsAt, type Timeline } from '../track/timeline'
+import { activeMsAt, activeMsBetween, type Timeline } from '../track/timeline'
 import { isAccurate } from '../track/track'
-import type { RunFix } from './fix'
+import { MOVING_MPS, type RunFix } from './fix'
 import { isInside } from './leftOut/leaveOut'
+import type { LiveRun } from './liveRun'
 import type { Stretch } from './review/labels'
+import type { RunFixes } from './runFixes'
 
 /** Longer than a tunnel or an underpass usually lasts. */
 const NOTABLE_SILENCE_MS = 3 * 60_000
@@ -10,7 +12,7 @@ const NOTABLE_SILENCE_MS = 3 * 60_000
 const NOTABLY_POOR = { ms: 60_000, share: 0.1 }
 
 /** How the signal fared up to `end`, outside rides and rests. */
-export function signalTrouble(
+function troubleUntil(
   run: Timeline,
   fixes: readonly RunFix[],
   stretches: readonly Stretch[],
@@ -20,7 +22,7 @@ export function signalTrouble(
   const onFootMs = (to: number) =>
     stretches.some((stretch) => isInside(stretch, (from + to) / 2))
       ? 0
-      : activeMsAt(run, to) - activeMsAt(run, from)
+      : activeMsBetween(run, from, to)
   for (const { t, accuracyM } of fixes) {
     if (t > end) break
     if (t - from > NOTABLE_SILENCE_MS) silent ||= onFootMs(t) > NOTABLE_SILENCE_MS
@@ -33,4 +35,21 @@ export function signalTrouble(
     /** The signal was too poor, for long enough, that distance is missing. */
     missedDistance: poorMs >= Math.max(NOTABLY_POOR.ms, NOTABLY_POOR.share * activeMsAt(run, end)),
   }
+}
+
+export type SignalTrouble = ReturnType<typeof troubleUntil>
+
+/** How it fared in a run that is offered as ended at `end`, which may be before `finishedAt`. */
+export function signalTrouble(
+  run: LiveRun,
+  fixes: RunFixes,
+  end: number,
+  finishedAt: number,
+): SignalTrouble {
+  const { line, stretches } = fixes.review()
+  const until = (t: number) => troubleUntil(run, fixes.list, stretches, t)
+  // A phone that was moving when its fixes stopped may have been silenced, and not taken indoors.
+  const wasMoving = !run.abandoned && (line.at(-1)?.speedMps ?? 0) >= MOVING_MPS
+  const { wentSilent, missedDistance } = until(end)
+  return { wentSilent: wentSilent || (wasMoving && until(finishedAt).wentSilent), missedDistance }
 }

@@ -1,5 +1,5 @@
 import { bus, jog, simulateFixes, stand } from '../testing/fixes'
-import { beginRun, errorOf } from '../testing/fixesRun'
+import { beginRun, relativeError } from '../testing/fixesRun'
 import { AT_THE_END } from './leftOutPart'
 import { setSteps } from './stepCount'
 
@@ -46,7 +46,7 @@ describe('a run that is ended early', () => {
       feed(fixes, t - 20, t)
       setSteps(2.5 * Math.min(t, 400) + Math.max(0, t - 1000), t - 1)
     }
-    expect(errorOf(result().steps, 1000)).toBeLessThan(0.02)
+    expect(relativeError(result().steps, 1000)).toBeLessThan(0.02)
     expect(result([AT_THE_END]).steps).toBe(1300)
   })
 

@@ -10,7 +10,7 @@ interface StepCount {
 type DistanceAt = (t: number) => number
 
 /** Nobody this app is for covers more ground in a step. */
-const LONGEST_STEP_M = 1.8
+const LONGEST_FOOTSTEP_M = 1.8
 const MOST_STEPS_A_SECOND = 5
 /** Ground covered for this long with no report from the counter means that it was not counting. */
 const UNREPORTED = { metres: 50, ms: 20_000 }
@@ -55,9 +55,10 @@ function ifBelievable(run: LiveRun, distanceAt: DistanceAt, counted: StepCount, 
   const waits = [...run.steps.waits]
   if (end - counted.t > UNREPORTED.ms) waits.push({ from: counted.t, to: end, count: 0 })
   const missedSome = waits.some(
-    ({ from, to, count }) => metres(from, to) > Math.max(UNREPORTED.metres, count * LONGEST_STEP_M),
+    ({ from, to, count }) =>
+      metres(from, to) > Math.max(UNREPORTED.metres, count * LONGEST_FOOTSTEP_M),
   )
-  const tooFew = counted.count * LONGEST_STEP_M < metres(0, counted.t) - UNREPORTED.metres
+  const tooFew = counted.count * LONGEST_FOOTSTEP_M < metres(0, counted.t) - UNREPORTED.metres
   const tooMany = counted.count > MOST_STEPS_A_SECOND * (activeMs(run, end) / 1000 + 5)
   return missedSome || tooFew || tooMany ? null : Math.round(counted.count)
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-const unknownable = z.number().nullable().default(null)
+const nullIfMissing = z.number().nullable().default(null)
 const uptimeMs = z.number().optional()
 
 /** What can happen during a run, apart from fixes. docs/phone.md describes each. */
@@ -45,8 +45,8 @@ export const traceSchema = z.object({
       /** Null where the place was withheld, as in a pause. */
       lat: z.number().nullable(),
       lon: z.number().nullable(),
-      accuracyM: unknownable,
-      speedMps: unknownable,
+      accuracyM: nullIfMissing,
+      speedMps: nullIfMissing,
       headingDeg: z.number().nullish(),
     }),
   ),

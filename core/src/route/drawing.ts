@@ -1,8 +1,8 @@
 import { SIGNAL_GAP_MS } from '../recording/fix'
 import { metresBetween, runningDistancesM, type Place, type TrackPoint } from '../track/track'
 import { METRES_PER_UNIT, type Units } from '../units/units'
-import { simplifyLines } from './outline'
 import { placeBetween } from './plane'
+import { simplifyLines } from './simplify'
 
 const MOST_VERTICES = 1300
 const MOST_GAP_VERTICES = 200
@@ -14,7 +14,7 @@ const SHORTEST_GAP_M = 25
 /** What a map shows of a route, whichever surface it is on. */
 export interface RouteDrawing {
   lines: Place[][]
-  /** Stretches without signal, drawn dashed. */
+  /** Where there was no signal, drawn dashed. */
   gaps: Place[][]
   /** What is left out or about to be cut, drawn in grey under the rest. */
   faint?: Place[][]

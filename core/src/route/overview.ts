@@ -1,6 +1,6 @@
 import { decode, encode } from '@googlemaps/polyline-codec'
 import { splitSegments, type Place, type TrackPoint } from '../track/track'
-import { simplifyLines } from './outline'
+import { simplifyLines } from './simplify'
 
 const MOST_VERTICES = 100
 

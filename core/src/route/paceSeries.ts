@@ -1,6 +1,6 @@
 import type { Recording } from '../schemas/run'
 import { countLeading } from '../search'
-import { activeMsAt } from '../track/timeline'
+import { activeMsAt, timelineOf } from '../track/timeline'
 import { runningDistancesM, splitSegments, type TrackPoint } from '../track/track'
 
 const MOST_SAMPLES = 180
@@ -26,17 +26,17 @@ function distanceAtTime(segment: TrackPoint[]): (t: number) => number {
   }
 }
 
-/** The stretches spent moving. A sample within `reachS` of a standstill averages some of it in. */
+/** The lines spent moving. A sample within `reachS` of a standstill averages some of it in. */
 function withoutStandstills(line: PaceSample[], reachS: number): PaceSample[][] {
   const still = line.filter(({ secPerKm }) => secPerKm > SLOWEST_SEC_PER_KM)
-  const stretches: PaceSample[][] = [[]]
+  const moving: PaceSample[][] = [[]]
   for (const sample of line) {
     const isNear = (other: PaceSample) =>
       Math.abs(other.activeSeconds - sample.activeSeconds) <= 1.5 * reachS
-    if (still.some(isNear)) stretches.push([])
-    else stretches.at(-1)?.push(sample)
+    if (still.some(isNear)) moving.push([])
+    else moving.at(-1)?.push(sample)
   }
-  return stretches.filter(({ length }) => length > 1)
+  return moving.filter(({ length }) => length > 1)
 }
 
 /** The paces that a graph's axis should span, or null with nothing to draw. */
@@ -51,7 +51,7 @@ export function paceRange(lines: PaceSample[][]) {
 export function paceSeries(
   run: Pick<Recording, 'startedAt' | 'pauses' | 'activeSeconds' | 'points'>,
 ): PaceSample[][] {
-  const timeline = { startedAt: Date.parse(run.startedAt), pauses: run.pauses }
+  const timeline = timelineOf(run)
   const everyMs = Math.max(5000, (run.activeSeconds * 1000) / MOST_SAMPLES)
   const reachMs = Math.max(SMOOTHING_MS / 2, 2.5 * everyMs)
   return splitSegments(run.points).flatMap((segment) => {

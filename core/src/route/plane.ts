@@ -14,7 +14,7 @@ export interface Plane {
   toPlace(offset: Offset): Place
 }
 
-const wrapLongitude = (degrees: number) => degrees - 360 * Math.round(degrees / 360)
+export const wrapLongitude = (degrees: number) => degrees - 360 * Math.round(degrees / 360)
 
 /** A flat map in metres that is true near `origin`, at any latitude and across longitude 180. */
 export function planeAround(origin: Place): Plane {

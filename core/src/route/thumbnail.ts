@@ -5,11 +5,11 @@ import { extentOf, planeAround } from './plane'
 export const THUMBNAIL_SIZE = 100
 const MOST_POINTS = 200
 
-/** The route's shape as an SVG path, centred in a square with north up. */
+/** The whole route as an SVG path for the runner's own lists, centred in a square with north up. */
 export function thumbnailOf(points: readonly TrackPoint[]): string {
   if (!points[0]) return ''
   const plane = planeAround(points[0])
-  // Sampling keeps the cost flat, since the live run redraws this as it grows.
+  // Sampling keeps the cost the same however long the run is.
   const count = Math.min(points.length, MOST_POINTS)
   const spacing = (points.length - 1) / Math.max(count - 1, 1)
   const sampled = Array.from({ length: count }).flatMap(

@@ -1,8 +1,8 @@
 import { isLongEnough } from '../track/figures'
 import type { Recording } from '../schemas/run'
 import { countLeading } from '../search'
-import { activeMsAt } from '../track/timeline'
-import { renumberSegments, runningDistancesM, trackDistanceM } from '../track/track'
+import { activeMsAt, timelineOf } from '../track/timeline'
+import { placeOf, renumberSegments, runningDistancesM, trackDistanceM } from '../track/track'
 import { endsOf } from '../hiding/ends'
 
 const STEP_M = 10
@@ -16,8 +16,7 @@ export interface TrimStep {
   activeMs: number
 }
 
-const activeMsOf = (run: Recording, t: number) =>
-  activeMsAt({ startedAt: Date.parse(run.startedAt), pauses: run.pauses }, t)
+const activeMsOf = (run: Recording, t: number) => activeMsAt(timelineOf(run), t)
 
 /** From Start to Finish, about 10 m apart, so that hours on the spot take up no room. */
 export function trimSteps(run: Recording): TrimStep[] {
@@ -76,7 +75,7 @@ export function trimRun<T extends Recording>(run: T, range: { from: number; to: 
     distanceM: trackDistanceM(kept),
     steps: null,
     // The part that is cut may hold the front door, and what is left may pass it.
-    realEnds: endsOf(run).map(({ lat, lon }) => ({ lat, lon })),
+    realEnds: endsOf(run).map(placeOf),
   }
   return isLongEnough(trimmed) ? trimmed : run
 }

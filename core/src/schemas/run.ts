@@ -22,7 +22,7 @@ export const placeSchema = z.object({
 export const hiddenZoneSchema = placeSchema.extend({ radiusM: z.number().min(200).max(1000) })
 export type HiddenZone = z.infer<typeof hiddenZoneSchema>
 
-/** A stretch that the run's clock left out, in epoch milliseconds. */
+/** A time that the run's clock left out, in epoch milliseconds. */
 export const pauseSchema = z.object({ from: z.int(), to: z.int() })
 export type Pause = z.infer<typeof pauseSchema>
 
@@ -48,7 +48,7 @@ export const runSchema = z.object({
   note: noteSchema.nullable(),
   /** The hidden zones that this run keeps in being. */
   zones: z.array(hiddenZoneSchema),
-  /** The route's shape as an SVG path in a 100 × 100 box. It holds no coordinates. */
+  /** The whole route as an SVG path in a 100 × 100 box. It holds no coordinates. */
   thumbnail: z.string(),
   /** A light copy of the route, for the runner's own map. Empty until it is known. */
   overview: z.string().default(''),

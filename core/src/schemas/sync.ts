@@ -10,6 +10,7 @@ import {
   runSchema,
 } from './run'
 
+/** That one run can list. */
 export const MOST_ZONES = 500
 
 const trackPointSchema = placeSchema.extend({

@@ -68,4 +68,4 @@ export function record(legs: Leg[], spoil: Spoil = (fix) => fix, options = {}) {
   return run.result()
 }
 
-export const errorOf = (measured: number, truth: number) => Math.abs(measured / truth - 1)
+export const relativeError = (measured: number, truth: number) => Math.abs(measured / truth - 1)

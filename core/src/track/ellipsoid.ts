@@ -1,6 +1,6 @@
 const EQUATOR_RADIUS_M = 6_378_137
 const ECCENTRICITY_SQUARED = 0.00669438
-const RADIANS = Math.PI / 180
+export const RADIANS = Math.PI / 180
 
 /** The length of a degree of longitude and of latitude on WGS 84. */
 export function metresPerDegree(lat: number) {

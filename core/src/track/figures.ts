@@ -1,4 +1,4 @@
-export const DEFAULT_WEIGHT_KG = 70
+const DEFAULT_WEIGHT_KG = 70
 export const MIN_RUN_SECONDS = 60
 export const MIN_RUN_M = 50
 export const MIN_PACE_DISTANCE_M = 100

@@ -1,4 +1,10 @@
-import type { Pause } from '../schemas/run'
+import type { Pause, Run } from '../schemas/run'
+
+/** In epoch milliseconds. */
+export interface Interval {
+  from: number
+  to: number
+}
 
 /** When a run's clock was going, in epoch milliseconds. */
 export interface Timeline {
@@ -14,7 +20,23 @@ export function activeMsAt({ startedAt, pauses }: Timeline, t: number): number {
   return Math.max(0, t - startedAt - pausedMs)
 }
 
-/** The stretches between the pauses, up to `end`. */
+export const activeMsBetween = (timeline: Timeline, from: number, to: number) =>
+  activeMsAt(timeline, to) - activeMsAt(timeline, from)
+
+export const timelineOf = ({ startedAt, pauses }: Pick<Run, 'startedAt' | 'pauses'>): Timeline => ({
+  startedAt: Date.parse(startedAt),
+  pauses,
+})
+
+/** The times of a run that ends at `end`, as they are stored. */
+export const timesUntil = (timeline: Timeline, end: number) => ({
+  startedAt: new Date(timeline.startedAt).toISOString(),
+  endedAt: new Date(end).toISOString(),
+  activeSeconds: Math.floor(activeMsAt(timeline, end) / 1000),
+  pauses: [...timeline.pauses],
+})
+
+/** The spans between the pauses, up to `end`. */
 export function activeSpans({ startedAt, pauses }: Timeline, end: number) {
   const starts = [startedAt, ...pauses.map(({ to }) => to)]
   return starts

@@ -1,4 +1,5 @@
 import { getPreciseDistance } from 'geolib'
+import { splitAt } from '../lists'
 import { metresPerDegree } from './ellipsoid'
 
 export const MAX_ACCURACY_M = 30
@@ -20,6 +21,8 @@ export interface TrackPoint extends Place {
   segment: number
 }
 
+export const placeOf = ({ lat, lon }: Place): Place => ({ lat, lon })
+
 // Adding zero turns -0 into 0, which is how it comes back from storage.
 const roundTo = (value: number, steps: number) => Math.round(value * steps) / steps + 0
 
@@ -35,14 +38,14 @@ export function roundPoint({ t, lat, lon, accuracyM, segment }: TrackPoint): Tra
 }
 
 /** Up to this many degrees, a flat map agrees with the exact formula to a millimetre. */
-const NEARBY_DEGREES = 0.005
+const FLAT_WITHIN_DEGREES = 0.005
 
 /** On the ellipsoid, to a millimetre: geolib's default of whole metres ruins short steps. */
 export function metresBetween(from: Place, to: Place): number {
   const north = to.lat - from.lat
   const east = to.lon - from.lon
   // Nearly every call is for one stride, where iterating the exact formula is most of the cost.
-  if (Math.abs(north) < NEARBY_DEGREES && Math.abs(east) < NEARBY_DEGREES) {
+  if (Math.abs(north) < FLAT_WITHIN_DEGREES && Math.abs(east) < FLAT_WITHIN_DEGREES) {
     const perDegree = metresPerDegree(from.lat + north / 2)
     const x = east * perDegree.east
     const y = north * perDegree.north
@@ -53,9 +56,24 @@ export function metresBetween(from: Place, to: Place): number {
   return Number.isNaN(metres) ? 20_000_000 : metres
 }
 
+/** Within about 50 m, which is too near for a jump. It spares measuring every step of a long run. */
+export const isNearby = (a: Place, b: Place) =>
+  Math.abs(a.lat - b.lat) + Math.abs(a.lon - b.lon) <= 0.0005
+
+export const lineLengthM = (line: readonly Place[]) =>
+  line.reduce((sum, to, i) => sum + metresBetween(line[i - 1] ?? to, to), 0)
+
 export function isAccurate(accuracyM: number): boolean {
   return accuracyM <= MAX_ACCURACY_M
 }
+
+/** Devices give 0,0 until they have a fix, and a file's missing position is NaN. */
+export const hasPosition = ({ lat, lon }: Place) =>
+  Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0)
+
+/** Good enough to be a point of the route. A rougher one still shows where the runner was. */
+export const isUsable = (place: Place & { accuracyM: number }) =>
+  isAccurate(place.accuracyM) && hasPosition(place)
 
 export function isPlausibleSpeed(metres: number, elapsedMs: number): boolean {
   return metres <= (MAX_SPEED_MPS * elapsedMs) / 1000
@@ -89,12 +107,5 @@ export function renumberSegments(points: readonly TrackPoint[]): TrackPoint[] {
   )
 }
 
-export function splitSegments(points: readonly TrackPoint[]): TrackPoint[][] {
-  const segments: TrackPoint[][] = []
-  for (const point of points) {
-    const current = segments.at(-1)
-    if (current?.[0]?.segment === point.segment) current.push(point)
-    else segments.push([point])
-  }
-  return segments
-}
+export const splitSegments = (points: readonly TrackPoint[]): TrackPoint[][] =>
+  splitAt(points, (a, b) => a.segment !== b.segment)

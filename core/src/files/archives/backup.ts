@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { BADGES } from '../../habits/badges'
 import { earnedBadgesSchema, type EarnedBadges } from '../../schemas/account'
 import { hiddenZoneSchema } from '../../schemas/run'
+import { MOST_ZONES } from '../../schemas/sync'
 import { baseName, type Listing } from '../activity'
 import type { Chunks } from '../bytes/byteSource'
 import { wholeText } from '../bytes/text'
@@ -9,9 +10,6 @@ import { wholeText } from '../bytes/text'
 // What Download my data holds beside the runs. Release 1.1.0 wrote no zones.
 
 export const BACKUP_FILES = { runs: 'runs.csv', zones: 'zones.json', badges: 'badges.json' }
-
-/** As many as the server takes for a run. */
-const MOST_ZONES = 500
 
 const zonesFileSchema = z.object({
   version: z.literal(1),
@@ -27,13 +25,13 @@ export function backupFileTest(paths: string[], name: string) {
     baseName(path) === name && all.has(path.slice(0, -name.length) + BACKUP_FILES.runs)
 }
 
-export async function readZones(chunks: Chunks): Promise<Listing[]> {
+export async function readZonesFile(chunks: Chunks): Promise<Listing[]> {
   const { runs } = zonesFileSchema.parse(JSON.parse(await wholeText(chunks)))
   return Object.entries(runs).map(([path, zones]) => ({ file: baseName(path), zones }))
 }
 
 /** A later release may have badges that this one does not know. */
-export async function readBadges(chunks: Chunks): Promise<EarnedBadges> {
+export async function readBadgesFile(chunks: Chunks): Promise<EarnedBadges> {
   const listed = z
     .array(z.looseObject({ badgeCode: z.string() }))
     .parse(JSON.parse(await wholeText(chunks)))

@@ -6,7 +6,7 @@ import { shareOut, type Checkpoint } from '../checkpoint'
 import { FileError } from '../fileError'
 import { checkSize, TRACK_FILE } from '../formats/readTrackFile'
 import { appleHealthIndexTest, readAppleHealthIndex } from './appleHealthIndex'
-import { BACKUP_FILES, backupFileTest, readBadges, readZones } from './backup'
+import { BACKUP_FILES, backupFileTest, readBadgesFile, readZonesFile } from './backup'
 import { isCsvIndex, readCsvIndex } from './csvIndex'
 import { openEntry, zipEntries, type ZipEntry } from './zipEntries'
 
@@ -64,9 +64,9 @@ export function walkArchive(
 
     async function readDescribing(path: string, source: ByteSource, checkpoint: Checkpoint) {
       const chunks = chunksOf(source, checkpoint)
-      if (isBadges(path)) return visitor.badges(await readBadges(chunks))
+      if (isBadges(path)) return visitor.badges(await readBadgesFile(chunks))
       const read = isZones(path)
-        ? readZones
+        ? readZonesFile
         : isCsvIndex(path)
           ? readCsvIndex
           : readAppleHealthIndex
@@ -101,7 +101,11 @@ export function walkArchive(
 }
 
 /** Opens a track that was found earlier. */
-export async function reopen(picked: ByteSource, { route }: FoundTrack, unpacking: Unpacking) {
+export async function openFoundTrack(
+  picked: ByteSource,
+  { route }: FoundTrack,
+  unpacking: Unpacking,
+) {
   let source = picked
   for (const entry of route) source = await openEntry(source, entry, unpacking)
   return source

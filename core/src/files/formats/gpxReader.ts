@@ -1,4 +1,5 @@
-import { ASSUMED_ACCURACY_M, hasPosition, type Activity, type Reading } from '../activity'
+import { hasPosition } from '../../track/track'
+import { ASSUMED_ACCURACY_M, type Activity, type Reading } from '../activity'
 import { FileError } from '../fileError'
 import { sportListed, sportNamed } from '../sport'
 import { OWN_CREATOR, parseOwnFigures } from './ownFigures'

@@ -1,4 +1,5 @@
-import { hasPosition, readingAt, type Activity, type Reading } from '../activity'
+import { hasPosition } from '../../track/track'
+import { readingAt, type Activity, type Reading } from '../activity'
 import { FileError } from '../fileError'
 import { sportNamed } from '../sport'
 import type { XmlReader } from './readXml'

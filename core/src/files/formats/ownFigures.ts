@@ -4,7 +4,7 @@ import { runSchema } from '../../schemas/run'
 export const OWN_CREATOR = 'Relaxed Running Tracker'
 
 /** What this app's GPX adds, because the points alone do not show it. */
-export const ownFiguresSchema = runSchema
+const ownFiguresSchema = runSchema
   .pick({
     startedAt: true,
     endedAt: true,

@@ -12,7 +12,7 @@ import { pausesBetween, type TimerEvent } from './timerEvents'
 const EARLIEST_TIME = Date.UTC(1998, 6, 4)
 
 // The parser gives dates, though its types say text.
-function timeOf(timestamp?: string | Date): number {
+function fitTimeOf(timestamp?: string | Date): number {
   const t = new Date(timestamp ?? NaN).getTime()
   return t >= EARLIEST_TIME ? t : NaN
 }
@@ -30,13 +30,13 @@ async function readMessages(chunks: Chunks, checkpoint: Checkpoint) {
     if (kind !== 'activity') throw new FileError(kind === 'course' ? 'noTimes' : 'notActivity')
     for (const { timestamp, position_lat: lat = NaN, position_long: lon = NaN } of fit.records ??
       [])
-      readings.push({ t: timeOf(timestamp), lat, lon, accuracyM: ASSUMED_ACCURACY_M })
+      readings.push({ t: fitTimeOf(timestamp), lat, lon, accuracyM: ASSUMED_ACCURACY_M })
     for (const { event, event_type: type, timestamp } of fit.events ?? [])
       if (event === 'timer' && /^(start|stop)/.test(String(type)))
-        timer.push({ t: timeOf(timestamp), running: type === 'start' })
+        timer.push({ t: fitTimeOf(timestamp), running: type === 'start' })
     for (const session of fit.sessions ?? [])
       sessions.push({
-        from: timeOf(session.start_time),
+        from: fitTimeOf(session.start_time),
         sport: String(session.sport ?? ''),
         timerSeconds: session.total_timer_time,
       })

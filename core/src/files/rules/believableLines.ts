@@ -1,5 +1,5 @@
-import { isPlausibleStep } from '../../track/track'
-import { isUsable, type Reading } from '../activity'
+import { isPlausibleStep, isUsable } from '../../track/track'
+import type { Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 
 /** Points out of reach that agree with each other for this long are a jump that persists. */

@@ -1,9 +1,6 @@
-import { isPlausibleStep } from '../../track/track'
-import { hasPosition, readingAt, type Reading } from '../activity'
+import { hasPosition, isNearby, isPlausibleStep } from '../../track/track'
+import { readingAt, type Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
-
-/** About 50 m. Measuring every step of a long run would cost as much as reading it. */
-const NEARBY_DEGREES = 0.0005
 
 /** Some phones mix in an old position. It shows as the very same place, jumped to more than once. */
 export async function withoutCachedPositions(readings: Reading[], checkpoint: Checkpoint) {
@@ -13,8 +10,7 @@ export async function withoutCachedPositions(readings: Reading[], checkpoint: Ch
   await forEachInTurns(readings, checkpoint, (reading) => {
     if (!hasPosition(reading)) return
     const { lat, lon } = reading
-    const isFar = last && Math.abs(lat - last.lat) + Math.abs(lon - last.lon) > NEARBY_DEGREES
-    if (last && isFar && !isPlausibleStep(last, reading))
+    if (last && !isNearby(last, reading) && !isPlausibleStep(last, reading))
       (longitudes.get(lat) === lon ? cached : longitudes).set(lat, lon)
     last = reading
   })

@@ -1,7 +1,7 @@
 import { FASTEST_ON_FOOT_MPS } from '../../recording/review/signs'
 import { countLeading } from '../../search'
-import { metresBetween } from '../../track/track'
-import { isUsable, type Reading } from '../activity'
+import { isUsable, metresBetween } from '../../track/track'
+import type { Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 
 const LONGEST_GAP_MS = 5 * 60_000

@@ -1,8 +1,8 @@
 import { labelOn, stretchesOf, UNLABELLED } from '../../recording/review/labels'
 import { SAMPLE_MS, samplesOf, type Sighting } from '../../recording/review/samples'
-import { hasPosition } from '../activity'
+import { hasPosition } from '../../track/track'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
-import { periodOf, type Span } from './outings'
+import { intervalOf, type Span } from './outings'
 
 /** A long outing is thinned, as the labeller takes medians of ten seconds anyway. */
 const THINNED = { toFixes: 1800, atMostEveryMs: 3000 }
@@ -13,7 +13,7 @@ const AT_ONCE = { fixes: 500, samples: 100 }
 /** An outing's positions, rough ones too, as the recorder would have had them. */
 async function fixesOf(outing: Span[], checkpoint: Checkpoint) {
   const fixes: Sighting[] = []
-  const { from, to } = periodOf(outing)
+  const { from, to } = intervalOf(outing)
   const thinnedMs = Math.min(THINNED.atMostEveryMs, (to - from) / THINNED.toFixes)
   const everyMs = Math.min(SAMPLE_MS, Math.max(thinnedMs, (to - from) / MOST_FIXES))
   for (const [span, { readings }] of outing.entries()) {

@@ -1,4 +1,5 @@
 import { countLeading } from '../../search'
+import type { Interval } from '../../track/timeline'
 import type { Activity, Reading } from '../activity'
 
 export const NEW_RUN_AFTER_MS = 3600_000
@@ -10,29 +11,24 @@ export interface Span {
   stale: Reading[]
 }
 
-export interface Period {
-  from: number
-  to: number
-}
-
-export const periodOf = (outing: Span[]): Period => ({
+export const intervalOf = (outing: Span[]): Interval => ({
   from: outing[0]?.readings[0]?.t ?? 0,
   to: outing.at(-1)?.readings.at(-1)?.t ?? 0,
 })
 
-const startOf = ({ readings }: Span) => readings[0]?.t ?? 0
+const firstTimeOf = ({ readings }: Span) => readings[0]?.t ?? 0
 
 /** Groups a file's spans by time, whichever tracks they were in. A time is counted once. */
 export function outingsOf(spans: Span[]): Span[][] {
   const outings: Span[][] = []
   let reached = -Infinity
-  for (const { readings, ...about } of [...spans].sort((a, b) => startOf(a) - startOf(b))) {
+  for (const { readings, ...about } of [...spans].sort((a, b) => firstTimeOf(a) - firstTimeOf(b))) {
     if ((readings.at(-1)?.t ?? reached) <= reached) continue
     const span = {
       ...about,
       readings: readings.slice(countLeading(readings, ({ t }) => t < reached)),
     }
-    if (startOf(span) - reached > NEW_RUN_AFTER_MS) outings.push([])
+    if (firstTimeOf(span) - reached > NEW_RUN_AFTER_MS) outings.push([])
     outings.at(-1)?.push(span)
     reached = readings.at(-1)?.t ?? reached
   }

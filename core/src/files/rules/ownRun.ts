@@ -1,7 +1,8 @@
 import { checkTrack } from '../../track/checkTrack'
-import { hasPosition, type Activity } from '../activity'
+import { hasPosition } from '../../track/track'
+import type { Activity } from '../activity'
 import type { Checkpoint } from '../checkpoint'
-import { pointsAlong } from './measure'
+import { pointsAlong } from './whole'
 
 const POINTS_AT_ONCE = 2000
 /** A fix may be dated by the satellites' clock, and the run by the phone's. */

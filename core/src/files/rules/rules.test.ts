@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { checkTrack } from '../../track/checkTrack'
 import { planeAround } from '../../route/plane'
 import { bus, jog, simulateFixes, stand, walk } from '../../testing/fixes'
-import { errorOf } from '../../testing/fixesRun'
+import { relativeError } from '../../testing/fixesRun'
 import { importAll, importOne, later } from '../../testing/importing'
 import { loopPoints, MONDAY_MORNING } from '../../testing/routes'
 import { fitFile, gpxFile, gpxOf, gpxTrack, kmlFile, tcxFile } from '../../testing/trackFiles'
@@ -181,15 +181,15 @@ describe('by the recorder’s own labels', () => {
       runs: [run],
       leftOut,
     } = await importOne(file)
-    expect(errorOf(run.distanceM, 2250)).toBeLessThan(0.05)
-    expect(errorOf(run.activeSeconds, 900)).toBeLessThan(0.1)
+    expect(relativeError(run.distanceM, 2250)).toBeLessThan(0.05)
+    expect(relativeError(run.activeSeconds, 900)).toBeLessThan(0.1)
     expect(checkTrack(run.points)).toEqual({ distanceM: run.distanceM })
     expect(leftOut).toMatchObject([{ reason: 'inPart' }])
     expect(leftOut[0].parts.map(({ kind }) => kind)).toEqual(expect.arrayContaining(kinds))
 
     const [whole] = await readWhole(leftOut[0], Date.now(), async () => {})
     const addedM = leftOut[0].parts.reduce((sum, { distanceM }) => sum + distanceM, 0)
-    expect(errorOf(whole.distanceM, run.distanceM + addedM)).toBeLessThan(0.01)
+    expect(relativeError(whole.distanceM, run.distanceM + addedM)).toBeLessThan(0.01)
     expect(whole.activeSeconds).toBeGreaterThan(1300)
     expect((await importAll({ file }, { runsAround: () => [whole] })).alreadyHere).toBe(1)
   })

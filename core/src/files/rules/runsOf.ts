@@ -1,28 +1,31 @@
 import { isTimeZone } from '../../calendar'
+import type { LeftOutPart } from '../../recording/leftOutPart'
 import { isLongEnough } from '../../track/figures'
 import { LIMITS } from '../../limits'
-import { hasPosition, type Activity, type ImportedRun, type Reading } from '../activity'
+import type { Interval } from '../../track/timeline'
+import { hasPosition } from '../../track/track'
+import type { Activity, ImportedRun, Reading } from '../activity'
 import type { Checkpoint } from '../checkpoint'
 import type { FileProblem } from '../fileError'
 import type { Outing } from '../sameOuting'
 import { isTitledOnFoot } from '../sport'
 import { labelled, type LabelledOuting } from './labels'
 import { seemsRidden } from './ridingPace'
-import { onFootPartOf, type LeftOutPart } from './onFoot'
-import { outingsOf, periodOf, type Period, type Span } from './outings'
+import { wholeAndOnFoot } from './onFoot'
+import { outingsOf, intervalOf, type Span } from './outings'
 import { ownRun } from './ownRun'
 import { createSpanFinder } from './spans'
 
-type About = Pick<Activity, 'title' | 'timeZone'> & { period?: Period }
+type Naming = Pick<Activity, 'title' | 'timeZone'> & { interval?: Interval }
 
-export interface OnFoot extends About {
+export interface OnFoot extends Naming {
   run: ImportedRun
   /** The outing with its `parts` counted. */
   whole: Outing
   parts: LeftOutPart[]
 }
 
-export interface NotAdded extends About {
+export interface NotAdded extends Naming {
   reason: 'otherSport' | 'ride' | 'rest' | 'noRoute'
 }
 
@@ -42,12 +45,12 @@ function runOf(run: Measured, { note, timeZone, zones }: Activity, now: number) 
   return { ...run, note: noteOf(note), timeZone: knownZone(timeZone), zones }
 }
 
-function about({ title, note, timeZone, spans }: Activity, period?: Period): About {
+function about({ title, note, timeZone, spans }: Activity, interval?: Interval): Naming {
   const isTimed = ({ t }: Reading) => t > 0
   const from = spans.find((readings) => readings.some(isTimed))?.find(isTimed)?.t
   const to = spans.findLast((readings) => readings.some(isTimed))?.findLast(isTimed)?.t
-  period ??= from && to ? { from: Math.min(from, to), to: Math.max(from, to) } : undefined
-  return { title: title || note, timeZone, period }
+  interval ??= from && to ? { from: Math.min(from, to), to: Math.max(from, to) } : undefined
+  return { title: title || note, timeZone, interval }
 }
 
 const isNamedOnFoot = ({ sport, title }: Activity) => sport === 'onFoot' || isTitledOnFoot(title)
@@ -70,15 +73,15 @@ async function outcomeOf(
   now: number,
   checkpoint: Checkpoint,
 ): Promise<Outcome | null> {
-  const [activity, period] = [describerOf(outing), periodOf(outing)]
-  const measured = await onFootPartOf(outing, labels, checkpoint)
+  const [activity, interval] = [describerOf(outing), intervalOf(outing)]
+  const measured = await wholeAndOnFoot(outing, labels, checkpoint)
   const rode = labels.stretches.some(({ kind }) => kind === 'ride')
   const run = measured && runOf(measured.onFoot, activity, now)
   if (measured && run && typeof run !== 'string')
-    return { ...about(activity, period), run, whole: measured.whole, parts: measured.parts }
+    return { ...about(activity, interval), run, whole: measured.whole, parts: measured.parts }
   const isTooShort = !run || run === 'tooShort'
   if (isTooShort && (rode || (measured && isLongEnough(measured.whole))))
-    return { ...about(activity, period), reason: rode ? 'ride' : 'rest' }
+    return { ...about(activity, interval), reason: rode ? 'ride' : 'rest' }
   return typeof run === 'string' ? run : null
 }
 
@@ -87,11 +90,11 @@ export async function runsOf(activities: Activity[], now: number, checkpoint: Ch
   const outcomes: Outcome[] = []
   const spans: Span[] = []
   const spansOf = createSpanFinder(checkpoint)
-  const labelsByPeriod = new Map<string, LabelledOuting>()
+  const labelsByInterval = new Map<string, LabelledOuting>()
   async function labelsOf(outing: Span[]) {
-    const key = JSON.stringify([periodOf(outing), outing.length])
-    const labels = labelsByPeriod.get(key) ?? (await labelled(outing, checkpoint))
-    labelsByPeriod.set(key, labels)
+    const key = JSON.stringify([intervalOf(outing), outing.length])
+    const labels = labelsByInterval.get(key) ?? (await labelled(outing, checkpoint))
+    labelsByInterval.set(key, labels)
     return labels
   }
 
@@ -104,7 +107,7 @@ export async function runsOf(activities: Activity[], now: number, checkpoint: Ch
     else
       for (const outing of outingsOf(await spansOf(activity)))
         if (!isNamedOnFoot(activity) && (await seemsRidden(await labelsOf(outing), checkpoint)))
-          outcomes.push({ reason: 'ride', ...about(activity, periodOf(outing)) })
+          outcomes.push({ reason: 'ride', ...about(activity, intervalOf(outing)) })
         else for (const span of outing) spans.push(span)
   }
   for (const outing of outingsOf(spans)) {
@@ -114,24 +117,24 @@ export async function runsOf(activities: Activity[], now: number, checkpoint: Ch
   return outcomes.length ? outcomes : [whyNothingIn(activities)]
 }
 
-/** The runs of a `period`, or of the whole file, whatever their sport and with nothing left out. */
+/** The runs of an `interval`, or of the whole file, whatever their sport and with nothing left out. */
 export async function wholeRunsOf(
   activities: Activity[],
-  period: Period | undefined,
+  interval: Interval | undefined,
   now: number,
   checkpoint: Checkpoint,
 ) {
-  const { from, to } = period ?? { from: 0, to: Infinity }
+  const { from, to } = interval ?? { from: 0, to: Infinity }
   const spans: Span[] = []
   const spansOf = createSpanFinder(checkpoint)
   for (const activity of activities)
     for (const span of await spansOf(activity)) {
-      const own = periodOf([span])
+      const own = intervalOf([span])
       if (own.from < to && own.to > from) spans.push(span)
     }
   const runs: (ImportedRun | FileProblem)[] = []
   for (const outing of outingsOf(spans)) {
-    const measured = await onFootPartOf(outing, await labelled(outing, checkpoint), checkpoint)
+    const measured = await wholeAndOnFoot(outing, await labelled(outing, checkpoint), checkpoint)
     runs.push(measured ? runOf(measured.whole, describerOf(outing), now) : 'tooShort')
   }
   return runs

@@ -1,6 +1,6 @@
 import { countLeading } from '../../search'
-import { roundPoint } from '../../track/track'
-import { hasPosition, isUsable, readingAt, type Activity, type Reading } from '../activity'
+import { hasPosition, isUsable, roundPoint } from '../../track/track'
+import { readingAt, type Activity, type Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 import { withoutCachedPositions } from './cachedPositions'
 

@@ -1,4 +1,5 @@
-import { isUsable, type Reading } from '../activity'
+import { isUsable } from '../../track/track'
+import type { Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 
 /** The median time between an activity's positions, in whole seconds. */

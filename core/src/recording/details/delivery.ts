@@ -1,11 +1,11 @@
-import { hasPosition, pointOf, type RawFix } from '../fix'
+import { isFix, pointOf, type RawFix } from '../fix'
 import { clockEnd, type LiveRun } from '../liveRun'
 import { spanAt } from '../../track/timeline'
 import type { FixRow, Input } from './entries'
 
 function rowOf(run: LiveRun, fix: RawFix): FixRow {
   const { t, accuracyM, speedMps, headingDeg = null } = fix
-  if (!hasPosition(fix)) return [t, 0, 0, accuracyM, null, null]
+  if (!isFix(fix)) return [t, 0, 0, accuracyM, null, null]
   const runTime = Math.min(Math.round(t + run.clock.fixShiftMs), run.clock.readAt)
   const isInRun = spanAt(run, runTime) !== null && runTime <= clockEnd(run, runTime)
   // Speeds and headings would add up to a path.

@@ -1,11 +1,10 @@
-import { fromEarthCentred, toEarthCentred, type Vector } from '../../track/ellipsoid'
+import { fromEarthCentred, RADIANS, toEarthCentred, type Vector } from '../../track/ellipsoid'
 import type { Trace, TraceEvent } from '../trace'
 import { roundPoint, type Place } from '../../track/track'
 
 /** Every disguised run starts here, in the open Pacific, and at this time. */
 const NOWHERE = { lat: -30, lon: -130 }
 const NEVER = Date.UTC(2020, 0, 1, 12)
-const RADIANS = Math.PI / 180
 
 type TraceFix = Trace['fixes'][number]
 
@@ -46,19 +45,19 @@ function carrying(from: Place, clockwiseDeg: number) {
 }
 
 /** Zeros stand for "unknown". Moved with the rest, they would show how far the rest had been. */
-const placeOf = ({ lat, lon }: TraceFix): Place | null =>
+const knownPlaceOf = ({ lat, lon }: TraceFix): Place | null =>
   lat === null || lon === null || (lat === 0 && lon === 0) ? null : { lat, lon }
 
 /** The same outing in another place, facing another way, on another day. `random` is from 0 to 1. */
 export function disguise(trace: Trace, random: number): Trace {
   // Whole degrees, so that headings round as they did.
   const turnDeg = Math.floor(random * 360)
-  const carry = carrying(trace.fixes.map(placeOf).find(Boolean) ?? NOWHERE, turnDeg)
+  const carry = carrying(trace.fixes.map(knownPlaceOf).find(Boolean) ?? NOWHERE, turnDeg)
   const shift = (t: number) => (t > 0 ? t - trace.startedAt + NEVER : t)
 
   function movedFix(fix: TraceFix): TraceFix {
     const { t, receivedAt, headingDeg } = fix
-    const place = placeOf(fix)
+    const place = knownPlaceOf(fix)
     return {
       ...fix,
       ...(place && carry(place)),

@@ -1,5 +1,5 @@
 import { countLeading } from '../../search'
-import { activeMsAt, type Timeline } from '../../track/timeline'
+import { activeMsBetween, type Timeline } from '../../track/timeline'
 import type { LiveRun } from '../liveRun'
 import type { Stretch } from '../review/labels'
 import type { Labelled } from '../review/review'
@@ -14,7 +14,7 @@ export function keptStepping(run: LiveRun, { samples }: Labelled, since: number,
   const index = countLeading(samples, ({ to }) => to <= since)
   const known = samples.slice(Math.max(0, index - 6), index).findLast(({ counted }) => counted)
   const { t, count } = known?.counted ?? { t: run.startedAt, count: 0 }
-  const seconds = (from: number, to: number) => (activeMsAt(run, to) - activeMsAt(run, from)) / 1000
+  const seconds = (from: number, to: number) => activeMsBetween(run, from, to) / 1000
   // A locked phone reports late, so steps that may have come before `since` prove nothing.
   const stepsSince = run.steps.count - count - RUNNING_CADENCE * seconds(t, since)
   return stepsSince >= WALKING_CADENCE * seconds(since, end)
@@ -23,13 +23,13 @@ export function keptStepping(run: LiveRun, { samples }: Labelled, since: number,
 /** The labels, and as a last rest any long time up to `end` with no usable fix. */
 export function withLastSilence(run: LiveRun, { samples, stretches }: Labelled, end: number) {
   const from = samples.at(-1)?.to ?? Infinity
-  const isSilent = from < end && activeMsAt(run, end) - activeMsAt(run, from) >= REST_ENDS_RUN_MS
+  const isSilent = from < end && activeMsBetween(run, from, end) >= REST_ENDS_RUN_MS
   if (!isSilent || stretches.at(-1)?.to === Infinity) return stretches
   return [...stretches, { kind: 'rest', from, to: Infinity } satisfies Stretch]
 }
 
-export interface Ending {
-  /** When the runner was last out on foot. */
+export interface OutingEnd {
+  /** When the runner was last out on foot, with the clock going. */
   since: number
   ms: number
   /** How much of it was in a vehicle. Zero if it was all rest. */
@@ -41,9 +41,8 @@ export function lastLeftOut(
   run: Timeline,
   leftOut: readonly Stretch[],
   end: number,
-): Ending | null {
-  const msFrom = (from: number, to = end) =>
-    activeMsAt(run, Math.min(to, end)) - activeMsAt(run, from)
+): OutingEnd | null {
+  const msFrom = (from: number, to = end) => activeMsBetween(run, from, Math.min(to, end))
   let [since, rideMs] = [Infinity, 0]
   for (const { kind, from, to } of [...leftOut].reverse()) {
     if (to < since) break
@@ -51,6 +50,7 @@ export function lastLeftOut(
     if (kind === 'ride') rideMs += msFrom(since, to)
   }
   if (since >= end) return null
+  since = run.pauses.find(({ from, to }) => since > from && since <= to)?.from ?? since
   const ms = msFrom(since)
   return rideMs > 0 || ms >= REST_ENDS_RUN_MS ? { since, ms, rideMs } : null
 }

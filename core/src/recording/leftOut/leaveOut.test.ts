@@ -1,6 +1,15 @@
 import { zonesForRun } from '../../hiding/hiddenZones'
 import { bus, jog, moved, simulateFixes, stand, walk } from '../../testing/fixes'
-import { always, at, beginRun, between, errorOf, every, noSpeed, record } from '../../testing/fixesRun'
+import {
+  always,
+  at,
+  beginRun,
+  between,
+  relativeError,
+  every,
+  noSpeed,
+  record,
+} from '../../testing/fixesRun'
 import { seededRandom } from '../../testing/routes'
 import { metresBetween } from '../../track/track'
 import { middleOf } from '../leftOutPart'
@@ -58,7 +67,7 @@ test.each(Array.from({ length: 40 }, (_, i) => i + 1))(
 
     const usual = result()
     const whole = result(usual.leftOut.map(middleOf))
-    expect(errorOf(whole.distanceM, lengthOf(legs))).toBeLessThan(0.12)
+    expect(relativeError(whole.distanceM, lengthOf(legs))).toBeLessThan(0.12)
     expect(whole.activeSeconds).toBeGreaterThan(secondsOf(legs) - 4)
     const offeredM = usual.leftOut.reduce((sum, { distanceM }) => sum + distanceM, 0)
     expect(Math.abs(usual.distanceM + offeredM - whole.distanceM)).toBeLessThan(10)
@@ -111,14 +120,14 @@ test.each([
   ['short dashes between long rests', times(5, jog(25), stand(200), jog(25))],
 ])('%s counts by default', (_, legs, ...[spoil, cadenceAt]) => {
   const run = recordWithSteps(legs, cadenceAt, spoil).result()
-  expect(errorOf(run.distanceM, lengthOf(legs))).toBeLessThan(0.08)
+  expect(relativeError(run.distanceM, lengthOf(legs))).toBeLessThan(0.08)
   expect(run.activeSeconds).toBe(secondsOf(legs))
 })
 
 test('a jog with waits at crossings keeps them all before a bus', () => {
   const outing = [jog(200), ...times(4, stand(40), jog(50))]
   const run = record([...outing, stand(30), ...bus(6)])
-  expect(errorOf(run.distanceM, lengthOf(outing))).toBeLessThan(0.04)
+  expect(relativeError(run.distanceM, lengthOf(outing))).toBeLessThan(0.04)
   expect(run.endedEarly).toBe('ride')
 })
 
@@ -168,5 +177,5 @@ test('Live run says that it sees a rest, and hides a pace that lost distance mak
   const paceOf = (legs, spoil) =>
     recordWithSteps(legs, null, spoil).readout(secondsOf(legs)).averagePaceSecPerKm
   expect(paceOf([jog(900)], between(60, 999, always({ accuracyM: 40 })))).toBeNull()
-  expect(errorOf(paceOf([{ seconds: 900, speedMps: 0.45 }]), 2222)).toBeLessThan(0.08)
+  expect(relativeError(paceOf([{ seconds: 900, speedMps: 0.45 }]), 2222)).toBeLessThan(0.08)
 })

@@ -1,6 +1,7 @@
 import { MIN_RUN_M } from '../../track/figures'
 import type { Pause } from '../../schemas/run'
 import { countLeading } from '../../search'
+import { timesUntil, type Timeline } from '../../track/timeline'
 import { isPlausibleStep, runningDistancesM, stepM, type TrackPoint } from '../../track/track'
 import type { Stretch } from '../review/labels'
 
@@ -29,21 +30,34 @@ export function leaveOut(points: readonly TrackPoint[], stretches: readonly Stre
   return kept
 }
 
-/** A ride's time is left out like a pause. Gives those that fall from `start` to `end`, merged. */
-export function pausesWith(
-  pauses: readonly Pause[],
+/** A ride's time is left out like a pause. Gives the clock up to `end`, with the two merged. */
+export function withoutRides(
+  { startedAt, pauses }: Timeline,
   stretches: readonly Stretch[],
-  start: number,
   end: number,
-): Pause[] {
+): Timeline {
   const merged: Pause[] = []
   const all = [...pauses, ...stretches.filter(({ kind }) => kind === 'ride')]
   for (const pause of all.sort((a, b) => a.from - b.from)) {
-    const [from, to, last] = [Math.max(start, pause.from), Math.min(end, pause.to), merged.at(-1)]
+    const [from, to] = [Math.max(startedAt, pause.from), Math.min(end, pause.to)]
+    const last = merged.at(-1)
     if (last && from < last.to) last.to = Math.max(last.to, to)
     else if (from <= to && from < end) merged.push({ from, to })
   }
-  return merged
+  return { startedAt, pauses: merged }
+}
+
+/** A recorded or imported run without `stretches`, ended at `end`. Its distance is yet to be added up. */
+export function onFootUntil(
+  run: Timeline,
+  points: readonly TrackPoint[],
+  stretches: readonly Stretch[],
+  end: number,
+) {
+  return {
+    ...timesUntil(withoutRides(run, stretches, end), end),
+    points: leaveOut(points, stretches).filter(({ t }) => t <= end),
+  }
 }
 
 /** The distance covered by any time. */

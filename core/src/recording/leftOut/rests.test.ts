@@ -1,6 +1,15 @@
 import { planeAround } from '../../route/plane'
 import { jog, moved, normalNoise, simulateFixes, stand, walk } from '../../testing/fixes'
-import { always, at, beginRun, between, errorOf, every, noSpeed, record } from '../../testing/fixesRun'
+import {
+  always,
+  at,
+  beginRun,
+  between,
+  relativeError,
+  every,
+  noSpeed,
+  record,
+} from '../../testing/fixesRun'
 import { seededRandom } from '../../testing/routes'
 import { AT_THE_END } from '../leftOutPart'
 
@@ -31,7 +40,7 @@ describe.each([1, 2, 3])('seed %d', (seed) => {
     const { feed, result } = beginRun()
     feed(simulateFixes([jog(400), stand(1800)], { seed }).map(between(400, 9999, indoors(seed))))
     const run = result()
-    expect(errorOf(run.distanceM, 1000)).toBeLessThan(0.03)
+    expect(relativeError(run.distanceM, 1000)).toBeLessThan(0.03)
     expect(Math.abs(run.activeSeconds - 400)).toBeLessThan(45)
     expect(run.endedEarly).toBe('rest')
     expect(result([AT_THE_END])).toMatchObject({ activeSeconds: 2200, endedEarly: null })
@@ -39,14 +48,14 @@ describe.each([1, 2, 3])('seed %d', (seed) => {
 
   test('a rest in the middle adds no distance, and is not an end', () => {
     const run = record([jog(200), stand(600), walk(64)], undefined, { seed })
-    expect(errorOf(run.distanceM, 580)).toBeLessThan(0.03)
+    expect(relativeError(run.distanceM, 580)).toBeLessThan(0.03)
     expect(run).toMatchObject({ segments: 1, activeSeconds: 864, endedEarly: null })
   })
 
   test('a slow walk with a poor signal is not a rest', () => {
     const spoil = always({ accuracyM: 28, speedMps: null })
     const run = record([{ seconds: 1000, speedMps: 0.5 }], spoil, { seed })
-    expect(errorOf(run.distanceM, 500)).toBeLessThan(0.05)
+    expect(relativeError(run.distanceM, 500)).toBeLessThan(0.05)
     expect(run.endedEarly).toBeNull()
   })
 })
@@ -58,7 +67,7 @@ test('four minutes of stretching before Finish stay in the run', () => {
 test('short repeats with long rests between them are all part of the outing', () => {
   const repeat = [jog(20, { turn: 180 }), jog(20, { turn: 180 }), stand(150)]
   const run = record([jog(200), ...repeat, ...repeat, ...repeat])
-  expect(errorOf(run.distanceM, 800)).toBeLessThan(0.05)
+  expect(relativeError(run.distanceM, 800)).toBeLessThan(0.05)
   expect(run.endedEarly).toBeNull()
 })
 

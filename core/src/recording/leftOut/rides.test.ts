@@ -1,5 +1,13 @@
 import { bus, jog, simulateFixes, stand, walk } from '../../testing/fixes'
-import { always, beginRun, between, errorOf, every, noSpeed, record } from '../../testing/fixesRun'
+import {
+  always,
+  beginRun,
+  between,
+  relativeError,
+  every,
+  noSpeed,
+  record,
+} from '../../testing/fixesRun'
 import { metresBetween } from '../../track/track'
 
 const queue = [2, 3.2, 1, 0, 0, 2.4, 2.4, 2, 0.8, 0, 3.6, 1.6, 0].map((speedMps) => ({
@@ -14,21 +22,21 @@ describe.each([
 ])('with %s', (_, spoil) => {
   test('a ride in the middle is left out, with its stops and its queue', () => {
     const run = record([jog(200), ...bus(2), stand(200), ...queue, ...bus(2), jog(200)], spoil)
-    expect(errorOf(run.distanceM, 1000)).toBeLessThan(0.07)
+    expect(relativeError(run.distanceM, 1000)).toBeLessThan(0.07)
     expect(run).toMatchObject({ segments: 2, endedEarly: null })
     expect(run.leftOut.map(({ kind }) => kind)).toContain('ride')
   })
 
   test('a run that ends in a ride and the sofa ends before the ride', () => {
     const run = record([jog(400), stand(90), ...bus(4), walk(20), stand(400)], spoil)
-    expect(errorOf(run.distanceM, 1000)).toBeLessThan(0.03)
+    expect(relativeError(run.distanceM, 1000)).toBeLessThan(0.03)
     expect(Math.abs(run.activeSeconds - 400)).toBeLessThan(15)
     expect(run.leftOut.filter(({ endsRun }) => endsRun).map(({ kind }) => kind)).toContain('ride')
   })
 
   test('the walk to the door after a ride counts, and the time on the ride does not', () => {
     const run = record([jog(400), ...bus(8), walk(180)], spoil)
-    expect(errorOf(run.distanceM, 1225)).toBeLessThan(0.05)
+    expect(relativeError(run.distanceM, 1225)).toBeLessThan(0.05)
     expect(Math.abs(run.activeSeconds - 580)).toBeLessThan(45)
   })
 
@@ -48,7 +56,7 @@ test.each([
 ])('a metro with %s ends the run', (_, underground) => {
   const legs = [jog(400), { seconds: 700, speedMps: 7 }, walk(60)]
   const run = record(legs, between(401, 1100, underground))
-  expect(errorOf(run.distanceM, 1000)).toBeLessThan(0.03)
+  expect(relativeError(run.distanceM, 1000)).toBeLessThan(0.03)
   expect(run).toMatchObject({ wentSilent: false, endedEarly: 'ride' })
 })
 
@@ -56,7 +64,7 @@ test('running and walking by turns, with waits at lights, counts on both sides o
   const town = Array(4)
     .fill([jog(60), walk(40), stand(20)])
     .flat()
-  expect(errorOf(record([...town, ...bus(3), ...town]).distanceM, 1600)).toBeLessThan(0.06)
+  expect(relativeError(record([...town, ...bus(3), ...town]).distanceM, 1600)).toBeLessThan(0.06)
 })
 
 test('live distance stops once a ride is evident, and catches up on foot', () => {
@@ -67,10 +75,10 @@ test('live distance stops once a ride is evident, and catches up on foot', () =>
   feed(fixes, 230, 440)
   expect(readout(440)).toMatchObject({ notCounting: 'ride', currentPaceSecPerKm: null })
   expect(readout(440).distanceM).toBeLessThanOrEqual(boarded.distanceM)
-  expect(errorOf(readout(440).distanceM, 500)).toBeLessThan(0.05)
+  expect(relativeError(readout(440).distanceM, 500)).toBeLessThan(0.05)
   feed(fixes, 440)
   expect(readout(640).notCounting).toBeNull()
-  expect(errorOf(readout(640).distanceM, 1000)).toBeLessThan(0.05)
+  expect(relativeError(readout(640).distanceM, 1000)).toBeLessThan(0.05)
 })
 
 test.each([

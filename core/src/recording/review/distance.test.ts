@@ -1,6 +1,15 @@
 import { planeAround } from '../../route/plane'
 import { jog, moved, normalNoise, simulateFixes, stand, walk } from '../../testing/fixes'
-import { always, at, beginRun, between, errorOf, every, noSpeed, record } from '../../testing/fixesRun'
+import {
+  always,
+  at,
+  beginRun,
+  between,
+  relativeError,
+  every,
+  noSpeed,
+  record,
+} from '../../testing/fixesRun'
 import { PARK, seededRandom } from '../../testing/routes'
 
 function shaky(seed, metres, accuracyM) {
@@ -63,7 +72,7 @@ describe.each([1, 2, 3])('seed %d', (seed) => {
     ['4 m of noise and no speed', (fix) => noSpeed(shaky(seed, 4, 8)(fix))],
   ])('a kilometre with %s is one segment of a kilometre', (_, spoil) => {
     const run = record([jog(195), jog(205, { turn: 90 })], spoil, { seed })
-    expect(errorOf(run.distanceM, 1000)).toBeLessThan(0.03)
+    expect(relativeError(run.distanceM, 1000)).toBeLessThan(0.03)
     expect(run).toMatchObject({ segments: 1, activeSeconds: 400, endedEarly: null })
   })
 
@@ -81,7 +90,9 @@ describe.each([1, 2, 3])('seed %d', (seed) => {
       0.03,
     ],
   ])('%s count in full', (_, legs, truthM, tolerance) => {
-    expect(errorOf(record(legs, undefined, { seed }).distanceM, truthM)).toBeLessThan(tolerance)
+    expect(relativeError(record(legs, undefined, { seed }).distanceM, truthM)).toBeLessThan(
+      tolerance,
+    )
   })
 
   test.each([1, 20])('batches of %d that overtake and repeat give the same route', (size) => {
@@ -106,12 +117,12 @@ test.each([1, 8, 40, 100])('exact fixes %d s apart with no speed measure exactly
     if (t >= 8 && t <= 200 && (seconds > 3 || t % 3 === 2))
       expect(readout(t).distanceM).toBeCloseTo(x, 0)
   }
-  expect(errorOf(result().distanceM, 1000)).toBeLessThan(0.005)
+  expect(relativeError(result().distanceM, 1000)).toBeLessThan(0.005)
 })
 
 test('a zigzag of the fixes along a straight walk is smoothed away', () => {
   const zigzag = (fix, i) => moved(fix, 3 * Math.sin(i / 2))
-  expect(errorOf(record([walk(400)], zigzag).distanceM, 500)).toBeLessThan(0.02)
+  expect(relativeError(record([walk(400)], zigzag).distanceM, 500)).toBeLessThan(0.02)
 })
 
 test('a jump that persists starts a new segment, and is not counted', () => {
@@ -119,13 +130,13 @@ test('a jump that persists starts a new segment, and is not counted', () => {
     [jog(400)],
     between(200, 401, (fix) => moved(fix, 70)),
   )
-  expect(errorOf(run.distanceM, 1000)).toBeLessThan(0.02)
+  expect(relativeError(run.distanceM, 1000)).toBeLessThan(0.02)
   expect(run.segments).toBe(2)
 })
 
 test('a short burst above 8 m/s is not made up for afterwards', () => {
   const run = record([jog(200), { seconds: 9, speedMps: 14 }, jog(200)], noSpeed)
-  expect(errorOf(run.distanceM, 1000)).toBeLessThan(0.04)
+  expect(relativeError(run.distanceM, 1000)).toBeLessThan(0.04)
 })
 
 test('a gap that a walker could not have covered is not counted', () => {
@@ -133,13 +144,13 @@ test('a gap that a walker could not have covered is not counted', () => {
     [walk(200), { seconds: 120, speedMps: 5 }, walk(200)],
     between(201, 320, () => null),
   )
-  expect(errorOf(run.distanceM, 500)).toBeLessThan(0.03)
+  expect(relativeError(run.distanceM, 500)).toBeLessThan(0.03)
   expect(run.segments).toBe(2)
 })
 
 test('a jog across longitude 180 is a jog', () => {
   const run = record([jog(400)], undefined, { origin: { lat: -16.8, lon: 179.996 } })
-  expect(errorOf(run.distanceM, 1000)).toBeLessThan(0.02)
+  expect(relativeError(run.distanceM, 1000)).toBeLessThan(0.02)
 })
 
 test('fixes from a pause leave no trace, however late they come, and remind once', () => {
@@ -155,7 +166,7 @@ test('fixes from a pause leave no trace, however late they come, and remind once
   press('resume', 180)
   batch(185, fixes.slice(90, 185))
   feed(fixes, 185)
-  expect(errorOf(result().distanceM, 550)).toBeLessThan(0.03)
+  expect(relativeError(result().distanceM, 550)).toBeLessThan(0.03)
   expect(result()).toMatchObject({ segments: 2, activeSeconds: 220 })
   expect(open.fixes.list.filter(({ t }) => t > at(100) && t < at(180))).toEqual([])
 })

@@ -1,4 +1,5 @@
-import { samplesOf, type Sample, type Sighting } from './samples'
+import type { Interval } from '../../track/timeline'
+import type { Sample } from './samples'
 import { NO_SIGNS, signsAt, type Signs } from './signs'
 
 /** The seconds' worth of evidence that it takes to get into or out of each. */
@@ -7,10 +8,8 @@ const SWITCH = { foot: 0, rest: 20, ride: 90 }
 type Kind = keyof typeof SWITCH
 
 /** A ride or a rest. One that reaches the first or the last fix goes on to infinity. */
-export interface Stretch {
+export interface Stretch extends Interval {
   kind: 'ride' | 'rest'
-  from: number
-  to: number
 }
 
 /** The best account of the outing so far that ends in this kind of going. */
@@ -78,9 +77,6 @@ export function stretchesOf({ accounts }: Labelling): Stretch[] {
   return stretches
 }
 
+/** The rides and rests among a run's samples. */
 export const labelSamples = (samples: readonly Sample[]) =>
   stretchesOf(labelOn(UNLABELLED, samples, samples.length))
-
-/** The rides and rests of an outing, recorded or imported. Its fixes are in order of time. */
-export const labelStretches = (fixes: readonly Sighting[]) =>
-  labelSamples(samplesOf(fixes, fixes[0]?.t ?? 0))

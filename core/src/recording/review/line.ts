@@ -3,7 +3,7 @@ import { isAccurate, type Place } from '../../track/track'
 import type { RunFix } from '../fix'
 import { believedFixes, type Link } from './gate'
 import { splitAt, type NonEmpty } from '../../lists'
-import { smooth, type Motion, type Reading } from './smoother'
+import { smooth, type Motion, type Observation } from './smoother'
 import { checkVelocities, velocityOf } from './velocity'
 
 /** Where the runner most likely was at a believed fix, and how fast they were going. */
@@ -15,8 +15,8 @@ export interface Position extends Place, Pick<RunFix, 't' | 'accuracyM' | 'span'
 function lineOfSpan(fixes: NonEmpty<RunFix>): Position[] {
   const [{ span }] = fixes
   const { toOffset, toPlace } = planeAround(fixes[0])
-  const readings = believedFixes(
-    fixes.map((fix): Reading & { link: Link } => {
+  const observations = believedFixes(
+    fixes.map((fix): Observation & { link: Link } => {
       const [{ x, y }, velocity] = [toOffset(fix), velocityOf(fix)]
       const bareMps = velocity ? null : fix.speedMps
       return {
@@ -32,13 +32,14 @@ function lineOfSpan(fixes: NonEmpty<RunFix>): Position[] {
     }),
   )
   // The line goes on after a stop as if there had been none.
-  readings.forEach((reading, i) => {
-    if (reading.link === 'step') reading.seconds = (reading.t - (readings[i - 1]?.t ?? 0)) / 1000
+  observations.forEach((observation, i) => {
+    if (observation.link === 'step')
+      observation.seconds = (observation.t - (observations[i - 1]?.t ?? 0)) / 1000
   })
-  const chains = splitAt(readings, (_, { link }) => link === 'gap' || link === 'jump')
+  const chains = splitAt(observations, (_, { link }) => link === 'gap' || link === 'jump')
   checkVelocities(chains)
   const motions = chains.flatMap(smooth)
-  return readings.map(({ t, accuracyM, link }, i) => {
+  return observations.map(({ t, accuracyM, link }, i) => {
     const motion = motions[i] as Motion
     const { lat, lon } = toPlace(motion)
     return { t, lat, lon, accuracyM, span, link, speedMps: Math.hypot(motion.vx, motion.vy) }

@@ -54,11 +54,11 @@ function followLine(fixes: readonly RunFix[]) {
  * Follows the review of a growing list of fixes, at the same small cost however long it is. The
  * labels are the review's own. The distance is close to it, having less hindsight.
  */
-export function createLiveReview(fixes: readonly RunFix[]) {
+export function createLiveReviewer(fixes: readonly RunFix[]) {
   const [labels, line] = [followLabels(fixes), followLine(fixes)]
   return {
     labels,
-    measure() {
+    soFar() {
       const [labelled, { points, distancesM, latest }] = [labels(), line()]
       const wholeAt = distanceAlong(points, distancesM)
       const distanceAt = (t: number) =>
@@ -82,4 +82,4 @@ export function createLiveReview(fixes: readonly RunFix[]) {
   }
 }
 
-export type LiveMeasure = ReturnType<ReturnType<typeof createLiveReview>['measure']>
+export type LiveReview = ReturnType<ReturnType<typeof createLiveReviewer>['soFar']>

@@ -9,7 +9,7 @@ export const WALKING_CADENCE = 1.2
 const SEATED_CADENCE = 0.3
 /** People keep their speed from one sample to the next, and traffic does not. */
 const EVEN_MPS = 0.5
-/** Uneven going is taken for traffic this long after a brisk stretch. */
+/** Uneven going is taken for traffic this long after brisk going. */
 const TRAFFIC_MS = 5 * 60_000
 /** What a second of a sign is worth. A second of even going is worth one. */
 const [FAINT, WEAK, STRONG, PROOF] = [0.1, 0.5, 2, 5]

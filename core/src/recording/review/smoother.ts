@@ -12,9 +12,10 @@ const TURNING = 0.05
 const FALSE_BY_MPS = 2
 const UNKNOWN = 1e6
 
-export interface Reading extends Offset {
+/** A believed fix on the flat map, as the smoother takes it. */
+export interface Observation extends Offset {
   t: number
-  /** Since the reading before. */
+  /** Since the observation before. */
   seconds: number
   accuracyM: number
   velocity: Offset | null
@@ -68,7 +69,7 @@ function correct(
   }
 }
 
-function update(p: Estimate, { x, y, accuracyM, velocity, seconds }: Reading): Estimate {
+function update(p: Estimate, { x, y, accuracyM, velocity, seconds }: Observation): Estimate {
   // Fixes that are further apart share less of their error, so each is worth more.
   const errors = velocity ? ERRORS_PER_ACCURACY.withVelocity : ERRORS_PER_ACCURACY.alone
   const variance = (errors * accuracyM) ** 2 / Math.max(1, seconds)
@@ -99,12 +100,16 @@ function changeBetween(from: Motion | undefined, to: Motion | undefined, seconds
   return STEADY_CHANGE * (1 + (acceleration / TURNING) ** 2)
 }
 
-function pass(readings: readonly Reading[], start: Estimate, earlier: readonly Motion[]): Motion[] {
+function pass(
+  observations: readonly Observation[],
+  start: Estimate,
+  earlier: readonly Motion[],
+): Motion[] {
   let estimate = start
-  const forward = readings.map((reading, i) => {
-    const { seconds } = reading
+  const forward = observations.map((observation, i) => {
+    const { seconds } = observation
     const predicted = predict(estimate, seconds, changeBetween(earlier[i - 1], earlier[i], seconds))
-    estimate = update(predicted, reading)
+    estimate = update(predicted, observation)
     return { predicted, estimate, seconds }
   })
   const motions: Motion[] = []
@@ -119,13 +124,13 @@ function pass(readings: readonly Reading[], start: Estimate, earlier: readonly M
   return motions.reverse()
 }
 
-function withHeading(reading: Reading, motion: Motion | undefined): Reading {
-  if (!reading.bareMps || !motion) return reading
+function withHeading(observation: Observation, motion: Motion | undefined): Observation {
+  if (!observation.bareMps || !motion) return observation
   const mps = Math.hypot(motion.vx, motion.vy)
-  const scale = reading.bareMps / mps
-  return mps < MOVING_MPS || reading.bareMps > mps + FALSE_BY_MPS
-    ? reading
-    : { ...reading, velocity: { x: scale * motion.vx, y: scale * motion.vy } }
+  const scale = observation.bareMps / mps
+  return mps < MOVING_MPS || observation.bareMps > mps + FALSE_BY_MPS
+    ? observation
+    : { ...observation, velocity: { x: scale * motion.vx, y: scale * motion.vy } }
 }
 
 /**
@@ -133,13 +138,13 @@ function withHeading(reading: Reading, motion: Motion | undefined): Reading {
  * A second pass loosens it where the first found a turn, so that corners stay sharp,
  * and gives a bare speed the first one's heading.
  */
-export function smooth(readings: readonly Reading[]): Motion[] {
-  const [first] = readings
+export function smooth(observations: readonly Observation[]): Motion[] {
+  const [first] = observations
   if (!first) return []
   const start = { x: first.x, y: first.y, vx: 0, vy: 0, pp: UNKNOWN, pv: 0, vv: UNKNOWN }
-  const rough = pass(readings, start, [])
+  const rough = pass(observations, start, [])
   return pass(
-    readings.map((reading, i) => withHeading(reading, rough[i])),
+    observations.map((observation, i) => withHeading(observation, rough[i])),
     start,
     rough,
   )

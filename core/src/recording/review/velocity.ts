@@ -2,9 +2,9 @@ import type { Offset } from '../../route/plane'
 import { MOVING_MPS, type RunFix } from '../fix'
 import { DRIFT_M } from './going'
 import { median } from '../../lists'
-import type { Reading } from './smoother'
+import type { Observation } from './smoother'
 
-/** A shorter or more winding stretch says little about how far the reported speed is out. */
+/** A shorter or more winding way says little about how far the reported speed is out. */
 const CALIBRATION = { ms: 30_000, straightness: 0.9 }
 /** Phones report from a little above the true speed to 40% below it. */
 const SPEED_SCALE = { least: 0.9, most: 1.7 }
@@ -21,10 +21,10 @@ export function velocityOf({ speedMps, headingDeg }: RunFix): Offset | null {
 }
 
 /** Running sums of where the positions went, where the velocities led, and the way reported. */
-function totalsOf(readings: readonly Reading[]) {
+function totalsOf(observations: readonly Observation[]) {
   let [wentX, wentY, ledX, ledY, pathM] = [0, 0, 0, 0, 0]
-  return readings.map(({ t, x, y, accuracyM, velocity, seconds }, i) => {
-    const before = readings[i - 1]
+  return observations.map(({ t, x, y, accuracyM, velocity, seconds }, i) => {
+    const before = observations[i - 1]
     if (before && velocity) {
       wentX += x - before.x
       wentY += y - before.y
@@ -38,7 +38,7 @@ function totalsOf(readings: readonly Reading[]) {
 
 type Total = ReturnType<typeof totalsOf>[number]
 
-/** Compares the two ends of the `ms` round each reading. */
+/** Compares the two ends of the `ms` round each observation. */
 function around<T>(totals: readonly Total[], ms: number, compare: (from: Total, to: Total) => T) {
   let [from, to] = [0, 0]
   return totals.map((own, i) => {
@@ -48,7 +48,7 @@ function around<T>(totals: readonly Total[], ms: number, compare: (from: Total, 
   })
 }
 
-/** Ground covered ÷ ground reported, or 0 if this stretch cannot tell. */
+/** Ground covered ÷ ground reported, or 0 if this way cannot tell. */
 function ratioOf(from: Total, to: Total) {
   const ledM = Math.hypot(to.ledX - from.ledX, to.ledY - from.ledY)
   const leastM = Math.max(DRIFT_M, CALIBRATION.straightness * (to.pathM - from.pathM))
@@ -76,7 +76,7 @@ function agrees(from: Total, to: Total, scale: number) {
  * Scales the reported velocities of unbroken `chains` to the positions, and removes those that the
  * positions deny: a stuck heading, or a speed that is stuck, false or always zero.
  */
-export function checkVelocities(chains: readonly Reading[][]) {
+export function checkVelocities(chains: readonly Observation[][]) {
   const totals = chains.map(totalsOf)
   const ratios = totals.flatMap(ratiosOf)
   const scale = Math.min(SPEED_SCALE.most, Math.max(SPEED_SCALE.least, median(ratios) || 1))
@@ -84,10 +84,10 @@ export function checkVelocities(chains: readonly Reading[][]) {
   const hasSpeed = totals.some((chain) => chain.at(-1)?.pathM)
   chains.forEach((chain, c) => {
     const trusted = around(totals[c] ?? [], AGREEMENT.ms, (from, to) => agrees(from, to, scale))
-    chain.forEach((reading, i) => {
-      const velocity = hasSpeed && trusted[i] ? reading.velocity : null
-      reading.velocity = velocity && { x: scale * velocity.x, y: scale * velocity.y }
-      reading.bareMps &&= scale * reading.bareMps
+    chain.forEach((observation, i) => {
+      const velocity = hasSpeed && trusted[i] ? observation.velocity : null
+      observation.velocity = velocity && { x: scale * velocity.x, y: scale * velocity.y }
+      observation.bareMps &&= scale * observation.bareMps
     })
   })
 }

@@ -1,4 +1,4 @@
-import { activeMsAt } from '../../track/timeline'
+import { timesUntil } from '../../track/timeline'
 import { stepM, type TrackPoint } from '../../track/track'
 import type { Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
@@ -17,8 +17,8 @@ export async function pointsAlong(lines: Reading[][], checkpoint: Checkpoint) {
   return { points, distanceM }
 }
 
-/** The figures of an outing, from its spans between pauses. Null if it has no line to draw. */
-export async function measureOuting(spans: Reading[][], checkpoint: Checkpoint) {
+/** An outing with everything counted, from its spans between pauses. Null if it has no line to draw. */
+export async function wholeOf(spans: Reading[][], checkpoint: Checkpoint) {
   const parts: { from: number; to: number; lines: Reading[][] }[] = []
   for (const readings of spans)
     parts.push({
@@ -34,10 +34,7 @@ export async function measureOuting(spans: Reading[][], checkpoint: Checkpoint) 
   const lines = kept.flatMap((part) => part.lines)
   return {
     ...(await pointsAlong(lines, checkpoint)),
-    startedAt: new Date(first.from).toISOString(),
-    endedAt: new Date(last.to).toISOString(),
-    activeSeconds: Math.floor(activeMsAt({ startedAt: first.from, pauses }, last.to) / 1000),
-    pauses,
+    ...timesUntil({ startedAt: first.from, pauses }, last.to),
     steps: null,
   }
 }
