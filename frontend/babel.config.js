@@ -4,7 +4,11 @@ const NOT_THE_APP = /node_modules|__mocks__|testing|\.test\./
 /** Library files that import much, all of it free of side effects, of which a launch needs little. */
 const WIDE_LIBRARY_FILES = [
   /@rneui.(base|themed).dist/,
-  /zod.v4.locales.index\.js$/,
+  /node_modules.zod.v4/,
+  /@react-navigation.[\w-]+.lib.module.index\.js$/,
+  /react-native-svg.src.(ReactNativeSVG|elements|fabric.index)\.ts$/,
+  /expo-sensors.build.index\.js$/,
+  /react-i18next.dist.es.index\.js$/,
   // By way of these it would load all of Reanimated.
   /react-native-gesture-handler.src.(index|handlers.gestures.eventReceiver)\.ts$/,
 ]

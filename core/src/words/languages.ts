@@ -5,10 +5,14 @@ import { es } from './es'
 import { dailyMessages as esDaily } from './es/dailyMessages'
 import { server as esServer } from './es/server'
 
-/** The one list of languages. */
+/** The one list of languages. With getters, the app loads only the one that it speaks. */
 export const TEXTS = {
-  en: { app: en, dailyMessages: enDaily, server: enServer },
-  es: { app: es, dailyMessages: esDaily, server: esServer },
+  get en() {
+    return { app: en, dailyMessages: enDaily, server: enServer }
+  },
+  get es() {
+    return { app: es, dailyMessages: esDaily, server: esServer }
+  },
 }
 
 export type Language = keyof typeof TEXTS
