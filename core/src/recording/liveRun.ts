@@ -37,6 +37,8 @@ export const liveRunSchema = z.object({
     waits: z.array(z.object({ from: z.number(), to: z.number(), count: z.number() })),
     /** The count that the phone's history gave for an earlier end. */
     earlier: z.object({ t: z.number(), count: z.number() }).nullable(),
+    /** The phone's clock has been set, so its history of steps no longer lines up with the run. */
+    misdated: z.boolean().optional(),
   }),
 })
 

@@ -16,10 +16,14 @@ const MOST_STEPS_A_SECOND = 5
 const UNREPORTED = { metres: 50, ms: 20_000 }
 /** Between two counts this close, in time or in steps, the count at any instant is known. */
 const CLOSE = { ms: 60_000, steps: 50 }
+/** A clock that is corrected by this little moves only a few steps in or out of the run. */
+const HARMLESS_SHIFT_MS = 5000
 
 /** For a phone that can look up the steps of every active span up to `until`. */
 export function setSteps(run: LiveRun, count: number, now: number, until?: number) {
-  if (until === undefined) run.steps = { ...run.steps, count, countedAt: now, waits: [] }
+  if (run.steps.misdated || Math.abs(run.clock.shiftMs) > HARMLESS_SHIFT_MS)
+    run.steps = { ...run.steps, count: null, earlier: null, misdated: true }
+  else if (until === undefined) run.steps = { ...run.steps, count, countedAt: now, waits: [] }
   else run.steps.earlier = { t: until, count }
 }
 

@@ -113,6 +113,22 @@ test.each([
   expect(Number(figure('distance'))).toBeCloseTo(0.25 * (changes.length + 1), 1)
 })
 
+test.each([
+  ['back', [-30]],
+  ['back by a little', [-0.5]],
+  ['forward and then right again', [60, -60]],
+])('the clock set %s leaves steps right or a dash', async (_, changes) => {
+  await start()
+  await jog(200)
+  for (const minutes of changes) {
+    setClock(minutes * MINUTE)
+    await jog(200)
+  }
+  await holdToFinish()
+  // iOS is asked about times that its clock no longer means. Android reports steps as they come.
+  expect(figure('steps')).toBe(phone().os === 'ios' ? '—' : String(240 * (changes.length + 1)))
+})
+
 test('a run goes on past six hours while it is on screen', async () => {
   await start()
   await jog(100)
