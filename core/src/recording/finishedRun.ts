@@ -10,6 +10,7 @@ import { recordingWithout } from './leftOut/recordingWithout'
 import { across, matters, partOf, type LeftOutPart } from './leftOutPart'
 import { clockEnd, type LiveRun } from './liveRun'
 import type { Stretch } from './review/labels'
+import { isPlaced } from './review/samples'
 import type { RunFixes } from './runFixes'
 import { signalTrouble, type SignalTrouble } from './signalTrouble'
 
@@ -51,9 +52,11 @@ export function finishedRunOf(
     const endsRun = !run.abandoned && part.from >= Date.parse(usual.endedAt)
     const counted = isCounted(stretch)
     if (!counted && !matters(part, endsRun, isTooShort ? 1 : MIN_RUN_M)) return []
-    // A vehicle is too fast to leave points.
+    // A vehicle is too fast to leave points, or even believed fixes.
     const line =
-      part.kind === 'ride' ? across(review.line, stretch) : across(review.points, stretch)
+      part.kind === 'ride'
+        ? across(review.samples, stretch).filter(isPlaced)
+        : across(review.points, stretch)
     return [{ ...part, line, counted, endsRun }]
   }
 

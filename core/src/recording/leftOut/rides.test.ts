@@ -40,6 +40,12 @@ describe.each([
     expect(Math.abs(run.activeSeconds - 580)).toBeLessThan(45)
   })
 
+  test('a ride that is too fast for any fix to be believed is still drawn', () => {
+    const { leftOut } = record([jog(300), { seconds: 240, speedMps: 30 }], spoil)
+    const { line } = leftOut.find(({ kind }) => kind === 'ride')
+    expect(metresBetween(line[0], line.at(-1))).toBeGreaterThan(6800)
+  })
+
   test('a ride alone measures nothing', () => {
     expect(record([...queue, ...bus(3), ...queue], spoil).points).toEqual([])
   })
