@@ -37,7 +37,7 @@ export function createRunFixes() {
 
     labels: () => following().labels(),
 
-    measure(now: number): LiveReview {
+    soFar(now: number): LiveReview {
       if (measured && (isMeasured || now - measuredAt < MEASURE_EVERY_MS)) return measured
       ;[measuredAt, isMeasured] = [now, true]
       return (measured = following().soFar())

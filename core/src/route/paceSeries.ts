@@ -3,7 +3,7 @@ import { countLeading } from '../search'
 import { activeMsAt, timelineOf } from '../track/timeline'
 import { runningDistancesM, splitSegments, type TrackPoint } from '../track/track'
 
-const MOST_SAMPLES = 180
+const MOST_PACES = 180
 /** Long enough to hide GPS wobble, short enough to show a minute of walking. */
 const SMOOTHING_MS = 45_000
 /** Anything slower is standing still, which has no pace. */
@@ -11,7 +11,7 @@ const SLOWEST_SEC_PER_KM = 1800
 /** Walking is within this of jogging. Beyond it lies a wait, which should not set the graph's scale. */
 const MOST_TIMES_MEDIAN = 2
 
-export interface PaceSample {
+export interface PaceAt {
   activeSeconds: number
   secPerKm: number
 }
@@ -26,21 +26,21 @@ function distanceAtTime(segment: TrackPoint[]): (t: number) => number {
   }
 }
 
-/** The lines spent moving. A sample within `reachS` of a standstill averages some of it in. */
-function withoutStandstills(line: PaceSample[], reachS: number): PaceSample[][] {
+/** The lines spent moving. A pace within `reachS` of a standstill averages some of it in. */
+function withoutStandstills(line: PaceAt[], reachS: number): PaceAt[][] {
   const still = line.filter(({ secPerKm }) => secPerKm > SLOWEST_SEC_PER_KM)
-  const moving: PaceSample[][] = [[]]
-  for (const sample of line) {
-    const isNear = (other: PaceSample) =>
-      Math.abs(other.activeSeconds - sample.activeSeconds) <= 1.5 * reachS
+  const moving: PaceAt[][] = [[]]
+  for (const pace of line) {
+    const isNear = (other: PaceAt) =>
+      Math.abs(other.activeSeconds - pace.activeSeconds) <= 1.5 * reachS
     if (still.some(isNear)) moving.push([])
-    else moving.at(-1)?.push(sample)
+    else moving.at(-1)?.push(pace)
   }
   return moving.filter(({ length }) => length > 1)
 }
 
 /** The paces that a graph's axis should span, or null with nothing to draw. */
-export function paceRange(lines: PaceSample[][]) {
+export function paceRange(lines: PaceAt[][]) {
   const paces = lines.flatMap((line) => line.map(({ secPerKm }) => secPerKm)).sort((a, b) => a - b)
   const [least, median = 0] = [paces[0], paces[paces.length >> 1]]
   const most = paces.filter((pace) => pace <= MOST_TIMES_MEDIAN * median).at(-1)
@@ -50,13 +50,13 @@ export function paceRange(lines: PaceSample[][]) {
 /** Smoothed pace over the run's own clock. A pause or a standstill breaks the line. */
 export function paceSeries(
   run: Pick<Recording, 'startedAt' | 'pauses' | 'activeSeconds' | 'points'>,
-): PaceSample[][] {
+): PaceAt[][] {
   const timeline = timelineOf(run)
-  const everyMs = Math.max(5000, (run.activeSeconds * 1000) / MOST_SAMPLES)
+  const everyMs = Math.max(5000, (run.activeSeconds * 1000) / MOST_PACES)
   const reachMs = Math.max(SMOOTHING_MS / 2, 2.5 * everyMs)
   return splitSegments(run.points).flatMap((segment) => {
     const [start, end] = [segment[0]?.t ?? 0, segment.at(-1)?.t ?? 0]
-    const steps = Math.min(MOST_SAMPLES, Math.floor((end - start) / everyMs))
+    const steps = Math.min(MOST_PACES, Math.floor((end - start) / everyMs))
     if (!steps) return []
     const distanceAt = distanceAtTime(segment)
     const startedMs = activeMsAt(timeline, start)

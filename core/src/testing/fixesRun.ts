@@ -29,7 +29,7 @@ export function beginRun() {
       ({ pause, resume, finish })[button](run, now(second)),
     addSteps: (count: number, second: number) => addSteps(run, count, now(second)),
     setSteps: (count: number, second: number) => setSteps(run, count, now(second)),
-    readout: (second: number) => readoutOf(run, kept.measure(now(second)), now(second)),
+    readout: (second: number) => readoutOf(run, kept.soFar(now(second)), now(second)),
     /** Throws if the points break a rule, or do not add up to the distance. */
     result(countedAt?: number[]) {
       const finished = finishedRunOf(run, kept, run.clock.readAt, countedAt)

@@ -199,15 +199,15 @@ export function createRecorder(ports: RecorderPorts) {
       needsLocation() &&
       !(open.restored && live.wasDeadUntil(open.run, timeOf(open))),
     /** With rides and rests still in it, which costs nothing to ask for. */
-    allPoints: () => open?.fixes.measure(open.run.clock.readAt).allPoints ?? [],
-    points: () => open?.fixes.measure(open.run.clock.readAt).points() ?? [],
+    allPoints: () => open?.fixes.soFar(open.run.clock.readAt).allPoints ?? [],
+    points: () => open?.fixes.soFar(open.run.clock.readAt).points() ?? [],
     activeMs: () => (open ? live.activeMs(open.run, timeOf(open)) : 0),
     activeSpans: (until = Infinity) =>
       open ? activeSpans(open.run, Math.min(until, live.clockEnd(open.run, timeOf(open)))) : [],
     readout() {
       if (!open) return null
       const now = timeOf(open)
-      return readoutOf(open.run, open.fixes.measure(now), now)
+      return readoutOf(open.run, open.fixes.soFar(now), now)
     },
     /** Cheap enough to ask with the screen off, unlike the readout. */
     notCounting: () => open && whyNotCounting(open.run, open.fixes.labels(), timeOf(open)),

@@ -31,10 +31,10 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
     }))
     for (const { fix, t } of arrivals.sort((a, b) => a.t - b.t)) {
       piecemeal.add(fix)
-      if (random() < 0.3) piecemeal.measure(t)
+      if (random() < 0.3) piecemeal.soFar(t)
     }
 
-    const [whole, live] = [review(fixes), piecemeal.measure(Infinity)]
+    const [whole, live] = [review(fixes), piecemeal.soFar(Infinity)]
     expect(piecemeal.review()).toEqual(whole)
     expect(live.stretches).toEqual(whole.stretches)
     const { distanceM } = checkTrack(leaveOut(whole.points, whole.stretches))

@@ -1,5 +1,5 @@
 import { roundStepAbove } from '@relaxed/core/route/drawing'
-import { paceRange, paceSeries, type PaceSample } from '@relaxed/core/route/paceSeries'
+import { paceRange, paceSeries, type PaceAt } from '@relaxed/core/route/paceSeries'
 import type { Recording } from '@relaxed/core/schemas/run'
 import { formatPace, METRES_PER_UNIT } from '@relaxed/core/units/units'
 import { useMemo } from 'react'
@@ -46,7 +46,7 @@ export function PaceGraph({ run }: { run: Recording }) {
   const y = (minutes: number) =>
     EDGE.top + (floor - EDGE.top) * Math.min(1, (minutes - top) / (bottom - top))
 
-  function pathsOf(line: PaceSample[]) {
+  function pathsOf(line: PaceAt[]) {
     const [from, to] = [
       x(line[0]?.activeSeconds ?? 0) + BREAK,
       x(line.at(-1)?.activeSeconds ?? 0) - BREAK,

@@ -1,4 +1,4 @@
-import type { Area } from '@relaxed/core/route/allRoutes'
+import type { Area } from '@relaxed/core/route/yourMap/allRoutes'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Chip } from '../../../components/Run/Chip'

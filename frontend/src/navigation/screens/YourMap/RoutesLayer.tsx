@@ -1,4 +1,4 @@
-import type { MapRoute } from '@relaxed/core/route/areas'
+import type { MapRoute } from '@relaxed/core/route/yourMap/areas'
 import type { Viewport } from '@relaxed/core/route/viewport'
 import { useMemo } from 'react'
 import { G, Path } from 'react-native-svg'

@@ -1,5 +1,5 @@
-import type { MapRoute } from '@relaxed/core/route/areas'
-import { nearestRoute } from '@relaxed/core/route/nearestRoute'
+import type { MapRoute } from '@relaxed/core/route/yourMap/areas'
+import { nearestRoute } from '@relaxed/core/route/yourMap/nearestRoute'
 import type { Place } from '@relaxed/core/track/track'
 import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'

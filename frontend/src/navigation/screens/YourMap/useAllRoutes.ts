@@ -3,7 +3,7 @@ import {
   drawAllRoutesNow,
   RECENT_RUNS,
   type AllRoutes,
-} from '@relaxed/core/route/allRoutes'
+} from '@relaxed/core/route/yourMap/allRoutes'
 import { useEffect, useMemo, useState } from 'react'
 import { readRunOverview, type RunEntry } from '../../../stores/savedRun'
 

@@ -1,5 +1,5 @@
 import type { Day } from '@relaxed/core/calendar'
-import type { Area } from '@relaxed/core/route/allRoutes'
+import type { Area } from '@relaxed/core/route/yourMap/allRoutes'
 import type { Place } from '@relaxed/core/track/track'
 import { useMemo, useState } from 'react'
 import type { RunEntry } from '../../../stores/savedRun'

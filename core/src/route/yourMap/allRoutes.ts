@@ -1,8 +1,8 @@
-import type { Place } from '../track/track'
+import type { Place } from '../../track/track'
 import { createAreas, type MapRoute } from './areas'
 import { createCoverage } from './coverage'
-import { readOverview } from './overview'
-import { simplifyLines } from './simplify'
+import { readOverview } from '../overview'
+import { simplifyLines } from '../simplify'
 
 /** The newest runs. They are always drawn, and the map opens on them. */
 export const RECENT_RUNS = 24

@@ -1,5 +1,5 @@
-import type { Place } from '../track/track'
-import { extentOf, planeAround, type Offset, type Plane } from './plane'
+import type { Place } from '../../track/track'
+import { extentOf, planeAround, type Offset, type Plane } from '../plane'
 
 /** Runs that start this near an area's newest one belong to it. */
 const AREA_RADIUS_M = 6000

@@ -1,10 +1,10 @@
 import fc from 'fast-check'
-import { loopPoints, PARK, seededRandom } from '../testing/routes'
-import { metresBetween } from '../track/track'
+import { loopPoints, PARK, seededRandom } from '../../testing/routes'
+import { metresBetween } from '../../track/track'
 import { drawAllRoutesNow, MOST_DRAWN_ROUTES, MOST_DRAWN_VERTICES, RECENT_RUNS } from './allRoutes'
 import { nearestRoute } from './nearestRoute'
-import { overviewOf } from './overview'
-import { planeAround } from './plane'
+import { overviewOf } from '../overview'
+import { planeAround } from '../plane'
 
 const MADRID = { lat: 40.415, lon: -3.684 }
 const TAVEUNI = { lat: -16.8, lon: 179.9999 }

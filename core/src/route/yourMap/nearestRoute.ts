@@ -1,6 +1,6 @@
-import type { Place } from '../track/track'
+import type { Place } from '../../track/track'
 import type { MapRoute } from './areas'
-import { planeAround, type Offset } from './plane'
+import { planeAround, type Offset } from '../plane'
 
 /** A finger cannot tell lines apart that lie within this share of its reach. */
 const SAME_LINE_SHARE = 0.15

@@ -1,5 +1,5 @@
-import { metresPerDegree } from '../track/ellipsoid'
-import type { Place } from '../track/track'
+import { metresPerDegree } from '../../track/ellipsoid'
+import type { Place } from '../../track/track'
 
 const METRES_PER_DEGREE = metresPerDegree(0).east
 /** Wider than the rows of any grid used here, so that a row and a column make one number. */
