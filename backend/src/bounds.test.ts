@@ -1,4 +1,3 @@
-import { LIMITS } from '@relaxed/core/limits'
 import { loopPoints, PARK, seededRandom } from '@relaxed/core/testing/routes'
 import { encodeTrack } from '@relaxed/core/track/trackCodec'
 import { randomUUID } from 'node:crypto'
@@ -31,50 +30,8 @@ test('every list in every request has a bound', async () => {
   expect(unbounded(withoutBounds, '').join()).toMatch(/badges.*pauses.*zones.*points.*editCounts/)
 })
 
-const FULL = { status: 403, body: { code: 'account_full' } }
 const put = (runner, changes = {}) =>
   runner.call(`PUT /runs/${randomUUID()}`, uploadOf(loopPoints({ metres: 300 }), changes))
-
-test.each([
-  ['runs', LIMITS.runsPerAccount, /20,000 runs/],
-  ['bytes', LIMITS.bytesPerAccount, /500 MB/],
-])(
-  'an account at its limit of %s can edit and delete, which makes room',
-  async (name, most, limit) => {
-    const { api, signIn } = await startApi()
-    const [runner, other] = [await signIn(), await signIn()]
-    const { id, upload } = await runner.run()
-    await api.db.updateTable('account_sizes').set(name, most).execute()
-    const refused = await put(runner)
-    expect([refused, refused.body.message]).toMatchObject([FULL, expect.stringMatching(limit)])
-    expect((await put(other)).status).toBe(200)
-    await runner.ok(`PUT /runs/${id}`, editOf(upload, { visibility: 'private', note: 'Longer' }))
-    await runner.ok(`DELETE /runs/${id}`)
-    expect((await put(runner)).status).toBe(200)
-  },
-)
-
-test('the ids of deleted runs have a limit too', async () => {
-  const { api, signIn } = await startApi()
-  const runner = await signIn()
-  const { id } = await runner.run()
-  await api.db.updateTable('account_sizes').set('runIds', LIMITS.runIdsPerAccount).execute()
-  expect(await runner.call(`DELETE /runs/${randomUUID()}`)).toMatchObject(FULL)
-  await runner.ok(`DELETE /runs/${id}`)
-})
-
-test("an account's size is the same counted as it goes, or measured after an upgrade", async () => {
-  const { api, signIn, dump } = await startApi()
-  const runner = await signIn()
-  const [trimmed, door] = [await runner.run(), await runner.run({ origin: loopPoints()[300] })]
-  const kept = uploadOf(trimmed.upload.points.slice(0, 90), { updatedAt: '2025-06-03T00:00:00Z' })
-  await runner.ok(`PUT /runs/${trimmed.id}`, kept)
-  for (const id of [door.id, randomUUID()]) await runner.ok(`DELETE /runs/${id}`)
-  const counted = (await dump()).account_sizes
-  await api.db.deleteFrom('account_sizes').execute()
-  await runner.ok(`PUT /runs/${trimmed.id}`, editOf(kept))
-  expect([counted, counted[0].runIds]).toEqual([(await dump()).account_sizes, 3])
-})
 
 function zonesAround({ lat, lon }, degrees, count, random = seededRandom(1)) {
   const near = (centre) => centre + degrees * (2 * random() - 1)

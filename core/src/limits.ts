@@ -24,6 +24,8 @@ export const LIMITS = {
   runIdsPerAccount: 100_000,
   bytesPerAccount: 500 * MEGABYTE,
   zonesPerAccount: 5000,
+  /** A shared run has one for each feed that shows it, and each challenge that counts it. */
+  groupRowsPerAccount: 200_000,
   minWeightKg: 20,
   maxWeightKg: 400,
 } as const

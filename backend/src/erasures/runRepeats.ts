@@ -1,8 +1,7 @@
-import { resizeAccount } from '../db/accounts/sizes'
 import { liveUsers } from '../db/accounts/deletions'
 import { findEntries } from '../db/erasures'
 import { logChange, ownerOfRunId } from '../db/runs/changes'
-import { eraseRun } from '../db/runs/eraseRun'
+import { eraseRun, markDeleted } from '../db/runs/eraseRun'
 import { findRun, writeRun } from '../db/runs/runs'
 import { updateFeedsAndTotals } from '../db/groups/sharing'
 import type { Db } from '../db/tables'
@@ -34,9 +33,7 @@ export async function repeatDeletion(db: Db, erasure: ErasureOf<'run'>, now: num
   if (!userId) return
   const run = await findRun(db, erasure.runId)
   if (run) return eraseRun(db, run, now)
-  if (await ownerOfRunId(db, erasure.runId)) return
-  await resizeAccount(db, userId, { runIds: 1 })
-  await logChange(db, userId, erasure.runId)
+  if (!(await ownerOfRunId(db, erasure.runId))) await markDeleted(db, userId, erasure.runId)
 }
 
 export async function repeatEdit(db: Db, edit: ErasedEdit) {

@@ -2,7 +2,7 @@ import { countEdit } from '@relaxed/core/sync/editCounts'
 import { distinctZones, zonesForEnds } from '@relaxed/core/hiding/hiddenZones'
 import { MOST_ZONES } from '@relaxed/core/schemas/sync'
 import { Refusal } from '../api'
-import { bytesOfRun, bytesOfTracks } from '../db/accounts/sizes'
+import { bytesOfRun, bytesOfTracks, resizeAccount } from '../db/accounts/sizes'
 import { logChange } from '../db/runs/changes'
 import { editCountsIn, writeRun, writeTrack } from '../db/runs/runs'
 import { updateFeedsAndTotals } from '../db/groups/sharing'
@@ -10,7 +10,7 @@ import type { Db, RunRow } from '../db/tables'
 import { addZoneUses, zonesIn, zonesOfUsers } from '../db/runs/zones'
 import { secureRandom } from '../security/secrets'
 import { invalidRun } from './checkUpload'
-import { checkRoomForZones, growAccount } from '../db/accounts/quota'
+import { checkRoomForZones } from '../db/accounts/quota'
 import type { Upload } from './readUpload'
 
 export function isStale({ updatedAt, baseUpdatedAt }: Upload, stored: RunRow): boolean {
@@ -79,7 +79,7 @@ export async function storeUpload(
   const replaced = route && before ? await bytesOfTracks(db, 'runId', id) : 0
   const added = route ? route.points.length + route.outline.length : 0
   const bytes = bytesOfRun(run) + added - bytesOfRun(before) - replaced
-  await growAccount(db, userId, before ? { bytes } : { bytes, runs: 1, runIds: 1 })
+  await resizeAccount(db, userId, before ? { bytes } : { bytes, runs: 1, runIds: 1 })
   await writeRun(db, run)
   if (route) await writeTrack(db, run, route)
   await logChange(db, userId, id)

@@ -7,6 +7,7 @@ import { openChallenges, recentlyCompletedChallenges } from '../../db/groups/cha
 import * as groups from '../../db/groups/groups'
 import { shareRunsSinceJoining } from '../../db/groups/sharing'
 import type { Db } from '../../db/tables'
+import { withinQuota } from '../../db/accounts/quota'
 import { asUser } from '../../db/accounts/users'
 import { newInviteCode } from '../../security/secrets'
 import { showGroup } from './detail'
@@ -37,7 +38,7 @@ async function admitMember(db: Db, groupId: string, userId: string, now: number,
   const joinedAt = membershipStart(now, phoneTime, Math.max(...departures))
   if (!(await groups.addMember(db, groupId, userId, joinedAt)))
     throw new Refusal('group_full', `A group has at most ${LIMITS.membersPerGroup} members`)
-  await shareRunsSinceJoining(db, userId, joinedAt, now)
+  await withinQuota(db, userId, () => shareRunsSinceJoining(db, userId, joinedAt, now))
 }
 
 export async function list({ db, now }: Api, userId: string) {

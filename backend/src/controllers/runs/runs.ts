@@ -1,15 +1,15 @@
 import { notFound, Refusal, type Api } from '../../api'
 import { decodeStored, unlessDamaged } from '../../damage'
 import { liveUsers } from '../../db/accounts/deletions'
-import { logChange, ownerOfRunId } from '../../db/runs/changes'
-import { eraseRun } from '../../db/runs/eraseRun'
+import { ownerOfRunId } from '../../db/runs/changes'
+import { eraseRun, markDeleted } from '../../db/runs/eraseRun'
 import { findPoints, findRun } from '../../db/runs/runs'
 import type { Db } from '../../db/tables'
 import { asUser } from '../../db/accounts/users'
 import { editsErasedBy, withErasedEdits } from '../../erasures/erasedEdits'
 import { erasuresOfRun } from '../../erasures/runRepeats'
 import { checkFigures } from '../../uploads/checkUpload'
-import { growAccount } from '../../db/accounts/quota'
+import { withinQuota } from '../../db/accounts/quota'
 import type { Upload } from '../../uploads/readUpload'
 import { isStale, runFrom, storeUpload } from '../../uploads/storeUpload'
 import { presentRun } from './replies'
@@ -37,7 +37,7 @@ export async function upload(api: Api, userId: string, id: string, sent: Upload)
     const hasCounts = Boolean(sent.editCounts)
     const run = withErasedEdits(await runFrom(trx, { id, userId }, sent, stored), hasCounts, edits)
     checkFigures(run, api.now())
-    await storeUpload(trx, run, sent, stored, api.now())
+    await withinQuota(trx, userId, () => storeUpload(trx, run, sent, stored, api.now()))
     for (const edit of editsErasedBy(run, stored, hasCounts, edits))
       await api.erasures.add(trx, edit)
     return run
@@ -50,11 +50,8 @@ export async function remove({ db, erasures, now }: Api, userId: string, runId: 
     const { stored, isListed } = await lookUp(trx, userId, runId)
     if (stored) await eraseRun(trx, stored, now())
     else if (isListed) return
-    else {
-      // An unknown id is marked deleted too, in case its upload is still on the way.
-      await growAccount(trx, userId, { runIds: 1 })
-      await logChange(trx, userId, runId)
-    }
+    // An unknown id is marked deleted too, in case its upload is still on the way.
+    else await withinQuota(trx, userId, () => markDeleted(trx, userId, runId))
     await erasures.add(trx, { kind: 'run', userId, runId })
   })
   return {}

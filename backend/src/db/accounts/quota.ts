@@ -2,28 +2,42 @@ import { LIMITS } from '@relaxed/core/limits'
 import { zoneKey } from '@relaxed/core/hiding/hiddenZones'
 import type { HiddenZone } from '@relaxed/core/schemas/run'
 import { Refusal } from '../../api'
-import { resizeAccount, type AccountSize } from './sizes'
 import type { Db } from '../tables'
+import { countGroupRows, sizeOfAccount } from './sizes'
 
-const inWords = (count: number) => count.toLocaleString('en')
+/** About what one takes on disk, with its indexes. */
+const BYTES_PER_GROUP_ROW = 400
 
-const QUOTAS: [keyof AccountSize, number, string][] = [
-  ['runs', LIMITS.runsPerAccount, `${inWords(LIMITS.runsPerAccount)} runs`],
-  ['bytes', LIMITS.bytesPerAccount, `${LIMITS.bytesPerAccount / 2 ** 20} MB`],
-  [
-    'runIds',
-    LIMITS.runIdsPerAccount,
-    `${inWords(LIMITS.runIdsPerAccount)} runs, with deleted ones`,
-  ],
-]
+const full = (most: number, unit: string) =>
+  new Refusal('account_full', `An account holds at most ${most.toLocaleString('en')} ${unit}`)
 
-const full = (limit: string) => new Refusal('account_full', `An account holds at most ${limit}`)
+async function usageOf(db: Db, userId: string) {
+  const size = await sizeOfAccount(db, userId)
+  const groupRows = await countGroupRows(db, userId)
+  return { ...size, groupRows, bytes: size.bytes + groupRows * BYTES_PER_GROUP_ROW }
+}
 
-/** Only growth is refused, so an account that is past a limit can still edit, trim and delete. */
-export async function growAccount(db: Db, userId: string, change: Partial<AccountSize>) {
-  const size = await resizeAccount(db, userId, change)
-  for (const [measure, most, limit] of QUOTAS)
-    if ((change[measure] ?? 0) > 0 && size[measure] > most) throw full(limit)
+/**
+ * Refuses work that grows an account past a limit, so one that is full can still edit, trim and
+ * delete. The user must be locked, in a transaction that the refusal undoes.
+ */
+export async function withinQuota(db: Db, userId: string, work: () => Promise<void>) {
+  const before = await usageOf(db, userId)
+  await work()
+  const after = await usageOf(db, userId)
+  function check(amount: keyof typeof after, most: number, unit: string, perUnit = 1) {
+    if (after[amount] > Math.max(before[amount], most)) throw full(most / perUnit, unit)
+  }
+  check('runs', LIMITS.runsPerAccount, 'runs')
+  check('bytes', LIMITS.bytesPerAccount, 'MB', 2 ** 20)
+  check('runIds', LIMITS.runIdsPerAccount, 'runs, with deleted ones')
+  check('groupRows', LIMITS.groupRowsPerAccount, 'entries in feeds and challenges')
+}
+
+/** For rows that somebody else's request would add, since that must not be refused. */
+export async function hasRoomForGroupRows(db: Db, userId: string) {
+  const { groupRows, bytes } = await usageOf(db, userId)
+  return groupRows < LIMITS.groupRowsPerAccount && bytes < LIMITS.bytesPerAccount
 }
 
 /** Every zone of an account is read whenever a group shows one of its runs. */
@@ -31,5 +45,5 @@ export function checkRoomForZones(accountZones: HiddenZone[], added: HiddenZone[
   if (accountZones.length + added.length <= LIMITS.zonesPerAccount) return
   const count = new Set([...accountZones, ...added].map(zoneKey)).size
   if (count > Math.max(accountZones.length, LIMITS.zonesPerAccount))
-    throw full(`${inWords(LIMITS.zonesPerAccount)} hidden zones`)
+    throw full(LIMITS.zonesPerAccount, 'hidden zones')
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 import type { Db, RunRow, Tables } from '../tables'
 
-export type AccountSize = Omit<Tables['account_sizes'], 'userId'>
+type AccountSize = Omit<Tables['account_sizes'], 'userId'>
 
 /** The rest of a run is small. Leaving it out lets a full account still edit a note, or unshare. */
 const COUNTED = ['pauses', 'zones', 'overview', 'thumbnail'] as const
@@ -43,7 +43,7 @@ export async function sizeOfAccount(db: Db, userId: string): Promise<AccountSize
   return (await known.executeTakeFirst()) ?? measureAccount(db, userId)
 }
 
-/** Counts a change that is about to be made, and gives the size after it. Lock the user first. */
+/** Counts a change that is about to be made. Lock the user first. */
 export async function resizeAccount(db: Db, userId: string, change: Partial<AccountSize>) {
   const { runs, runIds, bytes } = await sizeOfAccount(db, userId)
   const size = {
@@ -55,5 +55,14 @@ export async function resizeAccount(db: Db, userId: string, change: Partial<Acco
     .replaceInto('account_sizes')
     .values({ userId, ...size })
     .execute()
-  return size
+}
+
+/** Counted afresh each time, since other members' requests add and remove them too. */
+export async function countGroupRows(db: Db, userId: string) {
+  const countIn = (table: 'contributions' | 'feed_entries') =>
+    db.selectFrom(table).select(db.fn.countAll().as('count')).where('userId', '=', userId)
+  const { count } = await db
+    .selectNoFrom(sql<number>`${countIn('contributions')} + ${countIn('feed_entries')}`.as('count'))
+    .executeTakeFirstOrThrow()
+  return count
 }

@@ -1,5 +1,6 @@
 import { countsToward, partsContributed, type Membership } from '@relaxed/core/groups/challenges'
 import { sql } from 'kysely'
+import { hasRoomForGroupRows } from '../accounts/quota'
 import { challengesOf } from './challenges'
 import type { ChallengeRow, Db, RunRow } from '../tables'
 import { addParts, batchesOf, changeTotals } from './totals'
@@ -122,27 +123,36 @@ export async function countRun(
   await addParts(db, additions, now)
 }
 
-/** Gives a new challenge the runs that were shared inside its dates before it was made. */
-export async function countEarlierRuns(db: Db, challenge: ChallengeRow): Promise<ChallengeRow> {
-  const { id, metric, summedBefore, closesAt, createdAt } = challenge
+/** Gives a row in a new challenge to each run that needs one, unless its runner's account is full. */
+async function addRecentRows(db: Db, challenge: ChallengeRow) {
+  const { id, metric, summedBefore, closesAt } = challenge
   const recent = runsCounting(db, challenge, summedBefore, closesAt)
-  await db
-    .insertInto('contributions')
-    .columns(['challengeId', 'runId', 'userId', 'parts'])
-    .expression(
-      recent.select((eb) => [
-        eb.val(id).as('challengeId'),
-        'runs.id',
+  for (const { userId } of await recent.select('runs.userId').distinct().execute()) {
+    if (!(await hasRoomForGroupRows(db, userId))) continue
+    const rows = recent
+      .where('memberships.userId', '=', userId)
+      .select((eb) => [
+        eb.val(id).as('id'),
+        'runs.id as runId',
         'runs.userId',
         PARTS[metric].as('parts'),
-      ]),
-    )
-    .execute()
+      ])
+    await db
+      .insertInto('contributions')
+      .columns(['challengeId', 'runId', 'userId', 'parts'])
+      .expression(rows)
+      .execute()
+  }
+}
+
+/** Gives a new challenge the runs that were shared inside its dates before it was made. */
+export async function countEarlierRuns(db: Db, challenge: ChallengeRow): Promise<ChallengeRow> {
+  await addRecentRows(db, challenge)
   const { parts } = await db
     .selectFrom('contributions')
     .select((eb) => eb.fn.sum<number | null>('parts').as('parts'))
-    .where('challengeId', '=', id)
+    .where('challengeId', '=', challenge.id)
     .executeTakeFirstOrThrow()
   const earlier = { challenge, parts: (parts ?? 0) + (await summedParts(db, challenge)) }
-  return (await addParts(db, [earlier], createdAt))[0] ?? challenge
+  return (await addParts(db, [earlier], challenge.createdAt))[0] ?? challenge
 }

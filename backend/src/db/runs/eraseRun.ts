@@ -16,3 +16,9 @@ export async function eraseRun(db: Db, run: RunRow, now: number) {
   await releaseZones(db, userId, zonesIn(run), now)
   await updateFeedsAndTotals(db, run, undefined)
 }
+
+/** The same for an id that the server has never seen. */
+export async function markDeleted(db: Db, userId: string, runId: string) {
+  await resizeAccount(db, userId, { runIds: 1 })
+  await logChange(db, userId, runId)
+}
