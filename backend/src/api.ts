@@ -1,8 +1,8 @@
-import { ERROR_STATUS, type ErrorCode } from '@relaxed/core/schemas/errors'
 import type { Config } from './config'
 import type { Db } from './db/tables'
-import type { ErasureLog } from './erasures/erasureLog'
-import type { CodeSender } from './security/codeSender'
+import { erasureLog, type ErasureLog } from './erasures/erasureLog'
+import type { Log } from './progress'
+import { codeSenderFor, type CodeSender } from './security/codeSender'
 
 /** What every controller works with. */
 export interface Api {
@@ -12,25 +12,16 @@ export interface Api {
   secret: string
   codeSender: CodeSender
   now(): number
-  log(entry: object): void
+  log: Log
 }
 
-export class Refusal extends Error {
-  readonly status: number
-
-  constructor(
-    readonly code: ErrorCode,
-    message: string,
-    readonly more: { retryAfterSeconds?: number; receipt?: string } = {},
-  ) {
-    super(message)
-    this.status = ERROR_STATUS[code]
+export function createApi(parts: Omit<Api, 'erasures' | 'codeSender'>): Api {
+  const { config } = parts
+  return {
+    ...parts,
+    codeSender: codeSenderFor(config),
+    erasures: erasureLog(parts, config.DATA_DIR),
   }
 }
-
-/** Also the answer for what is somebody else's, so that nobody learns it exists. */
-export const notFound = (what: string) => new Refusal('not_found', `No such ${what}`)
-
-export const accountDeleted = () => new Refusal('account_deleted', 'This account has been deleted')
 
 export const isoOf = (instant: number) => new Date(instant).toISOString()

@@ -39,9 +39,22 @@ export type Config = z.infer<typeof settingsSchema> & { MODE: 'local' | 'product
 const cannotStart = (problems: string[]) =>
   new Error(['The server cannot start:', ...problems].join('\n- '))
 
+/** The parts of SMTP_URL or DATABASE_URL. Its options are left out, since one could switch TLS off. */
+export function readServiceUrl(address: string) {
+  const url = new URL(address)
+  return {
+    protocol: url.protocol,
+    host: url.hostname.replace(/^\[|\]$/g, ''),
+    port: Number(url.port),
+    user: decodeURIComponent(url.username),
+    password: decodeURIComponent(url.password),
+    path: decodeURIComponent(url.pathname.slice(1)),
+  }
+}
+
 // Given an IP address, the driver checks the certificate against "localhost".
 function isRemoteIp(address?: string): boolean {
-  const host = address ? new URL(address).hostname.replace(/^\[|\]$/g, '') : ''
+  const host = address ? readServiceUrl(address).host : ''
   return isIP(host) !== 0 && !isLoopback(host)
 }
 

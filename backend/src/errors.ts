@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
-import { Refusal, type Api } from './api'
+import type { Api } from './api'
+import { Refusal, tooLarge } from './refusal'
 
 /** Messages from drivers and parsers quote their input, so only the kind and place are logged. */
 export function loggable(error: unknown) {
@@ -19,11 +20,7 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal | nul
       'invalid_request',
       `${issue.instancePath.slice(1) || error.validationContext}: ${issue.message}`,
     )
-  if (error.statusCode === 413)
-    return new Refusal(
-      'too_large',
-      `A request body is at most ${request.routeOptions.bodyLimit / 2 ** 20} MB`,
-    )
+  if (error.statusCode === 413) return tooLarge(request.routeOptions.bodyLimit)
   if (error.statusCode === 429) return new Refusal('too_many_requests', error.message)
   return (error.statusCode ?? 500) < 500 ? new Refusal('invalid_request', error.message) : null
 }

@@ -3,14 +3,13 @@ import { mkdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { parseArgs } from 'node:util'
-import type { Api } from './api'
+import { createApi } from './api'
 import { isStandIn, readConfig } from './config'
 import { logIfMailIsDown } from './controllers/accounts/signIn'
 import { openDatabase } from './db/open'
-import { erasureLog } from './erasures/erasureLog'
+import { followErasures } from './jobs/followErasures'
 import { scheduleHousekeeping } from './jobs/housekeeping'
-import { followErasures, repeatErasures } from './jobs/repeatErasures'
-import { codeSenderFor, STAND_IN_CODE } from './security/codeSender'
+import { STAND_IN_CODE } from './security/codeSender'
 import { localSecret } from './security/secrets'
 import { buildServer } from './server'
 
@@ -29,17 +28,16 @@ async function serve() {
   const config = readConfig(process.env)
   mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 })
   const log = (entry: object) => console.log(JSON.stringify({ time: new Date(), ...entry }))
-  const server = {
+  const api = createApi({
     config,
     db: await openDatabase(config.DATABASE_URL ?? join(config.DATA_DIR, 'data.sqlite'), log),
     secret: config.TOKEN_SECRET ?? localSecret(config.DATA_DIR),
-    codeSender: codeSenderFor(config),
     now: Date.now,
     log,
-  }
-  const api: Api = { ...server, erasures: erasureLog(server, config.DATA_DIR) }
+  })
   const webRoot = values['api-only'] ? undefined : fileURLToPath(new URL('web', import.meta.url))
-  await repeatErasures(api)
+  // Before anyone is answered, in case the database has been restored.
+  await api.erasures.catchUp()
   const app = await buildServer(api, {
     webRoot,
     uploadWorker: new URL('uploadWorker.mjs', import.meta.url),

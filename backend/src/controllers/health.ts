@@ -1,7 +1,8 @@
 import { statfs } from 'node:fs/promises'
 import { setTimeout as sleep } from 'node:timers/promises'
-import { Refusal, type Api } from '../api'
+import type { Api } from '../api'
 import { inTransaction } from '../db/transaction'
+import { Refusal } from '../refusal'
 
 const PATIENCE_MS = 3000
 /** About what the largest run takes. */

@@ -12,6 +12,7 @@ import {
 } from 'kysely'
 import { LRUCache } from 'lru-cache'
 import { createPool } from 'mysql2'
+import { readServiceUrl } from '../config'
 import type { Log } from '../progress'
 import * as firstRelease from './migrations/001-first-release'
 import * as overviewsAndHealth from './migrations/002-overviews-and-health'
@@ -63,16 +64,16 @@ function sqliteDialect(path: string): Dialect {
 }
 
 export function mariaDbOptions(address: string) {
-  const url = new URL(address)
+  const { host, port, user, password, path } = readServiceUrl(address)
   return {
-    host: url.hostname.replace(/^\[|\]$/g, ''),
-    port: Number(url.port) || 3306,
-    user: decodeURIComponent(url.username),
-    password: decodeURIComponent(url.password),
-    database: decodeURIComponent(url.pathname.slice(1)),
+    host,
+    port: port || 3306,
+    user,
+    password,
+    database: path,
     charset: 'utf8mb4',
     decimalNumbers: true,
-    ssl: isLoopback(url.hostname) ? undefined : { rejectUnauthorized: true, verifyIdentity: true },
+    ssl: isLoopback(host) ? undefined : { rejectUnauthorized: true, verifyIdentity: true },
   }
 }
 

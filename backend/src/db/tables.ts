@@ -64,6 +64,13 @@ export interface GroupRow {
   handedOverAt: number
 }
 
+/** Someone who leaves and joins again has two. */
+export interface MembershipRow extends Membership {
+  id: string
+  groupId: string
+  userId: string
+}
+
 export interface ChallengeRow extends ChallengeDraft, Period {
   id: string
   groupId: string
@@ -120,8 +127,7 @@ export interface Tables {
   }
   health_checks: { id: number; checkedAt: number }
   groups: GroupRow
-  /** One row for each stay in a group. */
-  memberships: Membership & { id: string; groupId: string; userId: string }
+  memberships: MembershipRow
   challenges: ChallengeRow
   contributions: { challengeId: string; runId: string; userId: string; parts: number }
   feed_entries: { groupId: string; runId: string; userId: string; startedAt: number }

@@ -1,7 +1,14 @@
-import { closeChallenge, findChallenge } from '../db/groups/challenges'
-import * as actions from '../db/groups/creatorActions'
 import { deleteAccount, liveUsers } from '../db/accounts/deletions'
-import * as groups from '../db/groups/groups'
+import { removeSession } from '../db/accounts/sessions'
+import { closeChallenge, findChallenge, removeChallenge } from '../db/groups/challenges'
+import { takeRunOutOfFeed } from '../db/groups/feed'
+import { findGroup, lockGroups, removeGroup, renameGroup, setInviteCode } from '../db/groups/groups'
+import {
+  addMember,
+  endMembership,
+  findGroupOfMember,
+  handOverGroup,
+} from '../db/groups/memberships'
 import type { Db } from '../db/tables'
 import type { Log } from '../progress'
 import { unseal } from '../security/sealing'
@@ -18,20 +25,22 @@ export interface Replayer {
 }
 
 /** False if there was nothing to end. */
-async function endStay(db: Db, { groupId, userId, until }: ErasureOf<'departure' | 'membership'>) {
-  const stay = await groups.findGroupOfMember(db, userId, groupId)
+async function repeatDeparture(
+  db: Db,
+  { groupId, userId, until }: ErasureOf<'departure' | 'membership'>,
+) {
+  const group = await findGroupOfMember(db, userId, groupId)
   // A creator stays if the account that they handed the group to is newer than the backup.
-  if (!stay || stay.joinedAt > until || stay.creatorId === userId) return false
-  await groups.endMembership(db, groupId, userId, until)
+  if (!group || group.joinedAt > until || group.creatorId === userId) return false
+  await endMembership(db, groupId, userId, until)
   return true
 }
 
-async function handOver(db: Db, { groupId, creatorId, until }: ErasureOf<'handover'>) {
+async function repeatHandover(db: Db, { groupId, creatorId, until }: ErasureOf<'handover'>) {
   const joinedSinceBackup =
-    !(await groups.findGroupOfMember(db, creatorId, groupId)) &&
-    (await liveUsers(db, [creatorId])).size
-  if (joinedSinceBackup) await groups.addMember(db, groupId, creatorId, until)
-  await actions.handOverGroup(db, groupId, creatorId, until)
+    !(await findGroupOfMember(db, creatorId, groupId)) && (await liveUsers(db, [creatorId])).size
+  if (joinedSinceBackup) await addMember(db, groupId, creatorId, until)
+  await handOverGroup(db, groupId, creatorId, until)
 }
 
 type Repeats = {
@@ -41,35 +50,34 @@ type Repeats = {
 /** How each kind is done again. An entry's group is locked, and is known to exist. */
 const REPEATS: Repeats = {
   account: ({ db, now }, { userId }) => deleteAccount(db, userId, now()),
-  session: ({ db }, { sessionId }) =>
-    db.deleteFrom('sessions').where('id', '=', sessionId).execute(),
+  session: ({ db }, { sessionId }) => removeSession(db, sessionId),
   run: ({ db, now }, erasure) => repeatDeletion(db, erasure, now()),
-  sharing: ({ db }, erasure) => repeatEdit(db, erasure),
-  note: ({ db }, erasure) => repeatEdit(db, erasure),
+  sharing: ({ db, now }, erasure) => repeatEdit(db, erasure, now()),
+  note: ({ db, now }, erasure) => repeatEdit(db, erasure, now()),
   async group({ db }, { groupId, until }) {
-    const { createdAt = Infinity } = (await groups.findGroup(db, groupId)) ?? {}
-    if (createdAt <= until) await groups.removeGroup(db, groupId)
+    const { createdAt = Infinity } = (await findGroup(db, groupId)) ?? {}
+    if (createdAt <= until) await removeGroup(db, groupId)
   },
-  departure: ({ db }, erasure) => endStay(db, erasure),
+  departure: ({ db }, erasure) => repeatDeparture(db, erasure),
   async membership({ db }, erasure) {
-    if (await endStay(db, erasure)) await groups.setInviteCode(db, erasure.groupId, newInviteCode())
+    if (await repeatDeparture(db, erasure))
+      await setInviteCode(db, erasure.groupId, newInviteCode())
   },
   async invite({ db, secret }, { groupId, sealedCode }) {
     const code = await unseal(secret, 'erasure', sealedCode)
-    await groups.setInviteCode(db, groupId, code ?? newInviteCode())
+    await setInviteCode(db, groupId, code ?? newInviteCode())
   },
   async name({ db, secret }, { groupId, sealedName, until }) {
     const name = await unseal(secret, 'erasure', sealedName)
-    if (name) await actions.renameGroup(db, groupId, name, until)
+    if (name) await renameGroup(db, groupId, name, until)
   },
-  handover: ({ db }, erasure) => handOver(db, erasure),
-  challenge: ({ db }, { groupId, challengeId }) =>
-    actions.removeChallenge(db, groupId, challengeId),
+  handover: ({ db }, erasure) => repeatHandover(db, erasure),
+  challenge: ({ db }, { groupId, challengeId }) => removeChallenge(db, groupId, challengeId),
   async challengeEnd({ db }, { challengeId, until }) {
     const { closesAt = 0 } = (await findChallenge(db, challengeId)) ?? {}
     if (closesAt > until) await closeChallenge(db, challengeId, until)
   },
-  feedRun: ({ db }, { groupId, runId }) => actions.takeRunOutOfFeed(db, groupId, runId),
+  feedRun: ({ db }, { groupId, runId }) => takeRunOutOfFeed(db, groupId, runId),
 }
 
 export async function repeat<Kind extends Erasure['kind']>(
@@ -78,8 +86,8 @@ export async function repeat<Kind extends Erasure['kind']>(
 ) {
   const { groupId } = erasure as { groupId?: string }
   if (groupId) {
-    await groups.lockGroups(server.db, [groupId])
-    if (!(await groups.findGroup(server.db, groupId))?.memberCount) return
+    await lockGroups(server.db, [groupId])
+    if (!(await findGroup(server.db, groupId))?.memberCount) return
   }
   await REPEATS[erasure.kind](server, erasure)
 }

@@ -1,11 +1,11 @@
 import { liveUsers } from '../db/accounts/deletions'
+import { lockUser } from '../db/accounts/users'
 import { findEntries } from '../db/erasures'
-import { logChange, ownerOfRunId } from '../db/runs/changes'
+import { updateFeedsAndTotals } from '../db/groups/sharing'
+import { ownerOfRunId, recordChange } from '../db/runs/changes'
 import { eraseRun, markDeleted } from '../db/runs/eraseRun'
 import { findRun, writeRun } from '../db/runs/runs'
-import { updateFeedsAndTotals } from '../db/groups/sharing'
 import type { Db } from '../db/tables'
-import { lockUser } from '../db/accounts/users'
 import { keyOf, type Erasure, type ErasureOf } from './entries'
 import { withErasedEdits, type ErasedEdit } from './erasedEdits'
 
@@ -36,14 +36,14 @@ export async function repeatDeletion(db: Db, erasure: ErasureOf<'run'>, now: num
   if (!(await ownerOfRunId(db, erasure.runId))) await markDeleted(db, userId, erasure.runId)
 }
 
-export async function repeatEdit(db: Db, edit: ErasedEdit) {
+export async function repeatEdit(db: Db, edit: ErasedEdit, now: number) {
   const before = (await lockOwner(db, edit)) && (await findRun(db, edit.runId))
   if (!before) return
   const run = withErasedEdits(before, true, [edit])
   if (run === before) return
   await writeRun(db, run)
-  await logChange(db, run.userId, run.id)
-  await updateFeedsAndTotals(db, before, run)
+  await recordChange(db, run.userId, run.id)
+  await updateFeedsAndTotals(db, before, run, now)
 }
 
 /** Leaves out, with two queries, the many entries of an old log whose runs are long gone. */

@@ -1,11 +1,11 @@
 import type { Api } from '../api'
 import { eraseUser, pendingDeletions } from '../db/accounts/deletions'
-import { eraseDeletedGroups } from '../db/groups/eraseGroups'
-import { flushErasedRows } from '../db/open'
 import { removeStaleSessions } from '../db/accounts/sessions'
 import { removeStaleCodes } from '../db/accounts/signInCodes'
-import { inTransaction } from '../db/transaction'
+import { eraseDeletedGroups } from '../db/groups/eraseGroups'
+import { flushErasedRows } from '../db/open'
 import { eraseOverdueZones } from '../db/runs/zoneRelease'
+import { inTransaction } from '../db/transaction'
 import { loggable } from '../errors'
 
 const EVERY_MS = 10 * 60_000

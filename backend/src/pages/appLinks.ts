@@ -1,5 +1,5 @@
-import { notFound } from '../api'
 import type { Config } from '../config'
+import { notFound } from '../refusal'
 
 // The files by which iOS and Android check that the app may open this server's invite links.
 

@@ -2,7 +2,7 @@ import { looksLikeInviteCode, readInviteCode } from '@relaxed/core/groups/invite
 import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { chooseLanguage } from '@relaxed/core/words/languages'
 import type { Api } from '../api'
-import { previewInvite } from '../controllers/groups/groups'
+import { previewInvite } from '../controllers/groups/memberships'
 import { isWrongCode, type GuessLimit } from '../security/inviteGuesses'
 import { androidAppLinks, appleAppLinks } from './appLinks'
 import { joinPage, type Invitation } from './join'
@@ -26,11 +26,11 @@ export function addInvitePages(
     }
   }
 
-  const hidden = { schema: { hide: true } }
-  app.get('/.well-known/apple-app-site-association', hidden, async () => appleAppLinks(config))
-  app.get('/.well-known/assetlinks.json', hidden, async () => androidAppLinks(config))
+  const unlisted = { schema: { hide: true } }
+  app.get('/.well-known/apple-app-site-association', unlisted, async () => appleAppLinks(config))
+  app.get('/.well-known/assetlinks.json', unlisted, async () => androidAppLinks(config))
   // Always 200, since chat apps draw no preview of an error.
-  app.get<{ Params: { '*': string } }>('/join/*', hidden, async (request, reply) => {
+  app.get<{ Params: { '*': string } }>('/join/*', unlisted, async (request, reply) => {
     const { params, headers } = request
     const invitation = await lookUp(request, readInviteCode(`/join/${params['*']}`))
     const language = chooseLanguage(headers['accept-language']?.split(',') ?? [])

@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { finished } from 'node:stream'
-import { Refusal } from '../api'
+import { Refusal } from '../refusal'
 
 const AT_ONCE = 2
 const MOST_WAITING = 100

@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify'
-import { Refusal } from '../api'
+import { Refusal } from '../refusal'
 
 const WRONG_JOINS_PER_USER = 20
 /** Room for a whole club on one network to open an old link, in the browser and then the app. */

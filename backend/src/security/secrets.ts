@@ -5,11 +5,9 @@ import { join } from 'node:path'
 
 export const randomToken = () => randomBytes(32).toString('base64url')
 
-export function randomText(alphabet: string, length: number): string {
-  return Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('')
-}
+const inviteCharacter = () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)]
 
-export const newInviteCode = () => randomText(INVITE_ALPHABET, INVITE_LENGTH)
+export const newInviteCode = () => Array.from({ length: INVITE_LENGTH }, inviteCharacter).join('')
 
 /** From 0 up to 1, and unguessable. */
 export const secureRandom = () => randomInt(2 ** 47) / 2 ** 47

@@ -1,6 +1,7 @@
 import { errors, jwtVerify, SignJWT } from 'jose'
 import { webcrypto } from 'node:crypto'
-import { Refusal, type Api } from '../api'
+import type { Api } from '../api'
+import { Refusal } from '../refusal'
 import { keyedHash, randomToken } from './secrets'
 
 const ACCESS_TOKEN_SECONDS = 15 * 60
@@ -15,7 +16,7 @@ export const invalidToken = () => new Refusal('token_invalid', 'Sign in to do th
 const keys = new Map<string, Promise<webcrypto.CryptoKey>>()
 
 /** Importing a key takes longer than checking a token with it. */
-function keyOf(secret: string) {
+function signingKey(secret: string) {
   const hmac = { name: 'HMAC', hash: 'SHA-256' }
   const key =
     keys.get(secret) ??
@@ -28,13 +29,13 @@ export async function signAccessToken({ secret, now }: Api, { userId, sessionId 
   return new SignJWT({ sub: userId, sid: sessionId })
     .setProtectedHeader({ alg: 'HS256' })
     .setExpirationTime(Math.floor(now() / 1000) + ACCESS_TOKEN_SECONDS)
-    .sign(await keyOf(secret))
+    .sign(await signingKey(secret))
 }
 
 export async function readAccessToken({ secret, now }: Api, token: string): Promise<Bearer> {
   try {
     const options = { algorithms: ['HS256'], currentDate: new Date(now()) }
-    const { payload } = await jwtVerify(token, await keyOf(secret), options)
+    const { payload } = await jwtVerify(token, await signingKey(secret), options)
     return { userId: String(payload.sub), sessionId: String(payload.sid) }
   } catch (error) {
     throw error instanceof errors.JWTExpired

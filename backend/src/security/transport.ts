@@ -2,8 +2,8 @@ import helmet from '@fastify/helmet'
 import { isLoopback } from '@relaxed/core/loopback'
 import type { FastifyInstance } from 'fastify'
 import { readFileSync } from 'node:fs'
-import { Refusal } from '../api'
 import { isStandIn, type Config } from '../config'
+import { Refusal } from '../refusal'
 
 export function tlsOptions({ TLS_CERT_FILE, TLS_KEY_FILE }: Config) {
   return TLS_CERT_FILE && TLS_KEY_FILE

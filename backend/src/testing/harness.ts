@@ -4,10 +4,9 @@ import { randomUUID } from 'node:crypto'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { createApi } from '../api'
 import { readConfig } from '../config'
 import { openDatabase } from '../db/open'
-import { erasureLog } from '../erasures/erasureLog'
-import { codeSenderFor } from '../security/codeSender'
 import { buildServer } from '../server'
 import { freshMariaDb } from './database'
 import { uploadOf } from './uploads'
@@ -25,15 +24,7 @@ export async function startApi(env = {}, database = undefined) {
   const mariaDb = database ? undefined : await freshMariaDb()
   const db = await openDatabase(database ?? mariaDb ?? ':memory:', log)
   const secret = 'a secret for tests, which is long enough'
-  const server = {
-    config,
-    db,
-    secret,
-    codeSender: codeSenderFor(config),
-    now: () => clock.now,
-    log,
-  }
-  const api = { ...server, erasures: erasureLog(server, config.DATA_DIR) }
+  const api = createApi({ config, db, secret, now: () => clock.now, log })
   const app = await buildServer(api)
   stops.push(() =>
     app

@@ -3,8 +3,8 @@ import { isLongEnough, MIN_RUN_M, MIN_RUN_SECONDS } from '@relaxed/core/track/fi
 import { LIMITS } from '@relaxed/core/limits'
 import type { RunUpload } from '@relaxed/core/schemas/sync'
 import type { TrackPoint } from '@relaxed/core/track/track'
-import { Refusal } from '../api'
 import type { RunRow } from '../db/tables'
+import { Refusal } from '../refusal'
 
 /** Clients round their start, end and active time in different ways. */
 const CLOCK_SLACK_MS = 60_000
@@ -37,7 +37,7 @@ export function checkPacked(packed: Uint8Array) {
 }
 
 /** The distance that the server will believe, whatever the upload says. */
-export function measure(points: readonly TrackPoint[]): number {
+export function checkedDistanceM(points: readonly TrackPoint[]): number {
   const checked = checkTrack(points)
   if ('fault' in checked) throw invalidRun(`points: ${checked.fault}`)
   return checked.distanceM

@@ -7,7 +7,7 @@ import { runUploadSchema, TOO_MANY_POINTS, type RunUpload } from '@relaxed/core/
 import { roundPoint, type TrackPoint } from '@relaxed/core/track/track'
 import { decodeTrack, encodeTrack } from '@relaxed/core/track/trackCodec'
 import { compile } from 'zod'
-import { checkPacked, hasStrayPause, invalidRun, measure } from './checkUpload'
+import { checkedDistanceM, checkPacked, hasStrayPause, invalidRun } from './checkUpload'
 
 const schema = compile(runUploadSchema)
 
@@ -36,8 +36,8 @@ function unpack(text: string, most: number) {
   }
 }
 
-function readRoute(points: TrackPoint[], packed: Uint8Array = encodeTrack(points)) {
-  const distanceM = measure(points)
+function readTrack(points: TrackPoint[], packed: Uint8Array = encodeTrack(points)) {
+  const distanceM = checkedDistanceM(points)
   checkPacked(packed)
   const outline = outlineOf(points)
   return {
@@ -64,7 +64,7 @@ export function readUploadOf(body: Uint8Array, mostPoints: number) {
     ...fields,
     pauses: pauses && JSON.stringify(pauses),
     hasStrayPause: hasStrayPause(sent),
-    route: points && readRoute(points, packed),
+    track: points && readTrack(points, packed),
   }
 }
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '@relaxed/core/limits'
 import { TOO_MANY_POINTS } from '@relaxed/core/schemas/sync'
 import type { Readable } from 'node:stream'
-import { Refusal } from '../api'
+import { Refusal, tooLarge } from '../refusal'
 import { jsonCounter, TOO_MANY_FIELDS } from '../security/jsonBody'
 import { invalidRun } from './checkUpload'
 
@@ -27,11 +27,7 @@ export async function receiveBody(payload: Readable, makeRoom: (bytes: number) =
   let refusal: Refusal | undefined
   for await (const chunk of chunksOf(payload)) {
     bytes += chunk.length
-    if (bytes > LIMITS.requestBytes)
-      throw new Refusal(
-        'too_large',
-        `A request body is at most ${LIMITS.requestBytes / 2 ** 20} MB`,
-      )
+    if (bytes > LIMITS.requestBytes) throw tooLarge(LIMITS.requestBytes)
     if (refusal) continue
     const passed = limitPassedBy(chunk)
     if (passed) refusal = invalidRun(passed === 'fields' ? TOO_MANY_FIELDS : TOO_MANY_POINTS)

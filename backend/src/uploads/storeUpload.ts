@@ -1,16 +1,16 @@
 import { countEdit } from '@relaxed/core/sync/editCounts'
 import { distinctZones, zonesForEnds } from '@relaxed/core/hiding/hiddenZones'
 import { MOST_ZONES } from '@relaxed/core/schemas/sync'
-import { Refusal } from '../api'
+import { checkRoomForZones } from '../db/accounts/quota'
 import { bytesOfRun, bytesOfTracks, resizeAccount } from '../db/accounts/sizes'
-import { logChange } from '../db/runs/changes'
-import { editCountsIn, writeRun, writeTrack } from '../db/runs/runs'
 import { updateFeedsAndTotals } from '../db/groups/sharing'
+import { recordChange } from '../db/runs/changes'
+import { editCountsIn, writeRun, writeTrack } from '../db/runs/runs'
+import { addZoneUses, zonesIn, zonesOfUser } from '../db/runs/zones'
 import type { Db, RunRow } from '../db/tables'
-import { addZoneUses, zonesIn, zonesOfUsers } from '../db/runs/zones'
+import { Refusal } from '../refusal'
 import { secureRandom } from '../security/secrets'
 import { invalidRun } from './checkUpload'
-import { checkRoomForZones } from '../db/accounts/quota'
 import type { Upload } from './readUpload'
 
 export function isStale({ updatedAt, baseUpdatedAt }: Upload, stored: RunRow): boolean {
@@ -20,14 +20,14 @@ export function isStale({ updatedAt, baseUpdatedAt }: Upload, stored: RunRow): b
 }
 
 /** A run keeps the zones that it had, since a trim does not move the runner's door. */
-async function zonesAfter(db: Db, userId: string, { route, zones = [] }: Upload, before?: RunRow) {
+async function zonesAfter(db: Db, userId: string, { track, zones = [] }: Upload, before?: RunRow) {
   const had = zonesIn(before)
   const listed = distinctZones([...had, ...zones])
-  if (!route && listed.length === had.length) return listed
+  if (!track && listed.length === had.length) return listed
   if (listed.length > Math.max(MOST_ZONES, had.length))
     throw invalidRun(`zones: A run has at most ${MOST_ZONES} zones`)
-  const accountZones = (await zonesOfUsers(db, [userId])).get(userId) ?? []
-  const after = zonesForEnds(route?.ends ?? [], accountZones, secureRandom, listed)
+  const accountZones = await zonesOfUser(db, userId)
+  const after = zonesForEnds(track?.ends ?? [], accountZones, secureRandom, listed)
   checkRoomForZones(accountZones, after.slice(had.length))
   return after
 }
@@ -39,8 +39,8 @@ export async function runFrom(
   sent: Upload,
   before?: RunRow,
 ): Promise<RunRow> {
-  const route = sent.route?.figures ?? before
-  if (!route) throw new Refusal('points_required', 'points: Required for a new run')
+  const figures = sent.track?.figures ?? before
+  if (!figures) throw new Refusal('points_required', 'points: Required for a new run')
   // Earlier releases stored any pauses, and those runs can still be edited.
   if (sent.hasStrayPause && sent.pauses !== before?.pauses)
     throw invalidRun('pauses: Must lie between startedAt and endedAt')
@@ -56,9 +56,9 @@ export async function runFrom(
     steps: sent.steps ?? null,
     visibility: sent.visibility,
     note: sent.note || null,
-    distanceM: route.distanceM,
-    thumbnail: route.thumbnail,
-    overview: route.overview,
+    distanceM: figures.distanceM,
+    thumbnail: figures.thumbnail,
+    overview: figures.overview,
     pauses: sent.pauses ?? before?.pauses ?? '[]',
     zones: JSON.stringify(await zonesAfter(db, userId, sent, before)),
   }
@@ -71,18 +71,18 @@ export async function runFrom(
 export async function storeUpload(
   db: Db,
   run: RunRow,
-  { route }: Upload,
+  { track }: Upload,
   before: RunRow | undefined,
   now: number,
 ) {
   const { id, userId } = run
-  const replaced = route && before ? await bytesOfTracks(db, 'runId', id) : 0
-  const added = route ? route.points.length + route.outline.length : 0
+  const replaced = track && before ? await bytesOfTracks(db, 'runId', id) : 0
+  const added = track ? track.points.length + track.outline.length : 0
   const bytes = bytesOfRun(run) + added - bytesOfRun(before) - replaced
   await resizeAccount(db, userId, before ? { bytes } : { bytes, runs: 1, runIds: 1 })
   await writeRun(db, run)
-  if (route) await writeTrack(db, run, route)
-  await logChange(db, userId, id)
+  if (track) await writeTrack(db, run, track)
+  await recordChange(db, userId, id)
   await addZoneUses(db, userId, zonesIn(run).slice(zonesIn(before).length))
   await updateFeedsAndTotals(db, before, run, now)
 }

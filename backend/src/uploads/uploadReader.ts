@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream'
 import { Worker } from 'node:worker_threads'
-import { Refusal } from '../api'
+import { Refusal } from '../refusal'
 import { invalidRun } from './checkUpload'
 import { readUpload, readUploadOf, type Upload } from './readUpload'
 import { receiveBody } from './receiveBody'

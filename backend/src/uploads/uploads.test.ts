@@ -8,7 +8,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { Readable } from 'node:stream'
 import { gzipSync } from 'node:zlib'
-import { Refusal } from '../api'
+import { Refusal } from '../refusal'
 import { jsonCounter } from '../security/jsonBody'
 import { startApi } from '../testing/harness'
 import { editOf, packedUploadOf, uploadOf } from '../testing/uploads'
@@ -54,7 +54,7 @@ test('damaged packed points are refused or keep the rules, and never crash', () 
     fc.property(fc.nat(whole.length - 1), fc.uint8Array({ maxLength: 12 }), (at, noise) => {
       const points = Buffer.concat([whole.slice(0, at), noise, whole.slice(at)]).toString('base64')
       try {
-        const { distanceM } = readUpload(bytesOf({ ...uploadOf(), points })).route.figures
+        const { distanceM } = readUpload(bytesOf({ ...uploadOf(), points })).track.figures
         expect(distanceM).toBeGreaterThanOrEqual(0)
       } catch (error) {
         expect(error).toBeInstanceOf(Refusal)
@@ -172,5 +172,5 @@ test('large uploads that arrive together are turned away past the memory for the
     [long, long, uploadOf()].map((run) => read(streamOf(run))),
   )
   expect(outcomes.map(({ reason }) => reason?.status)).toEqual([undefined, 503, undefined])
-  await expect(read(streamOf(long))).resolves.toHaveProperty('route')
+  await expect(read(streamOf(long))).resolves.toHaveProperty('track')
 })

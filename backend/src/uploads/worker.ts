@@ -1,5 +1,5 @@
 import { parentPort, workerData } from 'node:worker_threads'
-import { Refusal } from '../api'
+import { Refusal } from '../refusal'
 import { readUpload } from './readUpload'
 
 try {

@@ -3,7 +3,6 @@ import { dateEdits, fieldsIn, laterEdits, withEdits } from '@relaxed/core/sync/p
 import type { EarnedBadges, User } from '@relaxed/core/schemas/account'
 import type { ProfilePatch } from '@relaxed/core/schemas/profile'
 import { isoOf, type Api } from '../../api'
-import type { UserRow } from '../../db/tables'
 import {
   addBadges,
   asUser,
@@ -15,6 +14,7 @@ import {
   updatePreferences,
   updateProfile,
 } from '../../db/accounts/users'
+import type { UserRow } from '../../db/tables'
 
 export function presentUser(user: UserRow): User {
   return {

@@ -1,7 +1,8 @@
-import { accountDeleted, Refusal, type Api } from '../../api'
+import type { Api } from '../../api'
 import { wasDeleted } from '../../db/accounts/deletions'
-import { removeSession, rotateSession, sessionExists } from '../../db/accounts/sessions'
+import { removeSessionOf, rotateSession, sessionExists } from '../../db/accounts/sessions'
 import { inTransaction } from '../../db/transaction'
+import { accountDeleted, Refusal } from '../../refusal'
 import { seal } from '../../security/sealing'
 import * as tokens from '../../security/tokens'
 
@@ -24,7 +25,7 @@ export async function refresh(api: Api, usedToken: string) {
 export async function signOut(api: Api, refreshToken: string) {
   const used = tokens.readRefreshToken(api, refreshToken)
   await inTransaction(api.db, async (trx) => {
-    if (await removeSession(trx, used))
+    if (await removeSessionOf(trx, used))
       await api.erasures.add(trx, { kind: 'session', sessionId: used.sessionId })
   })
   return {}

@@ -1,6 +1,6 @@
 import { isWholeCode } from '@relaxed/core/schemas/account'
 import { randomUUID } from 'node:crypto'
-import { Refusal, type Api } from '../../api'
+import type { Api } from '../../api'
 import { addSession } from '../../db/accounts/sessions'
 import {
   beginSending,
@@ -9,9 +9,10 @@ import {
   removeCodes,
   spendTry,
 } from '../../db/accounts/signInCodes'
-import { inTransaction } from '../../db/transaction'
 import { findOrAddUser } from '../../db/accounts/users'
+import { inTransaction } from '../../db/transaction'
 import { loggable } from '../../errors'
+import { Refusal } from '../../refusal'
 import { keyedHash, randomToken } from '../../security/secrets'
 import { newRefreshToken, readRefreshToken, signAccessToken } from '../../security/tokens'
 import { presentUser } from './profile'

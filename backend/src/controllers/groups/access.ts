@@ -1,7 +1,8 @@
-import { notFound, Refusal } from '../../api'
-import { findGroupOfMember, lockGroups } from '../../db/groups/groups'
-import type { Db, GroupRow } from '../../db/tables'
 import { asUser } from '../../db/accounts/users'
+import { lockGroups } from '../../db/groups/groups'
+import { findGroupOfMember } from '../../db/groups/memberships'
+import type { Db, GroupRow } from '../../db/tables'
+import { notFound, Refusal } from '../../refusal'
 
 export async function requireMember(db: Db, userId: string, groupId: string) {
   const group = await findGroupOfMember(db, userId, groupId)

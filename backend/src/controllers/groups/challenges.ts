@@ -2,16 +2,17 @@ import { periodOf } from '@relaxed/core/groups/challenges'
 import { LIMITS } from '@relaxed/core/limits'
 import type { ChallengeDraft } from '@relaxed/core/schemas/group'
 import { randomUUID } from 'node:crypto'
-import { notFound, Refusal, type Api } from '../../api'
+import type { Api } from '../../api'
 import {
   addChallenge,
   closeChallenge,
   findChallenge,
   openChallenges,
   outdatedChallenge,
+  removeChallenge,
 } from '../../db/groups/challenges'
 import { countEarlierRuns } from '../../db/groups/contributions'
-import { removeChallenge } from '../../db/groups/creatorActions'
+import { notFound, Refusal } from '../../refusal'
 import { asCreator } from './access'
 import { presentChallenge } from './replies'
 
@@ -57,4 +58,14 @@ export function end({ db, now, erasures }: Api, userId: string, groupId: string,
     await erasures.add(trx, { kind: 'challengeEnd', groupId, challengeId: id, until: closesAt })
     return presentChallenge({ ...challenge, closesAt }, now())
   })
+}
+
+/** One that is already gone is no failure, since the reply to a first try may have been lost. */
+export async function remove(api: Api, userId: string, groupId: string, id: string) {
+  await asCreator(api.db, userId, groupId, async (trx) => {
+    if ((await findChallenge(trx, id))?.groupId !== groupId) return
+    await removeChallenge(trx, groupId, id)
+    await api.erasures.add(trx, { kind: 'challenge', groupId, challengeId: id })
+  })
+  return {}
 }

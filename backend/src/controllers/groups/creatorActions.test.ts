@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto'
-import { handOverGroup, renameGroup, takeRunOutOfFeed } from '../../db/groups/creatorActions'
+import { takeRunOutOfFeed } from '../../db/groups/feed'
+import { renameGroup } from '../../db/groups/groups'
+import { handOverGroup } from '../../db/groups/memberships'
 import { keepHouse } from '../../jobs/housekeeping'
 import { startApi } from '../../testing/harness'
 import { editOf } from '../../testing/uploads'

@@ -1,19 +1,13 @@
-import { dayIn } from '@relaxed/core/calendar'
 import type { GroupDetail } from '@relaxed/core/schemas/group'
-import { isoOf, notFound, type Api } from '../../api'
-import { decodeStored, unlessDamaged } from '../../damage'
-import { closedChallenges, openChallenges } from '../../db/groups/challenges'
-import { endedMemberships, membersOf } from '../../db/groups/groups'
-import { hiddenBy } from '../../db/groups/hiddenMembers'
-import { feedPage, findFeedEntry } from '../../db/groups/sharing'
-import type { Db } from '../../db/tables'
+import { isoOf, type Api } from '../../api'
 import { nameOf } from '../../db/accounts/users'
-import { zonesOfUsers } from '../../db/runs/zones'
-import { feedShape } from './feedShape'
+import { closedChallenges, openChallenges } from '../../db/groups/challenges'
+import { hiddenBy } from '../../db/groups/hiddenMembers'
+import { endedMemberships, membersOf } from '../../db/groups/memberships'
+import type { Db } from '../../db/tables'
 import { requireMember } from './access'
+import { readFeed } from './feed'
 import { alphabetically, presentGroup } from './replies'
-
-const RUNS_PER_PAGE = 20
 
 async function readMembers(db: Db, groupId: string) {
   return (await membersOf(db, groupId))
@@ -33,37 +27,6 @@ const namesakesAmong = (members: Member[]) =>
       ),
     )
     .map(({ userId, joinedAt }) => ({ userId, joinedAt: isoOf(joinedAt) }))
-
-// The cursor is a run's id, not its start, because the feed gives away no time of day.
-async function readFeed(
-  { db, log }: Api,
-  groupId: string,
-  members: Member[],
-  hiddenUserIds: string[],
-  cursor?: string,
-) {
-  const olderThan = cursor ? await findFeedEntry(db, groupId, cursor) : undefined
-  if (cursor && !olderThan) throw notFound('run in the feed')
-  const rows = await feedPage(db, groupId, hiddenUserIds, RUNS_PER_PAGE + 1, olderThan)
-  const page = rows.slice(0, RUNS_PER_PAGE)
-  // Cut on reading, so that a zone made later hides earlier routes too.
-  const zones = await zonesOfUsers(
-    db,
-    page.map(({ userId }) => userId),
-  )
-  const runs = page.flatMap(({ id, userId, startedAt, timeZone, note, outline, ownZones }) => {
-    const member = members.find((candidate) => candidate.userId === userId)
-    if (!member || !outline) return []
-    const { displayName, hasName } = member
-    const shown = unlessDamaged(log, id, () => ({
-      day: dayIn(startedAt, timeZone),
-      // Its own zones are read with the run, so they hold even if it is deleted meanwhile.
-      shape: feedShape(decodeStored(outline), JSON.parse(ownZones).concat(zones.get(userId) ?? [])),
-    }))
-    return shown ? [{ id, displayName, hasName, note, ...shown }] : []
-  })
-  return { runs, nextCursor: rows.length > RUNS_PER_PAGE ? (page.at(-1)?.id ?? null) : null }
-}
 
 export async function showGroup(
   api: Api,

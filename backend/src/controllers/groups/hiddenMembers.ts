@@ -1,8 +1,9 @@
 import type { HideRequest } from '@relaxed/core/schemas/group'
-import { notFound, Refusal, type Api } from '../../api'
-import { findGroupOfMember } from '../../db/groups/groups'
+import type { Api } from '../../api'
+import { findFeedEntry } from '../../db/groups/feed'
 import { addHiding, removeHiding } from '../../db/groups/hiddenMembers'
-import { findFeedEntry } from '../../db/groups/sharing'
+import { findGroupOfMember } from '../../db/groups/memberships'
+import { notFound, Refusal } from '../../refusal'
 import { asMember } from './access'
 
 /** Takes a member's runs out of this reader's feeds. They are not told, and totals do not change. */

@@ -2,7 +2,7 @@ import { dayIn } from '@relaxed/core/calendar'
 import { challengeState, endedEarlyOn, roundTotal, totalOf } from '@relaxed/core/groups/challenges'
 import type { Challenge, Group } from '@relaxed/core/schemas/group'
 import { isoOf } from '../../api'
-import type { endedMemberships } from '../../db/groups/groups'
+import { endedMemberships } from '../../db/groups/memberships'
 import type { ChallengeRow, GroupRow } from '../../db/tables'
 
 export const alphabetically = new Intl.Collator('en', { sensitivity: 'accent' }).compare

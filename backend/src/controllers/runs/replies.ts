@@ -3,8 +3,8 @@ import { averagePaceSecPerKm } from '@relaxed/core/track/figures'
 import type { Pause } from '@relaxed/core/schemas/run'
 import { isoOf } from '../../api'
 import { editCountsIn } from '../../db/runs/runs'
-import type { RunRow } from '../../db/tables'
 import { zonesIn } from '../../db/runs/zones'
+import type { RunRow } from '../../db/tables'
 import type { Log } from '../../progress'
 
 export function presentRun(run: RunRow, log: Log) {

@@ -1,7 +1,7 @@
 import { LIMITS } from '@relaxed/core/limits'
 import { zoneKey } from '@relaxed/core/hiding/hiddenZones'
 import type { HiddenZone } from '@relaxed/core/schemas/run'
-import { Refusal } from '../../api'
+import { Refusal } from '../../refusal'
 import type { Db } from '../tables'
 import { countGroupRows, sizeOfAccount } from './sizes'
 

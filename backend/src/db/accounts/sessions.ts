@@ -50,7 +50,12 @@ export async function rotateSession(db: Db, used: RefreshToken, next: RefreshTok
   return numUpdatedRows > 0
 }
 
-export async function removeSession(db: Db, used: RefreshToken) {
+export async function removeSession(db: Db, id: string) {
+  await db.deleteFrom('sessions').where('id', '=', id).execute()
+}
+
+/** False if the token opens no session. */
+export async function removeSessionOf(db: Db, used: RefreshToken) {
   const removed = await db.deleteFrom('sessions').where(isOpenedBy(used)).executeTakeFirstOrThrow()
   return removed.numDeletedRows > 0
 }

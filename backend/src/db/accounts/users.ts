@@ -2,7 +2,7 @@ import type { ProfileEdits } from '@relaxed/core/sync/profileEdits'
 import { NOTHING_CHOSEN, type DatedPreferences } from '@relaxed/core/schemas/preferences'
 import { DEFAULT_MESSAGE_TIME, type EditTimes } from '@relaxed/core/schemas/profile'
 import { randomUUID } from 'node:crypto'
-import { accountDeleted } from '../../api'
+import { accountDeleted } from '../../refusal'
 import type { Db, Tables, UserRow } from '../tables'
 import { inTransaction } from '../transaction'
 

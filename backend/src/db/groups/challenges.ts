@@ -56,3 +56,9 @@ export async function addChallenge(db: Db, challenge: ChallengeRow) {
 export async function closeChallenge(db: Db, id: string, closesAt: number) {
   await db.updateTable('challenges').set({ closesAt }).where('id', '=', id).execute()
 }
+
+export async function removeChallenge(db: Db, groupId: string, challengeId: string) {
+  if ((await findChallenge(db, challengeId))?.groupId !== groupId) return
+  await db.deleteFrom('contributions').where('challengeId', '=', challengeId).execute()
+  await db.deleteFrom('challenges').where('id', '=', challengeId).execute()
+}

@@ -1,8 +1,8 @@
-import { countsToward, partsContributed, type Membership } from '@relaxed/core/groups/challenges'
+import { countsToward, partsContributed } from '@relaxed/core/groups/challenges'
 import { sql } from 'kysely'
 import { hasRoomForGroupRows } from '../accounts/quota'
+import type { ChallengeRow, Db, MembershipRow, RunRow } from '../tables'
 import { challengesOf } from './challenges'
-import type { ChallengeRow, Db, RunRow } from '../tables'
 import { addParts, batchesOf, changeTotals } from './totals'
 
 // Everything here needs the challenge's group locked, since totals are read and written back.
@@ -15,7 +15,6 @@ export type CountedRun = Pick<
   RunRow,
   'id' | 'userId' | 'startedAt' | 'visibility' | 'distanceM' | 'activeSeconds'
 >
-type Stay = Membership & { groupId: string }
 
 /** `partsContributed` in SQL. MariaDB's own rounding takes halves to the even side. */
 const PARTS = {
@@ -71,32 +70,41 @@ async function withdrawRows(db: Db, column: 'runId' | 'userId', id: string): Pro
   return sums.map(({ challengeId }) => challengeId)
 }
 
-const groupIdsOf = (stays: Stay[]) => stays.map(({ groupId }) => groupId)
+const groupIdsOf = (memberships: MembershipRow[]) => memberships.map(({ groupId }) => groupId)
 
 /** The challenges that a run counts toward, and those in `also`. */
-async function challengesCounting(db: Db, run: CountedRun, stays: Stay[], also: string[] = []) {
-  if (!stays.length) return []
-  const candidates = await challengesOf(db, groupIdsOf(stays))
+async function challengesCounting(
+  db: Db,
+  run: CountedRun,
+  memberships: MembershipRow[],
+  also: string[] = [],
+) {
+  if (!memberships.length) return []
+  const candidates = await challengesOf(db, groupIdsOf(memberships))
     .where((eb) => eb('closesAt', '>', run.startedAt).or('id', 'in', ['', ...also]))
     .execute()
   const counted = new Set(also)
   return candidates.filter((challenge) => {
-    const inThatGroup = stays.filter(({ groupId }) => groupId === challenge.groupId)
+    const inThatGroup = memberships.filter(({ groupId }) => groupId === challenge.groupId)
     return counted.has(challenge.id) || countsToward(run, challenge, inThatGroup)
   })
 }
 
 /** Takes a run out of the totals. Gives the challenges in which it had a row. */
-export async function withdrawRun(db: Db, run: CountedRun, stays: Stay[]) {
-  const summed = (await challengesCounting(db, run, stays))
+export async function withdrawRun(db: Db, run: CountedRun, memberships: MembershipRow[]) {
+  const summed = (await challengesCounting(db, run, memberships))
     .filter(({ summedBefore }) => run.startedAt < summedBefore)
     .map(({ id, metric }) => ({ challengeId: id, parts: partsContributed(metric, run) }))
   await changeTotals(db, summed, -1)
   return withdrawRows(db, 'runId', run.id)
 }
 
-export async function withdrawUser(db: Db, userId: string, stays: Stay[]) {
-  const withSums = challengesOf(db, groupIdsOf(stays)).whereRef('summedBefore', '>', 'opensAt')
+export async function withdrawUser(db: Db, userId: string, memberships: MembershipRow[]) {
+  const withSums = challengesOf(db, groupIdsOf(memberships)).whereRef(
+    'summedBefore',
+    '>',
+    'opensAt',
+  )
   for (const challenge of await withSums.execute()) {
     const parts = await summedParts(db, challenge, userId)
     await changeTotals(db, [{ challengeId: challenge.id, parts }], -1)
@@ -108,11 +116,11 @@ export async function withdrawUser(db: Db, userId: string, stays: Stay[]) {
 export async function countRun(
   db: Db,
   run: CountedRun,
-  stays: Stay[],
+  memberships: MembershipRow[],
   alreadyCountedIn: string[],
   now: number,
 ) {
-  const additions = (await challengesCounting(db, run, stays, alreadyCountedIn)).map(
+  const additions = (await challengesCounting(db, run, memberships, alreadyCountedIn)).map(
     (challenge) => ({ challenge, parts: partsContributed(challenge.metric, run) }),
   )
   const { id: runId, userId } = run

@@ -1,9 +1,10 @@
 import { isSharedDuring } from '@relaxed/core/groups/challenges'
-import { countRun, withdrawRun, withdrawUser, type CountedRun } from './contributions'
-import { feedsWithout } from './creatorActions'
-import { endMembership, groupsOf, lockGroupsOfUser, removeGroup } from './groups'
-import { removeHidingsOf } from './hiddenMembers'
 import type { Db } from '../tables'
+import { countRun, withdrawRun, withdrawUser, type CountedRun } from './contributions'
+import { feedsWithout } from './feed'
+import { removeGroup } from './groups'
+import { removeHidingsOf } from './hiddenMembers'
+import { endMembership, groupsOf, lockGroupsOfUser } from './memberships'
 
 /** More than anyone runs in the day by which a phone's clock may be ahead. */
 const MOST_RUNS_AHEAD = 10
@@ -13,7 +14,7 @@ export async function updateFeedsAndTotals(
   db: Db,
   before: CountedRun | undefined,
   after: CountedRun | undefined,
-  now = Date.now(),
+  now: number,
 ) {
   const [was, is] = [before, after].map((run) => (run?.visibility === 'groups' ? run : undefined))
   const userId = (was ?? is)?.userId
@@ -55,49 +56,4 @@ export async function removeFromAllGroups(db: Db, userId: string, now: number) {
   for (const { id, creatorId } of await groupsOf(db, userId).execute())
     await (creatorId === userId ? removeGroup(db, id) : endMembership(db, id, userId, now))
   await removeHidingsOf(db, userId)
-}
-
-export function findFeedEntry(db: Db, groupId: string, runId: string) {
-  return db
-    .selectFrom('feed_entries')
-    .selectAll()
-    .where((eb) => eb.and({ groupId, runId }))
-    .executeTakeFirst()
-}
-
-/** Newest first, starting after the entry `olderThan`. */
-export function feedPage(
-  db: Db,
-  groupId: string,
-  hiddenUserIds: string[],
-  limit: number,
-  olderThan?: { startedAt: number; runId: string },
-) {
-  let entries = db
-    .selectFrom('feed_entries')
-    .select(['runId', 'startedAt'])
-    .where('groupId', '=', groupId)
-  if (hiddenUserIds.length) entries = entries.where('userId', 'not in', hiddenUserIds)
-  if (olderThan)
-    entries = entries
-      .where('startedAt', '<=', olderThan.startedAt)
-      .where((eb) => eb('startedAt', '<', olderThan.startedAt).or('runId', '<', olderThan.runId))
-  // The page is picked first, so that no planner can choose to join the whole feed.
-  const page = entries.orderBy('startedAt', 'desc').orderBy('runId', 'desc').limit(limit).as('page')
-  return db
-    .selectFrom(page)
-    .innerJoin('runs', 'runs.id', 'page.runId')
-    .innerJoin('tracks', 'tracks.runId', 'page.runId')
-    .select([
-      'runs.id',
-      'runs.userId',
-      'runs.startedAt',
-      'timeZone',
-      'note',
-      'outline',
-      'zones as ownZones',
-    ])
-    .orderBy('page.startedAt', 'desc')
-    .orderBy('page.runId', 'desc')
-    .execute()
 }

@@ -5,9 +5,9 @@ import { encodeTrack } from '@relaxed/core/track/trackCodec'
 import { decodeStored, unlessDamaged } from '../../damage'
 import { progressLog, type Log } from '../../progress'
 import { secureRandom } from '../../security/secrets'
+import { addZoneUses, zonesIn, zonesOfUser } from '../runs/zones'
 import type { Db } from '../tables'
 import { inTransaction } from '../transaction'
-import { addZoneUses, zonesIn, zonesOfUsers } from '../runs/zones'
 import { addColumn } from './steps'
 
 const RUNS_PER_PAGE = 100
@@ -25,7 +25,7 @@ const runsAfter = (db: Db, id: string) =>
 /** The first release hid only a run's first and last point, and outlined only shared runs. */
 async function redraw(db: Db, run: Awaited<ReturnType<typeof runsAfter>>[number], log: Log) {
   const { id, userId } = run
-  const accountZones = (await zonesOfUsers(db, [userId])).get(userId) ?? []
+  const accountZones = await zonesOfUser(db, userId)
   const drawn = unlessDamaged(log, id, () => {
     const points = decodeStored(run.points)
     const outline = outlineOf(points)

@@ -12,7 +12,7 @@ export async function ownerOfRunId(db: Db, runId: string) {
 }
 
 /** Puts the run at the end of its owner's list of changes. The owner must be locked. */
-export async function logChange(db: Db, userId: string, runId: string) {
+export async function recordChange(db: Db, userId: string, runId: string) {
   const revision = db.selectFrom('users').select('revision').where('id', '=', userId)
   await db
     .deleteFrom('run_changes')

@@ -2,9 +2,9 @@ import { settleZones } from '@relaxed/core/hiding/zoneRelease'
 import type { HiddenZone } from '@relaxed/core/schemas/run'
 import { setImmediate as letOthersRun } from 'node:timers/promises'
 import { resizeAccount } from '../accounts/sizes'
-import { logChange } from './changes'
-import type { Db } from '../tables'
 import { lockUser } from '../accounts/users'
+import type { Db } from '../tables'
+import { recordChange } from './changes'
 import { addZoneUses, zonesIn } from './zones'
 
 const RUNS_PER_QUERY = 50
@@ -32,7 +32,7 @@ export async function findHeirs(db: Db, userId: string, unlisted: HiddenZone[]) 
 export type Heirs = Awaited<ReturnType<typeof findHeirs>>
 
 /** The user must be locked. */
-export async function handOver(db: Db, userId: string, heirs: Heirs) {
+export async function giveToHeirs(db: Db, userId: string, heirs: Heirs) {
   for (const { runId, inherited } of heirs) {
     const run = await db
       .selectFrom('runs')
@@ -45,6 +45,6 @@ export async function handOver(db: Db, userId: string, heirs: Heirs) {
     await addZoneUses(db, userId, inherited)
     // Each change needs a revision of its own, or a page of changes could end between two.
     await lockUser(db, userId)
-    await logChange(db, userId, runId)
+    await recordChange(db, userId, runId)
   }
 }

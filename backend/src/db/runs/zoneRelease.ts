@@ -2,9 +2,9 @@ import { zoneKey } from '@relaxed/core/hiding/hiddenZones'
 import type { HiddenZone } from '@relaxed/core/schemas/run'
 import type { Bearer } from '../../security/tokens'
 import { sizeOfAccount } from '../accounts/sizes'
-import type { Db } from '../tables'
 import { asUser, readUser } from '../accounts/users'
-import { findHeirs, handOver, type Heirs } from './zoneHeirs'
+import type { Db } from '../tables'
+import { findHeirs, giveToHeirs, type Heirs } from './zoneHeirs'
 import { countUses } from './zones'
 
 // A zone that no run here lists or touches is released. Another phone may hold an unsent run that
@@ -38,7 +38,7 @@ async function settle(
   now: number,
 ) {
   if (!zones.length) return
-  await handOver(db, userId, heirs)
+  await giveToHeirs(db, userId, heirs)
   const isWaiting = await awaitedSessions(db).where('userId', '=', userId).executeTakeFirst()
   await db
     .deleteFrom('zones')

@@ -16,6 +16,9 @@ export async function zonesOfUsers(db: Db, userIds: string[]): Promise<Map<strin
   return zones
 }
 
+export const zonesOfUser = async (db: Db, userId: string) =>
+  (await zonesOfUsers(db, [userId])).get(userId) ?? []
+
 export const countUses = (db: Db, userId: string, zones: HiddenZone[], change: number) =>
   db
     .updateTable('zones')

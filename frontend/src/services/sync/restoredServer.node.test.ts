@@ -1,5 +1,4 @@
 import { trimRun } from '@relaxed/core/route/trim'
-import { repeatErasures } from '../../../../backend/src/jobs/repeatErasures'
 import {
   EMAIL,
   idsOn,
@@ -35,7 +34,7 @@ const MENDED = {
 
 test.each([
   ['by itself', () => {}],
-  ['after the server has repeated its erasures', repeatErasures],
+  ['after the server has repeated its erasures', (api) => api.erasures.catchUp()],
 ])('a phone sends the runs, edits and deletes that were lost, %s', async (_, prepare) => {
   const { a, api, serverRuns } = await afterRestore()
   await prepare(api)

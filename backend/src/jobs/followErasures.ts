@@ -3,15 +3,12 @@ import { loggable } from '../errors'
 
 const EVERY_MS = 1000
 
-/** Takes away again whatever a restored backup has brought back. */
-export const repeatErasures = (api: Api) => api.erasures.catchUp()
-
 /** Keeps this process's log up with what the others erase. Gives the function that stops it. */
 export function followErasures(api: Api) {
   let isFailing = false
   let following: Promise<void> | undefined
   const follow = () =>
-    repeatErasures(api).then(
+    api.erasures.catchUp().then(
       () => void (isFailing = false),
       (error: unknown) => {
         if (!isFailing) api.log(loggable(error))
