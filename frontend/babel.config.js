@@ -5,7 +5,7 @@ const NOT_THE_APP = /node_modules|__mocks__|testing|\.test\./
 const WIDE_LIBRARY_FILES = [
   /@rneui.(base|themed).dist/,
   /node_modules.zod.v4/,
-  /@react-navigation.[\w-]+.lib.module.index\.js$/,
+  /@react-navigation.[\w-]+.lib.module/,
   /react-native-svg.src.(ReactNativeSVG|elements|fabric.index)\.ts$/,
   /expo-sensors.build.index\.js$/,
   /react-i18next.dist.es.index\.js$/,

@@ -1,10 +1,10 @@
-import moment from 'moment'
-
 /** A calendar day, as YYYY-MM-DD. */
 export type Day = string
 
-const DAY_FORMAT = 'YYYY-MM-DD'
+export const LATEST_INSTANT = Date.UTC(10000, 0) - 1
 const DAY_MS = 86_400_000
+
+const utcDay = (instant: number): Day => new Date(instant).toISOString().replace(/T.*/, '')
 
 // Making a formatter costs far more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>()
@@ -37,16 +37,25 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-/** What a wall clock in the zone shows at an instant, held as a UTC moment. */
-export function wallClock(instant: number, timeZone: string): moment.Moment {
+/** What a wall clock in the zone shows at an instant, as the instant when UTC shows that. */
+function wallClock(instant: number, timeZone: string): number {
   const shown = formatterFor(timeZone).format(instant).match(/\d+/g) ?? []
   const [month = 1, day, year = 0, hour = 0, minute] = shown.map(Number)
   // Some engines call the hour after midnight 24.
-  return moment.utc(Date.UTC(year, month - 1, day, hour % 24, minute))
+  return Date.UTC(year, month - 1, day, hour % 24, minute)
 }
 
 export function dayIn(instant: number, timeZone: string): Day {
-  return wallClock(instant, timeZone).format(DAY_FORMAT)
+  return utcDay(wallClock(instant, timeZone))
+}
+
+export function hourIn(instant: number, timeZone: string): number {
+  return new Date(wallClock(instant, timeZone)).getUTCHours()
+}
+
+/** As HH:mm. */
+export function timeIn(instant: number, timeZone: string): string {
+  return new Date(wallClock(instant, timeZone)).toISOString().slice(-13, -8)
 }
 
 /** A run belongs to the day on which it started, where it started. */
@@ -57,7 +66,7 @@ export function dayOfRun({ startedAt, timeZone }: { startedAt: string; timeZone:
 /** When a wall clock in the zone first shows `time` (HH:mm) on `day`, or jumps over it. */
 export function instantAt(day: Day, time: string, timeZone: string): number {
   const wanted = Date.parse(`${day}T${time}:00Z`)
-  const shownAt = (instant: number) => wallClock(instant, timeZone).valueOf()
+  const shownAt = (instant: number) => wallClock(instant, timeZone)
   // Around a clock change two offsets compete: that of the day before and that of the day after.
   const withOffsetOf = (near: number) => wanted - (shownAt(near) - near)
   const before = withOffsetOf(wanted - DAY_MS)
@@ -66,7 +75,7 @@ export function instantAt(day: Day, time: string, timeZone: string): number {
 }
 
 export function addDays(day: Day, days: number): Day {
-  return moment.utc(day).add(days, 'days').format(DAY_FORMAT)
+  return utcDay(Date.parse(day) + days * DAY_MS)
 }
 
 export function daysBetween(from: Day, to: Day): number {
@@ -74,7 +83,7 @@ export function daysBetween(from: Day, to: Day): number {
 }
 
 export function dayOfYear(day: Day): number {
-  return moment.utc(day).dayOfYear()
+  return daysBetween(`${day.slice(0, 4)}-01-01`, day) + 1
 }
 
 /** Numbers the ISO weeks consecutively. Day zero, 1 January 1970, was a Thursday. */
@@ -84,6 +93,6 @@ export function weekNumber(day: Day): number {
 
 /** Monday to Sunday. */
 export function daysOfWeek(day: Day): Day[] {
-  const monday = moment.utc(day).startOf('isoWeek').format(DAY_FORMAT)
+  const monday = utcDay((7 * weekNumber(day) - 3) * DAY_MS)
   return Array.from({ length: 7 }, (_, offset) => addDays(monday, offset))
 }

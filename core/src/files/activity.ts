@@ -1,4 +1,5 @@
-import type { HiddenZone, Pause, Recording } from '../schemas/run'
+import type { Pause } from '../schemas/pause'
+import type { HiddenZone, Recording } from '../schemas/run'
 import type { TrackPoint } from '../track/track'
 import { FileError } from './fileError'
 import type { OwnFigures } from './formats/ownFigures'

@@ -1,6 +1,6 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate'
 import Papa from 'papaparse'
-import { dayOfRun, wallClock } from '../calendar'
+import { dayOfRun, timeIn } from '../calendar'
 import { distinctZones } from '../hiding/hiddenZones'
 import { settleZones } from '../hiding/zoneRelease'
 import type { Run } from '../schemas/run'
@@ -32,7 +32,7 @@ const csvLine = (cells: unknown[]) => `${Papa.unparse([cells])}\r\n`
 
 function rowOf(run: Run, file: string) {
   const { timeZone, distanceM, activeSeconds, calories, steps, visibility, note } = run
-  const start = wallClock(Date.parse(run.startedAt), timeZone).format('HH:mm')
+  const start = timeIn(Date.parse(run.startedAt), timeZone)
   const text = note && NOT_TAKEN_AS_TEXT.test(note) ? `'${note}` : note
   // Whole numbers read the same in every language's spreadsheet.
   const figures = [Math.round(distanceM), activeSeconds, calories, steps]

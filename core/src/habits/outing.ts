@@ -1,4 +1,4 @@
-import { dayOfRun, wallClock, type Day } from '../calendar'
+import { dayOfRun, hourIn, type Day } from '../calendar'
 import type { Run } from '../schemas/run'
 import { isAfterBreak } from './thoughts'
 
@@ -8,7 +8,7 @@ export type TimeOfDay = 'dawn' | 'morning' | 'afternoon' | 'evening' | 'night'
 
 /** By the clock where the run started. */
 export function timeOfDayOf({ startedAt, timeZone }: RunStart): TimeOfDay {
-  const hour = wallClock(Date.parse(startedAt), timeZone).hour()
+  const hour = hourIn(Date.parse(startedAt), timeZone)
   if (hour < 4 || hour >= 21) return 'night'
   if (hour < 7) return 'dawn'
   if (hour < 12) return 'morning'

@@ -1,4 +1,4 @@
-import { addDays, daysBetween, wallClock, type Day } from '../calendar'
+import { addDays, daysBetween, hourIn, type Day } from '../calendar'
 
 /** In the order that they are offered, unless an outing calls for one sooner. */
 export const THOUGHTS = [
@@ -25,7 +25,7 @@ export const isAfterBreak = (latest: PastRun, today: Day) =>
   daysBetween(latest.day, today) >= BREAK_AFTER_DAYS
 
 function thoughtsCalledFor(outing: PastRun, previous: PastRun, timeZone: string): Thought[] {
-  const hour = wallClock(outing.startedAt, timeZone).hour()
+  const hour = hourIn(outing.startedAt, timeZone)
   const called: Thought[] = []
   if (daysBetween(previous.day, outing.day) <= 1) called.push('restDays')
   if (hour < 7 || hour >= 18) called.push('beingSeen')

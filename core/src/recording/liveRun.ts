@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { pauseSchema } from '../schemas/run'
+import { pauseSchema } from '../schemas/pause'
 import { activeMsAt } from '../track/timeline'
 import { newRunClock, runClockSchema } from './runClock'
 

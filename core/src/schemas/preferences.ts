@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { cueSettingsSchema, NO_CUES } from '../cues/settings'
-import { LATEST_INSTANT } from './run'
+import { LATEST_INSTANT } from '../calendar'
 
 /** How someone likes their runs: the cues, and whether pace and calories wait to be asked for. */
 const preferencesSchema = cueSettingsSchema.extend({ quietFigures: z.boolean() })

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits'
 import { UNITS } from '../units/units'
 import { WEIGHT_UNITS } from '../units/weight'
 import { preferenceEditsSchema } from './preferences'
-import { LATEST_INSTANT } from './run'
+import { LATEST_INSTANT } from '../calendar'
 import { visibleText } from './text'
 
 export const DEFAULT_MESSAGE_TIME = '08:00'

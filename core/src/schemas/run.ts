@@ -1,10 +1,9 @@
 import { z } from 'zod'
-import { isTimeZone } from '../calendar'
+import { isTimeZone, LATEST_INSTANT } from '../calendar'
 import { LIMITS } from '../limits'
 import type { Place, TrackPoint } from '../track/track'
+import { pauseSchema } from './pause'
 import { boundedText } from './text'
-
-export const LATEST_INSTANT = Date.UTC(10000, 0) - 1
 
 export const instantSchema = z.iso
   .datetime({ offset: true })
@@ -21,10 +20,6 @@ export const placeSchema = z.object({
 
 export const hiddenZoneSchema = placeSchema.extend({ radiusM: z.number().min(200).max(1000) })
 export type HiddenZone = z.infer<typeof hiddenZoneSchema>
-
-/** A time that the run's clock left out, in epoch milliseconds. */
-export const pauseSchema = z.object({ from: z.int(), to: z.int() })
-export type Pause = z.infer<typeof pauseSchema>
 
 export const visibilitySchema = z.enum(['private', 'groups'])
 export type Visibility = z.infer<typeof visibilitySchema>

@@ -1,14 +1,9 @@
 import { z } from 'zod'
 import { editCountsSchema } from '../sync/editCounts'
 import { LARGEST_COUNT, LIMITS } from '../limits'
-import {
-  hiddenZoneSchema,
-  instantSchema,
-  LATEST_INSTANT,
-  pauseSchema,
-  placeSchema,
-  runSchema,
-} from './run'
+import { LATEST_INSTANT } from '../calendar'
+import { pauseSchema } from './pause'
+import { hiddenZoneSchema, instantSchema, placeSchema, runSchema } from './run'
 
 /** That one run can list. */
 export const MOST_ZONES = 500

@@ -1,5 +1,5 @@
 import type { Profile } from '../schemas/profile'
-import { LATEST_INSTANT } from '../schemas/run'
+import { LATEST_INSTANT } from '../calendar'
 
 // The latest edit of each field wins. So edits can arrive twice or out of order, and a server that
 // was restored from a backup is put right by any phone that knows better.

@@ -1,5 +1,5 @@
 import { LARGEST_COUNT } from '../limits'
-import { LATEST_INSTANT } from '../schemas/run'
+import { LATEST_INSTANT } from '../calendar'
 import {
   isAccurate,
   isPlausibleSpeed,

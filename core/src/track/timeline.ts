@@ -1,4 +1,5 @@
-import type { Pause, Run } from '../schemas/run'
+import type { Pause } from '../schemas/pause'
+import type { Run } from '../schemas/run'
 
 /** In epoch milliseconds. */
 export interface Interval {

@@ -1,10 +1,10 @@
-import { dayIn, wallClock } from '@relaxed/core/calendar'
+import { dayIn, hourIn } from '@relaxed/core/calendar'
 import { create } from 'zustand'
 import { deviceTimeZone } from '../device/locale'
 
 function readCalendar() {
   const timeZone = deviceTimeZone()
-  return { today: dayIn(Date.now(), timeZone), hour: wallClock(Date.now(), timeZone).hour() }
+  return { today: dayIn(Date.now(), timeZone), hour: hourIn(Date.now(), timeZone) }
 }
 
 export const useCalendar = create(readCalendar)

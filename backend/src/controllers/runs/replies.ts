@@ -1,6 +1,6 @@
 import { isTimeZone } from '@relaxed/core/calendar'
 import { averagePaceSecPerKm } from '@relaxed/core/track/figures'
-import type { Pause } from '@relaxed/core/schemas/run'
+import type { Pause } from '@relaxed/core/schemas/pause'
 import { isoOf } from '../../api'
 import { editCountsIn } from '../../db/runs/runs'
 import { zonesIn } from '../../db/runs/zones'

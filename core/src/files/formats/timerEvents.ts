@@ -1,4 +1,4 @@
-import type { Pause } from '../../schemas/run'
+import type { Pause } from '../../schemas/pause'
 
 export interface TimerEvent {
   t: number

@@ -1,5 +1,5 @@
 import { MIN_RUN_M } from '../../track/figures'
-import type { Pause } from '../../schemas/run'
+import type { Pause } from '../../schemas/pause'
 import { countLeading } from '../../search'
 import { timesUntil, type Timeline } from '../../track/timeline'
 import { isPlausibleStep, runningDistancesM, stepM, type TrackPoint } from '../../track/track'
