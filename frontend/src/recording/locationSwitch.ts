@@ -1,3 +1,11 @@
+import { clockEnd, silentSince } from '@relaxed/core/recording/liveRun'
+import type { OpenRun } from '@relaxed/core/recording/openRun'
+import { activeMsAt } from '@relaxed/core/track/timeline'
+import { oneAtATime } from '../device/oneAtATime'
+
+/** At Finish, a longer wait than this among the last fixes may be a delivery that is still queued. */
+const CAUGHT_UP = { withinMs: 2000, fixes: 60 }
+
 export interface LocationUpdates {
   start(): Promise<void>
   stop(): Promise<void>
@@ -5,22 +13,23 @@ export interface LocationUpdates {
   queueWaitMs?: number
 }
 
+/** A fresh delivery can overtake older ones, so a recent last fix does not show that all have come. */
+export function mayHaveQueuedFixes({ run, fixes }: OpenRun) {
+  const isLong = (ms: number) => ms > CAUGHT_UP.withinMs
+  const last = [{ t: run.startedAt }, ...fixes.list].slice(-CAUGHT_UP.fixes)
+  return (
+    isLong(clockEnd(run, Infinity) - silentSince(run)) ||
+    last.some(({ t }, i) => isLong(activeMsAt(run, t) - activeMsAt(run, last[i - 1]?.t ?? t)))
+  )
+}
+
 /**
  * Turns location on and off one call at a time. Each call asks `isNeeded` when its turn comes,
  * so a slow start can never land after the stop that followed it.
  */
 export function locationSwitch(updates: LocationUpdates, isNeeded: () => boolean) {
-  let previous: Promise<unknown> = Promise.resolve()
+  const inTurn = oneAtATime()
   let endWait = () => {}
-
-  function inTurn(step: () => Promise<void>): Promise<boolean> {
-    const succeeded = previous.then(step).then(
-      () => true,
-      () => false,
-    )
-    previous = succeeded
-    return succeeded
-  }
 
   return {
     /** Starts, or starts again, if a run needs it. Only the foreground may do this. */

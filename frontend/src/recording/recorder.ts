@@ -1,24 +1,21 @@
+import { createEmitter } from '@relaxed/core/emitter'
 import { deliveryInput } from '@relaxed/core/recording/details/delivery'
 import type { Input } from '@relaxed/core/recording/details/entries'
-import { finishedRunOf } from '@relaxed/core/recording/finishedRun'
 import type { RawFix, RunFix } from '@relaxed/core/recording/fix'
 import * as live from '@relaxed/core/recording/liveRun'
 import * as opened from '@relaxed/core/recording/openRun'
-import { readoutOf, SILENT_AFTER_MS, whyNotCounting } from '@relaxed/core/recording/readout'
+import { SILENT_AFTER_MS } from '@relaxed/core/recording/readout'
 import { remindToFinish, takeReminder } from '@relaxed/core/recording/reminders'
 import { addSteps, setSteps } from '@relaxed/core/recording/stepCount'
-import { activeMsAt, activeSpans } from '@relaxed/core/track/timeline'
 import type { DetailsLog } from '../storage/liveRun/detailsLog'
-import { createEmitter } from '@relaxed/core/emitter'
 import type { Journal } from '../storage/liveRun/journal'
-import { locationSwitch, type LocationUpdates } from './locationSwitch'
+import { locationSwitch, mayHaveQueuedFixes, type LocationUpdates } from './locationSwitch'
+import { runReadings } from './runReadings'
 
 /** How often a check with nothing else to store notes that the recorder is alive. */
 const STORE_EVERY_MS = 10_000
-/** At Finish, a longer wait than this among the last fixes may be a delivery that is still queued. */
-const CAUGHT_UP = { withinMs: 2000, fixes: 60 }
 
-export interface RecorderPorts {
+interface RecorderPorts {
   journal: Journal
   details?: DetailsLog
   location: LocationUpdates
@@ -35,16 +32,6 @@ function restore({ journal, newId, timeZone }: RecorderPorts) {
   const { run, fixes } = journal.load()
   const found = run ?? opened.salvage(newId(), timeZone(), fixes)
   return found && opened.openRun(found, fixes, true)
-}
-
-/** A fresh delivery can overtake older ones, so a recent last fix does not show that all have come. */
-function mayHaveQueuedFixes({ run, fixes }: opened.OpenRun) {
-  const isLong = (ms: number) => ms > CAUGHT_UP.withinMs
-  const last = [{ t: run.startedAt }, ...fixes.list].slice(-CAUGHT_UP.fixes)
-  return (
-    isLong(live.clockEnd(run, Infinity) - live.silentSince(run)) ||
-    last.some(({ t }, i) => isLong(activeMsAt(run, t) - activeMsAt(run, last[i - 1]?.t ?? t)))
-  )
 }
 
 /** Keeps one run at a time safe on disk, with location on exactly while that run needs it. */
@@ -193,29 +180,7 @@ export function createRecorder(ports: RecorderPorts) {
         reminder: open.run.reminder?.kind ?? null,
         storageFull,
       },
-    /** False for a run that is over, or long dead and yet to be revived or resumed. */
-    isTracking: () =>
-      open !== null &&
-      needsLocation() &&
-      !(open.restored && live.wasDeadUntil(open.run, timeOf(open))),
-    /** With rides and rests still in it, which costs nothing to ask for. */
-    allPoints: () => open?.fixes.soFar(open.run.clock.readAt).allPoints ?? [],
-    points: () => open?.fixes.soFar(open.run.clock.readAt).points() ?? [],
-    activeMs: () => (open ? live.activeMs(open.run, timeOf(open)) : 0),
-    activeSpans: (until = Infinity) =>
-      open ? activeSpans(open.run, Math.min(until, live.clockEnd(open.run, timeOf(open)))) : [],
-    readout() {
-      if (!open) return null
-      const now = timeOf(open)
-      return readoutOf(open.run, open.fixes.soFar(now), now)
-    },
-    /** Cheap enough to ask with the screen off, unlike the readout. */
-    notCounting: () => open && whyNotCounting(open.run, open.fixes.labels(), timeOf(open)),
-    /** With the rides and rests that hold a time in `countedAt` counted. */
-    finishedRun: (countedAt?: readonly number[]) =>
-      open && open.run.finishedAt !== null
-        ? finishedRunOf(open.run, open.fixes, timeOf(open), countedAt)
-        : null,
+    ...runReadings(() => open, timeOf),
   }
 }
 

@@ -1,6 +1,7 @@
 import { isInFront, onAppStateChange } from '../device/screen/foreground'
 import { REVIVES_IN_BACKGROUND } from '../device/sensors/locationUpdates'
 import { dismissReminder, showReminder } from '../device/feedback/runFeedback'
+import { oneAtATime } from '../device/oneAtATime'
 import type { Recorder } from './recorder'
 import { countStepsIfDue } from './stepCounting'
 
@@ -16,7 +17,7 @@ export function superviseRun(recorder: Recorder) {
   let timerMs: number | null = null
   // An earlier process may have left one showing.
   let mayShowReminder = true
-  let reminders = Promise.resolve()
+  const inTurn = oneAtATime()
 
   function scheduleChecks() {
     const isOpen = (recorder.status()?.phase ?? 'finished') !== 'finished'
@@ -27,15 +28,14 @@ export function superviseRun(recorder: Recorder) {
     if (everyMs) timer = setInterval(check, everyMs)
   }
 
-  // In turn, so that a dismissal cannot overtake the notification that it is meant for.
   function updateReminder() {
     const due = recorder.takeReminder()
     if (due) {
       mayShowReminder = true
-      reminders = reminders.then(() => showReminder(due))
+      void inTurn(() => showReminder(due))
     } else if (mayShowReminder && !recorder.status()?.reminder) {
       mayShowReminder = false
-      reminders = reminders.then(dismissReminder)
+      void inTurn(dismissReminder)
     }
   }
 

@@ -5,6 +5,7 @@ import {
   withdrawNotCounting,
   type NotCounting,
 } from '../device/feedback/runFeedback'
+import { oneAtATime } from '../device/oneAtATime'
 import type { Recorder } from './recorder'
 
 /** Each look that finds it counting moves a system alarm, so looks are kept this far apart. */
@@ -25,17 +26,16 @@ export function watchCounting(recorder: Recorder) {
   /** Null once the line has been given, or is an earlier process's to give. */
   let countedAt: number | null = null
   let locationIsOff = false
-  let notifications = Promise.resolve()
-  const inTurn = (step: () => Promise<void>) => void (notifications = notifications.then(step))
+  const inTurn = oneAtATime()
 
   function putOff() {
     const now = (countedAt = lookedAt = Date.now())
-    inTurn(() => scheduleNotCounting(now + SYSTEM_SAYS_AFTER_MS))
+    void inTurn(() => scheduleNotCounting(now + SYSTEM_SAYS_AFTER_MS))
   }
 
   function sayOnce(why: NotCounting) {
     if (countedAt !== null && Date.now() - countedAt < SYSTEM_SAYS_AFTER_MS)
-      inTurn(() => showNotCounting(why))
+      void inTurn(() => showNotCounting(why))
     countedAt = null
   }
 
@@ -60,7 +60,7 @@ export function watchCounting(recorder: Recorder) {
     watched = isGoing ? `${status.id} ${recorder.activeSpans().length}` : null
     const hasChanged = watched !== before
     if (hasChanged) locationIsOff = false
-    if (!watched && hasChanged) inTurn(withdrawNotCounting)
+    if (!watched && hasChanged) void inTurn(withdrawNotCounting)
     if (!watched) return
     if (hasChanged && before !== undefined) putOff()
     else if (Math.abs(Date.now() - lookedAt) >= LOOK_EVERY_MS) look()

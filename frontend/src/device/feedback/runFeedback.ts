@@ -3,14 +3,25 @@ import * as Haptics from 'expo-haptics'
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 import { i18n } from '../../locales/i18n'
-import { CHANNELS, createChannels, REMINDER_PULSE } from '../notifications/notificationChannels'
-import { quietly } from './quietly'
+import {
+  CHANNELS,
+  createChannels,
+  nowOn,
+  REMINDER_PULSE,
+} from '../notifications/notificationChannels'
 import { vibrate } from './vibration'
 
 const REMINDER = 'run-reminder'
 const NOT_COUNTING = 'run-not-counting'
 
 export type NotCounting = 'noSignal' | 'locationOff'
+
+/** Feedback that fails, say for want of permission, must never get in the way of the run. */
+const quietly = (feedback: Promise<unknown>) =>
+  feedback.then(
+    () => {},
+    () => {},
+  )
 
 const contentOf = (text: Reminder | NotCounting) => ({
   title: i18n.t(`recording.reminder.${text}.title`),
@@ -27,8 +38,7 @@ async function post(request: Notifications.NotificationRequestInput) {
 
 function buzzAndPost(identifier: string, text: Reminder | NotCounting) {
   vibrate(1)
-  const trigger = Platform.OS === 'android' ? { channelId: CHANNELS.reminder } : null
-  return quietly(post({ identifier, content: contentOf(text), trigger }))
+  return quietly(post({ identifier, content: contentOf(text), trigger: nowOn(CHANNELS.reminder) }))
 }
 
 /** One vibration, and a notification that replaces any earlier reminder. */

@@ -14,6 +14,9 @@ const FORMER_REMINDER_CHANNEL = 'resume-reminder'
 
 export const REMINDER_PULSE = [0, PULSE_MS]
 
+/** The trigger that shows a notification at once. Only Android has channels. */
+export const nowOn = (channelId: string) => (Platform.OS === 'android' ? { channelId } : null)
+
 /** None makes a sound. The reminders' vibrates, as battery saving drops the app's own pulse. */
 export async function createChannels() {
   if (Platform.OS !== 'android') return

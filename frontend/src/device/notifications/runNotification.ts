@@ -1,8 +1,7 @@
 import * as Notifications from 'expo-notifications'
-import { Platform } from 'react-native'
 import { i18n } from '../../locales/i18n'
-import { CHANNELS, createChannels } from './notificationChannels'
-import { quietly } from '../feedback/quietly'
+import { oneAtATime } from '../oneAtATime'
+import { CHANNELS, createChannels, nowOn } from './notificationChannels'
 
 const RUNNING = 'run-in-progress'
 
@@ -38,7 +37,7 @@ async function post({ title, body, button, stamp }: RunContent) {
       sticky: true,
       autoDismiss: false,
     },
-    trigger: Platform.OS === 'android' ? { channelId: CHANNELS.run } : null,
+    trigger: nowOn(CHANNELS.run),
   })
 }
 
@@ -56,7 +55,7 @@ function onPress(listener: PressListener) {
 /** On Android it stands beside the location service's notification, whose text is fixed. */
 export function createRunNotification() {
   let isWanted = false
-  let updates = Promise.resolve()
+  const inTurn = oneAtATime()
 
   // Without a handler, any notification posted while the app is in front is dropped. The system
   // asks a moment after posting, by when the run may be over.
@@ -69,12 +68,10 @@ export function createRunNotification() {
     }),
   })
 
-  /** Null removes it. In turn, so that a removal cannot overtake the update before it. */
+  /** Null removes it. */
   function show(content: RunContent | null) {
     isWanted = content !== null
-    updates = updates.then(() =>
-      quietly(content ? post(content) : Notifications.dismissNotificationAsync(RUNNING)),
-    )
+    void inTurn(() => (content ? post(content) : Notifications.dismissNotificationAsync(RUNNING)))
   }
   return { show, onPress }
 }

@@ -4,6 +4,7 @@ import { defineTask } from 'expo-task-manager'
 import { Platform } from 'react-native'
 import { i18n } from '../../locales/i18n'
 import { LIGHT } from '../../theme'
+import { rawFixOf } from './rawFix'
 
 const TASK = 'run-location'
 
@@ -20,21 +21,12 @@ export const QUEUE_WAIT_MS = IS_ANDROID ? 5000 : 0
 /** Android rations those jobs. Deferred fixes die with the process, so batches stay short. */
 const BACKGROUND_BATCH_MS = IS_ANDROID ? 5000 : 0
 
-const fixOf = ({ timestamp, coords }: Location.LocationObject): RawFix => ({
-  t: timestamp,
-  lat: coords.latitude,
-  lon: coords.longitude,
-  accuracyM: coords.accuracy,
-  speedMps: coords.speed,
-  headingDeg: coords.heading,
-})
-
 /** Call this as the bundle loads: an event for an undefined task unregisters the task. */
 export function deliverFixesTo(receive: (fixes: RawFix[]) => unknown) {
   // On iOS an error calls the task with no data. Recording goes on.
   defineTask<{ locations?: Location.LocationObject[] } | null>(
     TASK,
-    async ({ data }) => void (await receive(data?.locations?.map(fixOf) ?? [])),
+    async ({ data }) => void (await receive(data?.locations?.map(rawFixOf) ?? [])),
   )
 }
 

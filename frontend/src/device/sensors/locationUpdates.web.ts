@@ -1,5 +1,6 @@
 import type { RawFix } from '@relaxed/core/recording/fix'
 import { keepScreenOn } from '../screen/screenAwake'
+import { rawFixOf } from './rawFix'
 
 export const TRACKS_WHILE_LOCKED = false
 export const REVIVES_IN_BACKGROUND = false
@@ -16,17 +17,7 @@ export async function startLocationUpdates() {
   await stopLocationUpdates()
   // Errors come and go with the signal, and the recorder notices the silence by itself.
   const watch = navigator.geolocation.watchPosition(
-    ({ timestamp, coords }) =>
-      receiver([
-        {
-          t: timestamp,
-          lat: coords.latitude,
-          lon: coords.longitude,
-          accuracyM: coords.accuracy,
-          speedMps: coords.speed,
-          headingDeg: coords.heading,
-        },
-      ]),
+    (position) => receiver([rawFixOf(position)]),
     null,
     { enableHighAccuracy: true, maximumAge: 0 },
   )

@@ -1,6 +1,0 @@
-/** Feedback that fails, say for want of permission, must never get in the way of the run. */
-export const quietly = (feedback: Promise<unknown>) =>
-  feedback.then(
-    () => {},
-    () => {},
-  )
