@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { TOUCH_TARGET, usePalette } from '../../theme'
 import { Icon, type IconName } from './Icon'
+import { Tappable } from './Tappable'
 
 interface Props {
   icon: IconName
@@ -12,18 +13,13 @@ interface Props {
 export function IconButton({ icon, label, onPress, raised }: Props) {
   const { card, shadow } = usePalette()
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-label={label}
       onPress={onPress}
-      style={({ pressed }) => [
-        styles.button,
-        raised && { backgroundColor: card, boxShadow: shadow },
-        pressed && styles.pressed,
-      ]}
+      style={[styles.button, raised && { backgroundColor: card, boxShadow: shadow }]}
     >
       <Icon name={icon} tone="text" />
-    </Pressable>
+    </Tappable>
   )
 }
 
@@ -35,5 +31,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  pressed: { opacity: 0.5 },
 })

@@ -1,9 +1,11 @@
 import { ListItem } from '@rneui/themed'
 import type { ReactNode } from 'react'
-import { Pressable, StyleSheet, type PressableProps } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { usePalette } from '../../theme'
 import { AppText } from './AppText'
+import { Hint } from './Hint'
 import { Icon } from './Icon'
+import { Tappable } from './Tappable'
 
 interface Props {
   title: string
@@ -16,10 +18,6 @@ interface Props {
   onPress?(): void
 }
 
-const PressableRow = (props: PressableProps) => (
-  <Pressable {...props} role="button" style={({ pressed }) => pressed && styles.pressed} />
-)
-
 export function Row({ title, details = [], leading, trailing, children, onPress }: Props) {
   const { card, divider } = usePalette()
   return (
@@ -27,7 +25,7 @@ export function Row({ title, details = [], leading, trailing, children, onPress 
       bottomDivider
       pad={0}
       onPress={onPress}
-      Component={onPress && (PressableRow as never)}
+      Component={onPress && (Tappable as never)}
       containerStyle={[styles.row, { backgroundColor: card, borderColor: divider }]}
     >
       {leading}
@@ -36,9 +34,9 @@ export function Row({ title, details = [], leading, trailing, children, onPress 
           {title}
         </AppText>
         {details.filter(Boolean).map((detail, line) => (
-          <AppText key={line} variant="small" tone="muted" style={styles.text}>
+          <Hint key={line} style={styles.text}>
             {detail}
-          </AppText>
+          </Hint>
         ))}
         {children}
       </ListItem.Content>
@@ -50,5 +48,4 @@ export function Row({ title, details = [], leading, trailing, children, onPress 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingVertical: 10, gap: 7 },
   text: { maxWidth: '100%' },
-  pressed: { opacity: 0.6 },
 })

@@ -1,13 +1,17 @@
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { TOUCH_TARGET, useLargeText, usePalette } from '../../theme'
 import { AppText } from '../Basics/AppText'
+import { Hint } from '../Basics/Hint'
+import { Tappable } from '../Basics/Tappable'
 
 interface Props<T extends string | number> {
   label: string
   options: readonly T[]
   labelOf(option: T): string
   value: NoInfer<T>
+  /** What the choice means, under it. */
+  hint?: string
   onChange(value: NoInfer<T>): void
 }
 
@@ -17,6 +21,7 @@ export function Choice<T extends string | number>({
   options,
   labelOf,
   value,
+  hint,
   onChange,
 }: Props<T>) {
   const { green, outline } = usePalette()
@@ -31,20 +36,21 @@ export function Choice<T extends string | number>({
             ? { backgroundColor: green, borderColor: green }
             : { borderColor: outline }
           return (
-            <Pressable
+            <Tappable
               key={option}
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(option)}
-              style={({ pressed }) => [styles.option, look, pressed && styles.pressed]}
+              style={[styles.option, look]}
             >
               <AppText variant="strong" tone={chosen ? 'onGreen' : 'text'} centred>
                 {labelOf(option)}
               </AppText>
-            </Pressable>
+            </Tappable>
           )
         })}
       </View>
+      {hint && <Hint>{hint}</Hint>}
     </View>
   )
 }
@@ -63,5 +69,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 10,
   },
-  pressed: { opacity: 0.7 },
 })

@@ -4,6 +4,7 @@ import { StyleSheet, View, type TextInputProps } from 'react-native'
 import { fontSize } from '../../device/screen/textScale'
 import { TOUCH_TARGET, usePalette } from '../../theme'
 import { AppText } from '../Basics/AppText'
+import { Hint } from '../Basics/Hint'
 import { FieldError } from './FieldError'
 
 interface Props extends TextInputProps {
@@ -34,11 +35,7 @@ export function Field({ label, hint, error, ...input }: Props) {
         inputStyle={[styles.input, input.multiline && styles.multiline, { color: text }]}
       />
       <FieldError error={error} />
-      {hint && !error && (
-        <AppText variant="small" tone="muted">
-          {hint}
-        </AppText>
-      )}
+      {hint && !error && <Hint>{hint}</Hint>}
     </View>
   )
 }

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next'
 import { formatWeight } from '../../locales/format'
 import type { ProfileText } from '../../stores/profile'
 import { ActionButton } from '../Basics/ActionButton'
-import { AppText } from '../Basics/AppText'
 import { Card } from '../Layout/Card'
 import { Notice } from '../Messages/Notice'
+import { Hint } from '../Basics/Hint'
 import { useAction } from '../Basics/useAction'
 import { Choice } from './Choice'
 import { Field } from './Field'
@@ -113,14 +113,7 @@ export function ProfileForm({ initial, submitLabel, onSubmit, onType, onChoose, 
       <form.Subscribe
         selector={({ values }) => values.name !== initial.name || values.weight !== initial.weight}
       >
-        {(isRetyped) =>
-          onChoose &&
-          isRetyped && (
-            <AppText variant="small" tone="muted" centred>
-              {t('profile.unsaved')}
-            </AppText>
-          )
-        }
+        {(isRetyped) => onChoose && isRetyped && <Hint centred>{t('profile.unsaved')}</Hint>}
       </form.Subscribe>
       <ActionButton label={submitLabel} onPress={form.handleSubmit} />
     </>

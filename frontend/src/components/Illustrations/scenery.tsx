@@ -8,7 +8,7 @@ export interface Spot {
   size?: number
 }
 
-export const ROUND = { strokeLinecap: 'round', strokeLinejoin: 'round' } as const
+const ROUND = { strokeLinecap: 'round', strokeLinejoin: 'round' } as const
 
 export function At({
   x,

@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native'
 import { StatusBar } from 'expo-status-bar'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, Text, View } from 'react-native'
+import { StyleSheet, Text, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useProfile } from '../../stores/profile'
 import { useCalendar } from '../../stores/today'
 import { COLUMN, GAP, TOUCH_TARGET, useLargeText, usePalette } from '../../theme'
 import { AppText } from '../Basics/AppText'
 import { Icon } from '../Basics/Icon'
+import { Tappable } from '../Basics/Tappable'
 
 function initialsOf(name: string): string {
   const initials = name.split(/\s+/, 2).map((word) => [...word][0])
@@ -43,14 +44,10 @@ export function GreetingHeader({
         >
           {title ?? (displayName ? `${greeting}, ${displayName}` : greeting)}
         </AppText>
-        <Pressable
-          role="button"
+        <Tappable
           aria-label={t('home.openProfile')}
           onPress={onAvatarPress}
-          style={({ pressed }) => [
-            styles.avatar,
-            { backgroundColor: accent, opacity: pressed ? 0.7 : 1 },
-          ]}
+          style={[styles.avatar, { backgroundColor: accent }]}
         >
           {displayName ? (
             <Text
@@ -63,7 +60,7 @@ export function GreetingHeader({
           ) : (
             <Icon name="person" tone="onAccent" />
           )}
-        </Pressable>
+        </Tappable>
       </View>
     </View>
   )

@@ -10,6 +10,7 @@ import {
 import { ActionButton } from '../Basics/ActionButton'
 import { AppText } from '../Basics/AppText'
 import { Card } from '../Layout/Card'
+import { Hint } from '../Basics/Hint'
 import { Icon, type IconName } from '../Basics/Icon'
 import { SettingsButton } from './SettingsButton'
 
@@ -38,9 +39,9 @@ function PermissionCard({ kind }: { kind: PermissionKind }) {
           <AppText variant="small" tone="green" aria-live="polite">
             {waiting ? t('permissions.locationFirst') : state && t(`permissions.state.${state}`)}
           </AppText>
-          <AppText variant="small" tone="muted">
+          <Hint>
             {reason} {needed && !granted && t(`permissions.${kind}.skipped`)}
-          </AppText>
+          </Hint>
         </View>
       </View>
       {!waiting && state === 'askable' && (

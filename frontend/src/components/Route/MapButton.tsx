@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { usePalette } from '../../theme'
 import { Icon } from '../Basics/Icon'
+import { Tappable } from '../Basics/Tappable'
 
 interface Props {
   children: ReactNode
@@ -15,21 +16,15 @@ export function MapButton({ children, style, onPress }: Props) {
   const { t } = useTranslation()
   const { card } = usePalette()
   return (
-    <Pressable
-      role="button"
-      accessibilityHint={t('run.map.open')}
-      onPress={onPress}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
-    >
+    <Tappable accessibilityHint={t('run.map.open')} onPress={onPress} style={style}>
       {children}
       <View style={[styles.expand, { backgroundColor: card }]}>
         <Icon name="expand-outline" tone="muted" size={18} />
       </View>
-    </Pressable>
+    </Tappable>
   )
 }
 
 const styles = StyleSheet.create({
   expand: { position: 'absolute', top: 8, right: 8, padding: 6, borderRadius: 16 },
-  pressed: { opacity: 0.8 },
 })

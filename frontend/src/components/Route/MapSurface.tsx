@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import Svg from 'react-native-svg'
 import { useProfile } from '../../stores/profile'
 import { usePalette } from '../../theme'
-import { AppText } from '../Basics/AppText'
+import { Hint } from '../Basics/Hint'
 import { useSize } from '../Layout/useSize'
 import { GridControls } from './GridControls'
 import { GridLayer } from './GridLayer'
@@ -70,9 +70,9 @@ export function MapSurface(props: Props) {
         )}
       </View>
       {isEmpty && (
-        <AppText aria-hidden variant="small" tone="muted" centred style={styles.empty}>
+        <Hint aria-hidden centred style={styles.empty}>
           {emptyLabel}
-        </AppText>
+        </Hint>
       )}
       {viewport && movable && !onTiles && !isEmpty && (
         <GridControls

@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { TOUCH_TARGET, usePalette } from '../../theme'
 import { AppText } from '../Basics/AppText'
 import { Icon, type IconName } from '../Basics/Icon'
+import { Tappable } from '../Basics/Tappable'
 
 interface Props {
   label: string
@@ -29,12 +30,12 @@ export function Chip({
   const tone = checked ? 'onGreen' : 'text'
   const look = { backgroundColor: checked ? green : card, borderColor: checked ? green : divider }
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-label={spokenLabel ?? label}
       aria-checked={checked}
       onPress={onPress}
-      style={({ pressed }) => [styles.target, stretch && styles.stretch, pressed && styles.pressed]}
+      style={[styles.target, stretch && styles.stretch]}
     >
       <View style={[styles.pill, stretch && styles.snug, look]}>
         {icon && <Icon name={icon} tone={tone} size={16} />}
@@ -42,7 +43,7 @@ export function Chip({
           {label}
         </AppText>
       </View>
-    </Pressable>
+    </Tappable>
   )
 }
 
@@ -67,5 +68,4 @@ const styles = StyleSheet.create({
   stretch: { flexGrow: 1 },
   snug: { paddingHorizontal: 4 },
   label: { flexShrink: 1, fontWeight: '500' },
-  pressed: { opacity: 0.6 },
 })

@@ -5,6 +5,7 @@ import { fontSize } from '../../device/screen/textScale'
 import { distanceIn, formatNumber } from '../../locales/format'
 import { useProfile } from '../../stores/profile'
 import { AppText } from '../Basics/AppText'
+import { Hint } from '../Basics/Hint'
 
 const pace = (value: number, units: Units) => [formatPace(value, units), `/${units}`]
 
@@ -72,9 +73,7 @@ export function FigureText({ name, value, large, style }: Props) {
         >
           {text}
         </AppText>
-        <AppText variant="small" tone="muted">
-          {unit}
-        </AppText>
+        <Hint>{unit}</Hint>
       </View>
       <AppText tone="muted" style={styles.label}>
         {label}

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { TOUCH_TARGET } from '../../theme'
-import { AppText } from '../Basics/AppText'
 import { guardTaps } from '../Layout/DoubleTapGuard'
+import { Hint } from '../Basics/Hint'
 import { Icon } from '../Basics/Icon'
+import { Tappable } from '../Basics/Tappable'
 
 /** Stands in for the choice of who sees a run, while there is nobody to share it with. */
 export function PrivateLine({ hint, onOpen }: { hint: string; onOpen(): void }) {
@@ -13,24 +14,20 @@ export function PrivateLine({ hint, onOpen }: { hint: string; onOpen(): void }) 
     onOpen()
   }
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-expanded={false}
       accessibilityHint={t('run.visibility.label')}
       onPress={open}
-      style={({ pressed }) => [styles.line, pressed && styles.pressed]}
+      style={styles.line}
     >
       <Icon name="lock-closed-outline" tone="muted" size={18} />
-      <AppText variant="small" tone="muted" style={styles.words}>
-        {`${t('run.visibility.private')}. ${hint}`}
-      </AppText>
+      <Hint style={styles.words}>{`${t('run.visibility.private')}. ${hint}`}</Hint>
       <Icon name="chevron-down" tone="muted" size={18} />
-    </Pressable>
+    </Tappable>
   )
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TOUCH_TARGET },
   words: { flex: 1 },
-  pressed: { opacity: 0.6 },
 })

@@ -2,13 +2,15 @@ import type { Shape } from '@relaxed/core/hiding/shape'
 import { visibilitySchema, type Visibility } from '@relaxed/core/schemas/run'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Svg from 'react-native-svg'
 import { fontSize } from '../../device/screen/textScale'
 import { useSharingEffect } from '../../stores/groups/sharingEffect'
 import { TOUCH_TARGET, useLargeText, usePalette } from '../../theme'
 import { AppText } from '../Basics/AppText'
+import { Hint } from '../Basics/Hint'
 import { Icon } from '../Basics/Icon'
+import { Tappable } from '../Basics/Tappable'
 import { ShapeLayer } from '../Route/ShapeLayer'
 import { PrivateLine } from './PrivateLine'
 import { ShareNewRuns } from './ShareNewRuns'
@@ -49,18 +51,13 @@ export function VisibilityChoice({ startedAt, visibility, shape, onChange }: Pro
           const tone = chosen ? 'green' : 'muted'
           const look = chosen && { backgroundColor: card, borderColor: green }
           return (
-            <Pressable
+            <Tappable
               key={option}
               role="radio"
               aria-label={t(`run.visibility.${option}`)}
               aria-checked={chosen}
               onPress={() => onChange(option)}
-              style={({ pressed }) => [
-                styles.option,
-                look,
-                option === 'groups' && styles.longer,
-                pressed && styles.pressed,
-              ]}
+              style={[styles.option, look, option === 'groups' && styles.longer]}
             >
               <Icon
                 name={chosen ? ICONS[option] : `${ICONS[option]}-outline`}
@@ -70,7 +67,7 @@ export function VisibilityChoice({ startedAt, visibility, shape, onChange }: Pro
               <AppText variant="small" tone={chosen ? 'green' : 'text'} style={styles.label}>
                 {t(`run.visibility.${option}`)}
               </AppText>
-            </Pressable>
+            </Tappable>
           )
         })}
       </View>
@@ -87,9 +84,9 @@ export function VisibilityChoice({ startedAt, visibility, shape, onChange }: Pro
             </Svg>
           </View>
         ) : null}
-        <AppText variant="small" tone="muted" aria-live="polite" style={styles.hint}>
+        <Hint aria-live="polite" style={styles.hint}>
           {hint}
-        </AppText>
+        </Hint>
       </View>
       {isSeen && <ShareNewRuns />}
     </View>
@@ -117,5 +114,4 @@ const styles = StyleSheet.create({
   },
   longer: { flexShrink: 1 },
   label: { flexShrink: 1, fontWeight: '600' },
-  pressed: { opacity: 0.7 },
 })

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText } from '../../../components/Basics/AppText'
+import { Hint } from '../../../components/Basics/Hint'
 import { BadgeMedal } from '../../../components/Habits/BadgeMedal'
 import { Card } from '../../../components/Layout/Card'
 import { badgeWords } from '../../../components/Habits/badgeWords'
@@ -29,11 +30,7 @@ function BadgeCard({ badge, earned, children }: Props) {
   )
 }
 
-const Detail = ({ text }: { text: string }) => (
-  <AppText variant="small" tone="muted" centred>
-    {text}
-  </AppText>
-)
+const Detail = ({ text }: { text: string }) => <Hint centred>{text}</Hint>
 
 export function EarnedBadgeCard({ badge, earnedAt }: { badge: Badge; earnedAt: string }) {
   const { t } = useTranslation()

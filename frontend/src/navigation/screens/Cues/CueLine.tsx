@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import { hasCues } from '@relaxed/core/cues/settings'
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { AppText } from '../../../components/Basics/AppText'
 import { Icon } from '../../../components/Basics/Icon'
+import { Tappable } from '../../../components/Basics/Tappable'
 import { usePreferences } from '../../../stores/preferences'
 import { TOUCH_TARGET } from '../../../theme'
 import { describeCues } from './words'
@@ -13,17 +14,13 @@ export function CueLine() {
   const settings = usePreferences()
   const tone = hasCues(settings) ? 'green' : 'muted'
   return (
-    <Pressable
-      role="button"
-      onPress={() => navigation.navigate('Cues')}
-      style={({ pressed }) => [styles.line, pressed && styles.pressed]}
-    >
+    <Tappable onPress={() => navigation.navigate('Cues')} style={styles.line}>
       <Icon name="chatbubble-ellipses-outline" tone={tone} size={18} />
       <AppText variant="small" tone={tone} style={styles.words}>
         {describeCues(settings)}
       </AppText>
       <Icon name="chevron-forward" tone={tone} size={16} />
-    </Pressable>
+    </Tappable>
   )
 }
 
@@ -36,5 +33,4 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
   },
   words: { flexShrink: 1, fontWeight: '600' },
-  pressed: { opacity: 0.6 },
 })

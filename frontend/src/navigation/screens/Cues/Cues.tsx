@@ -1,7 +1,7 @@
 import { OUTPUTS } from '@relaxed/core/cues/settings'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '../../../components/Basics/AppText'
+import { Hint } from '../../../components/Basics/Hint'
 import { Card } from '../../../components/Layout/Card'
 import { Choice } from '../../../components/Form/Choice'
 import { Page } from '../../../components/Layout/Page'
@@ -25,22 +25,16 @@ function CueDetails() {
     <Card>
       <View style={styles.hinted}>
         <LengthChoice />
-        <AppText variant="small" tone="muted">
-          {t(outingLength ? 'cues.length.hint' : 'cues.length.openHint')}
-        </AppText>
+        <Hint>{t(outingLength ? 'cues.length.hint' : 'cues.length.openHint')}</Hint>
       </View>
-      <View style={styles.hinted}>
-        <Choice
-          label={t('cues.output.title')}
-          options={OUTPUTS}
-          labelOf={(option) => t(`cues.output.${option}`)}
-          value={output}
-          onChange={(chosen) => updatePreferences({ output: chosen })}
-        />
-        <AppText variant="small" tone="muted">
-          {hints.filter(Boolean).join(' ')}
-        </AppText>
-      </View>
+      <Choice
+        label={t('cues.output.title')}
+        options={OUTPUTS}
+        labelOf={(option) => t(`cues.output.${option}`)}
+        value={output}
+        onChange={(chosen) => updatePreferences({ output: chosen })}
+        hint={hints.filter(Boolean).join(' ')}
+      />
       <HearCueButton kind="second" />
     </Card>
   )

@@ -2,7 +2,7 @@ import { patternOf, RHYTHMS, type Rhythm } from '@relaxed/core/cues/settings'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '../../../components/Basics/AppText'
+import { Hint } from '../../../components/Basics/Hint'
 import { updatePreferences, usePreferences } from '../../../stores/preferences'
 import { OwnLengths } from './OwnLengths'
 import { RhythmTile } from './RhythmTile'
@@ -35,9 +35,9 @@ export function RhythmChoice() {
           />
         ))}
       </View>
-      <AppText variant="small" tone="muted">
+      <Hint>
         {warmUp ? t('cues.about.warmUp', { length: formatLength(warmUp) }) : t('cues.intro')}
-      </AppText>
+      </Hint>
       {editsOwn && <OwnLengths onClose={() => setEditsOwn(false)} />}
     </View>
   )

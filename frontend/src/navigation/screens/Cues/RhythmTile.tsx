@@ -1,7 +1,8 @@
 import type { CueSettings } from '@relaxed/core/cues/settings'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { AppText } from '../../../components/Basics/AppText'
+import { Tappable } from '../../../components/Basics/Tappable'
 import { TOUCH_TARGET, useLargeText, usePalette } from '../../../theme'
 import { describeRhythm } from './words'
 
@@ -18,11 +19,11 @@ export function RhythmTile({ settings, chosen, onPress }: Props) {
   const flexBasis = useLargeText() ? '100%' : '40%'
   const look = { backgroundColor: chosen ? green : card, borderColor: chosen ? green : outline }
   return (
-    <Pressable
+    <Tappable
       role="radio"
       aria-checked={chosen}
       onPress={onPress}
-      style={({ pressed }) => [styles.tile, look, { flexBasis }, pressed && styles.pressed]}
+      style={[styles.tile, look, { flexBasis }]}
     >
       <AppText variant="strong" tone={chosen ? 'onGreen' : 'text'}>
         {t(`cues.rhythm.${settings.rhythm}`)}
@@ -30,7 +31,7 @@ export function RhythmTile({ settings, chosen, onPress }: Props) {
       <AppText variant="small" tone={chosen ? 'onGreen' : 'muted'}>
         {describeRhythm(settings)}
       </AppText>
-    </Pressable>
+    </Tappable>
   )
 }
 
@@ -43,5 +44,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 10,
   },
-  pressed: { opacity: 0.7 },
 })

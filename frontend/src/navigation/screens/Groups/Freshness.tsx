@@ -3,7 +3,7 @@ import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { ActionButton } from '../../../components/Basics/ActionButton'
-import { AppText } from '../../../components/Basics/AppText'
+import { Hint } from '../../../components/Basics/Hint'
 import { IconButton } from '../../../components/Basics/IconButton'
 import { Loading } from '../../../components/Basics/Loading'
 import { Message } from '../../../components/Messages/Message'
@@ -35,7 +35,7 @@ export function Freshness({ fetchedAt, undated, query: { error, isFetching, refe
   if (fetchedAt)
     return (
       <View style={styles.line}>
-        <AppText variant="small" tone="muted" style={styles.words} aria-live="polite">
+        <Hint style={styles.words} aria-live="polite">
           {[
             !undated &&
               t('groups.lastUpdated', {
@@ -45,7 +45,7 @@ export function Freshness({ fetchedAt, undated, query: { error, isFetching, refe
           ]
             .filter(Boolean)
             .join('\n')}
-        </AppText>
+        </Hint>
         {isFetching ? (
           <ActivityIndicator
             color={green}

@@ -4,12 +4,12 @@ import { groupNameSchema } from '@relaxed/core/schemas/group'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/Basics/ActionButton'
-import { AppText } from '../../../components/Basics/AppText'
 import { Card } from '../../../components/Layout/Card'
 import { ConfirmButton } from '../../../components/Messages/ConfirmButton'
 import { textProblem } from '../../../components/Form/fieldRules'
 import { TextForm } from '../../../components/Form/TextForm'
 import { Page } from '../../../components/Layout/Page'
+import { Hint } from '../../../components/Basics/Hint'
 import { Row } from '../../../components/Basics/Row'
 import { ShareNewRuns } from '../../../components/Run/ShareNewRuns'
 import { Sheet } from '../../../components/Messages/Sheet'
@@ -60,9 +60,7 @@ function Settings({ group, isCreator }: LoadedGroup) {
       {isCreator && <CreatorSettings group={group} />}
       <Card>
         <ShareNewRuns />
-        <AppText variant="small" tone="muted">
-          {t('groups.shareNew.hint')}
-        </AppText>
+        <Hint>{t('groups.shareNew.hint')}</Hint>
       </Card>
       {/* A question about deleting must not turn into one about leaving. */}
       <ConfirmButton

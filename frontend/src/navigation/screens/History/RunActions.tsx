@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/Basics/AppText'
 import { ConfirmDialog } from '../../../components/Messages/ConfirmDialog'
 import { Icon, type IconName } from '../../../components/Basics/Icon'
+import { Tappable } from '../../../components/Basics/Tappable'
 import { removeRun } from '../../../stores/savedRun'
 import { TOUCH_TARGET, useLargeText } from '../../../theme'
 
@@ -19,17 +20,12 @@ interface ActionProps {
 function Action({ icon, label, spokenLabel, destructive, onPress }: ActionProps) {
   const tone = destructive ? 'danger' : 'green'
   return (
-    <Pressable
-      role="button"
-      aria-label={spokenLabel}
-      onPress={onPress}
-      style={({ pressed }) => [styles.action, pressed && styles.pressed]}
-    >
+    <Tappable aria-label={spokenLabel} onPress={onPress} style={styles.action}>
       <Icon name={icon} tone={tone} size={20} />
       <AppText variant="small" tone={tone} style={styles.label}>
         {label}
       </AppText>
-    </Pressable>
+    </Tappable>
   )
 }
 
@@ -90,5 +86,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 3,
   },
   label: { fontWeight: '600' },
-  pressed: { opacity: 0.6 },
 })

@@ -2,6 +2,7 @@ import { addDays } from '@relaxed/core/calendar'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/Basics/AppText'
+import { Hint } from '../../../components/Basics/Hint'
 import { WeekStrip } from '../../../components/Habits/WeekStrip'
 import { usePhase } from '../../../stores/run/liveRun'
 import { useRunIndex } from '../../../stores/runs'
@@ -23,9 +24,7 @@ export function ThisWeek({ weeklyRuns, weekStreak }: { weeklyRuns: number; weekS
         <AppText variant={weeklyRuns ? 'strong' : 'small'} tone={weeklyRuns ? 'text' : 'muted'}>
           {t('home.runsThisWeek', { count: weeklyRuns })}
         </AppText>
-        <AppText variant="small" tone="muted">
-          {weekStreak ? t('home.streak', { count: weekStreak }) : noStreak}
-        </AppText>
+        <Hint>{weekStreak ? t('home.streak', { count: weekStreak }) : noStreak}</Hint>
       </View>
     </View>
   )

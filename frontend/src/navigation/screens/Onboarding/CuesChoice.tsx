@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { AppText } from '../../../components/Basics/AppText'
+import { Hint } from '../../../components/Basics/Hint'
 import { Card } from '../../../components/Layout/Card'
 import { Choice } from '../../../components/Form/Choice'
 import { updatePreferences, usePreferences } from '../../../stores/preferences'
@@ -29,9 +29,7 @@ export function CuesChoice({ startingPoint }: { startingPoint: StartingPoint }) 
         value={settings.rhythm}
         onChange={(rhythm) => updatePreferences({ rhythm })}
       />
-      <AppText variant="small" tone="muted">
-        {isOn ? hint : t('onboarding.firstOuting.silentHint')}
-      </AppText>
+      <Hint>{isOn ? hint : t('onboarding.firstOuting.silentHint')}</Hint>
       {isOn && <LengthChoice />}
       {isOn && <HearCueButton kind="quiet" />}
     </Card>

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/Basics/AppText'
+import { Hint } from '../../../components/Basics/Hint'
+import { Tappable } from '../../../components/Basics/Tappable'
 import { Card } from '../../../components/Layout/Card'
 import { Illustration } from '../../../components/Illustrations/Illustration'
 import { STARTING_POINTS, useOnboarding } from '../../../stores/profile'
@@ -16,21 +18,18 @@ export function StartingPoints() {
   const before = useOnboarding().startingPoint
   return STARTING_POINTS.map((startingPoint) => (
     <Card flush key={startingPoint}>
-      <Pressable
-        role="button"
+      <Tappable
         onPress={() => chooseStartingPoint(startingPoint, before)}
-        style={({ pressed }) => [!stacked && styles.row, pressed && styles.pressed]}
+        style={!stacked && styles.row}
       >
         <View style={!stacked && styles.picture}>
           <Illustration square picture={startingPoint} height={PICTURE_HEIGHT} />
         </View>
         <View style={[styles.words, !stacked && styles.beside]}>
           <AppText variant="strong">{t(`onboarding.startingPoint.${startingPoint}.title`)}</AppText>
-          <AppText variant="small" tone="muted">
-            {t(`onboarding.startingPoint.${startingPoint}.body`)}
-          </AppText>
+          <Hint>{t(`onboarding.startingPoint.${startingPoint}.body`)}</Hint>
         </View>
-      </Pressable>
+      </Tappable>
     </Card>
   ))
 }
@@ -40,5 +39,4 @@ const styles = StyleSheet.create({
   picture: { width: '44%' },
   words: { gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
   beside: { flex: 1 },
-  pressed: { opacity: 0.7 },
 })

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { BackHandler, Platform, StyleSheet, View } from 'react-native'
 import { AccountNotice } from '../../../components/Account/AccountNotice'
 import { AppText } from '../../../components/Basics/AppText'
+import { Hint } from '../../../components/Basics/Hint'
 import { IconButton } from '../../../components/Basics/IconButton'
 import { Page } from '../../../components/Layout/Page'
 import { TOUCH_TARGET, usePalette } from '../../../theme'
@@ -35,9 +36,7 @@ export function StepFrame({ step, title, body, onBack, footer, children }: Props
         <View style={styles.top}>
           {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
           <View style={styles.progress}>
-            <AppText variant="small" tone="muted">
-              {t('onboarding.progress', { step, steps: STEPS.length })}
-            </AppText>
+            <Hint>{t('onboarding.progress', { step, steps: STEPS.length })}</Hint>
             <View style={styles.bars}>
               {STEPS.map((each) => (
                 <View

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
-import { AppText } from '../../../components/Basics/AppText'
 import { Card } from '../../../components/Layout/Card'
 import { Choice } from '../../../components/Form/Choice'
 import { FieldError } from '../../../components/Form/FieldError'
 import { WhenField } from '../../../components/Form/WhenField'
+import { Hint } from '../../../components/Basics/Hint'
 import { useAction } from '../../../components/Basics/useAction'
 import { editProfile, useProfile } from '../../../stores/profile'
 
@@ -32,11 +32,7 @@ export function DailyMessageSetting() {
         />
       )}
       <FieldError error={change.error} />
-      {Platform.OS === 'web' && (
-        <AppText variant="small" tone="muted">
-          {t('profile.message.browser')}
-        </AppText>
-      )}
+      {Platform.OS === 'web' && <Hint>{t('profile.message.browser')}</Hint>}
     </Card>
   )
 }

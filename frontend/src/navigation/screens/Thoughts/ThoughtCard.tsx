@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/Basics/AppText'
 import { Card } from '../../../components/Layout/Card'
 import { guardTaps } from '../../../components/Layout/DoubleTapGuard'
+import { Hint } from '../../../components/Basics/Hint'
 import { Icon, type IconName } from '../../../components/Basics/Icon'
 import { IconButton } from '../../../components/Basics/IconButton'
 import type { StartingPoint } from '../../../stores/profile'
@@ -48,9 +49,7 @@ export function ThoughtCard({ name, dismiss }: { name: Name; dismiss?(): void })
       </View>
       <AppText>{t(`thoughts.${name}.body`)}</AppText>
       {(name.startsWith('easingIn') || name === 'soreLegs' || name === 'heavyDays') && (
-        <AppText variant="small" tone="muted">
-          {t('thoughts.safety')}
-        </AppText>
+        <Hint>{t('thoughts.safety')}</Hint>
       )}
     </Card>
   )

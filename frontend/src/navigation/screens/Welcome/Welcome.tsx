@@ -7,6 +7,7 @@ import { AppText } from '../../../components/Basics/AppText'
 import { FieldError } from '../../../components/Form/FieldError'
 import { Illustration } from '../../../components/Illustrations/Illustration'
 import { Page } from '../../../components/Layout/Page'
+import { Hint } from '../../../components/Basics/Hint'
 import { useAction } from '../../../components/Basics/useAction'
 import { runAsGuest, useAccountNews, useFormerAccounts } from '../../../stores/account'
 import { useInvitation } from '../../../stores/groups/invitations'
@@ -44,9 +45,7 @@ export function Welcome() {
       <EmailForm knownEmail={news === 'expired' ? former?.email : undefined} />
       <View>
         <ActionButton kind="quiet" label={t('welcome.asGuest')} onPress={asGuest.run} />
-        <AppText variant="small" tone="muted" centred>
-          {t('welcome.asGuestHint')}
-        </AppText>
+        <Hint centred>{t('welcome.asGuestHint')}</Hint>
         <FieldError error={asGuest.error} />
       </View>
       <PrivacyLink />

@@ -1,6 +1,7 @@
 import type { Day } from '@relaxed/core/calendar'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, Text, View } from 'react-native'
+import { StyleSheet, Text, View } from 'react-native'
+import { Tappable } from '../../../components/Basics/Tappable'
 import { formatDay } from '../../../locales/format'
 import { TOUCH_TARGET, usePalette } from '../../../theme'
 
@@ -39,15 +40,15 @@ export function CalendarDay({ day, isToday, isChosen, onPress }: Props) {
       </View>
     )
   return (
-    <Pressable
+    <Tappable
       role="checkbox"
       aria-checked={isChosen}
       aria-label={t('yourMap.calendar.dayOut', { day: formatDay(day, 'long') })}
       onPress={onPress}
-      style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
+      style={styles.cell}
     >
       {face}
-    </Pressable>
+    </Tappable>
   )
 }
 
@@ -63,5 +64,4 @@ const styles = StyleSheet.create({
   number: { fontSize: 15, fontVariant: ['tabular-nums'] },
   out: { fontWeight: '700' },
   today: { position: 'absolute', bottom: 3, width: 4, height: 4, borderRadius: 2 },
-  pressed: { opacity: 0.6 },
 })

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AppText } from '../../../components/Basics/AppText'
+import { Hint } from '../../../components/Basics/Hint'
 import { Message } from '../../../components/Messages/Message'
 import { Page } from '../../../components/Layout/Page'
 import { RestoreNotice } from '../../../components/Account/RestoreNotice'
@@ -72,9 +73,9 @@ export function YourMap() {
               {totals.runs}
             </AppText>
             <AppText variant="small">{totals.outside}</AppText>
-            <AppText variant="small" tone="muted" testID={isWhole ? 'your-map-whole' : undefined}>
+            <Hint testID={isWhole ? 'your-map-whole' : undefined}>
               {t(isWhole ? 'yourMap.hint' : 'yourMap.drawing')}
-            </AppText>
+            </Hint>
           </View>
         )}
         {isRestoring && (

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native'
 import { viewportFor } from '@relaxed/core/route/viewport'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Svg from 'react-native-svg'
 import { AppText } from '../../../components/Basics/AppText'
 import { Card } from '../../../components/Layout/Card'
+import { Hint } from '../../../components/Basics/Hint'
 import { Icon } from '../../../components/Basics/Icon'
+import { Tappable } from '../../../components/Basics/Tappable'
 import { useRunIndex } from '../../../stores/runs'
 import { useLargeText, usePalette } from '../../../theme'
 import { RoutesLayer } from './RoutesLayer'
@@ -29,11 +31,10 @@ export function YourMapCard() {
   if (!index.length) return null
   return (
     <Card flush>
-      <Pressable
-        role="button"
+      <Tappable
         testID="your-map-card"
         onPress={() => navigation.navigate('YourMap')}
-        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+        style={styles.row}
       >
         {!largeText && (
           <View aria-hidden style={[styles.picture, { backgroundColor: mapGround }]}>
@@ -50,12 +51,10 @@ export function YourMapCard() {
         )}
         <View style={styles.words}>
           <AppText variant="subtitle">{t('yourMap.title')}</AppText>
-          <AppText variant="small" tone="muted">
-            {`${totals.runs}\n${totals.outside}`}
-          </AppText>
+          <Hint>{`${totals.runs}\n${totals.outside}`}</Hint>
         </View>
         <Icon name="chevron-forward" tone="muted" size={18} />
-      </Pressable>
+      </Tappable>
     </Card>
   )
 }
@@ -64,5 +63,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: 14 },
   picture: { alignSelf: 'stretch', justifyContent: 'center' },
   words: { flex: 1, gap: 2, paddingVertical: 12, paddingLeft: 14, paddingRight: 4 },
-  pressed: { opacity: 0.7 },
 })

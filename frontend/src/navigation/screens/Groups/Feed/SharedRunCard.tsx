@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../../components/Basics/AppText'
 import { Card } from '../../../../components/Layout/Card'
+import { Hint } from '../../../../components/Basics/Hint'
 import { IconButton } from '../../../../components/Basics/IconButton'
 import { SharedRouteMap } from '../../../../components/Route/SharedRouteMap'
 import { formatDay } from '../../../../locales/format'
@@ -29,9 +30,7 @@ export const SharedRunCard = memo(function SharedRunCard({ run, onMore }: Props)
             <AppText variant="strong">
               {isOwn ? `${name} (${t('groups.members.you')})` : name}
             </AppText>
-            <AppText variant="small" tone="muted">
-              {formatDay(day, 'short')}
-            </AppText>
+            <Hint>{formatDay(day, 'short')}</Hint>
           </View>
           {!isOwn && (
             <IconButton

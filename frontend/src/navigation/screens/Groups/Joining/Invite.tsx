@@ -9,6 +9,7 @@ import { AppText } from '../../../../components/Basics/AppText'
 import { Card } from '../../../../components/Layout/Card'
 import { ConfirmButton } from '../../../../components/Messages/ConfirmButton'
 import { Page } from '../../../../components/Layout/Page'
+import { Hint } from '../../../../components/Basics/Hint'
 import { useAction } from '../../../../components/Basics/useAction'
 import { copyText } from '../../../../device/clipboard'
 import { buildSettings } from '../../../../device/buildSettings'
@@ -38,9 +39,9 @@ function Invitation({ group: { id, name, inviteCode: code }, freshness }: Loaded
         <AppText variant="subtitle" centred selectable testID="invite-code" style={styles.code}>
           {code}
         </AppText>
-        <AppText variant="small" tone="muted" centred selectable>
+        <Hint centred selectable>
           {link}
-        </AppText>
+        </Hint>
       </Card>
       {CAN_SHARE && (
         <ActionButton icon="share-outline" label={t('groups.invite.share')} onPress={share.run} />

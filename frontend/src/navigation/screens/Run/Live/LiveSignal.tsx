@@ -1,7 +1,7 @@
 import type { Readout } from '@relaxed/core/recording/readout'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '../../../../components/Basics/AppText'
+import { Hint } from '../../../../components/Basics/Hint'
 import { Icon } from '../../../../components/Basics/Icon'
 
 const ICONS = {
@@ -26,9 +26,9 @@ export function LiveSignal({ readout, paused }: { readout: Readout; paused: bool
   return (
     <View style={styles.signal}>
       <Icon name={ICONS[state]} tone={state === 'good' ? 'green' : 'muted'} size={16} />
-      <AppText variant="small" tone="muted" aria-live="polite" style={styles.words}>
+      <Hint aria-live="polite" style={styles.words}>
         {t(state === 'paused' ? 'live.paused' : `live.signal.${state}`)}
-      </AppText>
+      </Hint>
     </View>
   )
 }

@@ -3,6 +3,7 @@ import { isWayHome, turnAt } from '@relaxed/core/cues/turns'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../../components/Basics/AppText'
+import { Hint } from '../../../../components/Basics/Hint'
 import { IconButton } from '../../../../components/Basics/IconButton'
 import { TurnFigure } from '../../../../components/Illustrations/TurnFigure'
 import { setCuesMuted, useCuesMuted } from '../../../../stores/run/cues'
@@ -57,14 +58,8 @@ export function LiveTurn({ activeSeconds }: { activeSeconds: number }) {
         >
           {t(`cues.turn.${turn}`)}
         </AppText>
-        <AppText variant="small" tone="muted">
-          {t(`cues.turnHint.${paused ? 'paused' : goingHint}`)}
-        </AppText>
-        {muted && (
-          <AppText variant="small" tone="muted">
-            {t('cues.muted')}
-          </AppText>
-        )}
+        <Hint>{t(`cues.turnHint.${paused ? 'paused' : goingHint}`)}</Hint>
+        {muted && <Hint>{t('cues.muted')}</Hint>}
       </View>
       {!isSample && <CueButtons runId={status.id} muted={muted} />}
     </View>

@@ -2,6 +2,7 @@ import { dayOfRun } from '@relaxed/core/calendar'
 import type { Recording } from '@relaxed/core/schemas/run'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../../components/Basics/AppText'
+import { Hint } from '../../../../components/Basics/Hint'
 import { formatInstant } from '../../../../locales/format'
 import { OutingWeek } from './OutingWeek'
 import { useWarmLine } from './useWarmLine'
@@ -13,9 +14,7 @@ export function OutingHeading({ run }: { run: Recording }) {
         {useWarmLine(run)}
       </AppText>
       <View style={styles.when}>
-        <AppText variant="small" tone="muted">
-          {formatInstant(Date.parse(run.startedAt), run.timeZone, 'moment')}
-        </AppText>
+        <Hint>{formatInstant(Date.parse(run.startedAt), run.timeZone, 'moment')}</Hint>
         <OutingWeek day={dayOfRun(run)} />
       </View>
     </View>

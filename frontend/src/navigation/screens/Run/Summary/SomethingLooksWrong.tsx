@@ -1,8 +1,10 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { ActionButton } from '../../../../components/Basics/ActionButton'
 import { AppText } from '../../../../components/Basics/AppText'
+import { Hint } from '../../../../components/Basics/Hint'
+import { Tappable } from '../../../../components/Basics/Tappable'
 import { ConfirmDialog } from '../../../../components/Messages/ConfirmDialog'
 import { Choice } from '../../../../components/Form/Choice'
 import { Sheet } from '../../../../components/Messages/Sheet'
@@ -30,9 +32,7 @@ function SaveDetails({ onClose }: { onClose(): void }) {
         value={place}
         onChange={setPlace}
       />
-      <AppText variant="small" tone="muted">
-        {t(`details.explain.${place}`)}
-      </AppText>
+      <Hint>{t(`details.explain.${place}`)}</Hint>
     </ConfirmDialog>
   )
 }
@@ -55,15 +55,11 @@ export function SomethingLooksWrong() {
   const Dialog = isOpen && (hasRecordingDetails() ? SaveDetails : NoDetails)
   return (
     <>
-      <Pressable
-        role="button"
-        onPress={() => setOpen(true)}
-        style={({ pressed }) => [styles.link, pressed && styles.pressed]}
-      >
-        <AppText variant="small" tone="muted" centred style={styles.words}>
+      <Tappable onPress={() => setOpen(true)} style={styles.link}>
+        <Hint centred style={styles.words}>
           {t('details.open')}
-        </AppText>
-      </Pressable>
+        </Hint>
+      </Tappable>
       {Dialog && <Dialog onClose={() => setOpen(false)} />}
     </>
   )
@@ -71,6 +67,5 @@ export function SomethingLooksWrong() {
 
 const styles = StyleSheet.create({
   link: { minHeight: TOUCH_TARGET, alignSelf: 'center', justifyContent: 'center' },
-  pressed: { opacity: 0.6 },
   words: { textDecorationLine: 'underline' },
 })

@@ -4,7 +4,7 @@ import { countLeading } from '@relaxed/core/search'
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { AppText } from '../../../../components/Basics/AppText'
+import { Hint } from '../../../../components/Basics/Hint'
 import { Card } from '../../../../components/Layout/Card'
 import { Page } from '../../../../components/Layout/Page'
 import { RouteMap } from '../../../../components/Route/RouteMap'
@@ -63,9 +63,7 @@ export function TrimEditor({ run, from = null, to = null, footer }: Props) {
         <RouteMap {...map} drawing={drawing} framing={whole} style={styles.map} />
       </Card>
       <Card>
-        <AppText variant="small" tone="muted">
-          {t('trim.body')}
-        </AppText>
+        <Hint>{t('trim.body')}</Hint>
         <TrimControl end="start" upperLimit={latestStart} {...control('from', start)} />
         <TrimControl end="end" lowerLimit={earliestEnd} {...control('to', end)} />
       </Card>
