@@ -1,3 +1,4 @@
+import { LIMITS } from '@relaxed/core/limits'
 import { loopPoints, PARK, seededRandom } from '@relaxed/core/testing/routes'
 import { encodeTrack } from '@relaxed/core/track/trackCodec'
 import { randomUUID } from 'node:crypto'
@@ -129,4 +130,17 @@ test('joining and leaving cannot go on without end', async () => {
   await member.ok(`DELETE ${path}/members/${member.id}`)
   const { body } = await member.call('POST /groups/join', { code: group.inviteCode })
   expect(body.message).toMatch(/leaves at most 1000/)
+})
+
+test('nor can making and deleting groups, which stops no reading and nobody else', async () => {
+  const limit = jest.replaceProperty(LIMITS, 'groupChangesPerDay', 4)
+  const { signIn } = await startApi().finally(() => limit.restore())
+  const [runner, other] = [await signIn(), await signIn()]
+  const group = { name: 'Brief' }
+  for (let count = 0; count < 2; count++)
+    await runner.ok(`DELETE /groups/${(await runner.ok('POST /groups', group)).id}`)
+  expect((await runner.call('POST /groups', group)).status).toBe(429)
+  expect(await runner.ok('GET /groups')).toEqual([])
+  await runner.run()
+  await other.ok('POST /groups', group)
 })

@@ -19,6 +19,7 @@ export const LIMITS = {
   groupsPerUser: 100,
   departuresPerUser: 1000,
   openChallengesPerGroup: 20,
+  groupChangesPerDay: 5000,
   runsPerAccount: 20_000,
   /** Deleted runs too, since the server keeps their ids. */
   runIdsPerAccount: 100_000,

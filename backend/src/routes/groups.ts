@@ -8,6 +8,7 @@ import { takeOutRun } from '../controllers/groups/feed'
 import * as groups from '../controllers/groups/groups'
 import * as hiddenMembers from '../controllers/groups/hiddenMembers'
 import * as memberships from '../controllers/groups/memberships'
+import { limitGroupChanges } from '../security/groupChanges'
 import { limitJoins } from '../security/inviteGuesses'
 import { byId, done, id, takes } from './schemas'
 
@@ -17,6 +18,8 @@ const byRun = byId.extend({ runId: id })
 
 export function addGroupRoutes(server: FastifyInstance, api: Api) {
   const app = server.withTypeProvider<ZodTypeProvider>()
+  limitGroupChanges(app)
+
   app.get('/groups', takes({}, group.groupListSchema), (r) => groups.list(api, r.userId))
   app.post('/groups', takes({ body: group.groupDraftSchema }, group.groupDetailSchema), (r) =>
     groups.create(api, r.userId, r.body),

@@ -38,6 +38,6 @@ export async function addRoutes(
     requireSignIn(signedIn, api)
     addMeRoutes(signedIn, api)
     addRunRoutes(signedIn, api, readUpload)
-    addGroupRoutes(signedIn, api)
+    await signedIn.register(async (scope) => addGroupRoutes(scope, api))
   })
 }
