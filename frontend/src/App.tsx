@@ -18,7 +18,7 @@ import './locales/i18n'
 import { NeedsNewerApp, OpenElsewhere } from './navigation/CannotStart'
 import { Router } from './navigation/Router'
 import { LeftGuestRuns } from './navigation/screens/Welcome/LeftGuestRuns'
-import { needsNewerApp } from './storage/newerApp'
+import { phoneData } from './storage/phoneData'
 import { connectApp } from './stores/connectApp'
 import { useNewsToasts } from './stores/newsToasts'
 import { DARK, usePalette } from './theme'
@@ -39,7 +39,7 @@ function Connected() {
 
 function Screens() {
   if (isOpenElsewhere()) return <OpenElsewhere />
-  return needsNewerApp() ? <NeedsNewerApp /> : <Connected />
+  return phoneData.needsNewerApp() ? <NeedsNewerApp /> : <Connected />
 }
 
 export function App() {

@@ -171,3 +171,6 @@ export const jog = (metres, how) => move(metres / 2.5, how)
 export const standStill = (seconds, how) => move(seconds, { speedMps: 0, steps: 0, ...how })
 
 export const recorder = () => require('../src/recording/phoneRecorder').phoneRecorder()
+
+export const services = () => require('../src/services/phoneServices').services
+export const owner = () => services().owner()

@@ -64,7 +64,7 @@ export function cannedServer() {
     [`post /groups/${group.id}/challenges`]: challenge,
   }
   function connect() {
-    require('../src/services/api/client').http.defaults.adapter = async ({ method, url, data }) => {
+    require('../src/services/api/http').http.defaults.adapter = async ({ method, url, data }) => {
       if (!currentPhone().online) throw new Error('Offline')
       sent[`${method} ${url}`] = data && JSON.parse(data)
       return { status: 200, data: await replies[`${method} ${url}`] }

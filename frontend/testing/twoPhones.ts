@@ -2,9 +2,6 @@ import { loopPoints, MONDAY_MORNING, recordingOf } from '@relaxed/core/testing/r
 import { startApi } from '../../backend/src/testing/harness'
 import { syncingPhone } from './syncingPhone'
 
-// The one module here that imports React Native itself.
-jest.mock('../src/device/files', () => ({ removeSharedFiles() {} }))
-
 export const EMAIL = 'runner@example.org'
 export const PRIVATE = { note: null, visibility: 'private' }
 export const SHARED = { note: null, visibility: 'groups' }
@@ -82,7 +79,7 @@ export async function twoPhones() {
 }
 
 export const idsOn = (phone) =>
-  phone.storedRunIndex
-    .read()
+  phone.owner.runs
+    .newestFirst()
     .map(({ id }) => id)
     .sort()

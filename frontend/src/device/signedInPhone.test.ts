@@ -1,4 +1,14 @@
-import { holdToFinish, jog, openApp, setOnline, settle, shows, tab, tap } from '../../testing/app'
+import {
+  holdToFinish,
+  jog,
+  openApp,
+  owner,
+  setOnline,
+  settle,
+  shows,
+  tab,
+  tap,
+} from '../../testing/app'
 import { loadDisk, textOnDisk } from '../../testing/disk'
 import { currentPhone as phone } from '../../testing/phone'
 
@@ -29,7 +39,7 @@ async function reply({ method, url, data }) {
   return { status: 200, data: run || replies[url] }
 }
 
-const useCannedReplies = () => (require('../services/api/client').http.defaults.adapter = reply)
+const useCannedReplies = () => (require('../services/api/http').http.defaults.adapter = reply)
 
 async function openSignedIn() {
   loadDisk(phone(), { ...FORMAT_1, 'live-run': {} })
@@ -38,8 +48,8 @@ async function openSignedIn() {
 }
 
 const syncStates = () =>
-  require('../storage/runs/runs')
-    .readAllRuns()
+  owner()
+    .runs.readAll()
     .map(({ syncState }) => syncState)
 
 test('a run saved in airplane mode is sent on reconnecting, without waiting for a retry', async () => {

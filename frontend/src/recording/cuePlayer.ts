@@ -4,8 +4,7 @@ import { hasCues, outingLengthOf } from '@relaxed/core/cues/settings'
 import { turnAt } from '@relaxed/core/cues/turns'
 import { speak, stopSpeaking } from '../device/feedback/speech'
 import { vibrate } from '../device/feedback/vibration'
-import { readRunCues, writeRunCues } from '../storage/liveRun/cues'
-import { storedPreferences } from '../storage/owner/preferences'
+import { phoneData } from '../storage/phoneData'
 import type { Recorder } from './recorder'
 import { spokenLine } from './spokenLine'
 
@@ -32,7 +31,7 @@ export const whenCueEnds = () => playing
 
 /** Gives a cue in the way that the runner chose. False if the voice could not be used. */
 export async function playCue(cue: Cue, runId: string) {
-  const { output } = storedPreferences.read()
+  const { output } = phoneData.preferences.read()
   if (output !== 'voice') vibrate(PULSES[cue.kind])
   if (output === 'vibration') return true
   return speak(spokenLine(cue, runId))
@@ -40,12 +39,12 @@ export async function playCue(cue: Cue, runId: string) {
 
 export function setCuesMuted(runId: string, muted: boolean) {
   if (muted) stopSpeaking()
-  const cues = readRunCues(runId)
-  writeRunCues({ ...cues, muted, progress: withTurnForgotten(cues.progress) })
+  const cues = phoneData.cues.read(runId)
+  phoneData.cues.write({ ...cues, muted, progress: withTurnForgotten(cues.progress) })
 }
 
 function dueSecondsOf(kind: CueKind, seconds: number) {
-  const settings = storedPreferences.read()
+  const settings = phoneData.preferences.read()
   if (kind === 'turnHome') return (settings.outingLength ?? 0) / 2
   return turnAt(settings, seconds)?.from ?? seconds
 }
@@ -54,20 +53,20 @@ function dueSecondsOf(kind: CueKind, seconds: number) {
 export function connectCues(recorder: Recorder) {
   let timer: ReturnType<typeof setTimeout> | undefined
   let wasCueing = false
-  let outingLength = outingLengthOf(storedPreferences.read())
+  let outingLength = outingLengthOf(phoneData.preferences.read())
   const activeSeconds = () => Math.floor(recorder.activeMs() / 1000)
 
   function giveDueCue(runId: string) {
-    const cues = readRunCues(runId)
+    const cues = phoneData.cues.read(runId)
     // Read from the run, since a pause may have begun and ended with no process there to see it.
     const spans = recorder.activeSpans().length
     const progress = spans === cues.spans ? cues.progress : withTurnForgotten(cues.progress)
     const givenSeconds = activeSeconds()
-    const cue = nextCue(storedPreferences.read(), progress, givenSeconds)
+    const cue = nextCue(phoneData.preferences.read(), progress, givenSeconds)
     if (!cue) return
     // A muted cue is spent but not counted, so the first one that is heard says how long it lasts.
     const { counts } = cues.muted ? progress : cue.progress
-    writeRunCues({ ...cues, spans, progress: { ...cue.progress, counts } })
+    phoneData.cues.write({ ...cues, spans, progress: { ...cue.progress, counts } })
     const [{ kind }, { muted }] = [cue, cues]
     const dueSeconds = dueSecondsOf(kind, givenSeconds)
     recorder.note({ type: 'cue', kind, dueSeconds, givenSeconds, muted })
@@ -80,7 +79,9 @@ export function connectCues(recorder: Recorder) {
     clearTimeout(timer)
     const status = recorder.status()
     const isCueing =
-      status?.phase === 'recording' && recorder.isTracking() && hasCues(storedPreferences.read())
+      status?.phase === 'recording' &&
+      recorder.isTracking() &&
+      hasCues(phoneData.preferences.read())
     if (wasCueing && !isCueing) stopSpeaking()
     wasCueing = isCueing
     if (!isCueing) return
@@ -90,16 +91,16 @@ export function connectCues(recorder: Recorder) {
   }
 
   function followSettings() {
-    const [settings, status] = [storedPreferences.read(), recorder.status()]
+    const [settings, status] = [phoneData.preferences.read(), recorder.status()]
     if (status && outingLengthOf(settings) !== outingLength) {
-      const cues = readRunCues(status.id)
+      const cues = phoneData.cues.read(status.id)
       const progress = withLengthChanged(cues.progress, settings, activeSeconds())
-      writeRunCues({ ...cues, progress })
+      phoneData.cues.write({ ...cues, progress })
     }
     outingLength = outingLengthOf(settings)
     check()
   }
 
   recorder.subscribe(check)
-  storedPreferences.subscribe(followSettings)
+  phoneData.preferences.subscribe(followSettings)
 }

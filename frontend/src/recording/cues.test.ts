@@ -4,6 +4,7 @@ import {
   kill,
   move,
   openAsGuest,
+  owner,
   press,
   recorder,
   screen,
@@ -27,7 +28,7 @@ const kindOf = ({ text, language }) =>
     lines.some((line) => text.startsWith(line)),
   )[0]
 const kinds = () => phone().spoken.map(kindOf)
-const choose = (settings) => require('../services/profile').editPreferences(settings)
+const choose = (settings) => require('../services/profile').editPreferences(owner(), settings)
 
 /** A run in a locked phone, in a process that has never had a screen. */
 async function startWithoutScreens(settings) {

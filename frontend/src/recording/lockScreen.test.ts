@@ -1,4 +1,4 @@
-import { kill, move, recorder, setAppState, settle, startProcess } from '../../testing/app'
+import { kill, move, owner, recorder, setAppState, settle, startProcess } from '../../testing/app'
 import { buttonsOf, presentDueNotifications, pressButton } from '../../testing/notifications'
 import { currentPhone as phone } from '../../testing/phone'
 import { callTask, moveFor } from '../../testing/sensors'
@@ -19,7 +19,7 @@ const phase = () => recorder().status()?.phase
 /** No screen is ever mounted. */
 async function startLocked(cues = {}) {
   await startProcess()
-  require('../services/profile').editPreferences(cues)
+  require('../services/profile').editPreferences(owner(), cues)
   await setAppState('active')
   await settle(() => recorder().start())
   await setAppState('background')

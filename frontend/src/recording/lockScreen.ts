@@ -1,11 +1,11 @@
 import { isWayHome, turnAt } from '@relaxed/core/cues/turns'
 import { createRunNotification, type RunContent } from '../device/notifications/runNotification'
 import { i18n } from '../locales/i18n'
-import { storedPreferences } from '../storage/owner/preferences'
+import { phoneData } from '../storage/phoneData'
 import type { Recorder } from './recorder'
 
 function turnWords(seconds: number) {
-  const settings = storedPreferences.read()
+  const settings = phoneData.preferences.read()
   const turn = turnAt(settings, seconds)
   return [
     turn && i18n.t(`cues.turn.${turn.kind}`),
@@ -52,6 +52,6 @@ export function connectLockScreen(recorder: Recorder) {
     update()
   })
   recorder.subscribe(update)
-  storedPreferences.subscribe(update)
+  phoneData.preferences.subscribe(update)
   update()
 }

@@ -8,6 +8,7 @@ import {
   move,
   openApp,
   openAsGuest,
+  owner,
   recorder,
   setAppState,
   setClock,
@@ -166,7 +167,7 @@ test('after a forgotten Finish comes one "Still out?", and a summary that ends a
   expect(figure('time')).toMatch(/^35:0/)
   await tap('End where I stopped')
   await tap('Save')
-  expect(require('../storage/runs/runs').readAllRuns()[0].activeSeconds).toBeCloseTo(300, -1.4)
+  expect(owner().runs.readAll()[0].activeSeconds).toBeCloseTo(300, -1.4)
 })
 
 test('a ride adds nothing and says so, and its reminder goes once they are on foot', async () => {

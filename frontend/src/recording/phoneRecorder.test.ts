@@ -6,6 +6,7 @@ import {
   jog,
   openApp,
   openAsGuest,
+  owner,
   recorder,
   screen,
   setAppState,
@@ -119,7 +120,7 @@ test('a full phone is reported, and nothing is lost once there is room', async (
   expect(shows(/That did not work/)).toBe(true)
   phone().diskFull = false
   await openApp()
-  expect([figure('distance'), require('../storage/runs/runs').readAllRuns()]).toEqual(['0.40', []])
+  expect([figure('distance'), owner().runs.readAll()]).toEqual(['0.40', []])
 })
 
 test('moving on after a forgotten Resume brings one reminder, and the screen rests meanwhile', async () => {

@@ -9,10 +9,10 @@ import {
 import { newId } from '../device/random'
 import { keepAudioReleased } from '../device/feedback/speech'
 import { detailsLogOn } from '../storage/liveRun/detailsLog'
-import { liveRunStorage } from '../storage/disk/openStorage'
 import { ifThereIsRoom } from '../storage/disk/ifThereIsRoom'
 import { journalOn } from '../storage/liveRun/journal'
-import { movePhonePreferences } from '../storage/owner/preferences'
+import { movePhonePreferences } from '../storage/migrations/phonePreferences'
+import { phoneData } from '../storage/phoneData'
 import { connectCues, whenCueEnds } from './cuePlayer'
 import { connectLockScreen } from './lockScreen'
 import { createRecorder, type Recorder } from './recorder'
@@ -21,12 +21,12 @@ import { watchCounting } from './watchCounting'
 
 let recorder: Recorder | undefined
 
-export const phoneDetails = () => detailsLogOn(liveRunStorage())
+export const phoneDetails = () => detailsLogOn(phoneData.disk.liveRun())
 
 /** The one recorder that is wired to the real GPS, clock and storage. */
 export function phoneRecorder(): Recorder {
   return (recorder ??= createRecorder({
-    journal: journalOn(liveRunStorage()),
+    journal: journalOn(phoneData.disk.liveRun()),
     details: phoneDetails(),
     location: {
       start: startLocationUpdates,
@@ -44,7 +44,7 @@ export function phoneRecorder(): Recorder {
 export function registerRecorder() {
   superviseRun(phoneRecorder())
   // Here, since a run that outlasts the upgrade needs its cues before any screen opens.
-  ifThereIsRoom(movePhonePreferences)
+  ifThereIsRoom(() => movePhonePreferences(phoneData))
   connectCues(phoneRecorder())
   connectLockScreen(phoneRecorder())
   keepAudioReleased(phoneRecorder().subscribe)

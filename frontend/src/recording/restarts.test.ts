@@ -6,6 +6,7 @@ import {
   kill,
   openApp,
   openAsGuest,
+  owner,
   recorder,
   setAppState,
   settle,
@@ -46,9 +47,7 @@ test('a finished run and its note survive a restart, and two taps on Save make o
   await openApp()
   const { onClick } = button('Save').props
   await settle(() => [onClick({}), onClick({})], 100)
-  expect(require('../storage/runs/runs').readAllRuns()).toMatchObject([
-    { note: 'Breezy', visibility: 'private' },
-  ])
+  expect(owner().runs.readAll()).toMatchObject([{ note: 'Breezy', visibility: 'private' }])
   expect(shows('A new badge')).toBe(true)
   await openApp()
   expect([shows('A new badge'), shows('1 run this week')]).toEqual([false, true])
@@ -133,7 +132,7 @@ test('a death partway through Save leaves one saved run, and no summary to disca
   await startAndJog(200)
   await holdToFinish()
   await settle(() =>
-    require('../services/runs/runLibrary').addRun(recorder().finishedRun(), {
+    require('../services/runs/runLibrary').addRun(owner(), recorder().finishedRun(), {
       note: null,
       visibility: 'private',
     }),

@@ -1,7 +1,7 @@
 import { NOTHING_CHOSEN } from '@relaxed/core/schemas/preferences'
 import { offline, twoPhones } from '../../testing/twoPhones'
 
-const chosenOn = (phone) => phone.storedPreferences.read()
+const chosenOn = (phone) => phone.services.preferences.read()
 
 async function signedInOnBoth() {
   const phones = await twoPhones()
@@ -12,8 +12,8 @@ async function signedInOnBoth() {
 /** As release 1.1.0 left them. */
 function upgradeWith(phone, cues, quietFigures) {
   const own = { warmUp: 300, jog: 45, walk: 90 }
-  phone.deviceStorage().write('cues', { own, output: 'vibration', ...cues })
-  phone.deviceStorage().write('quietFigures', quietFigures)
+  phone.services.disk.device().write('cues', { own, output: 'vibration', ...cues })
+  phone.services.disk.device().write('quietFigures', quietFigures)
   phone.restart().movePhonePreferences()
 }
 
@@ -28,7 +28,7 @@ test('cues and quiet figures reach the other phone, each by its latest edit', as
   await syncInTurn(b, a)
   expect(chosenOn(a)).toEqual(chosenOn(b))
   expect(chosenOn(a)).toMatchObject({ rhythm: 'shortJogs', outingLength: 1200, quietFigures: true })
-  expect([a, b].map((phone) => phone.storedProfile.read().isUnsent)).toEqual([false, false])
+  expect([a, b].map((phone) => phone.owner.profile.read().isUnsent)).toEqual([false, false])
 })
 
 test.each([
@@ -38,7 +38,7 @@ test.each([
   'the next person gets none of them, and they come back with their owner: %s',
   async (_, reply) => {
     const { a } = await twoPhones()
-    const { email } = a.storedAccount.read()
+    const { email } = a.device.account.read()
     a.link.reply = reply
     a.editPreferences({ rhythm: 'walking', quietFigures: true })
     await a.sync()
@@ -55,8 +55,8 @@ test.each([
 test('a guest who makes an account keeps theirs', async () => {
   const { a } = await twoPhones()
   a.leaveAccount('signOut')
-  a.storedAsGuest.write(true)
-  a.storedOnboarding.update((onboarding) => ({ ...onboarding, step: 'done' }))
+  a.device.asGuest.write(true)
+  a.owner.onboarding.update((onboarding) => ({ ...onboarding, step: 'done' }))
   a.editPreferences({ rhythm: 'walking', quietFigures: true })
   await a.signIn('new@example.org')
   a.leaveAccount('signOut')
@@ -77,7 +77,7 @@ test.each([
     await syncInTurn(a, b)
     const kept = { rhythm, outingLength, own: { jog: 45 }, output: 'vibration', quietFigures: true }
     expect([chosenOn(a), chosenOn(b)]).toMatchObject([kept, kept])
-    expect(['cues', 'quietFigures'].some(a.deviceStorage().has)).toBe(false)
+    expect(['cues', 'quietFigures'].some(a.services.disk.device().has)).toBe(false)
   },
 )
 

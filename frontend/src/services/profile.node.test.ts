@@ -19,8 +19,8 @@ test('edits of different fields on two phones all hold, whatever their clocks sa
   b.editProfile({ weightKg: 60, weightUnit: 'lb' })
   b.link.reply = undefined
   await syncInTurn(b, a)
-  expect(a.storedProfile.read()).toEqual(b.storedProfile.read())
-  expect(a.storedProfile.read()).toMatchObject({
+  expect(a.owner.profile.read()).toEqual(b.owner.profile.read())
+  expect(a.owner.profile.read()).toMatchObject({
     displayName: 'Night owl',
     units: 'mi',
     messageTime: '07:15',
@@ -38,7 +38,7 @@ test("an edit whose reply was lost is not sent again over the other phone's late
   await b.sync()
   b.editProfile({ displayName: 'Second' })
   await syncInTurn(b, a)
-  expect(a.storedProfile.read().displayName).toBe('Second')
+  expect(a.owner.profile.read().displayName).toBe('Second')
 })
 
 test('a restored server gets back the edits that it lost', async () => {
@@ -48,7 +48,7 @@ test('a restored server gets back the edits that it lost', async () => {
   await a.sync()
   await restore()
   await syncInTurn(a, b)
-  expect(b.storedProfile.read()).toMatchObject({ displayName: null, weightKg: 60 })
+  expect(b.owner.profile.read()).toMatchObject({ displayName: null, weightKg: 60 })
 })
 
 test('the message time is remembered while it is off, on both phones', async () => {
@@ -58,7 +58,7 @@ test('the message time is remembered while it is off, on both phones', async () 
     await syncInTurn(a, b)
   }
   for (const phone of [a, b])
-    expect(phone.storedProfile.read()).toMatchObject({
+    expect(phone.owner.profile.read()).toMatchObject({
       messageTime: null,
       lastMessageTime: '07:15',
     })
@@ -66,7 +66,7 @@ test('the message time is remembered while it is off, on both phones', async () 
 
 test('a format 1 profile sends its unsent edits and weight unit, and loses the default name', async () => {
   const { a, b, syncInTurn } = await start()
-  const { id } = a.storedAccount.read()
+  const { id } = a.device.account.read()
   jest.setSystemTime(MONDAY_MORNING + 1000)
   const old = {
     format: '1',
@@ -75,9 +75,9 @@ test('a format 1 profile sends its unsent edits and weight unit, and loses the d
     weightUnit: '"lb"',
   }
   loadDisk(b.phone, { [`owner.${id}`]: old })
-  expect(b.restart().storedProfile.read()).toMatchObject({ displayName: null, isUnsent: true })
+  expect(b.restart().owner.profile.read()).toMatchObject({ displayName: null, isUnsent: true })
   await syncInTurn(b, a)
-  expect(a.storedProfile.read()).toMatchObject({
+  expect(a.owner.profile.read()).toMatchObject({
     displayName: 'Early bird',
     units: 'km',
     weightKg: 60,

@@ -1,40 +1,42 @@
-import { storedAccount, storedCodeRequest, storedReceipts } from '../storage/device'
-import { deleteEmptiedFiles } from '../storage/disk/openStorage'
-import { currentOwner, hasData, ownersWithFile } from '../storage/owner/owner'
+import { findUnlistedAccounts } from '../storage/migrations/accountsMigration'
 import { recoverLostAccounts } from './account/account'
-import { finishErasures } from './finishErasures'
-import { checkDeletions, isFormerAccount, rememberFormerAccount } from './account/formerAccounts'
+import { checkDeletions } from './account/formerAccounts'
 import { addGuestProfile, eraseGuestData, guestRunDays } from './account/guestData'
-import { sync } from './sync/queue'
-import { removeTokens } from './api/tokens'
+import type { Services } from './createServices'
+import { removeDeletedRuns } from './runs/forgetRuns'
 
 /** Long enough to come back for a new code without typing the address again. */
 const ADDRESS_LIFE_MS = 24 * 3600_000
 
-function dropWhatHasExpired() {
-  const request = storedCodeRequest.read()
-  if (request && Date.now() - request.askedAt > ADDRESS_LIFE_MS) storedCodeRequest.write(null)
-  const current = storedReceipts.read().filter(({ keepUntil }) => keepUntil > Date.now())
-  if (current.length < storedReceipts.read().length) storedReceipts.write(current)
-}
-
-/** Release 1.0.0 kept the files of a signed-out account, but no list of them, nor its address. */
-function findUnlistedAccounts() {
-  for (const id of ownersWithFile('owner'))
-    if (!id.startsWith('guest-') && id !== currentOwner() && !isFormerAccount(id) && hasData(id))
-      rememberFormerAccount({ id, email: '' })
+function dropWhatHasExpired(services: Services) {
+  const request = services.device.codeRequest.read()
+  if (request && Date.now() - request.askedAt > ADDRESS_LIFE_MS)
+    services.device.codeRequest.write(null)
+  const current = services.device.receipts.read().filter(({ keepUntil }) => keepUntil > Date.now())
+  if (current.length < services.device.receipts.read().length)
+    services.device.receipts.write(current)
 }
 
 /** Runs are offered to the account. A name and weight alone are not worth a question. */
-function settleGuestProfile() {
-  if (!storedAccount.read() || guestRunDays().length) return
-  addGuestProfile()
-  eraseGuestData()
+function settleGuestProfile(services: Services) {
+  if (!services.device.account.read() || guestRunDays(services).length) return
+  addGuestProfile(services)
+  eraseGuestData(services)
 }
 
 /** The iOS keychain outlives an uninstall, so tokens may be left from an earlier install. */
-function removeStrayTokens() {
-  if (!storedAccount.read()) removeTokens().catch(() => {})
+function removeStrayTokens(services: Services) {
+  if (!services.device.account.read()) services.tokens.remove().catch(() => {})
+}
+
+/** Completes what a crash or a full phone left half erased, and clears the bytes. */
+function finishErasures({ disk, dataOf, eraseOwner, owner }: Services) {
+  // Points outlast their owner if the app dies between the two files.
+  for (const data of disk.ownersWith('routes').map(dataOf))
+    if (data.routes().keys('').length && data.isEmpty()) eraseOwner(data.id)
+  removeDeletedRuns(owner())
+  owner().points.finishTrims()
+  disk.wipeAll()
 }
 
 function attempt(step: () => void) {
@@ -46,23 +48,23 @@ function attempt(step: () => void) {
 }
 
 /** Gives the way to call off the part that waits. */
-export function tidyUpAfterLastLaunch() {
+export function tidyUpAfterLastLaunch(services: Services) {
   for (const step of [
-    deleteEmptiedFiles,
+    services.disk.deleteEmptied,
     dropWhatHasExpired,
     findUnlistedAccounts,
     settleGuestProfile,
     recoverLostAccounts,
     removeStrayTokens,
   ])
-    attempt(step)
+    attempt(() => step(services))
   // It opens every file, which the first screen should not wait for.
-  const timer = setTimeout(() => attempt(finishErasures))
+  const timer = setTimeout(() => attempt(() => finishErasures(services)))
   return () => clearTimeout(timer)
 }
 
 /** At launch, on coming to the front and on reconnecting. */
-export function contactServer() {
-  void sync()
-  checkDeletions().catch(() => {})
+export function contactServer(services: Services) {
+  void services.owner().sync()
+  checkDeletions(services).catch(() => {})
 }

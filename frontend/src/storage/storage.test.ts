@@ -1,11 +1,13 @@
 import {
-  holdToFinish,
   figure,
   fire,
+  holdToFinish,
   jog,
   openApp,
   openAsGuest,
+  owner,
   screen,
+  services,
   settle,
   shows,
   tab,
@@ -40,16 +42,13 @@ test('format 1 opens whole: profile, run, route, zone, badge, queue and a paused
     figure('calories'),
     screen().getByRole('radio', { checked: true, name: 'Shared to my groups' }),
   ]).toEqual(['0.60', '36', expect.anything()])
-  const { accountZones } = require('./runs/zones')
-  const { readRunOverview, storedRunIndex } = require('./runs/runs')
-  const [{ id, distanceM }] = storedRunIndex.read()
-  const points = require('./runs/points').readPoints(id)
+  const [{ id, distanceM }] = owner().runs.newestFirst()
+  const points = owner().points.read(id)
   expect(require('@relaxed/core/track/track').trackDistanceM(points)).toBeCloseTo(distanceM, 3)
-  expect(readRunOverview(id)).toBe(require('@relaxed/core/route/overview').overviewOf(points))
-  expect([accountZones().length, require('./runs/outbox').storedOutbox.read()]).toEqual([
-    1,
-    { [id]: 'put' },
-  ])
+  expect(owner().runs.readOverview(id)).toBe(
+    require('@relaxed/core/route/overview').overviewOf(points),
+  )
+  expect([owner().zones.all().length, owner().outbox.read()]).toEqual([1, { [id]: 'put' }])
 })
 
 test('format 2 opens whole: sent and unsent runs, a delete, two notes and a paused run', async () => {
@@ -64,11 +63,8 @@ test('format 2 opens whole: sent and unsent runs, a delete, two notes and a paus
   await tab('History')
   const notes = [/Windy/, /From the old phone/, /Not sent yet/, /To go/]
   expect(notes.map(shows)).toEqual([true, true, true, false])
-  expect(Object.values(require('./runs/outbox').storedOutbox.read())).toEqual([
-    'put',
-    'deleteShared',
-  ])
-  expect(require('./runs/zones').accountZones()).toHaveLength(2)
+  expect(Object.values(owner().outbox.read())).toEqual(['put', 'deleteShared'])
+  expect(owner().zones.all()).toHaveLength(2)
 
   await fire(screen().UNSAFE_getByType(require('react-native').RefreshControl), 'refresh')
   await settle(undefined, 500)
@@ -86,14 +82,14 @@ test("format 3 opens whole: a refused run, a guest's, a cleared note, cues and a
   await tap('Discard')
   await tap('Discard')
   expect(shows(/, Early bird$/)).toBe(true)
-  expect(require('./owner/preferences').storedPreferences.read()).toMatchObject({
+  expect(services().preferences.read()).toMatchObject({
     rhythm: 'halfAndHalf',
     outingLength: 1800,
   })
-  expect([
-    require('./owner/badges').hasUnsentBadges(),
-    require('./owner/joiningRuns').storedJoiningRunIds.read(),
-  ]).toEqual([false, [expect.any(String)]])
+  expect([owner().hasUnsentBadges(), owner().joiningRunIds.read()]).toEqual([
+    false,
+    [expect.any(String)],
+  ])
   await tab('History')
   expect([/Windy/, /No room/, /As a guest/, /To go/].map(shows)).toEqual([true, true, true, false])
   await tap(/No room/)

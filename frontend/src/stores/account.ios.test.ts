@@ -3,7 +3,9 @@ import {
   holdToFinish,
   openApp,
   openAsGuest,
+  owner,
   screen,
+  services,
   settle,
   shows,
   tab,
@@ -20,8 +22,7 @@ const TOKENS = { value: '{"accessToken":"old","refreshToken":"old"}' }
 const WELCOME = 'Run at your own pace'
 
 function goOffline() {
-  require('../services/api/client').http.defaults.adapter = () =>
-    Promise.reject(new Error('Offline'))
+  require('../services/api/http').http.defaults.adapter = () => Promise.reject(new Error('Offline'))
 }
 
 /** Signed in, with one run not backed up and, unless `files` says otherwise, one paused. */
@@ -34,14 +35,14 @@ function openSignedIn(files = {}) {
 test('a locked keychain signs nobody out, and a sign-out waits for the run in progress', async () => {
   phone().keychainLocked = true
   await openSignedIn()
-  expect(require('../storage/device').storedAccount.read().ending).toBeNull()
+  expect(services().device.account.read().ending).toBeNull()
   phone().keychainLocked = false
   await settle(require('./account').signOut)
   await holdToFinish()
   expect(shows(/signed out once your run is saved/)).toBe(true)
   await tap('Save')
   expect([shows(WELCOME), phone().keychain.size, phone().scheduled.size]).toEqual([true, 0, 0])
-  expect(require('../storage/runs/runs').readAllRuns(ID)).toHaveLength(2)
+  expect(services().dataOf(ID).runs.readAll()).toHaveLength(2)
   await tap('Erase from this phone')
   await tap('Erase')
   expect(textOnDisk(phone())).not.toMatch(/Early bird|First of many|example\.org/)
@@ -49,13 +50,13 @@ test('a locked keychain signs nobody out, and a sign-out waits for the run in pr
 
 test('an account deleted during a run is explained, and the run stays with its runner', async () => {
   await openSignedIn()
-  await settle(() => require('../services/api/signedIn').endAccount('deleted'))
+  await settle(() => require('../services/api/signedIn').endAccount(services().device, 'deleted'))
   expect(shows(/account has been deleted. If you save this run/)).toBe(true)
   await holdToFinish()
   expect(shows(/once it is backed up|Your groups see|Any group/)).toBe(false)
   await tap('Save')
   expect([shows(WELCOME), shows(/on this phone only, without an account/)]).toEqual([false, true])
-  expect(require('../storage/runs/runs').readAllRuns()).toHaveLength(1)
+  expect(owner().runs.readAll()).toHaveLength(1)
   expect(textOnDisk(phone())).not.toMatch(/Early bird|First of many|example\.org/)
 })
 
@@ -84,7 +85,7 @@ test('guest runs that release 1.0.0 hid are offered, with an error and a retry w
   await tab('Profile')
   await tap('Add or erase')
   await tap('Add to my account')
-  expect(require('../storage/runs/runs').readAllRuns()).toHaveLength(1)
+  expect(owner().runs.readAll()).toHaveLength(1)
   expect(textOnDisk(phone())).not.toContain('Early bird')
 })
 

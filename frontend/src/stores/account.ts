@@ -2,24 +2,19 @@ import { deleteAccount } from '../services/account/deleteAccount'
 import { eraseGuestData } from '../services/account/guestData'
 import { leaveAccount, leaveGuest, syncBeforeSignOut } from '../services/account/leaveAccount'
 import { endAccount } from '../services/api/signedIn'
-import {
-  storedAccount,
-  storedAccountNews,
-  storedAsGuest,
-  storedCodeRequest,
-  storedFormerAccounts,
-} from '../storage/device'
+import { joinCalls } from '../services/joinCalls'
+import { services } from '../services/phoneServices'
 import { clearRun, useLiveRun } from './run/liveRun'
 import { useOnboarding } from './profile'
 import { useStoredValue } from './useStoredValue'
 
-export const useAccount = () => useStoredValue(storedAccount)
-export const useAccountNews = () => useStoredValue(storedAccountNews)
-export const useFormerAccounts = () => useStoredValue(storedFormerAccounts)
-export const useCodeRequest = () => useStoredValue(storedCodeRequest)
-const useAsGuest = () => useStoredValue(storedAsGuest)
+export const useAccount = () => useStoredValue(services.device.account)
+export const useAccountNews = () => useStoredValue(services.device.accountNews)
+export const useFormerAccounts = () => useStoredValue(services.device.formerAccounts)
+export const useCodeRequest = () => useStoredValue(services.device.codeRequest)
+const useAsGuest = () => useStoredValue(services.device.asGuest)
 
-export const dismissAccountNews = () => storedAccountNews.write(null)
+export const dismissAccountNews = () => services.device.accountNews.write(null)
 
 export function useStage(): 'welcome' | 'onboarding' | 'app' {
   const [account, asGuest, { step }] = [useAccount(), useAsGuest(), useOnboarding()]
@@ -29,42 +24,41 @@ export function useStage(): 'welcome' | 'onboarding' | 'app' {
 
 export function runAsGuest() {
   dismissAccountNews()
-  storedAsGuest.write(true)
+  services.device.asGuest.write(true)
 }
 
-export const signOut = () => endAccount('signOut')
+export const signOut = () => endAccount(services.device, 'signOut')
 
-export const backToWelcome = () => (storedAccount.read() ? signOut() : storedAsGuest.write(false))
+export const backToWelcome = () =>
+  services.device.account.read() ? signOut() : services.device.asGuest.write(false)
 
 /** Null while a run still has to be saved or discarded. */
-const dueEnding = () => (useLiveRun.getState().status ? null : storedAccount.read()?.ending)
+const dueEnding = () =>
+  useLiveRun.getState().status ? null : services.device.account.read()?.ending
 
 function leaveIfDue() {
   const ending = dueEnding()
   try {
-    if (ending) leaveAccount(ending)
+    if (ending) leaveAccount(services, ending)
   } catch {
     // The phone is full. The account stays marked, and is left at the next chance.
   }
 }
 
-let lastSync: Promise<void> | undefined
+const leaveAfterLastSync = joinCalls(() => syncBeforeSignOut(services.owner()).then(leaveIfDue))
 
 /** Leaves an account that is ending, as soon as that can lose nothing. */
 export function settleAccount() {
-  if (dueEnding() !== 'signOut') return leaveIfDue()
-  lastSync ??= syncBeforeSignOut().then(() => {
-    lastSync = undefined
-    leaveIfDue()
-  })
+  if (dueEnding() === 'signOut') void leaveAfterLastSync()
+  else leaveIfDue()
 }
 
 /** With an account this needs the server. It takes a run in progress too. */
 export async function deleteMyData() {
-  const hasAccount = Boolean(storedAccount.read())
-  if (hasAccount) await deleteAccount()
+  const hasAccount = Boolean(services.device.account.read())
+  if (hasAccount) await deleteAccount(services)
   clearRun()
-  if (!hasAccount) return leaveGuest()
-  eraseGuestData()
-  leaveAccount('deleted')
+  if (!hasAccount) return leaveGuest(services)
+  eraseGuestData(services)
+  leaveAccount(services, 'deleted')
 }

@@ -2,10 +2,8 @@ import { onReconnect } from '../device/connection'
 import { isInFront, onForeground } from '../device/screen/foreground'
 import { followDeviceLanguage } from '../locales/i18n'
 import { findOutIfDeleted } from '../services/account/deleteAccount'
+import { services } from '../services/phoneServices'
 import { contactServer, tidyUpAfterLastLaunch } from '../services/startUp'
-import { onSynced } from '../services/sync/queue'
-import { storedAccount } from '../storage/device'
-import { onOwnerChange } from '../storage/owner/owner'
 import { settleAccount } from './account'
 import { connectDailyMessage } from './dailyMessage'
 import { connectGroups } from './groups/groups'
@@ -25,22 +23,22 @@ function catchUp() {
 }
 
 function lookOutside() {
-  contactServer()
+  contactServer(services)
   void checkPermissions()
 }
 
 /** Ties the stores to the phone for as long as there are screens. Gives the way to undo it. */
 export function connectApp() {
-  const stopTidying = tidyUpAfterLastLaunch()
+  const stopTidying = tidyUpAfterLastLaunch(services)
   const calendarTimer = setInterval(() => isInFront() && refreshCalendar(), CALENDAR_CHECK_MS)
   const stops = [
     connectLiveRun(),
     connectRuns(),
     connectInvitations(),
     onForeground(catchUp),
-    onSynced(() => findOutIfDeleted().catch(() => {})),
-    onOwnerChange(forgetLeftGuestRuns),
-    storedAccount.subscribe(settleAccount),
+    services.events.synced.subscribe(() => findOutIfDeleted(services).catch(() => {})),
+    services.onOwnerChange(forgetLeftGuestRuns),
+    services.device.account.subscribe(settleAccount),
     useLiveRun.subscribe(settleAccount),
     stopTidying,
     () => clearInterval(calendarTimer),
@@ -57,7 +55,7 @@ export function connectAfterFirstScreen() {
     connectGroups(),
     ...connectDailyMessage(),
     onForeground(lookOutside),
-    onReconnect(contactServer),
+    onReconnect(() => contactServer(services)),
   ]
   if (isInFront()) lookOutside()
   return () => stops.forEach((stop) => stop())

@@ -1,4 +1,4 @@
-import { choose, openAsGuest, setAppState, settle, shows, tab, tap } from '../../testing/app'
+import { choose, openAsGuest, owner, setAppState, settle, shows, tab, tap } from '../../testing/app'
 import { currentPhone as phone } from '../../testing/phone'
 
 const scheduled = () => [...phone().scheduled.values()]
@@ -17,7 +17,7 @@ test('each day has its own notification at 08:00, with the text that Home shows 
 
 test('it follows the time, the zone and the language', async () => {
   await openAsGuest()
-  await settle(() => require('../services/profile').editProfile({ messageTime: '19:30' }))
+  await settle(() => require('../services/profile').editProfile(owner(), { messageTime: '19:30' }))
   expect(firstAt()).toBe('2025-06-02T17:30:00.000Z')
   Object.assign(phone(), { timeZone: 'Europe/Lisbon', language: 'es' })
   await setAppState('active')

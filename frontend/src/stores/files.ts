@@ -3,10 +3,11 @@ import { Stopped } from '@relaxed/core/files/checkpoint'
 import { FileError, type FileProblem } from '@relaxed/core/files/fileError'
 import type { LeftOut } from '@relaxed/core/files/importReport'
 import { pickFiles } from '../device/files'
+import { takeImportedBadges } from '../services/badges'
 import { addWhole } from '../services/files/addWhole'
 import { downloadData, IncompleteData } from '../services/files/downloadData'
 import { importRuns, type ImportResult } from '../services/files/importRuns'
-import { takeImportedBadges } from './badges'
+import { services } from '../services/phoneServices'
 import { createJob } from './job'
 
 /** What came of asking for something that was left out. */
@@ -31,9 +32,9 @@ export async function importPickedFiles() {
   let isNeeded = false
   try {
     await importing.run(async (watcher) => {
-      const report = await importRuns(picked.files, watcher)
+      const report = await importRuns(services.owner(), picked.files, watcher)
       isNeeded = report.leftOut.some(({ origin }) => origin)
-      return { report, badges: takeImportedBadges(), adding: new Map(), picked }
+      return { report, badges: takeImportedBadges(services.owner()), adding: new Map(), picked }
     })
   } finally {
     if (!isNeeded) picked.release()
@@ -46,7 +47,7 @@ export async function addLeftOut(activity: LeftOut) {
   if (!picked || picked.reading) return
   const show = (state: Adding) =>
     useImport.setState(({ result }) => {
-      const earned = takeImportedBadges()
+      const earned = takeImportedBadges(services.owner())
       if (result?.picked !== picked) return {}
       const adding = new Map(result.adding).set(activity, state)
       const added = result.report.added + Number(state === 'added' && !activity.added)
@@ -54,7 +55,7 @@ export async function addLeftOut(activity: LeftOut) {
       return { result: { report, badges, adding, picked } }
     })
   show('working')
-  await (picked.reading = addWhole(activity).then(show, (error) =>
+  await (picked.reading = addWhole(services.owner(), activity).then(show, (error) =>
     show(error instanceof FileError ? error.problem : 'failed'),
   ))
   picked.reading = undefined
@@ -65,7 +66,7 @@ export const { useJob: useDownload, cancel: cancelDownload, clear: clearDownload
 
 export const downloadMyData = (phoneOnly: boolean) =>
   downloading.run((watcher) =>
-    downloadData({ phoneOnly }, watcher).then(
+    downloadData(services, { phoneOnly }, watcher).then(
       () => null,
       (error) => {
         if (error instanceof Stopped || watcher.isCancelled()) return null

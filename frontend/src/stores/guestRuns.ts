@@ -3,7 +3,7 @@ import { create } from 'zustand'
 import { enterAccount } from '../services/account/account'
 import type { SignIn } from '../services/api/authService'
 import { addGuestRuns, eraseGuestData, guestRunDays } from '../services/account/guestData'
-import { storedAccount } from '../storage/device'
+import { services } from '../services/phoneServices'
 import { useLiveRun } from './run/liveRun'
 
 interface LeftGuestRuns {
@@ -21,7 +21,7 @@ export const useLeftGuestRuns = create<LeftGuestRuns>(() => ({
 
 /** Asks about any such runs, unless that would interrupt one in progress. */
 export function offerLeftGuestRuns(addFailed = false) {
-  const days = storedAccount.read() ? guestRunDays() : []
+  const days = services.device.account.read() ? guestRunDays(services) : []
   const isAsking = days.length > 0 && !useLiveRun.getState().status
   useLeftGuestRuns.setState({ days, isAsking, addFailed })
 }
@@ -31,8 +31,8 @@ export const setAskingAboutGuestRuns = (isAsking: boolean) =>
 
 export function settleLeftGuestRuns(keep: boolean) {
   try {
-    if (keep) addGuestRuns()
-    else eraseGuestData()
+    if (keep) addGuestRuns(services)
+    else eraseGuestData(services)
     offerLeftGuestRuns()
   } catch {
     offerLeftGuestRuns(true)
@@ -41,10 +41,10 @@ export function settleLeftGuestRuns(keep: boolean) {
 
 export async function completeSignIn(verified: SignIn, keepGuestData: boolean) {
   try {
-    await enterAccount(verified, keepGuestData)
+    await enterAccount(services, verified, keepGuestData)
     offerLeftGuestRuns()
   } catch (error) {
-    if (!storedAccount.read()) throw error
+    if (!services.device.account.read()) throw error
     // The sign-in screens have gone, so the error is shown over the app.
     offerLeftGuestRuns(true)
   }

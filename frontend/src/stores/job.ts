@@ -1,7 +1,7 @@
 import { create } from 'zustand'
 import { keepScreenOn } from '../device/screen/screenAwake'
 import type { Watcher } from '../services/files/checkpoints'
-import { currentOwner, onOwnerChange } from '../storage/owner/owner'
+import { services } from '../services/phoneServices'
 
 // Long jobs live in a store and not in a screen, so that they carry on, once, wherever the runner goes.
 
@@ -25,20 +25,20 @@ export function createJob<Result>(dispose?: (result: Result) => void) {
     useJob.setState({ result: null })
     if (result) dispose?.(result)
   }
-  onOwnerChange(clear)
 
   /** What one account began never adds to, or is shown to, the next. */
   async function run(work: (watcher: Watcher) => Promise<Result | null>) {
     if (useJob.getState().progress) return
-    const owner = currentOwner()
-    const isOwners = () => currentOwner() === owner
+    const { isOpen } = services.owner()
+    // A listener is added only once, however many jobs are run.
+    services.onOwnerChange(clear)
     useJob.setState({ progress: { percent: 0, cancelled: false } })
     clear()
     // Android's timers, and the job with them, would stop when the screen timed out.
     const letScreenSleep = keepScreenOn()
     try {
       const watcher: Watcher = {
-        isCancelled: () => !isOwners() || Boolean(useJob.getState().progress?.cancelled),
+        isCancelled: () => !isOpen() || Boolean(useJob.getState().progress?.cancelled),
         onProgress(share) {
           const percent = Math.floor(share * 100)
           if (percent !== useJob.getState().progress?.percent) update({ percent })
@@ -46,7 +46,7 @@ export function createJob<Result>(dispose?: (result: Result) => void) {
       }
       const result = await work(watcher)
       useJob.setState({ result })
-      if (!isOwners()) clear()
+      if (!isOpen()) clear()
     } finally {
       letScreenSleep()
       useJob.setState({ progress: null })

@@ -1,20 +1,22 @@
 import type { Profile } from '@relaxed/core/schemas/profile'
 import { readWeightKg } from '@relaxed/core/units/weight'
 import { formatWeight } from '../locales/format'
-import { editProfile, keepDefaults } from '../services/profile'
+import { services } from '../services/phoneServices'
+import * as profileService from '../services/profile'
 import { syncProfile } from '../services/sync/syncProfile'
-import { storedOnboarding, type Onboarding, type ProfileText } from '../storage/owner/onboarding'
-import { storedProfile } from '../storage/owner/profile'
+import type { Onboarding, ProfileText } from '../storage/owner/onboarding'
+import { forOwner, useOwner } from './owner'
 import { useStoredValue } from './useStoredValue'
 
-export { editProfile }
 export { STARTING_POINTS, type ProfileText, type StartingPoint } from '../storage/owner/onboarding'
 
-export const useProfile = () => useStoredValue(storedProfile)
-export const useOnboarding = () => useStoredValue(storedOnboarding)
+export const useProfile = () => useStoredValue(useOwner().profile)
+export const useOnboarding = () => useStoredValue(useOwner().onboarding)
+
+export const editProfile = forOwner(profileService.editProfile)
 
 export function updateOnboarding(changes: Partial<Onboarding>) {
-  storedOnboarding.update((onboarding) => ({ ...onboarding, ...changes }))
+  services.owner().onboarding.update((onboarding) => ({ ...onboarding, ...changes }))
 }
 
 export function profileTextOf({ displayName, units, weightKg, weightUnit }: Profile): ProfileText {
@@ -39,7 +41,10 @@ export function changesTo(shown: ProfileText, typed: ProfileText): Partial<Profi
 }
 
 /** Saves only what was changed, so that another phone's edit of the rest holds. */
-export function saveRetypedText(typed: ProfileText, shown = profileTextOf(storedProfile.read())) {
+export function saveRetypedText(
+  typed: ProfileText,
+  shown = profileTextOf(services.owner().profile.read()),
+) {
   const changed = changesTo(shown, typed)
   const { displayName, units, weightKg, weightUnit } = readProfileText(typed)
   editProfile({
@@ -53,11 +58,11 @@ export function saveRetypedText(typed: ProfileText, shown = profileTextOf(stored
 /** For a new profile, in which the defaults that were left alone are kept too. */
 export function saveProfileText(typed: ProfileText, shown: ProfileText) {
   saveRetypedText(typed, shown)
-  keepDefaults(readProfileText(typed))
+  profileService.keepDefaults(services.owner(), readProfileText(typed))
 }
 
 /** Resolves once the server has the name, so that a group never sees its owner without one. */
 export async function saveName(name: string) {
   editProfile({ displayName: name.trim() })
-  await syncProfile()
+  await syncProfile(services.owner())
 }

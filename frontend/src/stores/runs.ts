@@ -1,39 +1,47 @@
 import type { TrackPoint } from '@relaxed/core/track/track'
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react'
+import { connectBadges } from '../services/badges'
+import { services } from '../services/phoneServices'
 import { fetchPoints } from '../services/sync/fetchPoints'
 import { fillOverviews } from '../services/runs/fillOverviews'
-import { onSynced, sync } from '../services/sync/queue'
-import { storedOutbox } from '../storage/runs/outbox'
-import { onOwnerChange } from '../storage/owner/owner'
-import { readPoints } from '../storage/runs/points'
-import { onDamagedRun, onRunsChange, readRun, storedRunIndex } from '../storage/runs/runs'
-import { connectBadges } from './badges'
+import { useOwner } from './owner'
+import { refreshCalendar } from './today'
 import { useStoredValue } from './useStoredValue'
 
-export const useRunIndex = () => useStoredValue(storedRunIndex)
-export const useOutbox = () => useStoredValue(storedOutbox)
+export function useRunIndex() {
+  const { runs } = useOwner()
+  return useSyncExternalStore(runs.subscribe, runs.newestFirst)
+}
 
-export const useRun = (id: string) => useSyncExternalStore(onRunsChange, () => readRun(id))
+export const useOutbox = () => useStoredValue(useOwner().outbox)
+
+export function useRun(id: string) {
+  const { runs } = useOwner()
+  return useSyncExternalStore(runs.subscribe, () => runs.read(id))
+}
 
 /** A saved run, and the same with its points once they come from the phone or the server. */
 export function useRecording(id: string) {
   const run = useRun(id)
   const route = run && `${id} ${run.startedAt} ${run.endedAt}`
-  const stored = useMemo(() => (route ? readPoints(id) : undefined), [id, route])
+  const stored = useMemo(() => (route ? services.owner().points.read(id) : undefined), [id, route])
   const [fetched, setFetched] = useState<{ route: string; points?: TrackPoint[] }>()
   const answer = fetched?.route === route ? fetched : undefined
   const failed = Boolean(answer && !answer.points)
 
   useEffect(() => {
     if (!route || stored || answer) return
-    fetchPoints(id).then(
+    fetchPoints(services.owner(), id).then(
       (points) => setFetched({ route, points }),
       () => setFetched({ route }),
     )
   }, [id, route, stored, answer])
 
   // Reconnecting starts a sync, and one that gets through shows that the server is back.
-  useEffect(() => (failed ? onSynced(() => setFetched(undefined)) : undefined), [failed])
+  useEffect(
+    () => (failed ? services.events.synced.subscribe(() => setFetched(undefined)) : undefined),
+    [failed],
+  )
 
   const points = stored ?? answer?.points
   const recording = useMemo(() => run && points && { ...run, points }, [run, points])
@@ -42,15 +50,12 @@ export function useRecording(id: string) {
 
 /** Looks after the runs for as long as there are screens. Gives the way to stop. */
 export function connectRuns() {
-  let stopFilling = fillOverviews()
   const stops = [
-    ...connectBadges(),
-    onDamagedRun(() => setTimeout(sync)),
-    onOwnerChange(() => {
-      stopFilling()
-      stopFilling = fillOverviews()
-    }),
-    () => stopFilling(),
+    ...connectBadges(services, refreshCalendar),
+    services.followOwner(() => fillOverviews(services.owner())),
+    services.followOwner(({ runs }) =>
+      runs.onDamaged(() => setTimeout(() => services.owner().sync())),
+    ),
   ]
   return () => stops.forEach((stop) => stop())
 }

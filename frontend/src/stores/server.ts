@@ -1,7 +1,11 @@
 import { createSampleRun } from '../recording/sampleRun'
+import * as aboutService from '../services/api/aboutService'
 import { isLocalServer } from '../services/api/authService'
+import { services } from '../services/phoneServices'
+import { forPhone } from './owner'
 
-export { getAbout, privacyUrl } from '../services/api/aboutService'
+export const getAbout = forPhone(aboutService.getAbout)
+export const privacyUrl = forPhone(aboutService.privacyUrl)
 
 /** Only in the web build, and only against a server in local mode. */
-export const offersSampleRun = async () => createSampleRun !== null && isLocalServer()
+export const offersSampleRun = async () => createSampleRun !== null && isLocalServer(services)

@@ -1,4 +1,15 @@
-export { checkCode, forgetCode, isAwaitingCode, sendCode } from '../services/account/account'
-export { eraseFormerAccount } from '../services/account/formerAccounts'
-export { guestRunDays } from '../services/account/guestData'
-export { revokeSession, type SignIn } from '../services/api/authService'
+import * as account from '../services/account/account'
+import * as formerAccounts from '../services/account/formerAccounts'
+import * as guestData from '../services/account/guestData'
+import * as authService from '../services/api/authService'
+import { forPhone } from './owner'
+
+export type { SignIn } from '../services/api/authService'
+
+export const sendCode = forPhone(account.sendCode)
+export const isAwaitingCode = forPhone(account.isAwaitingCode)
+export const forgetCode = forPhone(account.forgetCode)
+export const checkCode = forPhone(account.checkCode)
+export const revokeSession = forPhone(authService.revokeSession)
+export const guestRunDays = forPhone(guestData.guestRunDays)
+export const eraseFormerAccount = forPhone(formerAccounts.eraseFormerAccount)

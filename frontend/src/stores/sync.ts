@@ -1,28 +1,25 @@
 import { useState } from 'react'
+import { services } from '../services/phoneServices'
 import { offerRefusedRuns } from '../services/runs/runLibrary'
-import { syncNotices } from '../services/sync/notices'
-import { sync, syncProblem } from '../services/sync/queue'
-import { storedAccount } from '../storage/device'
-import { storedRestored } from '../storage/owner/cursor'
-import { hasPoints } from '../storage/runs/points'
 import type { StoredRun } from '../storage/runs/runs'
+import { useOwner } from './owner'
 import { useStoredValue } from './useStoredValue'
 
-export { sync }
+export const sync = () => services.owner().sync()
 
 /** True until an account's runs have all been fetched once. Till then, "no runs" may be untrue. */
 export function useIsRestoring() {
-  const [account, restored] = [useStoredValue(storedAccount), useStoredValue(storedRestored)]
-  return account !== null && !restored
+  const { isGuest, restored } = useOwner()
+  return !useStoredValue(restored) && !isGuest
 }
 
-export const useSyncProblem = () => useStoredValue(syncProblem)
+export const useSyncProblem = () => useStoredValue(useOwner().syncProblem())
 
 /** A sync that the runner asked for, and so is told if it fails. */
 async function syncAloud() {
   await sync()
-  const problem = syncProblem.read()
-  if (problem) syncNotices.emit(problem)
+  const problem = services.owner().syncProblem().read()
+  if (problem) services.events.notices.emit(problem)
 }
 
 export function usePullToRefresh() {
@@ -37,11 +34,11 @@ export function usePullToRefresh() {
 
 export function whyNotBackedUp({ id, refused, refusal, confirmed }: StoredRun) {
   if (!refused) return 'waiting'
-  if (!confirmed && !hasPoints(id)) return 'noRoute'
+  if (!confirmed && !services.owner().points.has(id)) return 'noRoute'
   return refusal === 'account_full' ? 'accountFull' : 'refused'
 }
 
 export function backUpAgain() {
-  offerRefusedRuns()
+  offerRefusedRuns(services.owner())
   return syncAloud()
 }

@@ -8,7 +8,8 @@ import {
 } from '@relaxed/core/habits/thoughts'
 import { deviceTimeZone } from '../device/locale'
 import { i18n } from '../locales/i18n'
-import { storedDismissedThoughts } from '../storage/owner/thoughts'
+import { services } from '../services/phoneServices'
+import { useOwner } from './owner'
 import { updateOnboarding, useOnboarding } from './profile'
 import { useRun, useRunIndex } from './runs'
 import { useToday } from './today'
@@ -23,7 +24,7 @@ export function useThought() {
   const runs = useRunIndex()
   const today = useToday()
   const { startingPoint, firstRunCardDismissed } = useOnboarding()
-  const dismissed = useStoredValue(storedDismissedThoughts)
+  const dismissed = useStoredValue(useOwner().dismissedThoughts)
   const suitable = useSuitableThoughts()
   const [latest] = runs
   const note = useRun(latest?.id ?? '')?.note ?? ''
@@ -40,7 +41,9 @@ export function useThought() {
     if (!name || !key || dismissed.includes(key)) return null
     return {
       name,
-      dismiss: toastIfNotStored(() => storedDismissedThoughts.write([...dismissed, key])),
+      dismiss: toastIfNotStored(() =>
+        services.owner().dismissedThoughts.write([...dismissed, key]),
+      ),
     }
   }
 

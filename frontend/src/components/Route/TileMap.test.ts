@@ -1,5 +1,5 @@
 import { loopPoints, recordingOf } from '@relaxed/core/testing/routes'
-import { fire, openAsGuest, screen, tab, tap } from '../../../testing/app'
+import { fire, openAsGuest, owner, screen, tab, tap } from '../../../testing/app'
 import { currentPhone as phone } from '../../../testing/phone'
 
 const firstPlace = () => screen().UNSAFE_root.findAllByType('Polyline')[0].props.coordinates[0]
@@ -7,7 +7,7 @@ const firstPlace = () => screen().UNSAFE_root.findAllByType('Polyline')[0].props
 test('a map that was covered comes back with the route as it is now', async () => {
   phone().settings.hasAndroidMapsKey = true
   await openAsGuest(() =>
-    require('../../services/runs/runLibrary').addRun(recordingOf(loopPoints()), {
+    require('../../services/runs/runLibrary').addRun(owner(), recordingOf(loopPoints()), {
       note: null,
       visibility: 'private',
     }),

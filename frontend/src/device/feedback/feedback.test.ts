@@ -1,10 +1,10 @@
-import { move, recorder, setAppState, settle, startProcess } from '../../../testing/app'
+import { move, owner, recorder, setAppState, settle, startProcess } from '../../../testing/app'
 import { endCall, currentPhone as phone } from '../../../testing/phone'
 import { vibrationsFelt } from '../../../testing/vibrator'
 
 async function startLocked(cues) {
   await startProcess()
-  require('../../services/profile').editPreferences(cues)
+  require('../../services/profile').editPreferences(owner(), cues)
   await setAppState('active')
   await settle(() => recorder().start())
   await setAppState('background')

@@ -1,13 +1,13 @@
 import { later } from '@relaxed/core/testing/importing'
 import { loopPoints } from '@relaxed/core/testing/routes'
 import { gpxFile } from '@relaxed/core/testing/trackFiles'
-import { openAsGuest, openSwipedApp, settle, swipeAway } from '../../../testing/app'
+import { openAsGuest, openSwipedApp, owner, settle, swipeAway } from '../../../testing/app'
 import { currentPhone as phone } from '../../../testing/phone'
 
 const daysAgo = (days) =>
   gpxFile(later(loopPoints({ metres: 1000, everySeconds: 4 }), -days * 86_400))
 const startImport = () => void require('../../stores/files').importPickedFiles()
-const runCount = () => require('../../storage/runs/runs').storedRunIndex.read().length
+const runCount = () => owner().runs.newestFirst().length
 
 test.each([true, false])('a streamed file is imported whole (size known: %s)', async (known) => {
   await openAsGuest()

@@ -8,14 +8,16 @@ import {
   SHARED,
   twoPhones,
 } from '../../../testing/twoPhones'
+import { StorageFullError } from '../../storage/disk/jsonStore'
+import { DeletionUnconfirmed } from './deleteAccount'
 
 const OTHER = 'other@example.org'
 const noted = (note) => ({ ...SHARED, note })
 
 function beAGuest(phone, runs) {
-  phone.storedAsGuest.write(true)
+  phone.device.asGuest.write(true)
   phone.editProfile({ displayName: 'Guest name', weightKg: 61.5 })
-  phone.storedOnboarding.update((onboarding) => ({ ...onboarding, step: 'done' }))
+  phone.owner.onboarding.update((onboarding) => ({ ...onboarding, step: 'done' }))
   for (const run of runs) phone.addRun(run, noted('Guest note'))
 }
 
@@ -52,7 +54,7 @@ describe('guest data', () => {
   test('left hidden by release 1.0.0, its name and weight go to no newcomer', async () => {
     const { b, dump } = await twoPhones()
     beAGuest(b, [])
-    b.storedAsGuest.write(false)
+    b.device.asGuest.write(false)
     await b.signIn(OTHER)
     expect(textOnDisk(b.phone) + JSON.stringify(await dump())).not.toMatch(/Guest n|:61\.5/)
   })
@@ -82,11 +84,13 @@ describe('guest data', () => {
         () => true,
       )
       b.phone.writesLeft = undefined
-      if (!b.restart().storedAccount.read()) await b.enterAccount(verified, true)
+      if (!b.restart().device.account.read()) await b.enterAccount(verified, true)
       b.addGuestRuns()
-      expect(runs.map(({ id }) => b.readPoints(id))).toEqual(runs.map(({ points }) => points))
+      expect(runs.map(({ id }) => b.owner.points.read(id))).toEqual(
+        runs.map(({ points }) => points),
+      )
       expect([idsOn(b).length, b.guestRunDays()]).toEqual([2, []])
-      expect([b.storedProfile.read().weightKg, b.storedOnboarding.read().step]).toEqual([
+      expect([b.owner.profile.read().weightKg, b.owner.onboarding.read().step]).toEqual([
         61.5,
         'done',
       ])
@@ -105,10 +109,10 @@ describe('guest data', () => {
       const verified = await b.checkCode(email, '123456')
       verified.user.onboarded = email === EMAIL
       b.phone.writesLeft = 1
-      await expect(b.enterAccount(verified, true)).rejects.toThrow(b.StorageFullError)
+      await expect(b.enterAccount(verified, true)).rejects.toThrow(StorageFullError)
       b.phone.writesLeft = undefined
       b.restart().tidyUpAfterLastLaunch()
-      expect([b.storedAccount.read().email, b.storedProfile.read().weightKg]).toEqual([
+      expect([b.device.account.read().email, b.owner.profile.read().weightKg]).toEqual([
         email,
         weightKg,
       ])
@@ -122,7 +126,7 @@ describe('guest data', () => {
     b.phone.disk.get('owner.guest-1').set(`run:${damaged.id}`, '{"cut')
     await b.restart().signIn(OTHER)
     expect(Object.keys(await serverRuns()).sort()).toEqual([whole.id, damaged.id].sort())
-    expect(b.readPoints(damaged.id)).toEqual(damaged.points)
+    expect(b.owner.points.read(damaged.id)).toEqual(damaged.points)
   })
 
   test('deleting it also forgets the cues and figures that the runner chose', async () => {
@@ -133,7 +137,10 @@ describe('guest data', () => {
     ]) {
       phone.editPreferences({ quietFigures: true, rhythm: 'halfAndHalf' })
       leave()
-      expect(phone.storedPreferences.read()).toMatchObject({ quietFigures: false, rhythm: 'none' })
+      expect(phone.services.preferences.read()).toMatchObject({
+        quietFigures: false,
+        rhythm: 'none',
+      })
       expect(textOnDisk(phone.phone)).not.toContain('halfAndHalf')
     }
   })
@@ -182,12 +189,25 @@ describe('signing out', () => {
 
   test('an account that release 1.0.0 left signed out is found, and goes when deleted', async () => {
     const { a, b } = await twoPhones()
-    const { id } = a.storedAccount.read()
-    loadDisk(b.phone, { [`owner.${id}`]: { format: '1' }, [`routes.${id}`]: { run: '"A route"' } })
+    const { id } = a.device.account.read()
+    loadDisk(b.phone, {
+      device: { format: '1' },
+      [`owner.${id}`]: { format: '1' },
+      [`routes.${id}`]: { run: '"A route"' },
+    })
     b.restart().tidyUpAfterLastLaunch()
     await a.deleteAccount()
     await b.checkDeletions()
     expect(textOnDisk(b.phone)).not.toContain('A route')
+  })
+
+  test('the search for such accounts is made at one launch only', async () => {
+    const { b } = await twoPhones()
+    loadDisk(b.phone, { device: { format: '2' }, 'owner.first': { format: '1' } })
+    b.restart().tidyUpAfterLastLaunch()
+    loadDisk(b.phone, { 'owner.second': { format: '1' } })
+    b.restart().tidyUpAfterLastLaunch()
+    expect(b.device.formerAccounts.read()).toEqual([{ id: 'first', email: '' }])
   })
 })
 
@@ -214,7 +234,7 @@ describe('deleting', () => {
     const { a, link } = await twoPhones()
     link.reply = (deliver, route) => (route === DELETION ? deliver().then(offline) : deliver())
     await a.deleteAccount()
-    expect(a.storedAccount.read().ending).toBe('deleted')
+    expect(a.device.account.read().ending).toBe('deleted')
   })
 
   test('a run saved while the outcome is unknown stays, without the account', async () => {
@@ -223,15 +243,15 @@ describe('deleting', () => {
     const damaged = runAt(200)
     for (const run of [runAt(100), damaged]) a.addRun(run, noted('From before'))
     cutOff(link, true)
-    await expect(a.deleteAccount()).rejects.toBeInstanceOf(a.DeletionUnconfirmed)
+    await expect(a.deleteAccount()).rejects.toBeInstanceOf(DeletionUnconfirmed)
     const later = runAt(50)
     a.restart().addRun(later, PRIVATE)
     link.reply = undefined
     await a.sync()
-    a.phone.disk.get(`owner.${a.currentOwner()}`).set(`run:${damaged.id}`, '{"cut')
-    a.leaveAccount(a.storedAccount.read().ending)
-    expect(a.hasPoints(damaged.id)).toBe(false)
-    expect([idsOn(a), a.readPoints(later.id), a.storedAccountNews.read()]).toEqual([
+    a.phone.disk.get(`owner.${a.owner.id}`).set(`run:${damaged.id}`, '{"cut')
+    a.leaveAccount(a.device.account.read().ending)
+    expect(a.owner.points.has(damaged.id)).toBe(false)
+    expect([idsOn(a), a.owner.points.read(later.id), a.device.accountNews.read()]).toEqual([
       [later.id],
       later.points,
       'deletedRunKept',
@@ -243,10 +263,10 @@ describe('deleting', () => {
     const { a, link } = await twoPhones()
     cutOff(link, false)
     for (let tries = 0; tries < 2; tries++)
-      await expect(a.deleteAccount()).rejects.toBeInstanceOf(a.DeletionUnconfirmed)
+      await expect(a.deleteAccount()).rejects.toBeInstanceOf(DeletionUnconfirmed)
     link.reply = undefined
     await a.findOutIfDeleted()
-    expect(a.storedAccountNews.read()).toBe('notDeleted')
+    expect(a.device.accountNews.read()).toBe('notDeleted')
   })
 
   test('starting afresh with the same address takes nothing from the deleted account', async () => {
@@ -268,7 +288,7 @@ describe('after the server is restored from a backup', () => {
   test("a phone's receipt, which holds no id, deletes the account again", async () => {
     const { a, b, onBoth, backUp } = await twoPhones()
     await onBoth(SHARED, runAt(100))
-    const { id } = a.storedAccount.read()
+    const { id } = a.device.account.read()
     const restore = await backUp()
     await a.deleteAccount()
     a.leaveAccount('deleted')
@@ -277,7 +297,7 @@ describe('after the server is restored from a backup', () => {
     await restore()
     await a.checkDeletions()
     await b.sync()
-    expect(b.storedAccount.read().ending).toBe('deleted')
+    expect(b.device.account.read().ending).toBe('deleted')
   })
 
   test('a receipt is dropped after 90 days, and the phone then contacts nobody', async () => {
@@ -302,7 +322,7 @@ describe('after the server is restored from a backup', () => {
     await restore()
     clock.now += 3600_000
     await a.sync()
-    expect([a.storedAccount.read().ending, Object.keys(await serverRuns()).length]).toEqual([
+    expect([a.device.account.read().ending, Object.keys(await serverRuns()).length]).toEqual([
       null,
       3,
     ])
@@ -318,17 +338,17 @@ describe('after the server is restored from a backup', () => {
     await b.sync()
     await restore()
     await b.sync()
-    b.leaveAccount(b.storedAccount.read().ending)
+    b.leaveAccount(b.device.account.read().ending)
     await b.signIn(EMAIL)
     expect(idsOn(b)).toEqual([])
     b.leaveAccount('signOut')
     await b.signIn(OTHER)
     expect([
       await serverRuns(),
-      b.storedProfile.read(),
-      b.storedFormerAccounts.read(),
+      b.owner.profile.read(),
+      b.device.formerAccounts.read(),
     ]).toMatchObject([
-      { [run.id]: { note: 'By the mill', userId: b.storedAccount.read().id } },
+      { [run.id]: { note: 'By the mill', userId: b.device.account.read().id } },
       { displayName: 'Guest name', isUnsent: false },
       [],
     ])

@@ -1,6 +1,6 @@
 import { trimRun } from '@relaxed/core/route/trim'
 import { copyOfDisk, textOnDisk } from '../../../testing/disk'
-import { switchToPhone } from '../../../testing/phone'
+import { mmkvOn } from '../../../testing/mmkv'
 import { EMAIL, idsOn, offline, PRIVATE, runAt, twoPhones } from '../../../testing/twoPhones'
 
 const FAR_AWAY = { origin: { lat: 48.1, lon: 11.5 }, seed: 2 }
@@ -13,18 +13,15 @@ function launch(app) {
 }
 
 /** The library's files as an older release used them, with no wiping. */
-function rawFile({ phone }, id) {
-  switchToPhone(phone)
-  let file
-  jest.isolateModules(() => {
-    file = require('react-native-mmkv').createMMKV({ id, recoveryStrategy: 'recover-on-error' })
-  })
-  return file
-}
+const rawFile = ({ phone }, id) =>
+  mmkvOn(phone).createMMKV({ id, recoveryStrategy: 'recover-on-error' })
 
 /** Pieces of what is stored of a run, short enough to be found in a value that is half gone. */
 function tracesOf(app, { id }) {
-  const [{ note, overview, zones }, packed] = [app.readRun(id), app.readPackedPoints(id)]
+  const [{ note, overview, zones }, packed] = [
+    app.owner.runs.read(id),
+    app.owner.points.readPacked(id),
+  ]
   const ends = [packed.slice(0, 24), packed.slice(-24), JSON.stringify(overview).slice(1, 16)]
   return [note, ...ends, ...zones.map(({ lat }) => String(lat))]
 }
@@ -74,7 +71,7 @@ test.each([4096, 16_384])('a deleted run goes at once, with pages of %d bytes', 
     const traces = tracesOf(app, secret).filter((trace) => !tracesOf(app, kept).includes(trace))
     expect(foundOn(app, traces)).toEqual(traces)
     app.removeRun(secret.id)
-    expect([foundOn(app, traces), app.readPoints(kept.id)]).toEqual([[], kept.points])
+    expect([foundOn(app, traces), app.owner.points.read(kept.id)]).toEqual([[], kept.points])
   }
 })
 
@@ -85,9 +82,9 @@ test.each(['guest', 'account'])('a crash leaves a run of the %s whole or erased'
     app,
     () => app.removeRun(secret.id),
     () => {
-      expect(app.readPoints(kept.id)).toEqual(kept.points)
+      expect(app.owner.points.read(kept.id)).toEqual(kept.points)
       if (idsOn(app).includes(secret.id))
-        return expect(app.readPoints(secret.id)).toEqual(secret.points)
+        return expect(app.owner.points.read(secret.id)).toEqual(secret.points)
       expect(foundOn(app, traces)).toEqual([])
       return 'erased'
     },
@@ -97,13 +94,13 @@ test.each(['guest', 'account'])('a crash leaves a run of the %s whole or erased'
 test('a crash leaves a run untrimmed, or without the bytes of what was cut', async () => {
   const app = await withTwoRuns('guest')
   const trimmed = trimRun(secret, { from: secret.points[20].t, to: Infinity })
-  const start = app.readPackedPoints(secret.id).slice(0, 24)
+  const start = app.owner.points.readPacked(secret.id).slice(0, 24)
   afterEveryCrash(
     app,
     () => app.replaceWithTrimmed(trimmed),
     () => {
-      const isTrimmed = app.readRun(secret.id).startedAt === trimmed.startedAt
-      expect(app.readPoints(secret.id)).toEqual((isTrimmed ? trimmed : secret).points)
+      const isTrimmed = app.owner.runs.read(secret.id).startedAt === trimmed.startedAt
+      expect(app.owner.points.read(secret.id)).toEqual((isTrimmed ? trimmed : secret).points)
       expect(foundOn(app, [start])).toEqual(isTrimmed ? [] : [start])
       return isTrimmed && 'erased'
     },
@@ -114,7 +111,7 @@ test("a crash leaves all of a guest's data, or none", async () => {
   const app = await withTwoRuns('guest')
   const traces = tracesOf(app, secret)
   afterEveryCrash(app, app.leaveGuest, () => {
-    if (idsOn(app).length) return expect(app.readPoints(secret.id)).toEqual(secret.points)
+    if (idsOn(app).length) return expect(app.owner.points.read(secret.id)).toEqual(secret.points)
     expect(foundOn(app, traces)).toEqual([])
     return 'erased'
   })

@@ -1,34 +1,36 @@
 import { missingBadges } from '@relaxed/core/habits/badges'
 import { profileSchema } from '@relaxed/core/schemas/profile'
-import { moveRunsFrom } from '../../storage/runs/moveRuns'
-import { eraseOwner, hasData } from '../../storage/owner/owner'
-import { storedOnboarding } from '../../storage/owner/onboarding'
-import { storedBadges } from '../../storage/owner/badges'
-import { storedProfile } from '../../storage/owner/profile'
-import { storedDismissedThoughts } from '../../storage/owner/thoughts'
+import type { OwnerData } from '../../storage/owner/ownerData'
+import { moveRuns } from '../../storage/runs/moveRuns'
+import type { Services } from '../createServices'
 import { editPreferences, editProfile } from '../profile'
-import { sync } from '../sync/queue'
 
 /** Gives an account that has no profile yet the one that another owner finished setting up. */
-export function takeOverProfile(owner: string) {
-  const onboarding = storedOnboarding.readOf(owner)
-  if (onboarding.step !== 'done' || storedOnboarding.read().step !== 'startingPoint') return
-  const profile = storedProfile.readOf(owner)
-  editProfile(profileSchema.parse(profile))
-  editPreferences(profile.preferences)
-  storedOnboarding.write(onboarding)
-  storedDismissedThoughts.write(storedDismissedThoughts.readOf(owner))
+export function takeOverProfile(services: Services, from: OwnerData) {
+  const owner = services.owner()
+  const onboarding = from.onboarding.read()
+  if (onboarding.step !== 'done' || owner.onboarding.read().step !== 'startingPoint') return
+  const profile = from.profile.read()
+  editProfile(owner, profileSchema.parse(profile))
+  editPreferences(owner, profile.preferences)
+  owner.onboarding.write(onboarding)
+  owner.dismissedThoughts.write(from.dismissedThoughts.read())
 }
 
 /** Erases the other owner only once all is moved. If the phone is full, it throws, to be repeated. */
-export function takeOverRuns(owner: string, { makePrivate }: { makePrivate: boolean }) {
-  if (!hasData(owner)) return
+export function takeOverRuns(
+  services: Services,
+  from: OwnerData,
+  options: { makePrivate: boolean },
+) {
+  if (from.isEmpty()) return
+  const owner = services.owner()
   try {
-    const badges = storedBadges.readOf(owner)
-    if (badges.length) storedBadges.update((own) => [...own, ...missingBadges(own, badges)])
-    moveRunsFrom(owner, { makePrivate })
-    eraseOwner(owner)
+    const badges = from.badges.read()
+    if (badges.length) owner.badges.update((own) => [...own, ...missingBadges(own, badges)])
+    moveRuns(from, owner, options)
+    services.eraseOwner(from.id)
   } finally {
-    void sync()
+    void owner.sync()
   }
 }

@@ -1,10 +1,7 @@
 import { isLoopback } from '@relaxed/core/loopback'
 import { errorSchema, type ErrorCode } from '@relaxed/core/schemas/errors'
-import { create, isAxiosError, type AxiosRequestConfig } from 'axios'
+import { isAxiosError, type AxiosRequestConfig } from 'axios'
 import type { ZodType } from 'zod'
-import { buildSettings } from '../../device/buildSettings'
-
-const TIMEOUT_MS = 20_000
 
 /** A call that did not succeed. With a status of 0, no answer came from our server. */
 export class ApiError extends Error {
@@ -23,16 +20,6 @@ export class ApiError extends Error {
 export const failedWith = (error: unknown, code: ErrorCode) =>
   error instanceof ApiError && error.code === code
 
-/** Without a safe address, nothing is sent at all. */
-export function serverAddress(): string | null {
-  const { apiUrl } = buildSettings()
-  if (!apiUrl) return null
-  const { protocol, hostname } = new URL(apiUrl)
-  return protocol === 'https:' || isLoopback(hostname) ? apiUrl.replace(/\/$/, '') : null
-}
-
-export const http = create({ timeout: TIMEOUT_MS })
-
 function apiErrorOf(error: unknown): ApiError {
   if (!isAxiosError(error) || !error.response) return new ApiError()
   const { status, data, headers } = error.response
@@ -47,13 +34,33 @@ function apiErrorOf(error: unknown): ApiError {
   )
 }
 
-/** One call with no token. Throws an ApiError, which holds nothing of the request. */
-export async function send<T>(request: AxiosRequestConfig, reply: ZodType<T>): Promise<T> {
-  const baseURL = serverAddress()
-  if (!baseURL) throw new ApiError()
-  try {
-    return reply.parse((await http.request({ ...request, baseURL })).data)
-  } catch (error) {
-    throw apiErrorOf(error)
+/** Makes one call. It throws an ApiError, which holds nothing of the request. */
+export type Send = <T>(request: AxiosRequestConfig, reply: ZodType<T>) => Promise<T>
+
+export interface ClientPorts {
+  apiUrl(): string | undefined
+  request(config: AxiosRequestConfig): Promise<{ data: unknown }>
+}
+
+/** Calls with no token. */
+export function createClient(ports: ClientPorts) {
+  /** Without a safe address, nothing is sent at all. */
+  function serverAddress(): string | null {
+    const apiUrl = ports.apiUrl()
+    if (!apiUrl) return null
+    const { protocol, hostname } = new URL(apiUrl)
+    return protocol === 'https:' || isLoopback(hostname) ? apiUrl.replace(/\/$/, '') : null
   }
+
+  const send: Send = async (request, reply) => {
+    const baseURL = serverAddress()
+    if (!baseURL) throw new ApiError()
+    try {
+      return reply.parse((await ports.request({ ...request, baseURL })).data)
+    } catch (error) {
+      throw apiErrorOf(error)
+    }
+  }
+
+  return { serverAddress, send }
 }

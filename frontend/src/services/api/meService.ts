@@ -6,12 +6,12 @@ import {
 } from '@relaxed/core/schemas/account'
 import type { ProfilePatch } from '@relaxed/core/schemas/profile'
 import { z } from 'zod'
-import { sendSignedIn } from './signedIn'
+import type { Owner } from '../createServices'
 
-export const getMe = () => sendSignedIn({ url: '/me' }, userSchema)
+export const getMe = (owner: Owner) => owner.sendSignedIn({ url: '/me' }, userSchema)
 
-export const patchMe = (data: ProfilePatch) =>
-  sendSignedIn({ method: 'PATCH', url: '/me', data }, userSchema)
+export const patchMe = (owner: Owner, data: ProfilePatch) =>
+  owner.sendSignedIn({ method: 'PATCH', url: '/me', data }, userSchema)
 
 /** A newer server may know badges that this app does not. */
 const knownBadgesSchema = z.object({
@@ -22,8 +22,8 @@ const knownBadgesSchema = z.object({
     ),
 })
 
-export const putBadges = (badges: EarnedBadges) =>
-  sendSignedIn({ method: 'PUT', url: '/me/badges', data: { badges } }, knownBadgesSchema)
+export const putBadges = (owner: Owner, badges: EarnedBadges) =>
+  owner.sendSignedIn({ method: 'PUT', url: '/me/badges', data: { badges } }, knownBadgesSchema)
 
-export const requestDeletion = () =>
-  sendSignedIn({ method: 'POST', url: '/me/deletion', data: {} }, deletionSchema)
+export const requestDeletion = (owner: Owner) =>
+  owner.sendSignedIn({ method: 'POST', url: '/me/deletion', data: {} }, deletionSchema)

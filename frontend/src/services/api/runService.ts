@@ -5,25 +5,25 @@ import {
   type RunUpload,
 } from '@relaxed/core/schemas/sync'
 import { z } from 'zod'
-import { sendSignedIn } from './signedIn'
+import type { Owner } from '../createServices'
 
 // A long run on a weak signal needs far longer than any other call.
 const WITH_POINTS = { timeout: 120_000 }
 
-export const putRun = (id: string, data: RunUpload) =>
-  sendSignedIn(
+export const putRun = (owner: Owner, id: string, data: RunUpload) =>
+  owner.sendSignedIn(
     { method: 'PUT', url: `/runs/${id}`, data, ...(data.points && WITH_POINTS) },
     serverRunSchema,
   )
 
-export const deleteRun = (id: string) =>
-  sendSignedIn({ method: 'DELETE', url: `/runs/${id}` }, z.object({}))
+export const deleteRun = (owner: Owner, id: string) =>
+  owner.sendSignedIn({ method: 'DELETE', url: `/runs/${id}` }, z.object({}))
 
-export const getRun = (id: string) =>
-  sendSignedIn(
+export const getRun = (owner: Owner, id: string) =>
+  owner.sendSignedIn(
     { url: `/runs/${id}`, params: { points: 'packed' }, ...WITH_POINTS },
     runWithPackedPointsSchema,
   )
 
-export const getRunChanges = (cursor: number) =>
-  sendSignedIn({ url: '/runs', params: { cursor, checksum: true } }, runChangesSchema)
+export const getRunChanges = (owner: Owner, cursor: number) =>
+  owner.sendSignedIn({ url: '/runs', params: { cursor, checksum: true } }, runChangesSchema)

@@ -1,10 +1,9 @@
 import { tokensSchema, type Tokens } from '@relaxed/core/schemas/account'
-import type { AxiosRequestConfig } from 'axios'
-import type { ZodType } from 'zod'
-import { storedAccount, storedReceipts, type Ending } from '../../storage/device'
-import { createOwnerCache } from '../../storage/owner/owner'
-import { ApiError, failedWith, send } from './client'
-import { readTokens, writeTokens } from './tokens'
+import type { DeviceValues, Ending } from '../../storage/deviceValues'
+import type { OwnerData } from '../../storage/owner/ownerData'
+import { joinCalls } from '../joinCalls'
+import { ApiError, failedWith, type Send } from './client'
+import type { TokenStore } from './tokens'
 
 /** Three times as long as a backup may be kept. */
 const RECEIPT_LIFE_MS = 90 * 24 * 3600_000
@@ -13,80 +12,83 @@ const RECEIPT_LIFE_MS = 90 * 24 * 3600_000
 const ENDINGS = [null, 'signOut', 'expired', 'deleted']
 
 /** Asks for the account to be left. That waits for any run in progress. */
-export function endAccount(ending: Ending) {
-  const account = storedAccount.read()
+export function endAccount(device: DeviceValues, ending: Ending) {
+  const account = device.account.read()
   if (account && ENDINGS.indexOf(ending) > ENDINGS.indexOf(account.ending))
-    storedAccount.write({ ...account, ending })
-}
-
-/** One for each time that someone signs in, even to the same account. */
-const currentSignIn = createOwnerCache(() => ({ hasReceipt: false }))
-
-function keepReceipt({ receipt }: ApiError) {
-  if (!receipt || currentSignIn().hasReceipt) return
-  storedReceipts.update((kept) => [...kept, { receipt, keepUntil: Date.now() + RECEIPT_LIFE_MS }])
-  currentSignIn().hasReceipt = true
-}
-
-function endRefusedAccount(refusal: ApiError) {
-  try {
-    keepReceipt(refusal)
-    endAccount(refusal.code === 'account_deleted' ? 'deleted' : 'expired')
-  } catch {
-    // The phone is full. The caller still gets the refusal, and the next call brings it again.
-  }
+    device.account.write({ ...account, ending })
 }
 
 const isUnauthorised = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.status === 401
 
-let refreshing: Promise<Tokens> | undefined
-
-async function refresh(stale: Tokens, checkAccount: () => void): Promise<Tokens> {
-  const current = await readTokens()
-  if (current && current.refreshToken !== stale.refreshToken) return current
-  const request = {
-    method: 'POST',
-    url: '/auth/refresh',
-    data: { refreshToken: stale.refreshToken },
-  }
-  const fresh = await send(request, tokensSchema).catch((error: unknown) => {
-    // Any other failure here says nothing about the call that was waiting.
-    throw isUnauthorised(error) ? error : new ApiError()
-  })
-  checkAccount()
-  await writeTokens(fresh)
-  return fresh
+interface Ports {
+  device: DeviceValues
+  tokens: TokenStore
+  send: Send
 }
 
 /**
- * One call as the signed-in user. A 401 gets one refresh, shared between calls, and then ends the
- * account. A reply that comes after a change of account is dropped.
+ * Gives the way to call the server as this owner. A 401 gets one refresh, shared between calls, and
+ * then ends the account. A reply that comes after the owner's data has closed is dropped.
  */
-export async function sendSignedIn<T>(request: AxiosRequestConfig, reply: ZodType<T>): Promise<T> {
-  const signIn = currentSignIn()
-  function checkAccount() {
-    if (!storedAccount.read() || currentSignIn() !== signIn) throw new ApiError()
-  }
-  function sendWith({ accessToken }: Tokens) {
-    checkAccount()
-    return send({ ...request, headers: { Authorization: `Bearer ${accessToken}` } }, reply)
+export function createSignIn(owner: OwnerData, { device, tokens, send }: Ports): Send {
+  let hasReceipt = false
+
+  function checkSignedIn() {
+    if (owner.isGuest || !owner.isOpen()) throw new ApiError()
   }
 
-  try {
-    const tokens = await readTokens()
-    if (!tokens) throw new ApiError(401, 'token_invalid')
-    const result = await sendWith(tokens).catch(async (error: unknown) => {
-      if (!isUnauthorised(error) || failedWith(error, 'account_deleted')) throw error
-      checkAccount()
-      refreshing ??= refresh(tokens, checkAccount).finally(() => (refreshing = undefined))
-      return sendWith(await refreshing)
+  function keepReceipt({ receipt }: ApiError) {
+    if (!receipt || hasReceipt) return
+    device.receipts.update((kept) => [
+      ...kept,
+      { receipt, keepUntil: Date.now() + RECEIPT_LIFE_MS },
+    ])
+    hasReceipt = true
+  }
+
+  function endRefusedAccount(refusal: ApiError) {
+    try {
+      keepReceipt(refusal)
+      endAccount(device, refusal.code === 'account_deleted' ? 'deleted' : 'expired')
+    } catch {
+      // The phone is full. The caller still gets the refusal, and the next call brings it again.
+    }
+  }
+
+  const refresh = joinCalls(async ({ refreshToken }: Tokens): Promise<Tokens> => {
+    const current = await tokens.read()
+    if (current && current.refreshToken !== refreshToken) return current
+    const request = { method: 'POST', url: '/auth/refresh', data: { refreshToken } }
+    const fresh = await send(request, tokensSchema).catch((error: unknown) => {
+      // Any other failure here says nothing about the call that was waiting.
+      throw isUnauthorised(error) ? error : new ApiError()
     })
-    checkAccount()
-    return result
-  } catch (error) {
-    checkAccount()
-    if (isUnauthorised(error)) endRefusedAccount(error)
-    throw error
+    checkSignedIn()
+    await tokens.write(fresh)
+    return fresh
+  })
+
+  return async (request, reply) => {
+    function sendWith({ accessToken }: Tokens) {
+      checkSignedIn()
+      return send({ ...request, headers: { Authorization: `Bearer ${accessToken}` } }, reply)
+    }
+
+    try {
+      const held = await tokens.read()
+      if (!held) throw new ApiError(401, 'token_invalid')
+      const result = await sendWith(held).catch(async (error: unknown) => {
+        if (!isUnauthorised(error) || failedWith(error, 'account_deleted')) throw error
+        checkSignedIn()
+        return sendWith(await refresh(held))
+      })
+      checkSignedIn()
+      return result
+    } catch (error) {
+      checkSignedIn()
+      if (isUnauthorised(error)) endRefusedAccount(error)
+      throw error
+    }
   }
 }

@@ -1,24 +1,33 @@
 import { tokensSchema, type Tokens } from '@relaxed/core/schemas/account'
-import { readSecret, removeSecret, writeSecret } from '../../device/keychain/secrets'
 
-let known: Tokens | null | undefined
+export interface Secret {
+  read(): Promise<string | null>
+  write(text: string): Promise<void>
+  remove(): Promise<void>
+}
 
-/** Null if there are none. It throws if the keychain is locked, which is not the same. */
-export async function readTokens(): Promise<Tokens | null> {
-  if (known === undefined) {
-    const text = await readSecret()
-    known ??= text ? tokensSchema.parse(JSON.parse(text)) : null
+/** The session's tokens, which are kept in the keychain. */
+export function createTokens(secret: Secret) {
+  let known: Tokens | null | undefined
+  return {
+    /** Null if there are none. It throws if the keychain is locked, which is not the same. */
+    async read(): Promise<Tokens | null> {
+      if (known === undefined) {
+        const text = await secret.read()
+        known ??= text ? tokensSchema.parse(JSON.parse(text)) : null
+      }
+      return known
+    },
+    /** Stored before use, since using a new refresh token ends the one before it. */
+    async write({ accessToken, refreshToken }: Tokens) {
+      await secret.write(JSON.stringify({ accessToken, refreshToken }))
+      known = { accessToken, refreshToken }
+    },
+    async remove() {
+      known = null
+      await secret.remove()
+    },
   }
-  return known
 }
 
-/** Stored before use, since using a new refresh token ends the one before it. */
-export async function writeTokens({ accessToken, refreshToken }: Tokens) {
-  await writeSecret(JSON.stringify({ accessToken, refreshToken }))
-  known = { accessToken, refreshToken }
-}
-
-export async function removeTokens() {
-  known = null
-  await removeSecret()
-}
+export type TokenStore = ReturnType<typeof createTokens>

@@ -17,16 +17,6 @@ import { randomUUID } from 'node:crypto'
 import { startApi } from '../../../../backend/src/testing/harness'
 import { syncingPhone } from '../../../testing/syncingPhone'
 
-let mockShared
-jest.mock('../../device/files', () => ({
-  removeSharedFiles() {},
-  async shareFile(_name, _type, fill) {
-    const parts = []
-    await fill((bytes) => parts.push(bytes))
-    mockShared = Buffer.concat(parts)
-  },
-}))
-
 const WATCHER = { isCancelled: () => false, onProgress() {} }
 const importInto = (phone, content) => phone.importRuns([sourceOf('picked', content)], WATCHER)
 
@@ -43,7 +33,7 @@ const WAYS_ON = {
   async restored(phone) {
     await phone.downloadData({ phoneOnly: true }, WATCHER)
     const empty = syncingPhone()
-    await importInto(empty, mockShared)
+    await importInto(empty, phone.phone.shared.at(-1).bytes)
     return empty
   },
   async 'on a second phone'(phone, app, email) {
@@ -69,16 +59,16 @@ describe.each(Object.keys(WAYS_IN))('a run that is %s and trimmed', (wayIn) => {
       async function hidesTheDoor(name, signal, seed) {
         const phone = syncingPhone(app)
         await WAYS_IN[wayIn](phone, doorFixes(name, signal, seededRandom(seed)))
-        const [{ id, startedAt }] = phone.storedRunIndex.read()
-        const run = { ...phone.readRun(id), points: phone.readPoints(id) }
+        const [{ id, startedAt }] = phone.owner.runs.newestFirst()
+        const run = { ...phone.owner.runs.read(id), points: phone.owner.points.read(id) }
         phone.replaceWithTrimmed(
           trimRun(run, { from: startedAt + 200_000, to: Date.parse(run.endedAt) - 150_000 }),
         )
 
         const other = await WAYS_ON[wayOn](phone, app, `runner${runners++}@example.org`)
-        const points = await other.pointsOf(other.storedRunIndex.read()[0].id)
+        const points = await other.pointsOf(other.owner.runs.newestFirst()[0].id)
         expect(nearestM([points], DOOR)).toBeLessThan(50)
-        const shown = sharedRoute(outlineOf(points), other.accountZones())
+        const shown = sharedRoute(outlineOf(points), other.owner.zones.all())
         expect(nearestM(shown, DOOR)).toBeGreaterThanOrEqual(200)
       }
       const outings = [

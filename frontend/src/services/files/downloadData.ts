@@ -1,16 +1,9 @@
 import { dayIn } from '@relaxed/core/calendar'
 import type { Checkpoint } from '@relaxed/core/files/checkpoint'
 import { exportArchive } from '@relaxed/core/files/exportArchive'
-import { shareFile } from '../../device/files'
 import { deviceTimeZone } from '../../device/locale'
-import { storedAccount } from '../../storage/device'
-import { storedRestored } from '../../storage/owner/cursor'
-import { readPoints } from '../../storage/runs/points'
-import { storedBadges } from '../../storage/owner/badges'
-import { storedProfile } from '../../storage/owner/profile'
-import { readRun, storedRunIndex } from '../../storage/runs/runs'
+import type { Services } from '../createServices'
 import { fetchPoints } from '../sync/fetchPoints'
-import { sync, syncProblem } from '../sync/queue'
 import { checkpointFor, type Watcher } from './checkpoints'
 
 /** The server has, or may have, runs or routes that this phone lacks, and cannot be reached. */
@@ -29,33 +22,40 @@ async function waitFor<T>(reply: Promise<T>, checkpoint: Checkpoint): Promise<T>
 }
 
 /** Shares a zip of everything, or with `phoneOnly` of what is here without asking the server. */
-export async function downloadData({ phoneOnly }: { phoneOnly: boolean }, watcher: Watcher) {
-  const account = storedAccount.read()
+export async function downloadData(
+  services: Services,
+  { phoneOnly }: { phoneOnly: boolean },
+  watcher: Watcher,
+) {
+  const owner = services.owner()
+  const account = services.device.account.read()
   const asksServer = account && !phoneOnly
   const checkpoint = checkpointFor(watcher)
   if (asksServer) {
-    await waitFor(sync(), checkpoint)
-    if (!storedRestored.read() || syncProblem.read()) throw new IncompleteData()
+    await waitFor(owner.sync(), checkpoint)
+    if (!owner.restored.read() || owner.syncProblem().read()) throw new IncompleteData()
   }
 
   async function pointsOf({ id }: { id: string }) {
-    const stored = readPoints(id)
-    if (stored || !asksServer || !readRun(id)) return stored ?? null
-    const fetched = fetchPoints(id).catch(() => Promise.reject(new IncompleteData()))
+    const stored = owner.points.read(id)
+    if (stored || !asksServer || !owner.runs.read(id)) return stored ?? null
+    const fetched = fetchPoints(owner, id).catch(() => Promise.reject(new IncompleteData()))
     return waitFor(fetched, checkpoint)
   }
 
   const runs = []
-  for (const { id } of storedRunIndex.read()) {
-    runs.push(readRun(id) ?? [])
+  for (const { id } of owner.runs.newestFirst()) {
+    runs.push(owner.runs.read(id) ?? [])
     await checkpoint()
   }
   const oldestFirst = runs.flat().reverse()
   const documents = {
-    profile: { email: account?.email ?? null, ...storedProfile.read() },
-    badges: storedBadges.read(),
+    profile: { email: account?.email ?? null, ...owner.profile.read() },
+    badges: owner.badges.read(),
   }
-  await shareFile(`relaxed-running-${dayIn(Date.now(), deviceTimeZone())}.zip`, 'zip', (write) =>
-    exportArchive(oldestFirst, documents, { pointsOf, write, checkpoint }),
+  await services.shareFile(
+    `relaxed-running-${dayIn(Date.now(), deviceTimeZone())}.zip`,
+    'zip',
+    (write) => exportArchive(oldestFirst, documents, { pointsOf, write, checkpoint }),
   )
 }

@@ -7,16 +7,7 @@ import { readFileSync } from 'node:fs'
 import { strFromU8, unzipSync } from 'fflate'
 import { startApi } from '../../../../backend/src/testing/harness'
 import { syncingPhone } from '../../../testing/syncingPhone'
-
-let mockShared
-jest.mock('../../device/files', () => ({
-  removeSharedFiles() {},
-  async shareFile(_name, _type, fill) {
-    const parts = []
-    await fill((bytes) => parts.push(bytes))
-    mockShared = Buffer.concat(parts)
-  },
-}))
+import { IncompleteData } from './downloadData'
 
 const EMAIL = 'runner@example.org'
 const WATCHER = { isCancelled: () => false, onProgress() {} }
@@ -30,11 +21,11 @@ const archiveOf = (count) =>
   )
 const importInto = (phone, content, watcher = WATCHER) =>
   phone.importRuns([sourceOf('picked', content)], watcher)
-const runsOn = (phone) => phone.storedRunIndex.read().map(({ id }) => phone.readRun(id))
+const sharedBy = ({ phone }) => phone.shared.at(-1)?.bytes
+const runsOn = (phone) => phone.owner.runs.newestFirst().map(({ id }) => phone.owner.runs.read(id))
 
 // The clock that decides when work yields stands still, and retries wait.
 beforeEach(() => {
-  mockShared = undefined
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
     now: MONDAY_MORNING,
@@ -57,7 +48,7 @@ test.each([999, 1000, 1001, 4321])('a route of %s points is stored whole', async
     segment: Math.floor(i / 500 - Number(i === 1000)),
   }))
   await importInto(phone, gpxFile(long))
-  expect(phone.readPoints(runsOn(phone)[0].id)).toEqual(long)
+  expect(phone.owner.points.read(runsOn(phone)[0].id)).toEqual(long)
 })
 
 test('a long run is hidden at its ends and where it stopped for a while', async () => {
@@ -78,7 +69,7 @@ test('a phone that fills up keeps whole runs, counts only those, and carries on 
   const { added, isFull } = await importInto(phone, archiveOf(70))
   const stored = runsOn(phone.restart())
   expect([isFull, added > 20, stored.length]).toEqual([true, true, added])
-  expect(stored.every(({ id }) => phone.readPoints(id).length === points.length)).toBe(true)
+  expect(stored.every(({ id }) => phone.owner.points.read(id).length === points.length)).toBe(true)
   phone.phone.diskQuota = undefined
   expect(await importInto(phone, archiveOf(70))).toMatchObject({
     added: 70 - added,
@@ -108,7 +99,7 @@ test('a cancelled import keeps what it had read', async () => {
 })
 
 function trimTo(phone, { id }, share) {
-  const run = { ...phone.readRun(id), points: phone.readPoints(id) }
+  const run = { ...phone.owner.runs.read(id), points: phone.owner.points.read(id) }
   const [from, to] = [run.startedAt, run.endedAt].map(Date.parse)
   phone.replaceWithTrimmed(trimRun(run, { from: to - share * (to - from), to }))
 }
@@ -159,27 +150,30 @@ describe('Download my data', () => {
     expect(await importInto(phone, zip)).toMatchObject({ added: 2, problems: [], leftOut: [] })
     const figures = { activeSeconds: 200, calories: 31, steps: 640, timeZone: 'Europe/Berlin' }
     expect(runsOn(phone)).toMatchObject([figures, { ...figures, note: '=wet & windy' }])
-    expect(phone.storedBadges.read()).toEqual(BADGES)
+    expect(phone.owner.badges.read()).toEqual(BADGES)
     if (format > 1)
-      expect(phone.accountZones()).toEqual([{ lat: 52.5148, lon: 13.3504, radiusM: 300 }])
+      expect(phone.owner.zones.all()).toEqual([{ lat: 52.5148, lon: 13.3504, radiusM: 300 }])
   })
 
   test('brings back the badges, and the zone of a door that a trim cut off', async () => {
     const old = syncingPhone()
     await importInto(old, gpxFile(loopPoints({ metres: 6000 }).slice(0, 900)))
     trimTo(old, runsOn(old)[0], 1 / 2)
-    old.storedBadges.write(BADGES)
+    old.owner.badges.write(BADGES)
     await old.downloadData({ phoneOnly: true }, WATCHER)
-    const [zones, run] = [old.accountZones(), unzipSync(mockShared)['runs/run-2025-06-02.gpx']]
+    const [zones, run] = [
+      old.owner.zones.all(),
+      unzipSync(sharedBy(old))['runs/run-2025-06-02.gpx'],
+    ]
     expect(zones).toHaveLength(3)
 
     const empty = syncingPhone()
-    await importInto(empty, mockShared)
-    expect([empty.accountZones(), empty.storedBadges.read()]).toEqual([zones, BADGES])
+    await importInto(empty, sharedBy(old))
+    expect([empty.owner.zones.all(), empty.owner.badges.read()]).toEqual([zones, BADGES])
 
     const hasTheRun = syncingPhone()
     await importInto(hasTheRun, run)
-    expect(await importInto(hasTheRun, mockShared)).toMatchObject({ alreadyHere: 1 })
+    expect(await importInto(hasTheRun, sharedBy(old))).toMatchObject({ alreadyHere: 1 })
     expect(runsOn(hasTheRun)[0].zones).toEqual(expect.arrayContaining(zones))
   })
 })
@@ -211,16 +205,19 @@ describe('with an account', () => {
   test('a restored phone downloads everything, and an empty one imports the same runs', async () => {
     const { old, restored } = await restoredPhone()
     await restored.downloadData({ phoneOnly: false }, WATCHER)
-    const profile = JSON.parse(strFromU8(unzipSync(mockShared)['profile.json']))
+    const profile = JSON.parse(strFromU8(unzipSync(sharedBy(restored))['profile.json']))
     expect(profile).toMatchObject({ email: EMAIL, weightKg: 55 })
 
     const empty = syncingPhone()
-    expect(await importInto(empty, mockShared)).toMatchObject({ added: 3, problems: [] })
+    expect(await importInto(empty, sharedBy(restored))).toMatchObject({ added: 3, problems: [] })
     const FIELDS = 'startedAt endedAt timeZone activeSeconds distanceM calories steps note'.split(
       ' ',
     )
     const shownOn = (phone) =>
-      runsOn(phone).map((run) => [...FIELDS.map((field) => run[field]), phone.readPoints(run.id)])
+      runsOn(phone).map((run) => [
+        ...FIELDS.map((field) => run[field]),
+        phone.owner.points.read(run.id),
+      ])
     expect(shownOn(empty)).toEqual(shownOn(old))
     expect(runsOn(empty).map(({ visibility }) => visibility)).not.toContain('groups')
   })
@@ -232,12 +229,16 @@ describe('with an account', () => {
     const { restored } = await restoredPhone()
     link.drops = drops
     await expect(restored.downloadData({ phoneOnly: false }, WATCHER)).rejects.toThrow(
-      restored.IncompleteData,
+      IncompleteData,
     )
-    expect(mockShared).toBeUndefined()
+    expect(sharedBy(restored)).toBeUndefined()
 
     await restored.downloadData({ phoneOnly: true }, WATCHER)
-    expect(strFromU8(unzipSync(mockShared)['runs.csv']).trim().split('\n')).toHaveLength(4)
-    expect((await importOne(mockShared)).added).toBe(0)
+    expect(
+      strFromU8(unzipSync(sharedBy(restored))['runs.csv'])
+        .trim()
+        .split('\n'),
+    ).toHaveLength(4)
+    expect((await importOne(sharedBy(restored))).added).toBe(0)
   })
 })

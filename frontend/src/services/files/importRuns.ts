@@ -3,9 +3,7 @@ import type { NamedSource } from '@relaxed/core/files/bytes/byteSource'
 import { importFiles } from '@relaxed/core/files/importFiles'
 import type { ImportReport } from '@relaxed/core/files/importReport'
 import { distinctZones } from '@relaxed/core/hiding/hiddenZones'
-import { storedBadges } from '../../storage/owner/badges'
-import { currentOwner } from '../../storage/owner/owner'
-import { readRun } from '../../storage/runs/runs'
+import type { Owner } from '../createServices'
 import { addRuns, editRun, type PreparedRun } from '../runs/runLibrary'
 import { checkpointFor, type Watcher } from './checkpoints'
 import { prepareImported } from './prepareImported'
@@ -17,14 +15,17 @@ export type ImportResult = ImportReport & { isFull: boolean }
 const BATCH = { runs: 50, ms: 1000 }
 
 /** Adds the runs in some files as Private. Those that were stored stay, whatever happens next. */
-export async function importRuns(files: NamedSource[], watcher: Watcher): Promise<ImportResult> {
-  const owner = currentOwner()
+export async function importRuns(
+  owner: Owner,
+  files: NamedSource[],
+  watcher: Watcher,
+): Promise<ImportResult> {
   const waiting: PreparedRun[] = []
   let [added, storedAt, isFull] = [0, performance.now(), false]
 
   function store(write: () => void) {
     try {
-      if (currentOwner() === owner) write()
+      if (owner.isOpen()) write()
     } catch {
       isFull = true
     }
@@ -33,8 +34,8 @@ export async function importRuns(files: NamedSource[], watcher: Watcher): Promis
   function storeWaiting() {
     const batch = waiting.splice(0)
     if (!batch.length) return
-    store(() => addRuns(batch))
-    added += batch.filter(({ run }) => readRun(run.id)).length
+    store(() => addRuns(owner, batch))
+    added += batch.filter(({ run }) => owner.runs.read(run.id)).length
     storedAt = performance.now()
   }
 
@@ -48,19 +49,19 @@ export async function importRuns(files: NamedSource[], watcher: Watcher): Promis
   const report = await importFiles(files, {
     now: Date.now(),
     checkpoint,
-    runsAround: (outing) => [...waiting.map(({ run }) => run), ...savedAround(outing)],
+    runsAround: (outing) => [...waiting.map(({ run }) => run), ...savedAround(owner, outing)],
     async add(run) {
-      waiting.push(await prepareImported(run, checkpoint))
+      waiting.push(await prepareImported(owner, run, checkpoint))
       if (waiting.length >= BATCH.runs) storeWaiting()
     },
     addZones({ id }, restored) {
       storeWaiting()
-      const had = readRun(id)?.zones ?? []
+      const had = owner.runs.read(id)?.zones ?? []
       const zones = distinctZones([...had, ...restored])
-      if (zones.length > had.length) store(() => editRun(id, { zones }))
+      if (zones.length > had.length) store(() => editRun(owner, id, { zones }))
     },
     addBadges: (earned) =>
-      store(() => storedBadges.update((held) => [...held, ...missingBadges(held, earned)])),
+      store(() => owner.badges.update((held) => [...held, ...missingBadges(held, earned)])),
   })
   storeWaiting()
   return { ...report, added, isFull }

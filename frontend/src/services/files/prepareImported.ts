@@ -5,6 +5,7 @@ import { encodeTrack } from '@relaxed/core/track/trackCodec'
 import { fromByteArray } from 'base64-js'
 import { deviceTimeZone } from '../../device/locale'
 import { newId } from '../../device/random'
+import type { Owner } from '../createServices'
 import { prepareRun, type PreparedRun } from '../runs/runLibrary'
 
 // `prepareRun` goes through a whole route at once, which for a day's hike would hold the screen.
@@ -47,13 +48,14 @@ async function packedInTurns(points: TrackPoint[], checkpoint: Checkpoint) {
 }
 
 export async function prepareImported(
+  owner: Owner,
   { note, calories, zones, timeZone = deviceTimeZone(), ...run }: ImportedRun,
   checkpoint: Checkpoint,
 ): Promise<PreparedRun> {
   const packed = await packedInTurns(run.points, checkpoint)
   const points = await sampled(run.points, checkpoint)
   return {
-    ...prepareRun({ ...run, id: newId(), timeZone, points }, { note, calories, zones }),
+    ...prepareRun(owner, { ...run, id: newId(), timeZone, points }, { note, calories, zones }),
     packed,
   }
 }

@@ -2,15 +2,13 @@ import type { FinishedRun } from '@relaxed/core/recording/finishedRun'
 import { zonesForRun } from '@relaxed/core/hiding/hiddenZones'
 import { trimRun } from '@relaxed/core/route/trim'
 import type { Recording } from '@relaxed/core/schemas/run'
-import { removeSharedFiles } from '../../device/files'
 import { secureRandom } from '../../device/random'
 import { phoneDetails } from '../../recording/phoneRecorder'
 import type { Recorder } from '../../recording/recorder'
 import { StorageFullError } from '../../storage/disk/jsonStore'
-import { clearRunDraft, storedRunDraft, type RunDraft } from '../../storage/liveRun/runDraft'
-import { readRun } from '../../storage/runs/runs'
-import { accountZones } from '../../storage/runs/zones'
+import type { RunDraft } from '../../storage/liveRun/runDraft'
 import { leaveDeletedAccount } from '../account/leaveAccount'
+import type { Services } from '../createServices'
 import { addRun } from './runLibrary'
 
 // A run between Finish and Save or Discard.
@@ -27,38 +25,39 @@ export function trimmedRun(run: FinishedRun, cuts: Pick<RunDraft, 'trimFrom' | '
 }
 
 /** Stores the changes together with the zones that the preview of sharing will then need. */
-export function changeDraft(recorder: Recorder, changes: Partial<RunDraft>) {
-  const draft = { ...storedRunDraft.read(), ...changes }
+export function changeDraft(services: Services, recorder: Recorder, changes: Partial<RunDraft>) {
+  const draft = { ...services.draft.read(), ...changes }
   const isTyping = Object.keys(changes).join() === 'note'
   const run = draft.visibility === 'groups' && !isTyping && recorder.finishedRun(draft.countedAt)
   if (run) {
-    const known = [...accountZones(), ...draft.previewedZones]
+    const known = [...services.owner().zones.all(), ...draft.previewedZones]
     draft.previewedZones = zonesForRun(trimmedRun(run, draft), known, secureRandom)
   }
-  storedRunDraft.write(draft)
+  services.draft.write(draft)
 }
 
 /** Late fixes can move the end of a run that is being previewed. */
-export function previewAgain(recorder: Recorder) {
+export function previewAgain(services: Services, recorder: Recorder) {
   try {
-    if (storedRunDraft.read().visibility === 'groups') changeDraft(recorder, {})
+    if (services.draft.read().visibility === 'groups') changeDraft(services, recorder, {})
   } catch {
     // On a full phone the earlier zones stay, and Save adds any that the run lacks.
   }
 }
 
 /** Forgets the run and its draft, once it is saved or discarded, and any file of its details. */
-export function forgetRun(recorder: Recorder) {
+export function forgetRun(services: Services, recorder: Recorder) {
   void recorder.clear()
-  clearRunDraft()
-  removeSharedFiles()
+  services.draft.remove()
+  services.removeSharedFiles()
 }
 
 /** Throws if the phone is full, and the run is then still waiting. */
-export function addDraftedRun(run: Recording) {
-  leaveDeletedAccount()
-  const { note, visibility, previewedZones } = storedRunDraft.read()
-  const add = () => addRun(run, { note: note.trim() || null, visibility }, previewedZones)
+export function addDraftedRun(services: Services, run: Recording) {
+  leaveDeletedAccount(services)
+  const { note, visibility, previewedZones } = services.draft.read()
+  const add = () =>
+    addRun(services.owner(), run, { note: note.trim() || null, visibility }, previewedZones)
   try {
     add()
   } catch (error) {
@@ -70,8 +69,8 @@ export function addDraftedRun(run: Recording) {
 }
 
 /** Completes a Save that the app died in, and drops a draft that has lost its run. */
-export function recoverFinishedRun(recorder: Recorder) {
+export function recoverFinishedRun(services: Services, recorder: Recorder) {
   const id = recorder.status()?.id
-  if (!id) clearRunDraft()
-  else if (readRun(id)) forgetRun(recorder)
+  if (!id) services.draft.remove()
+  else if (services.owner().runs.read(id)) forgetRun(services, recorder)
 }

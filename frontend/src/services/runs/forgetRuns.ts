@@ -1,38 +1,37 @@
 import { overviewOf } from '@relaxed/core/route/overview'
 import { settleZones } from '@relaxed/core/hiding/zoneRelease'
 import { ifThereIsRoom } from '../../storage/disk/ifThereIsRoom'
-import { readPoints } from '../../storage/runs/points'
-import {
-  isRunStored,
-  readRun,
-  readRunPlace,
-  removeRuns,
-  storedRunIndex,
-  writeRuns,
-} from '../../storage/runs/runs'
-import { removeZones } from '../../storage/runs/zones'
+import type { Owner } from '../createServices'
 import { withEdit } from './versions'
 
-function* placesOfRunsOtherThan(ids: Set<string>) {
-  for (const { id } of storedRunIndex.read()) {
-    const run = !ids.has(id) && readRunPlace(id)
-    if (run) yield { ...run, overview: run.overview || overviewOf(readPoints(id) ?? []) }
+function* placesOfRunsOtherThan(owner: Owner, ids: Set<string>) {
+  for (const { id } of owner.runs.newestFirst()) {
+    const run = !ids.has(id) && owner.runs.readPlace(id)
+    if (run) yield { ...run, overview: run.overview || overviewOf(owner.points.read(id) ?? []) }
   }
 }
 
 /** Removes deleted runs from the phone, with the zones that no other run touches. */
-export function forgetRuns(deletedIds: string[]) {
-  const ids = deletedIds.filter(isRunStored)
+export function forgetRuns(owner: Owner, deletedIds: string[]) {
+  const ids = deletedIds.filter(owner.runs.has)
   if (!ids.length) return
   // The zones go first, since after a crash only the runs could tell which they were.
-  const zones = ids.flatMap((id) => readRunPlace(id)?.zones ?? [])
-  const { heirs, unused } = settleZones(zones, placesOfRunsOtherThan(new Set(ids)))
+  const zones = ids.flatMap((id) => owner.runs.readPlace(id)?.zones ?? [])
+  const { heirs, unused } = settleZones(zones, placesOfRunsOtherThan(owner, new Set(ids)))
   for (const { run: place, inherited } of heirs) {
-    const run = readRun(place.id)
+    const run = owner.runs.read(place.id)
     // Without room, the zone stays on the phone's list all the same.
     if (run)
-      ifThereIsRoom(() => writeRuns([withEdit(run, { zones: [...run.zones, ...inherited] })]))
+      ifThereIsRoom(() =>
+        owner.runs.write(withEdit(owner, run, { zones: [...run.zones, ...inherited] })),
+      )
   }
-  removeZones(unused)
-  removeRuns(ids)
+  owner.zones.remove(unused)
+  owner.runs.remove(ids)
+}
+
+/** A deletion is written before its run is removed. A guest's has no server to go to afterwards. */
+export function removeDeletedRuns(owner: Owner, ids = [...owner.deletions.all().keys()]) {
+  forgetRuns(owner, ids)
+  if (owner.isGuest) ids.forEach(owner.deletions.remove)
 }

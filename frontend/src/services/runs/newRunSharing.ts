@@ -1,12 +1,13 @@
-import { storedSharesNewRuns } from '../../storage/owner/groupChoices'
 import { readGroupList } from '../../storage/owner/groups'
 import { ifThereIsRoom } from '../../storage/disk/ifThereIsRoom'
-import { storedRunDraft } from '../../storage/liveRun/runDraft'
+import type { Services } from '../createServices'
 
 /** Sets what Run summary will open with. Only for a run that has not reached it yet. */
-export function presetVisibility() {
+export function presetVisibility(services: Services) {
   const visibility =
-    storedSharesNewRuns.read() && readGroupList()?.value.length ? 'groups' : 'private'
-  if (visibility !== storedRunDraft.read().visibility)
-    ifThereIsRoom(() => storedRunDraft.update((draft) => ({ ...draft, visibility })))
+    services.owner().sharesNewRuns.read() && readGroupList(services.owner())?.value.length
+      ? 'groups'
+      : 'private'
+  if (visibility !== services.draft.read().visibility)
+    ifThereIsRoom(() => services.draft.update((draft) => ({ ...draft, visibility })))
 }

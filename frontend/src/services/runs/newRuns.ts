@@ -4,23 +4,21 @@ import { zonesForEnds } from '@relaxed/core/hiding/hiddenZones'
 import type { Recording, Run } from '@relaxed/core/schemas/run'
 import { secureRandom } from '../../device/random'
 import { packPoints } from '../../storage/runs/packedPoints'
-import { addRunWithPoints } from '../../storage/runs/points'
-import { storedProfile } from '../../storage/owner/profile'
 import { NEVER_SENT } from '../../storage/runs/storedRun'
-import { accountZones } from '../../storage/runs/zones'
-import { routeOf } from './versions'
+import type { Owner } from '../createServices'
+import { recordedFields } from './versions'
 
 type Choices = Partial<Pick<Run, 'note' | 'visibility' | 'calories' | 'zones'>>
 
 /** All the work on a new run that goes through its points. It stores nothing. */
-export function prepareRun(recording: Recording, choices: Choices = {}) {
+export function prepareRun(owner: Owner, recording: Recording, choices: Choices = {}) {
   const { id, timeZone, distanceM, points } = recording
   return {
     run: {
-      ...{ id, timeZone, ...routeOf(recording) },
+      ...{ id, timeZone, ...recordedFields(recording) },
       note: choices.note ?? null,
       visibility: choices.visibility ?? 'private',
-      calories: choices.calories ?? estimateCalories(distanceM, storedProfile.read().weightKg),
+      calories: choices.calories ?? estimateCalories(distanceM, owner.profile.read().weightKg),
       zones: choices.zones ?? [],
     },
     ends: endsOf(recording),
@@ -30,8 +28,8 @@ export function prepareRun(recording: Recording, choices: Choices = {}) {
 export type PreparedRun = ReturnType<typeof prepareRun>
 
 /** Zones are chosen only now, so that runs prepared together share them. */
-export function storeNewRun({ run, ends, packed }: PreparedRun) {
-  const zones = zonesForEnds(ends, accountZones(), secureRandom, run.zones)
+export function storeNewRun(owner: Owner, { run, ends, packed }: PreparedRun) {
+  const zones = zonesForEnds(ends, owner.zones.all(), secureRandom, run.zones)
   const updatedAt = new Date().toISOString()
-  addRunWithPoints({ ...run, ...NEVER_SENT, zones, updatedAt, editCounts: {} }, packed)
+  owner.points.addWithRun({ ...run, ...NEVER_SENT, zones, updatedAt, editCounts: {} }, packed)
 }

@@ -19,11 +19,11 @@ const manyRuns = (count) => Array.from({ length: count }, (_, i) => runAt(60 * (
 test('a deleted run leaves its zone to a run that passes through it, and else takes it along', async () => {
   const { b } = await twoPhones()
   for (const run of [fromHome, pastHome]) b.addRun(run, PRIVATE)
-  const [home] = b.readRun(fromHome.id).zones
+  const [home] = b.owner.runs.read(fromHome.id).zones
   b.removeRun(fromHome.id)
-  expect(b.restart().readRun(pastHome.id).zones).toContainEqual(home)
+  expect(b.restart().owner.runs.read(pastHome.id).zones).toContainEqual(home)
   b.removeRun(pastHome.id)
-  expect([b.accountZones(), textOnDisk(b.phone)]).toEqual([
+  expect([b.owner.zones.all(), textOnDisk(b.phone)]).toEqual([
     [],
     expect.not.stringContaining(String(home.lat)),
   ])
@@ -34,14 +34,14 @@ test('a zone that was handed over reaches the other phone, and a restored server
   await onBoth(SHARED, pastHome)
   const restore = await backUp()
   a.addRun(fromHome, PRIVATE)
-  const [home] = a.readRun(fromHome.id).zones
+  const [home] = a.owner.runs.read(fromHome.id).zones
   await a.sync()
   a.removeRun(fromHome.id)
   await syncInTurn(a, b)
   await restore()
   await b.sync()
   expect(JSON.parse((await serverRuns())[pastHome.id].zones)).toContainEqual(home)
-  expect(b.accountZones()).toContainEqual(home)
+  expect(b.owner.zones.all()).toContainEqual(home)
 })
 
 test('runs added together share a zone, and a full phone keeps each whole or not at all', async () => {
@@ -52,9 +52,9 @@ test('runs added together share a zone, and a full phone keeps each whole or not
   const kept = runs.filter(({ id }) => idsOn(b).includes(id))
   expect(kept.length).toBeGreaterThan(10)
   b.restart()
-  expect([idsOn(b).length, b.accountZones().length]).toEqual([kept.length, 1])
+  expect([idsOn(b).length, b.owner.zones.all().length]).toEqual([kept.length, 1])
   for (const run of runs)
-    expect([b.readRun(run.id)?.calories, b.readPoints(run.id)]).toEqual(
+    expect([b.owner.runs.read(run.id)?.calories, b.owner.points.read(run.id)]).toEqual(
       kept.includes(run) ? [77, run.points] : [undefined, undefined],
     )
 })
@@ -67,7 +67,7 @@ test("a guest's runs move to an account on a phone with room for only a few more
     [...b.phone.disk.values()].flatMap((file) => [...file].flat()).join('').length + 3000
   await b.signIn(EMAIL)
   expect(idsOn(b.restart())).toEqual(runs.map(({ id }) => id).sort())
-  for (const run of runs) expect(b.readPoints(run.id)).toEqual(run.points)
+  for (const run of runs) expect(b.owner.points.read(run.id)).toEqual(run.points)
   expect(Object.keys(await serverRuns())).toHaveLength(runs.length)
 })
 

@@ -2,10 +2,9 @@ import { countEdit } from '@relaxed/core/sync/editCounts'
 import { overviewOf } from '@relaxed/core/route/overview'
 import { thumbnailOf } from '@relaxed/core/route/thumbnail'
 import type { Recording } from '@relaxed/core/schemas/run'
-import { readPhoneId } from '../../device/keychain/phoneId'
 import { newId } from '../../device/random'
-import { createOwnerCache } from '../../storage/owner/owner'
 import { runVersionSchema, type RunVersion, type StoredRun } from '../../storage/runs/storedRun'
+import type { Owner } from '../createServices'
 
 export const versionOf = (run: RunVersion) => runVersionSchema.parse(run)
 
@@ -17,15 +16,13 @@ export function editedAfter({ updatedAt }: RunVersion, now: number): string {
   return new Date(Math.max(now, Date.parse(updatedAt) + 1)).toISOString()
 }
 
-const phoneId = createOwnerCache(readPhoneId)
-
 /** A name that came here in another phone's backup is still that phone's, and is not used. */
-const editorOf = ({ editor }: StoredRun) =>
+const editorOf = ({ phoneId }: Owner, { editor }: StoredRun) =>
   editor?.startsWith(phoneId()) ? editor : phoneId() + newId().slice(-8)
 
 /** The version after an edit on this phone. */
-export function withEdit(run: StoredRun, changes: Partial<StoredRun>): StoredRun {
-  const editor = editorOf(run)
+export function withEdit(owner: Owner, run: StoredRun, changes: Partial<StoredRun>): StoredRun {
+  const editor = editorOf(owner, run)
   const edited = { ...run, ...changes }
   return {
     ...edited,
@@ -38,7 +35,7 @@ export function withEdit(run: StoredRun, changes: Partial<StoredRun>): StoredRun
 }
 
 /** The fields of a run that come from its recording, and change together in a trim. */
-export function routeOf(recording: Recording) {
+export function recordedFields(recording: Recording) {
   const { startedAt, endedAt, activeSeconds, pauses, distanceM, steps, points } = recording
   return {
     ...{ startedAt, endedAt, activeSeconds, pauses, distanceM, steps },

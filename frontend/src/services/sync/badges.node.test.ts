@@ -5,14 +5,14 @@ const EARNED = { badgeCode: 'firstRun', earnedAt: '2025-06-01T07:00:00.000Z' }
 test('a badge that is unsent at sign-out waits on the phone, and then reaches the others', async () => {
   const { a, b, link } = await twoPhones()
   link.reply = offline
-  a.storedBadges.write([EARNED])
+  a.owner.badges.write([EARNED])
   await a.syncBeforeSignOut()
   a.leaveAccount('signOut')
   link.reply = undefined
   for (const phone of [a, b]) await phone.signIn(EMAIL)
-  expect(b.storedBadges.read()).toEqual([EARNED])
+  expect(b.owner.badges.read()).toEqual([EARNED])
   for (const phone of [a, b]) phone.leaveAccount('signOut')
-  expect([a, b].map((phone) => phone.storedFormerAccounts.read())).toEqual([[], []])
+  expect([a, b].map((phone) => phone.device.formerAccounts.read())).toEqual([[], []])
 })
 
 test('a badge that only the server knows is ignored', async () => {
@@ -21,5 +21,5 @@ test('a badge that only the server knows is ignored', async () => {
   link.reply = async (deliver, route) =>
     route === 'put /me/badges' ? { status: 200, data: { badges } } : deliver()
   await a.sync()
-  expect([a.syncProblem.read(), a.storedBadges.read()]).toEqual([null, [EARNED]])
+  expect([a.owner.syncProblem().read(), a.owner.badges.read()]).toEqual([null, [EARNED]])
 })

@@ -10,6 +10,7 @@ import {
   SHARED,
   twoPhones,
 } from '../../../testing/twoPhones'
+import { StorageFullError } from '../../storage/disk/jsonStore'
 
 const STEPS = 220
 const SEEDS = Array.from({ length: Number(process.env.SYNC_SEEDS ?? 4) }, (_, i) => i + 1)
@@ -30,8 +31,8 @@ async function play({ a, b, clock, backUp }, random) {
   const backups = [await backUp()]
 
   const withRun = (act) => (phone) => {
-    const entry = pick(phone.storedRunIndex.read())
-    if (entry) act(phone, phone.readRun(entry.id), runs.get(entry.id))
+    const entry = pick(phone.owner.runs.newestFirst())
+    if (entry) act(phone, phone.owner.runs.read(entry.id), runs.get(entry.id))
   }
   function add(phone) {
     const [run, choices] = [runAt(20 * runs.size), pick([PRIVATE, SHARED])]
@@ -49,7 +50,7 @@ async function play({ a, b, clock, backUp }, random) {
     notes.push({ phone, text, replaced: run.note })
   })
   const trim = withRun((phone, run, { trims }) => {
-    const points = phone.readPoints(run.id)
+    const points = phone.owner.points.read(run.id)
     if (!points) return void phone.fetchPoints(run.id).catch(() => {})
     const [from, to] = [Date.parse(run.startedAt), Date.parse(run.endedAt)]
     const range = pick([
@@ -83,7 +84,7 @@ async function play({ a, b, clock, backUp }, random) {
     try {
       await pick(actions)(phone)
     } catch (error) {
-      if (!(error instanceof phone.StorageFullError)) throw error
+      if (!(error instanceof StorageFullError)) throw error
     }
     for (let turns = pick([0, 2, 40, 100]); turns > 0; turns--) await new Promise(setImmediate)
   }
@@ -129,11 +130,11 @@ test.each(SEEDS)(
       const { points } = await server.ok(`GET /runs/${run.id}`)
       expect(trackDistanceM(points)).toBe(run.distanceM)
       for (const phone of [a, b]) {
-        expect(phone.readRun(run.id)).toMatchObject({ ...run, syncState: 'synced' })
+        expect(phone.owner.runs.read(run.id)).toMatchObject({ ...run, syncState: 'synced' })
         expect(await phone.pointsOf(run.id)).toEqual(points)
-        expect(phone.accountZones()).toEqual(expect.arrayContaining(run.zones))
+        expect(phone.owner.zones.all()).toEqual(expect.arrayContaining(run.zones))
       }
-      const otherNotes = [a, b].flatMap((phone) => phone.readRun(run.id).otherNotes ?? [])
+      const otherNotes = [a, b].flatMap((phone) => phone.owner.runs.read(run.id).otherNotes ?? [])
       expectNothingUndone(run, otherNotes, done.get(run.id))
     }
 

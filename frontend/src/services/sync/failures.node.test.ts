@@ -9,7 +9,10 @@ test('runs that a full account refuses stay with the reason, and one retry sends
       : deliver()
   for (const run of runs) a.addRun(run, PRIVATE)
   await a.sync()
-  expect(a.restart().readRun(runs[0].id)).toMatchObject({ refused: true, refusal: 'account_full' })
+  expect(a.restart().owner.runs.read(runs[0].id)).toMatchObject({
+    refused: true,
+    refusal: 'account_full',
+  })
   link.reply = undefined
   a.offerRefusedRuns()
   await a.sync()
@@ -18,13 +21,15 @@ test('runs that a full account refuses stay with the reason, and one retry sends
 
 test('a fault in the app is not called a lost connection, and does not stop the runs', async () => {
   const { a, serverRuns } = await twoPhones()
-  a.phone.settings.sentryDsn = 'https://key@sentry.example.org/1'
-  jest.spyOn(a.storedProfile, 'read').mockImplementation(() => {
+  jest.spyOn(a.owner.profile, 'read').mockImplementation(() => {
     throw new TypeError('A fault')
   })
-  a.storedRestored.write(false)
+  a.owner.restored.write(false)
   a.addRuns([a.prepareRun(runAt(100), { calories: 1 })])
   await a.sync()
-  expect([a.syncProblem.read(), Object.keys(await serverRuns()).length]).toEqual(['failed', 1])
+  expect([a.owner.syncProblem().read(), Object.keys(await serverRuns()).length]).toEqual([
+    'failed',
+    1,
+  ])
   expect(a.phone.crashes).toEqual([new TypeError('A fault')])
 })

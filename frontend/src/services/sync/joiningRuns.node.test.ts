@@ -12,7 +12,7 @@ import {
 
 const [first, second, onlyGuests] = [runAt(20), runAt(40), runAt(60)]
 const copyOf = (run) => ({ ...run, id: randomUUID() })
-const codesOn = (phone) => phone.storedBadges.read().map(({ badgeCode }) => badgeCode)
+const codesOn = (phone) => phone.owner.badges.read().map(({ badgeCode }) => badgeCode)
 
 async function withAccountRuns(choices = PRIVATE) {
   const world = await twoPhones()
@@ -24,7 +24,7 @@ async function withAccountRuns(choices = PRIVATE) {
 test("of a guest's runs, only those that the account lacks are added", async () => {
   const { b, serverRuns } = await withAccountRuns()
   const notices = []
-  b.syncNotices.subscribe((notice) => notices.push(notice))
+  b.services.events.notices.subscribe((notice) => notices.push(notice))
   b.addRun(copyOf(first), { ...PRIVATE, note: 'As a guest' })
   b.addRun(onlyGuests, PRIVATE)
   await b.signIn(EMAIL)
@@ -40,7 +40,7 @@ test("the account's run is the same outing though it was trimmed, and gets no pr
   b.addRun(copyOf(first), { ...PRIVATE, note: 'As a guest' })
   await b.signIn(EMAIL)
   expect([idsOn(b).length, (await serverRuns())[first.id].note]).toEqual([2, null])
-  expect(b.readRun(first.id).otherNotes).toEqual(['As a guest'])
+  expect(b.owner.runs.read(first.id).otherNotes).toEqual(['As a guest'])
 })
 
 test('a repeated run earns no badge, even if the app restarts while it fetches the others', async () => {

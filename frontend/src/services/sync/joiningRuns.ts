@@ -1,53 +1,46 @@
 import { isSameOuting } from '@relaxed/core/files/sameOuting'
 import { distinctZones } from '@relaxed/core/hiding/hiddenZones'
-import { storedJoiningRunIds } from '../../storage/owner/joiningRuns'
-import { hasPoints } from '../../storage/runs/points'
-import {
-  changeRuns,
-  readRun,
-  storedRunIndex,
-  writeRuns,
-  type StoredRun,
-} from '../../storage/runs/runs'
+import type { StoredRun } from '../../storage/runs/runs'
+import type { Owner } from '../createServices'
 import { forgetRuns } from '../runs/forgetRuns'
-import { syncNotices } from './notices'
 import { withEdit } from '../runs/versions'
 
 const DAY_MS = 24 * 3600_000
 
-function twinOf(run: StoredRun, joining: Set<string>) {
+function twinOf(owner: Owner, run: StoredRun, joining: Set<string>) {
   const [from, to] = [Date.parse(run.startedAt) - DAY_MS, Date.parse(run.endedAt)]
-  return storedRunIndex
-    .read()
+  return owner.runs
+    .newestFirst()
     .filter(({ id, startedAt }) => startedAt >= from && startedAt <= to && !joining.has(id))
-    .flatMap(({ id }) => readRun(id) ?? [])
-    .find((other) => (other.confirmed || hasPoints(other.id)) && isSameOuting(other, run))
+    .flatMap(({ id }) => owner.runs.read(id) ?? [])
+    .find((other) => (other.confirmed || owner.points.has(other.id)) && isSameOuting(other, run))
 }
 
 /** The guest's note and zones are the only things that the account's copy could lack. */
-function withWhatItLacks(twin: StoredRun, { note, zones }: StoredRun): StoredRun {
+function withWhatItLacks(owner: Owner, twin: StoredRun, { note, zones }: StoredRun): StoredRun {
   const known = [twin.note, ...(twin.otherNotes ?? [])]
   const changes = { zones: distinctZones([...twin.zones, ...zones]) }
-  if (!note || known.includes(note)) return withEdit(twin, changes)
+  if (!note || known.includes(note)) return withEdit(owner, twin, changes)
   // Groups would see a note that was written in private.
-  if (!twin.note && twin.visibility === 'private') return withEdit(twin, { ...changes, note })
-  return withEdit(twin, { ...changes, otherNotes: [...(twin.otherNotes ?? []), note] })
+  if (!twin.note && twin.visibility === 'private')
+    return withEdit(owner, twin, { ...changes, note })
+  return withEdit(owner, twin, { ...changes, otherNotes: [...(twin.otherNotes ?? []), note] })
 }
 
 /** Once the account's runs are all here: lets in those of a guest's that it does not have. */
-export function admitJoiningRuns() {
-  const joining = new Set(storedJoiningRunIds.read())
+export function admitJoiningRuns(owner: Owner) {
+  const joining = new Set(owner.joiningRunIds.read())
   if (!joining.size) return
   const repeatedIds: string[] = []
-  changeRuns(() => {
-    for (const run of [...joining].flatMap((id) => readRun(id) ?? [])) {
-      const twin = !run.confirmed && twinOf(run, joining)
+  owner.runs.change(() => {
+    for (const run of [...joining].flatMap((id) => owner.runs.read(id) ?? [])) {
+      const twin = !run.confirmed && twinOf(owner, run, joining)
       if (!twin) continue
-      writeRuns([withWhatItLacks(twin, run)])
+      owner.runs.write(withWhatItLacks(owner, twin, run))
       repeatedIds.push(run.id)
     }
-    forgetRuns(repeatedIds)
-    storedJoiningRunIds.write([])
+    forgetRuns(owner, repeatedIds)
+    owner.joiningRunIds.write([])
   })
-  if (repeatedIds.length) syncNotices.emit('alreadyInAccount')
+  if (repeatedIds.length) owner.events.notices.emit('alreadyInAccount')
 }

@@ -2,6 +2,7 @@ import { trimRun } from '@relaxed/core/route/trim'
 import { MONDAY_MORNING } from '@relaxed/core/testing/routes'
 import { copyOfDisk, textOnDisk } from '../../../testing/disk'
 import { EMAIL, offline, PRIVATE, runAt, SHARED, twoPhones } from '../../../testing/twoPhones'
+import { packPoints } from '../../storage/runs/packedPoints'
 
 const run = runAt(100)
 const { id } = run
@@ -17,7 +18,7 @@ async function crossEdits(choices, editOnA, editOnB) {
   await world.onBoth(choices, run)
   await b.pointsOf(id)
   const notices = []
-  b.syncNotices.subscribe((notice) => notices.push(notice))
+  b.services.events.notices.subscribe((notice) => notices.push(notice))
   b.link.reply = offline
   await editOnA(a)
   await a.sync()
@@ -27,7 +28,7 @@ async function crossEdits(choices, editOnA, editOnB) {
   b.link.reply = undefined
   await world.syncInTurn(b, a)
   const expectEverywhere = async (fields) => {
-    const copies = [a.readRun(id), b.readRun(id), (await world.serverRuns())[id]]
+    const copies = [a.owner.runs.read(id), b.owner.runs.read(id), (await world.serverRuns())[id]]
     expect(copies).toMatchObject([{ ...fields, syncState: 'synced' }, fields, fields])
   }
   return { ...world, notices, expectEverywhere }
@@ -68,7 +69,7 @@ test('a cleared note that loses to a later text is announced, and can be cleared
     write(null),
     write('Windy'),
   )
-  expect([notices, b.readRun(id).otherNotes]).toEqual([['noteConflict'], ['']])
+  expect([notices, b.owner.runs.read(id).otherNotes]).toEqual([['noteConflict'], ['']])
   b.settleOtherNote(id, '', true)
   await syncInTurn(b, a)
   await expectEverywhere({ note: null })
@@ -77,9 +78,9 @@ test('a cleared note that loses to a later text is announced, and can be cleared
 test('a note to settle outlasts a sign-out, which does not call it unsent', async () => {
   const { b } = await crossEdits(SHARED, write('By the river'), write('Windy'))
   b.leaveAccount('signOut')
-  expect(b.storedFormerAccounts.read()).toMatchObject([{ hasOnlyNotes: true }])
+  expect(b.device.formerAccounts.read()).toMatchObject([{ hasOnlyNotes: true }])
   await b.signIn(EMAIL)
-  expect(b.readRun(id).otherNotes).toEqual(['By the river'])
+  expect(b.owner.runs.read(id).otherNotes).toEqual(['By the river'])
 })
 
 test('a phone and its clone from a backup see a conflict when both edit a note', async () => {
@@ -94,7 +95,7 @@ test('a phone and its clone from a backup see a conflict when both edit a note',
   for (const note of ['Once', 'Twice']) await (write(note)(a), a.sync())
   b.link.reply = undefined
   await syncInTurn(b, a)
-  const { note, otherNotes = [] } = b.readRun(id)
+  const { note, otherNotes = [] } = b.owner.runs.read(id)
   expect([note, ...otherNotes].sort()).toEqual(['On the clone', 'Twice'])
 })
 
@@ -105,7 +106,7 @@ test('of two notes the later stays, and the runner is told and can choose the ot
     write('Windy'),
   )
   await expectEverywhere({ note: 'Windy' })
-  expect([notices, b.restart().readRun(id).otherNotes, b.hasNotesToSettle()]).toEqual([
+  expect([notices, b.restart().owner.runs.read(id).otherNotes, b.hasNotesToSettle()]).toEqual([
     ['noteConflict'],
     ['By the river'],
     true,
@@ -120,7 +121,7 @@ test('of two notes the later stays, and the runner is told and can choose the ot
 test('a note that arrives while the runner is typing is kept beside theirs', async () => {
   const { b } = await crossEdits(SHARED, write('By the river'), unshare)
   b.saveNote(id, 'Windy', null)
-  expect(b.readRun(id)).toMatchObject({ note: 'Windy', otherNotes: ['By the river'] })
+  expect(b.owner.runs.read(id)).toMatchObject({ note: 'Windy', otherNotes: ['By the river'] })
 })
 
 test.each([
@@ -133,7 +134,7 @@ test.each([
   await expectEverywhere({ distanceM: left.distanceM, activeSeconds: left.activeSeconds })
   for (const phone of [a, b]) {
     expect(await phone.pointsOf(id)).toEqual(left.points)
-    expect(textOnDisk(phone.phone)).not.toContain(phone.packPoints(run.points))
+    expect(textOnDisk(phone.phone)).not.toContain(packPoints(run.points))
   }
 })
 

@@ -2,18 +2,13 @@ import { hasUnseenEdit } from '@relaxed/core/sync/editCounts'
 import { zonesPassedBy } from '@relaxed/core/hiding/zoneRelease'
 import { runSchema } from '@relaxed/core/schemas/run'
 import { MOST_ZONES } from '@relaxed/core/schemas/sync'
-import { deletions, removeDeletion } from '../../storage/runs/deletions'
-import { storedJoiningRunIds } from '../../storage/owner/joiningRuns'
 import { StorageFullError } from '../../storage/disk/jsonStore'
-import { storedOutbox } from '../../storage/runs/outbox'
-import { packedFor, readPackedPoints } from '../../storage/runs/points'
-import { readRun, runIndex, writeRuns } from '../../storage/runs/runs'
+import { packedFor } from '../../storage/runs/points'
 import { isWaiting, type StoredRun } from '../../storage/runs/storedRun'
-import { accountZones } from '../../storage/runs/zones'
 import { ApiError, failedWith } from '../api/client'
 import { deleteRun, getRun, putRun } from '../api/runService'
+import type { Owner } from '../createServices'
 import { acceptDeletions, acceptLoss, acceptRuns } from './acceptRuns'
-import { syncNotices } from './notices'
 import { sameVersion, versionOf } from '../runs/versions'
 
 /** The outbox is looked at again this often, so that a delete need not wait for a long upload. */
@@ -31,73 +26,76 @@ export function isRefusal(error: unknown): error is ApiError {
 }
 
 /** None if the server has this route. A phone that has only the trim cuts the server's points. */
-async function pointsToSend(run: StoredRun) {
+async function pointsToSend(owner: Owner, run: StoredRun) {
   const { id, confirmed } = run
   const serverHasRoute =
     confirmed?.endedAt === run.endedAt &&
     !hasUnseenEdit('route', run.editCounts, confirmed.editCounts)
   if (serverHasRoute) return undefined
-  return packedFor(run, readPackedPoints(id)) ?? packedFor(run, (await getRun(id)).points)
+  return (
+    packedFor(run, owner.points.readPacked(id)) ?? packedFor(run, (await getRun(owner, id)).points)
+  )
 }
 
 /** Until the server has the run, another phone can delete a zone that only this run still needs. */
-const zonesToSend = (run: StoredRun) =>
+const zonesToSend = (owner: Owner, run: StoredRun) =>
   run.confirmed
     ? run.zones
-    : [...run.zones, ...zonesPassedBy(run, accountZones())].slice(0, MOST_ZONES)
+    : [...run.zones, ...zonesPassedBy(run, owner.zones.all())].slice(0, MOST_ZONES)
 
-async function upload(run: StoredRun) {
+async function upload(owner: Owner, run: StoredRun) {
   // Noted first, since groups may see it even if the reply gets lost.
   if (run.visibility === 'groups' && !run.sent.some((version) => sameVersion(version, run)))
-    writeRuns([{ ...run, sent: [...run.sent, versionOf(run)] }])
-  const saved = await putRun(run.id, {
+    owner.runs.write({ ...run, sent: [...run.sent, versionOf(run)] })
+  const saved = await putRun(owner, run.id, {
     ...uploadedFields.parse(run),
-    zones: zonesToSend(run),
+    zones: zonesToSend(owner, run),
     editCounts: run.editCounts,
     baseUpdatedAt: run.confirmed?.updatedAt ?? null,
-    points: await pointsToSend(run),
+    points: await pointsToSend(owner, run),
   })
-  acceptRuns([saved])
+  acceptRuns(owner, [saved])
 }
 
-function giveUpOn(sent: StoredRun, { code: refusal }: ApiError) {
-  const run = readRun(sent.id)
+function giveUpOn(owner: Owner, sent: StoredRun, { code: refusal }: ApiError) {
+  const run = owner.runs.read(sent.id)
   const changedMeanwhile = !run || !sameVersion(run, sent)
   if (changedMeanwhile) return
-  writeRuns([{ ...run, refused: true, refusal }])
-  syncNotices.emit(refusal === 'account_full' ? 'accountFull' : 'refused')
+  owner.runs.write({ ...run, refused: true, refusal })
+  owner.events.notices.emit(refusal === 'account_full' ? 'accountFull' : 'refused')
 }
 
-async function pushRun(id: string): Promise<void> {
-  const run = readRun(id)
+async function pushRun(owner: Owner, id: string): Promise<void> {
+  const run = owner.runs.read(id)
   if (!run || !isWaiting(run)) return
   try {
-    await upload(run)
+    await upload(owner, run)
   } catch (error) {
-    if (failedWith(error, 'run_deleted')) acceptDeletions([id])
+    if (failedWith(error, 'run_deleted')) acceptDeletions(owner, [id])
     else if (failedWith(error, 'points_required') && run.confirmed) {
-      acceptLoss(id)
-      await pushRun(id)
-    } else if (isRefusal(error)) giveUpOn(run, error)
+      acceptLoss(owner, id)
+      await pushRun(owner, id)
+    } else if (isRefusal(error)) giveUpOn(owner, run, error)
     else throw error
   }
 }
 
-async function pushDeletion(id: string) {
+async function pushDeletion(owner: Owner, id: string) {
   try {
-    await deleteRun(id)
-    acceptDeletions([id])
+    await deleteRun(owner, id)
+    acceptDeletions(owner, [id])
   } catch (error) {
     if (!isRefusal(error)) throw error
-    removeDeletion(id)
+    owner.deletions.remove(id)
   }
 }
 
 /** Deletes and edits go first: they are small, and may be taking a run out of view. */
-function nextRound(tried: Set<string>) {
-  const isNew = (id: string) => !deletions().has(id) && !runIndex().entries.get(id)?.checksum
-  const joining = new Set(storedJoiningRunIds.read())
-  return Object.entries(storedOutbox.read())
+function nextRound(owner: Owner, tried: Set<string>) {
+  const isNew = (id: string) =>
+    !owner.deletions.has(id) && !owner.runs.index().entries.get(id)?.checksum
+  const joining = new Set(owner.joiningRunIds.read())
+  return Object.entries(owner.outbox.read())
     .map(([id, pending]) => ({ id, key: `${pending} ${id}`, isNew: isNew(id) }))
     .filter(({ id, key, isNew }) => !tried.has(key) && !(isNew && joining.has(id)))
     .sort((a, b) => Number(a.isNew) - Number(b.isNew))
@@ -105,16 +103,18 @@ function nextRound(tried: Set<string>) {
 }
 
 /** Works through the outbox. A run that trips the server up does not hold back the others. */
-export async function pushRuns() {
+export async function pushRuns(owner: Owner) {
   const tried = new Set<string>()
-  for (let round; (round = nextRound(tried)).length;)
+  for (let round; (round = nextRound(owner, tried)).length;)
     for (const { id, key, isNew } of round) {
       tried.add(key)
-      await (deletions().has(id) ? pushDeletion(id) : pushRun(id)).catch((error: unknown) => {
-        // Nor does a full phone hold back deletes and edits, though it cannot note the replies.
-        const carryOn =
-          error instanceof StorageFullError ? !isNew : failedWith(error, 'server_error')
-        if (!carryOn) throw error
-      })
+      await (owner.deletions.has(id) ? pushDeletion(owner, id) : pushRun(owner, id)).catch(
+        (error: unknown) => {
+          // Nor does a full phone hold back deletes and edits, though it cannot note the replies.
+          const carryOn =
+            error instanceof StorageFullError ? !isNew : failedWith(error, 'server_error')
+          if (!carryOn) throw error
+        },
+      )
     }
 }

@@ -9,7 +9,7 @@ test("a run past the server's quota stays whole on the phone, and goes once ther
   await api.db.updateTable('account_sizes').set('runs', LIMITS.runsPerAccount).execute()
   a.addRun(extra, PRIVATE)
   await a.sync()
-  expect([a.readRun(extra.id).refusal, a.readPoints(extra.id)]).toEqual([
+  expect([a.owner.runs.read(extra.id).refusal, a.owner.points.read(extra.id)]).toEqual([
     'account_full',
     extra.points,
   ])

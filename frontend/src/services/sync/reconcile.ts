@@ -12,7 +12,7 @@ import { runSchema, type Run } from '@relaxed/core/schemas/run'
 import type { ServerRun } from '@relaxed/core/schemas/sync'
 import type { TrackPoint } from '@relaxed/core/track/track'
 import type { StoredRun } from '../../storage/runs/storedRun'
-import { editedAfter, routeOf, sameVersion, versionOf } from '../runs/versions'
+import { editedAfter, recordedFields, sameVersion, versionOf } from '../runs/versions'
 
 type ReadPoints = () => TrackPoint[] | undefined
 
@@ -69,7 +69,7 @@ function mergeRoute(local: StoredRun, remote: ServerRun, readPoints: ReadPoints)
   const range = { from: Date.parse(remote.startedAt), to: Date.parse(remote.endedAt) }
   const kept = trimRun({ ...local, points }, range)
   if (!isWithin(kept, remote)) return remote
-  return { ...local, ...routeOf(kept), calories: scaleCalories(local, kept.distanceM) }
+  return { ...local, ...recordedFields(kept), calories: scaleCalories(local, kept.distanceM) }
 }
 
 /** What the phone should hold, now that it knows what the server holds, which may be older. */

@@ -1,10 +1,8 @@
 import { splitSegments, trackDistanceM, type TrackPoint } from '@relaxed/core/track/track'
 import { deviceTimeZone } from '../../device/locale'
-import { storedAccount } from '../../storage/device'
-import { readPoints } from '../../storage/runs/points'
-import { damagedRunIds, unlistRun } from '../../storage/runs/runs'
 import { failedWith } from '../api/client'
 import { getRun } from '../api/runService'
+import type { Owner } from '../createServices'
 import { acceptRuns } from './acceptRuns'
 import { prepareRun, storeNewRun } from '../runs/newRuns'
 
@@ -26,22 +24,21 @@ function recordingFrom(id: string, points: TrackPoint[]) {
   }
 }
 
-async function serverCopyOf(id: string) {
-  if (!storedAccount.read()) return undefined
-  return getRun(id).catch((error: unknown) => {
+async function serverCopyOf(owner: Owner, id: string) {
+  if (owner.isGuest) return undefined
+  return getRun(owner, id).catch((error: unknown) => {
     if (!failedWith(error, 'not_found')) throw error
   })
 }
 
 /** An unreadable run is fetched again. One that the server never had is rebuilt from its points. */
-export async function repairRuns() {
-  const ids = damagedRunIds()
-  for (const id of ids) {
-    const remote = await serverCopyOf(id)
-    if (!damagedRunIds().has(id)) continue
-    const points = remote ? undefined : readPoints(id)
-    if (remote) acceptRuns([remote])
-    else if (points?.length) storeNewRun(prepareRun(recordingFrom(id, points)))
-    else unlistRun(id)
+export async function repairRuns(owner: Owner) {
+  for (const id of owner.runs.damagedIds) {
+    const remote = await serverCopyOf(owner, id)
+    if (!owner.runs.damagedIds.has(id)) continue
+    const points = remote ? undefined : owner.points.read(id)
+    if (remote) acceptRuns(owner, [remote])
+    else if (points?.length) storeNewRun(owner, prepareRun(owner, recordingFrom(id, points)))
+    else owner.runs.unlist(id)
   }
 }

@@ -41,7 +41,7 @@ test.each([
   await a.restart().sync()
   const runs = await serverRuns()
   expect([Object.keys(runs).sort(), runs]).toMatchObject([idsOf(hidden, trimmed, lost), MENDED])
-  expect([idsOn(a), a.storedOutbox.read()]).toEqual([idsOf(hidden, trimmed, lost), {}])
+  expect([idsOn(a), a.owner.outbox.read()]).toEqual([idsOf(hidden, trimmed, lost), {}])
 })
 
 test('a phone that only heard of them mends what it can, and keeps a run it has no points for', async () => {
@@ -49,9 +49,9 @@ test('a phone that only heard of them mends what it can, and keeps a run it has 
   await b.sync()
   const runs = await serverRuns()
   expect([Object.keys(runs).sort(), runs]).toMatchObject([idsOf(hidden, trimmed), MENDED])
-  expect(b.readRun(lost.id)).toMatchObject({ syncState: 'local', refused: true })
+  expect(b.owner.runs.read(lost.id)).toMatchObject({ syncState: 'local', refused: true })
   await syncInTurn(a, b)
-  expect(b.readRun(lost.id)).toMatchObject({ syncState: 'synced', refused: false })
+  expect(b.owner.runs.read(lost.id)).toMatchObject({ syncState: 'synced', refused: false })
 })
 
 test('a phone notices even once the server has passed its cursor again', async () => {
@@ -59,7 +59,7 @@ test('a phone notices even once the server has passed its cursor again', async (
   const client = await signIn('Runner', EMAIL)
   const newer = []
   for (let count = 0; count < 10; count++) newer.push(await client.run())
-  expect((await client.ok('GET /runs')).cursor).toBeGreaterThan(b.storedCursor.read())
+  expect((await client.ok('GET /runs')).cursor).toBeGreaterThan(b.owner.cursor.read())
   await syncInTurn(b, a, b)
   const all = idsOf(hidden, trimmed, lost, ...newer)
   expect([idsOn(a), idsOn(b), await serverRuns()]).toMatchObject([all, all, MENDED])
@@ -78,7 +78,7 @@ test('an upload that was confirmed, but lost before the next pull, is sent again
   link.reply = (deliver, route) => (route === 'get /runs' ? offline() : deliver())
   a.addRun(lost, PRIVATE)
   await a.sync()
-  expect(a.readRun(lost.id).syncState).toBe('synced')
+  expect(a.owner.runs.read(lost.id).syncState).toBe('synced')
   await restore()
   link.reply = undefined
   await a.sync()

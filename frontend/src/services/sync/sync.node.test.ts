@@ -1,21 +1,25 @@
 import { keysIn } from '../../../testing/disk'
 import { EMAIL, offline, PRIVATE, runAt, SHARED, twoPhones } from '../../../testing/twoPhones'
+import { mayBeShared } from './reconcile'
 
 test('a new phone gets profile, runs, zones and badges, and keeps its own newer runs', async () => {
   const { a, b } = await twoPhones()
   const [older, newer] = [runAt(100), runAt(50)]
   a.editProfile({ displayName: 'Early bird', weightKg: 60 })
-  a.storedBadges.write([{ badgeCode: 'firstRun', earnedAt: older.endedAt }])
+  a.owner.badges.write([{ badgeCode: 'firstRun', earnedAt: older.endedAt }])
   a.addRun(older, SHARED)
   await a.sync()
   b.addRun(newer, SHARED)
   await b.signIn(EMAIL)
-  expect(b.storedProfile.read()).toEqual(a.storedProfile.read())
-  expect(b.storedBadges.read()).toEqual(a.storedBadges.read())
-  expect(b.readRun(older.id)).toEqual(a.readRun(older.id))
-  expect(b.accountZones()).toEqual(expect.arrayContaining(a.accountZones()))
-  expect([b.readPoints(older.id), await b.pointsOf(older.id)]).toEqual([undefined, older.points])
-  expect(b.readRun(newer.id)).toMatchObject({ syncState: 'synced', visibility: 'private' })
+  expect(b.owner.profile.read()).toEqual(a.owner.profile.read())
+  expect(b.owner.badges.read()).toEqual(a.owner.badges.read())
+  expect(b.owner.runs.read(older.id)).toEqual(a.owner.runs.read(older.id))
+  expect(b.owner.zones.all()).toEqual(expect.arrayContaining(a.owner.zones.all()))
+  expect([b.owner.points.read(older.id), await b.pointsOf(older.id)]).toEqual([
+    undefined,
+    older.points,
+  ])
+  expect(b.owner.runs.read(newer.id)).toMatchObject({ syncState: 'synced', visibility: 'private' })
   expect(['owner.guest-1', 'routes.guest-1'].map((id) => keysIn(b.phone, id))).toEqual([[], []])
 })
 
@@ -32,7 +36,7 @@ test('failures retry with backoff, and only a refusal from the API drops the upl
     link.reply = reply
     a.addRun(run, PRIVATE)
     await a.sync()
-    expect(a.storedOutbox.read()).toEqual({ [run.id]: 'put' })
+    expect(a.owner.outbox.read()).toEqual({ [run.id]: 'put' })
   }
   link.calls = []
   await jest.advanceTimersByTimeAsync(10 * 60_000)
@@ -44,11 +48,11 @@ test('failures retry with backoff, and only a refusal from the API drops the upl
       ? answer(400, { code: 'invalid_request', message: '' })()
       : deliver()
   await a.sync()
-  expect([a.storedOutbox.read(), a.readRun(run.id), a.readPoints(run.id)]).toMatchObject([
-    {},
-    { syncState: 'local', refused: true },
-    run.points,
-  ])
+  expect([
+    a.owner.outbox.read(),
+    a.owner.runs.read(run.id),
+    a.owner.points.read(run.id),
+  ]).toMatchObject([{}, { syncState: 'local', refused: true }, run.points])
 })
 
 test('an expired token gets one shared refresh, and being offline for it is no sign-out', async () => {
@@ -59,7 +63,7 @@ test('an expired token gets one shared refresh, and being offline for it is no s
   link.reply = (deliver, route) =>
     route === 'post /auth/refresh' ? deliver().then(offline) : deliver()
   await a.sync()
-  expect(a.storedAccount.read().ending).toBeNull()
+  expect(a.device.account.read().ending).toBeNull()
   link.reply = undefined
   link.calls = []
   await Promise.all([1, 2, 3].map(() => a.fetchPoints(runAt(100).id)))
@@ -72,18 +76,18 @@ test('a dead session ends the account, and its unsynced run waits for that accou
   await api.db.deleteFrom('sessions').execute()
   a.addRun(run, PRIVATE)
   await a.sync()
-  expect(a.storedAccount.read().ending).toBe('expired')
+  expect(a.device.account.read().ending).toBe('expired')
   a.leaveAccount('expired')
   link.calls = []
   await a.signIn('other@example.org', false)
-  expect([a.storedRunIndex.read(), a.readRun(run.id), link.calls.join()]).toEqual([
+  expect([a.owner.runs.newestFirst(), a.owner.runs.read(run.id), link.calls.join()]).toEqual([
     [],
     undefined,
     expect.not.stringContaining(run.id),
   ])
   a.leaveAccount('expired')
   await a.signIn(EMAIL, false)
-  expect(a.readRun(run.id).syncState).toBe('synced')
+  expect(a.owner.runs.read(run.id).syncState).toBe('synced')
 })
 
 test('until the server confirms Private or a delete, the run counts as visible', async () => {
@@ -94,15 +98,18 @@ test('until the server confirms Private or a delete, the run counts as visible',
   await a.sync()
   a.editRun(run.id, PRIVATE)
   await a.sync()
-  expect(a.mayBeShared(a.readRun(run.id))).toBe(true)
+  expect(mayBeShared(a.owner.runs.read(run.id))).toBe(true)
   link.reply = undefined
   await a.sync()
-  expect([a.mayBeShared(a.readRun(run.id)), a.readRun(run.id).syncState]).toEqual([false, 'synced'])
+  expect([mayBeShared(a.owner.runs.read(run.id)), a.owner.runs.read(run.id).syncState]).toEqual([
+    false,
+    'synced',
+  ])
   a.editRun(run.id, SHARED)
   await a.sync()
   link.reply = offline
   a.removeRun(run.id)
-  expect(a.storedOutbox.read()).toEqual({ [run.id]: 'deleteShared' })
+  expect(a.owner.outbox.read()).toEqual({ [run.id]: 'deleteShared' })
 })
 
 test('nothing is sent over plain HTTP to another machine', async () => {

@@ -1,12 +1,12 @@
 import { missingBadges } from '@relaxed/core/habits/badges'
-import { hasUnsentBadges, storedBadges, storedSentBadges } from '../../storage/owner/badges'
 import { putBadges } from '../api/meService'
+import type { Owner } from '../createServices'
 
-export async function syncBadges() {
-  const offered = storedBadges.read()
-  const { badges } = await putBadges(offered)
-  const all = [...badges, ...missingBadges(badges, storedBadges.read())]
-  if (JSON.stringify(all) !== JSON.stringify(storedBadges.read())) storedBadges.write(all)
+export async function syncBadges(owner: Owner) {
+  const offered = owner.badges.read()
+  const { badges } = await putBadges(owner, offered)
+  const all = [...badges, ...missingBadges(badges, owner.badges.read())]
+  if (JSON.stringify(all) !== JSON.stringify(owner.badges.read())) owner.badges.write(all)
   const sent = new Set([...offered, ...badges].map(({ badgeCode }) => badgeCode))
-  if (hasUnsentBadges()) storedSentBadges.write([...sent])
+  if (owner.hasUnsentBadges()) owner.sentBadges.write([...sent])
 }

@@ -1,7 +1,8 @@
 import { fieldsIn, laterEdits, withEdits } from '@relaxed/core/sync/profileEdits'
 import type { User } from '@relaxed/core/schemas/account'
-import { storedProfile, writeProfile, type StoredProfile } from '../../storage/owner/profile'
+import type { StoredProfile } from '../../storage/owner/profile'
 import { getMe, patchMe } from '../api/meService'
+import type { Owner } from '../createServices'
 import { isRefusal } from './pushRuns'
 
 /** What was edited later on this phone than on the server. Null if nothing was. */
@@ -22,25 +23,25 @@ function profileOn(user: User, local: StoredProfile) {
 }
 
 /** Takes in the server's profile, except for the fields that were edited later on this phone. */
-export function acceptProfile(user: User) {
-  const local = storedProfile.read()
+export function acceptProfile(owner: Owner, user: User) {
+  const local = owner.profile.read()
   const { preferences } = user
   const merged = {
     ...profileOn(user, local),
     preferences: withEdits(preferences, laterEdits(local.preferences, preferences.editedAt)),
     isUnsent: unsentEdits(local, user) !== null,
   }
-  if (JSON.stringify(merged) !== JSON.stringify(local)) writeProfile(merged)
+  if (JSON.stringify(merged) !== JSON.stringify(local)) owner.profile.write(merged)
 }
 
-export async function syncProfile() {
-  let user = await getMe()
-  const unsent = unsentEdits(storedProfile.read(), user)
+export async function syncProfile(owner: Owner) {
+  let user = await getMe(owner)
+  const unsent = unsentEdits(owner.profile.read(), user)
   try {
-    if (unsent) user = await patchMe(unsent)
+    if (unsent) user = await patchMe(owner, unsent)
   } catch (error) {
     // A profile that the server will not take must not hold up the runs.
     if (!isRefusal(error)) throw error
   }
-  acceptProfile(user)
+  acceptProfile(owner, user)
 }

@@ -64,10 +64,10 @@ describe('one phone deletes the only run from home, while another holds an unsen
       if ((await serverRuns())[pastHome.id]) gaps.push(gapToDoor(await zonesOnServer(world)))
       return reply
     }
-    if (!b.storedAccount.read()) await b.signIn(EMAIL)
+    if (!b.device.account.read()) await b.signIn(EMAIL)
     await syncInTurn(b, a)
     expect(gaps.length).toBeGreaterThan(0)
-    const onPhones = [a, b].map((phone) => gapToDoor(phone.accountZones()))
+    const onPhones = [a, b].map((phone) => gapToDoor(phone.owner.zones.all()))
     expect(Math.min(...gaps, ...onPhones)).toBeGreaterThanOrEqual(200)
   })
 })

@@ -6,7 +6,7 @@ export type KeyValues = Pick<
   'getString' | 'set' | 'remove' | 'getAllKeys' | 'clearAll' | 'trim'
 >
 
-/** The layout in docs/storage.md. A change to it raises this and adds a step to `migrations.ts`. */
+/** The layout in docs/storage.md. A change to it raises this and adds a step to `migrations/steps.ts`. */
 export const STORAGE_FORMAT = 3
 export const FORMAT_KEY = 'format'
 const UNREADABLE_PREFIX = 'unreadable:'

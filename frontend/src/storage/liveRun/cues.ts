@@ -1,7 +1,7 @@
 import { cueProgressSchema, NOTHING_GIVEN } from '@relaxed/core/cues/progress'
 import { z } from 'zod'
 import { createEmitter } from '@relaxed/core/emitter'
-import { liveRunStorage } from '../disk/openStorage'
+import type { JsonStore } from '../disk/jsonStore'
 import { ifThereIsRoom } from '../disk/ifThereIsRoom'
 
 const KEY = 'cues'
@@ -15,21 +15,24 @@ const runCuesSchema = z.object({
 })
 type RunCues = z.infer<typeof runCuesSchema>
 
-const changed = createEmitter()
-export const onRunCuesChange = changed.subscribe
-
-let current: RunCues | undefined
-
 /** What a run has been told, and whether it is muted. It is cleared with the run. */
-export function readRunCues(runId: string): RunCues {
-  current ??= liveRunStorage().read(KEY, runCuesSchema)
-  if (current?.runId !== runId) current = { runId, muted: false, spans: 1, progress: NOTHING_GIVEN }
-  return current
-}
+export function openRunCues(storage: () => JsonStore) {
+  const { emit, subscribe } = createEmitter()
+  let current: RunCues | undefined
 
-export function writeRunCues(cues: RunCues) {
-  current = cues
-  // A full phone must still mute, and not repeat a cue. At worst a restart repeats one.
-  ifThereIsRoom(() => liveRunStorage().write(KEY, cues))
-  changed.emit()
+  function read(runId: string): RunCues {
+    current ??= storage().read(KEY, runCuesSchema)
+    if (current?.runId !== runId)
+      current = { runId, muted: false, spans: 1, progress: NOTHING_GIVEN }
+    return current
+  }
+
+  function write(cues: RunCues) {
+    current = cues
+    // A full phone must still mute, and not repeat a cue. At worst a restart repeats one.
+    ifThereIsRoom(() => storage().write(KEY, cues))
+    emit()
+  }
+
+  return { read, write, subscribe }
 }

@@ -1,3 +1,4 @@
+import { markUnlistedAccounts } from './accountsMigration'
 import { dropCachedGroups } from './groupsMigration'
 import { keepFixesInJournal } from './journalMigration'
 import type { Migration } from './migrate'
@@ -10,7 +11,7 @@ export type FileKind = 'device' | 'live-run' | 'owner' | 'routes'
 
 /** The steps for each kind of file, oldest first. */
 export const MIGRATIONS: Record<FileKind, Migration[]> = {
-  device: [timeOnlyToQuietFigures],
+  device: [timeOnlyToQuietFigures, markUnlistedAccounts],
   'live-run': [keepFixesInJournal, keepWholeToCounted],
   owner: [dropCachedGroups, runsMigration, profileMigration],
   routes: [],

@@ -9,7 +9,7 @@ const contents = ({ phone }) =>
 
 function openEveryFile(app) {
   app.restart()
-  for (const id of app.phone.disk.keys()) app.openStorage(id)
+  for (const id of app.phone.disk.keys()) app.services.disk.open(id)
   idsOn(app)
 }
 
@@ -19,7 +19,12 @@ test('an upgrade cut off at any write shows the same run, and finishes at the ne
     loadDisk(b.phone, format1)
     b.phone.writesLeft = writes
     openEveryFile(b)
-    return [b.readAllRuns(), b.accountZones(), b.storedOutbox.read(), b.storedProfile.read()]
+    return [
+      b.owner.runs.readAll(),
+      b.owner.zones.all(),
+      b.owner.outbox.read(),
+      b.owner.profile.read(),
+    ]
   }
   const shown = upgrade(100)
   const [upgraded, writes] = [contents(b), 100 - b.phone.writesLeft]
@@ -36,15 +41,15 @@ test("an upgrade removes other people's cached routes, bytes and all", async () 
   const { b } = await twoPhones()
   const owner = Object.keys(format1).find((id) => id.startsWith('owner.'))
   loadDisk(b.phone, { ...format1, [owner]: { ...format1[owner], 'group:1': '{"lat":48.13743}' } })
-  b.restart().wipeEveryFile()
+  b.restart().services.disk.wipeAll()
   expect(textOnDisk(b.phone)).not.toContain('48.13743')
 })
 
 /** Rewrites a phone's synced runs as 1.0.0 stored them, with these edits and deletes waiting. */
 function downgrade(app, edits, deleted) {
-  const file = app.phone.disk.get(`owner.${app.currentOwner()}`)
+  const file = app.phone.disk.get(`owner.${app.owner.id}`)
   const outbox = { [deleted]: 'deleteShared' }
-  for (const { editCounts: _, overview: __, ...run } of app.readAllRuns()) {
+  for (const { editCounts: _, overview: __, ...run } of app.owner.runs.readAll()) {
     delete run.confirmed.editCounts
     const edit = edits[run.id] && { ...edits[run.id], updatedAt: '2025-06-02T08:00:00.000Z' }
     if (edit) outbox[run.id] = 'put'
@@ -76,7 +81,10 @@ test('what 1.0.0 had yet to send or fetch is merged, and restored runs get their
     .where('id', '=', crossed.id)
     .execute()
 
-  expect([b.restart().storedRestored.read(), b.readRunOverview(untouched.id)]).toEqual([true, ''])
+  expect([b.restart().owner.restored.read(), b.owner.runs.readOverview(untouched.id)]).toEqual([
+    true,
+    '',
+  ])
   await b.sync()
   const runs = await serverRuns()
   expect([runs[hidden.id].visibility, runs[deleted.id], runs[crossed.id].note]).toEqual([
@@ -84,8 +92,8 @@ test('what 1.0.0 had yet to send or fetch is merged, and restored runs get their
     undefined,
     'Windy',
   ])
-  expect(b.readRun(crossed.id).otherNotes).toEqual(['By the river'])
-  expect(b.readRunOverview(untouched.id)).toBe(runs[untouched.id].overview)
+  expect(b.owner.runs.read(crossed.id).otherNotes).toEqual(['By the river'])
+  expect(b.owner.runs.readOverview(untouched.id)).toBe(runs[untouched.id].overview)
 })
 
 test("a guest's run from 1.0.0 gets a zone where a ride ended, as well as its overview", async () => {
@@ -94,14 +102,14 @@ test("a guest's run from 1.0.0 gets a zone where a ride ended, as well as its ov
   const afterRide = back.points.map((point) => ({ ...point, lat: point.lat + 0.1, segment: 1 }))
   const run = recordingOf([...there.points, ...afterRide])
   b.addRun(run, SHARED)
-  const { overview: _, zones, ...stored } = b.readRun(run.id)
+  const { overview: _, zones, ...stored } = b.owner.runs.read(run.id)
   b.phone.disk
     .get('owner.guest-1')
     .set(`run:${run.id}`, JSON.stringify({ ...stored, zones: zones.slice(0, 1) }))
     .set('format', '1')
   b.restart().fillOverviews()
   await jest.advanceTimersByTimeAsync(1000)
-  const filled = b.readRun(run.id)
+  const filled = b.owner.runs.read(run.id)
   expect([filled.overview.length > 0, filled.zones[0]]).toEqual([true, zones[0]])
   expect(filled.zones.some((zone) => entersZone(afterRide.slice(0, 1), zone))).toBe(true)
 })
@@ -112,6 +120,6 @@ test('an erased file that is written again outlasts the next launch', async () =
   a.leaveAccount('signOut')
   await a.signIn(EMAIL)
   a.addRun(run, SHARED)
-  a.restart().deleteEmptiedFiles()
-  expect([idsOn(a), a.readPoints(run.id)]).toEqual([[run.id], run.points])
+  a.restart().services.disk.deleteEmptied()
+  expect([idsOn(a), a.owner.points.read(run.id)]).toEqual([[run.id], run.points])
 })

@@ -1,6 +1,6 @@
 import { groupDetailSchema, groupListSchema } from '@relaxed/core/schemas/group'
 import { z } from 'zod'
-import { ownerStorage } from './owner'
+import type { OwnerStorage } from './ownerData'
 
 const LIST_KEY = 'groups'
 const GROUP_PREFIX = 'group:'
@@ -16,28 +16,32 @@ export type CachedList = z.infer<typeof cachedListSchema>
 const cachedGroupSchema = z.object({ value: groupDetailSchema, fetchedAt: z.number() })
 export type CachedGroup = z.infer<typeof cachedGroupSchema>
 
-export const readGroupList = () => ownerStorage().read(LIST_KEY, cachedListSchema)
+export const readGroupList = ({ storage }: OwnerStorage) =>
+  storage().read(LIST_KEY, cachedListSchema)
 
-export const readGroup = (id: string) => ownerStorage().read(GROUP_PREFIX + id, cachedGroupSchema)
+export const readGroup = ({ storage }: OwnerStorage, id: string) =>
+  storage().read(GROUP_PREFIX + id, cachedGroupSchema)
 
-export const writeGroup = (group: CachedGroup) =>
-  ownerStorage().write(GROUP_PREFIX + group.value.id, group)
+export const writeGroup = ({ storage }: OwnerStorage, group: CachedGroup) =>
+  storage().write(GROUP_PREFIX + group.value.id, group)
 
-function keepOnlyGroups(ids: string[]) {
-  const storage = ownerStorage()
-  storage
+function keepOnlyGroups({ storage }: OwnerStorage, ids: string[]) {
+  storage()
     .keys(GROUP_PREFIX)
     .filter((key) => !ids.includes(key.slice(GROUP_PREFIX.length)))
-    .forEach(storage.remove)
+    .forEach(storage().remove)
 }
 
 /** Also forgets every group that is not in the list. */
-export function writeGroupList(list: CachedList) {
-  keepOnlyGroups(list.value.map(({ id }) => id))
-  ownerStorage().write(LIST_KEY, list)
+export function writeGroupList(owner: OwnerStorage, list: CachedList) {
+  keepOnlyGroups(
+    owner,
+    list.value.map(({ id }) => id),
+  )
+  owner.storage().write(LIST_KEY, list)
 }
 
-export function clearGroupCache() {
-  keepOnlyGroups([])
-  ownerStorage().remove(LIST_KEY)
+export function clearGroupCache(owner: OwnerStorage) {
+  keepOnlyGroups(owner, [])
+  owner.storage().remove(LIST_KEY)
 }

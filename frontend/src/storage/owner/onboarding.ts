@@ -1,7 +1,6 @@
 import { UNITS } from '@relaxed/core/units/units'
 import { WEIGHT_UNITS } from '@relaxed/core/units/weight'
 import { z } from 'zod'
-import { createOwnerValue } from './owner'
 
 export const STARTING_POINTS = ['new', 'returning', 'calmer'] as const
 export type StartingPoint = (typeof STARTING_POINTS)[number]
@@ -15,7 +14,7 @@ const profileTextSchema = z.object({
 })
 export type ProfileText = z.infer<typeof profileTextSchema>
 
-const onboardingSchema = z.object({
+export const onboardingSchema = z.object({
   step: z.enum(['startingPoint', 'firstOuting', 'about', 'ready', 'permissionsOnly', 'done']),
   /** It never leaves the phone. */
   startingPoint: z.enum(STARTING_POINTS).nullable(),
@@ -25,9 +24,9 @@ const onboardingSchema = z.object({
 })
 export type Onboarding = z.infer<typeof onboardingSchema>
 
-export const storedOnboarding = createOwnerValue('onboarding', onboardingSchema, () => ({
-  step: 'startingPoint' as const,
+export const NOT_BEGUN: Onboarding = {
+  step: 'startingPoint',
   startingPoint: null,
   typed: null,
   firstRunCardDismissed: false,
-}))
+}

@@ -1,10 +1,6 @@
 import { settleZones } from '@relaxed/core/hiding/zoneRelease'
-import { storedCursor, storedRestored } from '../owner/cursor'
-import { deletions, removeDeletion } from './deletions'
-import { ownerStorage } from '../owner/owner'
-import { allRunIds, changeRuns, readAllRuns, removeRuns } from './runs'
+import type { OwnerData } from '../owner/ownerData'
 import type { StoredRun } from './storedRun'
-import { accountZones, removeZones } from './zones'
 
 const isSent = (run: StoredRun) => run.syncState === 'synced'
 
@@ -14,23 +10,29 @@ const hasOtherNote = (run: StoredRun) => Boolean(run.otherNotes?.some(Boolean))
 const isBackedUp = (run: StoredRun) => isSent(run) && !hasOtherNote(run)
 
 /** Whether the server lacks a run, a change or a delete. */
-export const hasUnsentRuns = () =>
-  readAllRuns().filter(isSent).length < allRunIds().length ||
-  [...deletions().values()].some(({ pending }) => pending)
+export const hasUnsentRuns = ({ runs, deletions }: OwnerData) =>
+  runs.readAll().filter(isSent).length < runs.ids().length ||
+  [...deletions.all().values()].some(({ pending }) => pending)
 
-export const hasNotesToSettle = () => readAllRuns().some(hasOtherNote)
+export const hasNotesToSettle = ({ runs }: OwnerData) => runs.readAll().some(hasOtherNote)
 
 /** Removes what the server has, without deleting it there. The next sync fetches it afresh. */
-export function removeBackedUpRuns() {
-  for (const key of ['cursor', 'restored']) ownerStorage().remove(key)
-  storedCursor.reload()
-  storedRestored.reload()
-  const runs = readAllRuns()
-  const staying = runs.filter((run) => !isBackedUp(run))
-  changeRuns(() => {
-    removeRuns(runs.filter(isBackedUp).map(({ id }) => id))
-    removeZones(settleZones(accountZones(), staying).unused)
-    for (const [id, { pending }] of deletions()) if (!pending) removeDeletion(id)
+export function removeBackedUpRuns({
+  runs,
+  zones,
+  deletions,
+  cursor,
+  restored,
+  storage,
+}: OwnerData) {
+  cursor.remove()
+  restored.remove()
+  const all = runs.readAll()
+  const staying = all.filter((run) => !isBackedUp(run))
+  runs.change(() => {
+    runs.remove(all.filter(isBackedUp).map(({ id }) => id))
+    zones.remove(settleZones(zones.all(), staying).unused)
+    for (const [id, { pending }] of deletions.all()) if (!pending) deletions.remove(id)
   })
-  ownerStorage().wipe()
+  storage().wipe()
 }

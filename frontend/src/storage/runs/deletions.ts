@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import type { JsonStore } from '../disk/jsonStore'
-import { createOwnerCache, ownerStorage } from '../owner/owner'
-import { changeRuns, runIndex } from './runs'
+import { once } from '../once'
+import type { Runs } from './runs'
 import { DELETION_PREFIX } from './storedRun'
 
 const deletionSchema = z.object({
@@ -10,10 +10,10 @@ const deletionSchema = z.object({
   /** Of what the server is known to have under this id. */
   checksum: z.number(),
 })
-export type Deletion = z.infer<typeof deletionSchema>
+type Deletion = z.infer<typeof deletionSchema>
 
 /** The key alone says that the run was deleted, so a damaged value is sent again, not forgotten. */
-export function readDeletions(storage: JsonStore) {
+function readDeletions(storage: JsonStore) {
   return new Map(
     storage
       .keys(DELETION_PREFIX)
@@ -24,22 +24,28 @@ export function readDeletions(storage: JsonStore) {
   )
 }
 
-/** An account's deleted runs, by id. They are kept, in case a restored server brings one back. */
-export const deletions = createOwnerCache(() => readDeletions(ownerStorage()))
-
-export function writeDeletion(id: string, deletion: Deletion) {
-  const before = deletions().get(id)
-  if (before?.pending === deletion.pending && before.checksum === deletion.checksum) return
-  changeRuns(() => {
-    runIndex().invalidate(id)
-    ownerStorage().write(DELETION_PREFIX + id, deletion)
-    deletions().set(id, deletion)
-  })
+/** An account's deleted runs. They are kept, in case a restored server brings one back. */
+export function openDeletions(storage: () => JsonStore, runs: Runs) {
+  const byId = once(() => readDeletions(storage()))
+  return {
+    all: (): ReadonlyMap<string, Deletion> => byId(),
+    has: (id: string) => byId().has(id),
+    write(id: string, deletion: Deletion) {
+      const before = byId().get(id)
+      if (before?.pending === deletion.pending && before.checksum === deletion.checksum) return
+      runs.change(() => {
+        runs.index().invalidate(id)
+        storage().write(DELETION_PREFIX + id, deletion)
+        byId().set(id, deletion)
+      })
+    },
+    remove(id: string) {
+      runs.change(() => {
+        storage().remove(DELETION_PREFIX + id)
+        byId().delete(id)
+      })
+    },
+  }
 }
 
-export function removeDeletion(id: string) {
-  changeRuns(() => {
-    ownerStorage().remove(DELETION_PREFIX + id)
-    deletions().delete(id)
-  })
-}
+export type Deletions = ReturnType<typeof openDeletions>

@@ -2,9 +2,9 @@ import type { Run } from '@relaxed/core/schemas/run'
 import { renumberSegments, type TrackPoint } from '@relaxed/core/track/track'
 import { z } from 'zod'
 import { ifThereIsRoom } from '../disk/ifThereIsRoom'
-import { ownerStorage, routesStorage } from '../owner/owner'
+import type { OwnerStorage } from '../owner/ownerData'
 import { packedPointsSchema, packPoints } from './packedPoints'
-import { readRun, writeRuns } from './runs'
+import type { Runs } from './runs'
 import type { StoredRun } from './storedRun'
 
 // A trim is complete once the run is written: its points are those within its times. Cutting the
@@ -32,48 +32,52 @@ export function packedFor(run: StoredRun, packed: string | undefined) {
   return points && packPoints(points)
 }
 
-export const hasPoints = (id: string) => routesStorage().has(id)
+/** The points of one owner's runs. */
+export function openPoints({ storage, routes }: OwnerStorage, runs: Runs) {
+  const readPacked = (id: string) => routes().read(id, z.string())
+  const writePacked = (id: string, packed: string) => routes().write(id, packed)
+  const read = (id: string) => unpackFor(runs.read(id), readPacked(id))
 
-export const readPackedPoints = (id: string) => routesStorage().read(id, z.string())
+  function remove(id: string) {
+    routes().remove(id)
+    routes().wipe()
+  }
 
-export const readPoints = (id: string) => unpackFor(readRun(id), readPackedPoints(id))
+  /** Without room the mark stays, for the next launch. */
+  function cut(id: string, points = read(id)) {
+    ifThereIsRoom(() => {
+      if (points) writePacked(id, packPoints(points))
+      storage().remove(UNCUT_PREFIX + id)
+    })
+    routes().wipe()
+    // The run's earlier overview shows that part too.
+    storage().wipe()
+  }
 
-export const writePackedPoints = (id: string, packed: string) => routesStorage().write(id, packed)
+  return {
+    ...{ read, readPacked, writePacked, remove },
+    has: (id: string) => routes().has(id),
 
-export function removePoints(id: string) {
-  routesStorage().remove(id)
-  routesStorage().wipe()
-}
+    /** Adds both or neither. A run from the server may have no points here. */
+    addWithRun(run: StoredRun, packed: string | undefined) {
+      if (packed) writePacked(run.id, packed)
+      try {
+        runs.write(run)
+      } catch (error) {
+        if (!runs.read(run.id)) remove(run.id)
+        throw error
+      }
+    },
 
-/** Without room the mark stays, for the next launch. */
-function cutPoints(id: string, points = readPoints(id)) {
-  ifThereIsRoom(() => {
-    if (points) writePackedPoints(id, packPoints(points))
-    ownerStorage().remove(UNCUT_PREFIX + id)
-  })
-  routesStorage().wipe()
-  // The run's earlier overview shows that part too.
-  ownerStorage().wipe()
-}
+    /** Writes a run that was trimmed, and erases the part that was cut. */
+    writeTrimmed(run: StoredRun, points: TrackPoint[]) {
+      storage().write(UNCUT_PREFIX + run.id, true)
+      runs.write(run)
+      cut(run.id, points)
+    },
 
-/** Writes a run that was trimmed, and erases the part that was cut. */
-export function writeTrimmedRun(run: StoredRun, points: TrackPoint[]) {
-  ownerStorage().write(UNCUT_PREFIX + run.id, true)
-  writeRuns([run])
-  cutPoints(run.id, points)
-}
-
-export function cutUncutPoints() {
-  for (const key of ownerStorage().keys(UNCUT_PREFIX)) cutPoints(key.slice(UNCUT_PREFIX.length))
-}
-
-/** Adds both or neither. A run from the server may have no points here. */
-export function addRunWithPoints(run: StoredRun, packed: string | undefined) {
-  if (packed) writePackedPoints(run.id, packed)
-  try {
-    writeRuns([run])
-  } catch (error) {
-    if (!readRun(run.id)) removePoints(run.id)
-    throw error
+    finishTrims() {
+      for (const key of storage().keys(UNCUT_PREFIX)) cut(key.slice(UNCUT_PREFIX.length))
+    },
   }
 }

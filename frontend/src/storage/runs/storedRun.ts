@@ -33,6 +33,15 @@ export const storedRunSchema = runSchema.extend({
 })
 export type StoredRun = z.infer<typeof storedRunSchema>
 
+/** Parts of a stored run, which are quicker to check than the whole. */
+export const placeSchema = runSchema.pick({
+  id: true,
+  overview: true,
+  distanceM: true,
+  zones: true,
+})
+export const overviewSchema = runSchema.pick({ overview: true })
+
 /** The state of a run that the server does not have. */
 export const NEVER_SENT = {
   syncState: 'local',

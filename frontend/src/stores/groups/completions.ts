@@ -1,7 +1,7 @@
 import { dayIn } from '@relaxed/core/calendar'
 import { isRecentlyCompleted } from '@relaxed/core/groups/challenges'
 import { useState } from 'react'
-import { storedToldCompletions } from '../../storage/owner/groupChoices'
+import { services } from '../../services/phoneServices'
 import { ifThereIsRoom } from '../../storage/disk/ifThereIsRoom'
 import { useKnownGroups } from './groups'
 import { useToday } from '../today'
@@ -10,8 +10,10 @@ const MOST_REMEMBERED = 200
 
 /** Home will not tell of it again after this launch. */
 export function markCompletionTold(id: string) {
-  if (storedToldCompletions.read().includes(id)) return
-  ifThereIsRoom(() => storedToldCompletions.update((ids) => [id, ...ids].slice(0, MOST_REMEMBERED)))
+  if (services.owner().toldCompletions.read().includes(id)) return
+  ifThereIsRoom(() =>
+    services.owner().toldCompletions.update((ids) => [id, ...ids].slice(0, MOST_REMEMBERED)),
+  )
 }
 
 /** A challenge that was completed lately while the user was a member, and is still news to them. */
@@ -19,7 +21,7 @@ export function useCompletionNews() {
   const today = useToday()
   const groups = useKnownGroups()?.value ?? []
   // Read once, so that a card stays up after it has been marked as told.
-  const [told, setTold] = useState(storedToldCompletions.read)
+  const [told, setTold] = useState(services.owner().toldCompletions.read)
   const [news] = groups.flatMap((group) =>
     group.challenges
       .filter((challenge) => isRecentlyCompleted(challenge, today) && !told.includes(challenge.id))

@@ -2,10 +2,10 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { i18n } from '../../locales/i18n'
 import { getAbout } from '../../services/api/aboutService'
 import { failedWith } from '../../services/api/client'
-import { onSynced } from '../../services/sync/queue'
+import { services } from '../../services/phoneServices'
 import type { CachedGroup } from '../../storage/owner/groups'
-import { onRunsChange } from '../../storage/runs/runs'
 import {
+  connectGroupsCache,
   editGroupsWhere,
   groupQuery,
   listQuery,
@@ -61,7 +61,8 @@ export function useGroup(id: string) {
   }
 }
 
-export const useOperator = () => useQuery({ queryKey: ['about'], queryFn: getAbout }, queryClient)
+export const useOperator = () =>
+  useQuery({ queryKey: ['about'], queryFn: () => getAbout(services) }, queryClient)
 
 const dropWithdrawnRuns = () =>
   editGroupsWhere(
@@ -71,8 +72,13 @@ const dropWithdrawnRuns = () =>
 
 /** Keeps the groups in step with each sync and with the user's own runs. Gives the way to stop. */
 export function connectGroups() {
+  const connected = connectGroupsCache()
   // A run can also be withdrawn while there are no screens.
   dropWithdrawnRuns()
-  const stops = [onSynced(refreshGroups), onRunsChange(dropWithdrawnRuns)]
+  const stops = [
+    services.events.synced.subscribe(refreshGroups),
+    services.followOwner(({ runs }) => runs.subscribe(dropWithdrawnRuns)),
+    ...connected,
+  ]
   return () => stops.forEach((stop) => stop())
 }

@@ -7,19 +7,21 @@ import type {
 } from '@relaxed/core/schemas/group'
 import { failedWith } from '../../services/api/client'
 import * as service from '../../services/api/groupService'
-import { currentOwner } from '../../storage/owner/owner'
+import { services } from '../../services/phoneServices'
 import { editGroup, editGroupsWhere, queryClient, refreshGroups, setGroup } from './groupsCache'
+
+const { owner } = services
 
 /**
  * Shows what the reply says, so success never depends on the refresh that follows. A failure is
  * followed by one too, since the server may have done the work and only its reply was lost.
  */
 async function change<T>(request: Promise<T>, show: (reply: T) => void): Promise<T> {
-  const owner = currentOwner()
+  const { id } = owner()
   try {
     const reply = await request
     // A fetch that set off earlier would bring the old state back.
-    await queryClient.cancelQueries({ predicate: ({ queryKey }) => queryKey[1] === owner })
+    await queryClient.cancelQueries({ predicate: ({ queryKey }) => queryKey[1] === id })
     show(reply)
     return reply
   } finally {
@@ -49,18 +51,18 @@ const enter = (request: Promise<GroupDetail>) =>
 const exit = (id: string, request: Promise<unknown>) =>
   change(orNullIfGone(request), () => setGroup(id, null))
 
-export const createGroup = (draft: GroupDraft) => enter(service.createGroup(draft))
-export const joinGroup = (code: string) => enter(service.joinGroup(code))
-export const leaveGroup = (id: string) => exit(id, service.removeMember(id, currentOwner()))
-export const deleteGroup = (id: string) => exit(id, service.deleteGroup(id))
+export const createGroup = (draft: GroupDraft) => enter(service.createGroup(owner(), draft))
+export const joinGroup = (code: string) => enter(service.joinGroup(owner(), code))
+export const leaveGroup = (id: string) => exit(id, service.removeMember(owner(), id, owner().id))
+export const deleteGroup = (id: string) => exit(id, service.deleteGroup(owner(), id))
 
 export const renameGroup = (id: string, name: string) =>
-  change(orNullIfGone(service.patchGroup(id, { name })), (group) => setGroup(id, group))
+  change(orNullIfGone(service.patchGroup(owner(), id, { name })), (group) => setGroup(id, group))
 
 export function handOverGroup(id: string, creatorId: string) {
-  const request = service.patchGroup(id, { creatorId }).catch(async (error: unknown) => {
+  const request = service.patchGroup(owner(), id, { creatorId }).catch(async (error: unknown) => {
     // A first try whose reply was lost has left the user with nothing to hand over.
-    const group = failedWith(error, 'creator_only') && (await service.getGroup(id))
+    const group = failedWith(error, 'creator_only') && (await service.getGroup(owner(), id))
     if (group && group.creatorId === creatorId) return group
     throw error
   })
@@ -68,27 +70,27 @@ export function handOverGroup(id: string, creatorId: string) {
 }
 
 export const renewInvite = (id: string) =>
-  changeGroup(id, service.renewInvite(id), (_, invite) => invite)
+  changeGroup(id, service.renewInvite(owner(), id), (_, invite) => invite)
 
 const withChallenge = ({ challenges }: GroupDetail, challenge: Challenge) => ({
   challenges: [challenge, ...challenges.filter(({ id }) => id !== challenge.id)],
 })
 
 export const createChallenge = (id: string, draft: ChallengeDraft) =>
-  changeGroup(id, service.createChallenge(id, draft), withChallenge)
+  changeGroup(id, service.createChallenge(owner(), id, draft), withChallenge)
 
 export const endChallenge = (id: string, challengeId: string) =>
-  change(service.endChallenge(id, challengeId), (ended) =>
+  change(service.endChallenge(owner(), id, challengeId), (ended) =>
     editGroup(id, (group) => withChallenge(group, ended)),
   )
 
 export const deleteChallenge = (id: string, challengeId: string) =>
-  changeGroup(id, service.deleteChallenge(id, challengeId), ({ challenges }) => ({
+  changeGroup(id, service.deleteChallenge(owner(), id, challengeId), ({ challenges }) => ({
     challenges: challenges.filter((challenge) => challenge.id !== challengeId),
   }))
 
 export const takeOutRun = (id: string, runId: string) =>
-  change(orNullIfGone(service.takeOutRun(id, runId)), () =>
+  change(orNullIfGone(service.takeOutRun(owner(), id, runId)), () =>
     editGroup(id, ({ runs }) => ({ runs: runs.filter((run) => run.id !== runId) })),
   )
 
@@ -104,12 +106,12 @@ function without(group: GroupDetail, userId: string) {
 }
 
 export const removeMember = (id: string, userId: string) =>
-  change(orNullIfGone(service.removeMember(id, userId)), (invite) =>
+  change(orNullIfGone(service.removeMember(owner(), id, userId)), (invite) =>
     editGroup(id, (group) => ({ ...invite, ...without(group, userId) })),
   )
 
 export const removeRunner = (id: string, runId: string) =>
-  change(service.removeRunner(id, runId), ({ userId, ...invite }) =>
+  change(service.removeRunner(owner(), id, runId), ({ userId, ...invite }) =>
     editGroup(id, (group) => ({ ...invite, ...without(group, userId) })),
   )
 
@@ -118,7 +120,7 @@ const has = (userId: string) => (group: GroupDetail) =>
   group.members.some((member) => member.userId === userId)
 
 export const hideMember = (id: string, whom: HideRequest) =>
-  change(service.hideMember(id, whom), ({ userId }) =>
+  change(service.hideMember(owner(), id, whom), ({ userId }) =>
     editGroupsWhere(has(userId), (group) => ({
       hiddenUserIds: [...group.hiddenUserIds, userId],
       runs: runsOfOthers(group, userId),
@@ -126,7 +128,7 @@ export const hideMember = (id: string, whom: HideRequest) =>
   )
 
 export const unhideMember = (id: string, userId: string) =>
-  change(service.unhideMember(id, userId), () =>
+  change(service.unhideMember(owner(), id, userId), () =>
     editGroupsWhere(has(userId), ({ hiddenUserIds }) => ({
       hiddenUserIds: hiddenUserIds.filter((hidden) => hidden !== userId),
     })),

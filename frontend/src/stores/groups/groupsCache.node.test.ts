@@ -2,6 +2,9 @@ import { AxiosError } from 'axios'
 import { startApi } from '../../../../backend/src/testing/harness'
 import { newPhone, switchToPhone } from '../../../testing/phone'
 
+// The one module here that imports React Native itself.
+jest.mock('../../device/files', () => ({}))
+
 /** The group stores on a phone of their own, against the real server. */
 async function start() {
   const server = await startApi()
@@ -14,12 +17,12 @@ async function start() {
       const paths = [
         './groupsActions',
         './groupsCache',
-        '../../services/api/client',
-        '../../services/api/tokens',
-        '../../storage/device',
+        '../../services/api/http',
+        '../../services/phoneServices',
       ]
       app = Object.assign({}, ...paths.map((path) => require(path)))
     })
+    app.connectGroupsCache()
     app.http.defaults.adapter = async ({ method, url, data, headers }) => {
       if (method === 'get' && network.failsRefreshes) throw new AxiosError()
       // As axios's own adapters do.
@@ -38,8 +41,8 @@ async function start() {
     return app
   }
   async function become({ id, email, tokens }) {
-    await app.writeTokens(tokens)
-    app.storedAccount.write({ id, email, ending: null })
+    await app.services.tokens.write(tokens)
+    app.services.device.account.write({ id, email, ending: null })
   }
   const dataOf = (query) => app.queryClient.getQueryData(query.queryKey) ?? query.initialData()
   return {

@@ -1,10 +1,16 @@
 import { dayIn } from '@relaxed/core/calendar'
 import { isOpen, isRecentlyCompleted } from '@relaxed/core/groups/challenges'
 import { groupSchema, type Group, type GroupDetail } from '@relaxed/core/schemas/group'
-import { infiniteQueryOptions, QueryClient, queryOptions } from '@tanstack/react-query'
+import {
+  infiniteQueryOptions,
+  QueryClient,
+  queryOptions,
+  type QueryCacheNotifyEvent,
+  type QueryKey,
+} from '@tanstack/react-query'
 import { failedWith } from '../../services/api/client'
 import { getGroup, getGroups } from '../../services/api/groupService'
-import { deletions } from '../../storage/runs/deletions'
+import { services } from '../../services/phoneServices'
 import {
   readGroup,
   readGroupList,
@@ -13,26 +19,28 @@ import {
   type CachedGroup,
   type CachedList,
 } from '../../storage/owner/groups'
-import { currentOwner, onOwnerChange } from '../../storage/owner/owner'
-import { readRun } from '../../storage/runs/runs'
+
+const { owner } = services
 
 // A failure shows at once, beside the last copy, and loaded pages last as long as the app.
 export const queryClient = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: Infinity } },
 })
-onOwnerChange(() => queryClient.clear())
 
 // Keys hold the owner, so that a screen which outlasts a sign-in moves to the new owner's copy.
 export const listQuery = () =>
   queryOptions({
-    queryKey: ['groups', currentOwner()],
-    queryFn: async (): Promise<CachedList> => ({ value: await getGroups(), fetchedAt: Date.now() }),
-    initialData: readGroupList,
+    queryKey: ['groups', owner().id],
+    queryFn: async (): Promise<CachedList> => ({
+      value: await getGroups(owner()),
+      fetchedAt: Date.now(),
+    }),
+    initialData: () => readGroupList(owner()),
     initialDataUpdatedAt: 0,
   })
 
 const isWithdrawn = (runId: string) =>
-  deletions().has(runId) || readRun(runId)?.visibility === 'private'
+  owner().deletions.has(runId) || owner().runs.read(runId)?.visibility === 'private'
 
 /** The feed less the user's own runs that are deleted or private, whatever the server knows yet. */
 export const runsStillShared = ({ runs }: GroupDetail) => runs.filter(({ id }) => !isWithdrawn(id))
@@ -45,7 +53,7 @@ const pageOf = (group: GroupDetail): CachedGroup => ({
 /** Null for a group that is gone, or that the user is no longer in. */
 async function fetchPage(id: string, cursor?: string): Promise<CachedGroup | null> {
   try {
-    return pageOf(await getGroup(id, cursor))
+    return pageOf(await getGroup(owner(), id, cursor))
   } catch (error) {
     const isGone = failedWith(error, 'not_found') || failedWith(error, 'invalid_request')
     if (isGone && !cursor) return null
@@ -58,12 +66,12 @@ const firstPage = (page: CachedGroup | null) => ({ pages: [page], pageParams: [u
 /** Each page is the group with more of its feed. Only the first is stored. */
 export const groupQuery = (id: string) =>
   infiniteQueryOptions({
-    queryKey: ['group', currentOwner(), id],
+    queryKey: ['group', owner().id, id],
     queryFn: ({ pageParam }) => fetchPage(id, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page?.value.nextCursor,
     initialData() {
-      const stored = readGroup(id)
+      const stored = readGroup(owner(), id)
       return stored && firstPage(stored)
     },
     initialDataUpdatedAt: 0,
@@ -101,7 +109,7 @@ export function editGroup(id: string, edit: Edit) {
 
 /** Edits the copy of each group that `concerns`, opened since launch or not. The list stays. */
 export function editGroupsWhere(concerns: (group: GroupDetail) => boolean, edit: Edit) {
-  const list = queryClient.getQueryData(listQuery().queryKey) ?? readGroupList()
+  const list = queryClient.getQueryData(listQuery().queryKey) ?? readGroupList(owner())
   for (const { id } of list?.value ?? [])
     if (pagesOf(id)?.pages.some((page) => page && concerns(page.value))) editPages(id, edit)
 }
@@ -114,7 +122,7 @@ function listEntryOf(group: GroupDetail): Group {
 }
 
 function updateListWith(id: string, group: GroupDetail | undefined) {
-  queryClient.setQueryData(listQuery().queryKey, (list = readGroupList()) => {
+  queryClient.setQueryData(listQuery().queryKey, (list = readGroupList(owner())) => {
     if (!list && !group) return undefined
     const others = list?.value.filter((other) => other.id !== id) ?? []
     const value = group ? [...others, listEntryOf(group)] : others
@@ -130,18 +138,34 @@ function storeIfThereIsRoom(write: () => void) {
   }
 }
 
-// Whatever changes a query, by a fetch or by an edit, reaches the storage from here.
-queryClient.getQueryCache().subscribe((event) => {
+/** Whatever changes a query, by a fetch or by an edit, reaches the storage from here. */
+function storeChange(event: QueryCacheNotifyEvent) {
   if (event.type !== 'updated' || event.action.type !== 'success') return
-  const [kind, owner, id] = event.query.queryKey
-  if (owner !== currentOwner()) return
+  const [kind, ownerId, id] = event.query.queryKey
+  if (ownerId !== owner().id) return
   const list = kind === 'groups' && queryClient.getQueryData(listQuery().queryKey)
-  if (list) storeIfThereIsRoom(() => writeGroupList(list))
+  if (list) storeIfThereIsRoom(() => writeGroupList(owner(), list))
   if (kind !== 'group') return
   const page = queryClient.getQueryData(groupQuery(id).queryKey)?.pages[0]
   if (!event.action.manual) updateListWith(id, page?.value)
-  if (page) storeIfThereIsRoom(() => writeGroup(page))
-})
+  if (page) storeIfThereIsRoom(() => writeGroup(owner(), page))
+}
+
+function forgetOtherOwners() {
+  const isOthers = ([kind, ownerId]: QueryKey) =>
+    (kind === 'groups' || kind === 'group') && ownerId !== owner().id
+  queryClient.removeQueries({ predicate: ({ queryKey }) => isOthers(queryKey) })
+}
+
+/** Ties the cache to the owner's storage. Gives the ways to undo it. */
+export function connectGroupsCache() {
+  // The owner can also change while there are no screens.
+  forgetOtherOwners()
+  return [
+    services.onOwnerChange(forgetOtherOwners),
+    queryClient.getQueryCache().subscribe(storeChange),
+  ]
+}
 
 /** Fetches the list, which Run summary may need offline, and any group that is open. */
 export async function refreshGroups() {

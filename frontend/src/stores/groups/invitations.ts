@@ -4,13 +4,12 @@ import * as Linking from 'expo-linking'
 import { create } from 'zustand'
 import { failedWith } from '../../services/api/client'
 import { previewInvite } from '../../services/api/groupService'
-import { storedPendingInvite } from '../../storage/device'
-import { storedKeptInvite } from '../../storage/owner/groupChoices'
+import { services } from '../../services/phoneServices'
 import { useAccount } from '../account'
 import { queryClient } from './groupsCache'
 import { useStoredValue } from '../useStoredValue'
 
-const STORED = { pending: storedPendingInvite, kept: storedKeptInvite }
+const STORED = { pending: services.device.pendingInvite, kept: services.device.keptInvite }
 type Slot = keyof typeof STORED
 
 /** Stands in for the stored codes while the phone is too full to write them. */
@@ -54,7 +53,7 @@ export function useInvitePreview(code: string) {
   const { data, error, isFetching } = useQuery(
     {
       queryKey: ['invite', code],
-      queryFn: () => previewInvite(code),
+      queryFn: () => previewInvite(services, code),
       enabled: isComplete,
       gcTime: 0,
     },

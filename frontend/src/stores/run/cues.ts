@@ -2,7 +2,7 @@ import type { CueKind } from '@relaxed/core/cues/progress'
 import { patternOf, type CueSettings } from '@relaxed/core/cues/settings'
 import { useSyncExternalStore } from 'react'
 import { playCue } from '../../recording/cuePlayer'
-import { onRunCuesChange, readRunCues } from '../../storage/liveRun/cues'
+import { services } from '../../services/phoneServices'
 import { useLiveRun } from './liveRun'
 
 export { stopSpeaking } from '../../device/feedback/speech'
@@ -11,8 +11,8 @@ export { setCuesMuted } from '../../recording/cuePlayer'
 export function useCuesMuted() {
   const runId = useLiveRun(({ status }) => status?.id)
   return useSyncExternalStore(
-    onRunCuesChange,
-    () => runId !== undefined && readRunCues(runId).muted,
+    services.cues.subscribe,
+    () => runId !== undefined && services.cues.read(runId).muted,
   )
 }
 

@@ -6,22 +6,20 @@ import { phoneRecorder } from '../../recording/phoneRecorder'
 import type { Recorder, StartOutcome } from '../../recording/recorder'
 import { createSampleRun } from '../../recording/sampleRun'
 import { restartStepCounting } from '../../recording/stepCounting'
+import { joinCalls } from '../../services/joinCalls'
+import { services } from '../../services/phoneServices'
 import { forgetRun, previewAgain, recoverFinishedRun } from '../../services/runs/finishedRun'
 import { presetVisibility } from '../../services/runs/newRunSharing'
-import { storedRunDraft } from '../../storage/liveRun/runDraft'
 import { checkPermission, requestPermission, usePermissions } from '../permissions'
 
 export { TRACKS_WHILE_LOCKED } from '../../device/sensors/locationUpdates'
-
-let sample: Recorder | undefined
-
-/** The phone's recorder, unless the sample run is playing. */
-export const activeRecorder = () => sample ?? phoneRecorder()
 
 interface LiveRunState {
   status: ReturnType<Recorder['status']>
   finished: FinishedRun | null
   isSample: boolean
+  /** The sample run's recorder, while that is playing. */
+  sample: Recorder | null
 }
 
 /** Changes with the run's phase, not with each fix, so nothing renders in a pocket. */
@@ -29,22 +27,27 @@ export const useLiveRun = create<LiveRunState>(() => ({
   status: null,
   finished: null,
   isSample: false,
+  sample: null,
 }))
+
+/** The phone's recorder, unless the sample run is playing. */
+export const activeRecorder = () => useLiveRun.getState().sample ?? phoneRecorder()
 
 export const usePhase = () => useLiveRun(({ status }) => status?.phase)
 
 function publish() {
   const status = activeRecorder().status()
   const finished = activeRecorder().finishedRun()
-  if (finished) previewAgain(activeRecorder())
-  const unchanged = JSON.stringify(status) === JSON.stringify(useLiveRun.getState().status)
+  if (finished) previewAgain(services, activeRecorder())
+  const { status: shown, sample } = useLiveRun.getState()
+  const unchanged = JSON.stringify(status) === JSON.stringify(shown)
   if (finished || !unchanged) useLiveRun.setState({ status, finished, isSample: Boolean(sample) })
 }
 
 /** Ties the run to newly mounted screens. Gives the way to undo it. */
 export function connectLiveRun() {
   const recorder = phoneRecorder()
-  recoverFinishedRun(recorder)
+  recoverFinishedRun(services, recorder)
   void restartStepCounting(recorder)
   publish()
   const stops = [
@@ -58,9 +61,7 @@ export function connectLiveRun() {
   return () => stops.forEach((stop) => stop())
 }
 
-let starting: Promise<StartOutcome | 'needsLocation'> | undefined
-
-async function askAndStart() {
+async function askAndStart(): Promise<StartOutcome | 'needsLocation'> {
   const before = await checkPermission('location')
   // Even if it reads as blocked: so does a prompt that was only dismissed, on Android.
   const shouldAsk = before !== 'granted' && before !== 'servicesOff'
@@ -70,21 +71,21 @@ async function askAndStart() {
   await whenInFront()
   const outcome = await phoneRecorder().start()
   if (outcome === 'started') {
-    presetVisibility()
+    presetVisibility(services)
     tapFeedback()
   }
   return outcome
 }
 
 /** No run is created unless location can be used. A second tap joins the first. */
-export const startRun = () => (starting ??= askAndStart().finally(() => (starting = undefined)))
+export const startRun = joinCalls(askAndStart)
 
 export async function startSampleRun(note: string) {
   if (!createSampleRun || activeRecorder().status()) return
   const { recorder, play } = createSampleRun()
-  sample = recorder
+  useLiveRun.setState({ sample: recorder })
   recorder.subscribe(publish)
-  storedRunDraft.update((draft) => ({ ...draft, note }))
+  services.draft.update((draft) => ({ ...draft, note }))
   await play()
 }
 
@@ -106,6 +107,6 @@ export function finishRun() {
 /** Forgets the run in progress, once it is saved or discarded. */
 export function clearRun() {
   const recorder = activeRecorder()
-  sample = undefined
-  forgetRun(recorder)
+  if (useLiveRun.getState().sample) useLiveRun.setState({ sample: null })
+  forgetRun(services, recorder)
 }

@@ -6,6 +6,7 @@ import {
   move,
   openApp,
   openAsGuest,
+  owner,
   recorder,
   setAppState,
   setClock,
@@ -33,7 +34,7 @@ const eventsOf = ({ events }, wanted) => events.filter(({ type }) => type === wa
 
 test('a locked run with cues, a pause, a stop and a changed clock replays to its figures', async () => {
   await openAsGuest(() =>
-    require('../../services/profile').editPreferences({
+    require('../../services/profile').editPreferences(owner(), {
       rhythm: 'own',
       own: { warmUp: 60, jog: 60, walk: 60 },
     }),
@@ -108,5 +109,5 @@ test('a run is saved into the room that its details took', async () => {
   const entries = [...phone().disk.values()].flatMap((values) => [...values].flat())
   phone().diskQuota = entries.join('').length
   await tap('Save')
-  expect(require('../../storage/runs/runs').readAllRuns()).toHaveLength(1)
+  expect(owner().runs.readAll()).toHaveLength(1)
 })

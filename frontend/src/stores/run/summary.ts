@@ -6,21 +6,24 @@ import { sharedShape } from '@relaxed/core/hiding/shape'
 import type { Recording } from '@relaxed/core/schemas/run'
 import { useMemo } from 'react'
 import { secureRandom } from '../../device/random'
+import { services } from '../../services/phoneServices'
 import { addDraftedRun, changeDraft, trimmedRun } from '../../services/runs/finishedRun'
-import { storedRunDraft, type RunDraft } from '../../storage/liveRun/runDraft'
-import { accountZones } from '../../storage/runs/zones'
+import * as library from '../../services/runs/runLibrary'
+import type { RunDraft } from '../../storage/liveRun/runDraft'
+import { forOwner } from '../owner'
 import { activeRecorder, clearRun, useLiveRun } from './liveRun'
 import { useStoredValue } from '../useStoredValue'
 
-export { replaceWithTrimmed } from '../../services/runs/runLibrary'
+export const replaceWithTrimmed = forOwner(library.replaceWithTrimmed)
 
-export const useRunDraft = () => useStoredValue(storedRunDraft)
+export const useRunDraft = () => useStoredValue(services.draft)
 
-export const updateDraft = (changes: Partial<RunDraft>) => changeDraft(activeRecorder(), changes)
+export const updateDraft = (changes: Partial<RunDraft>) =>
+  changeDraft(services, activeRecorder(), changes)
 
 /** Counts some of the rides and rests that the review left out, or leaves them out again. */
 export function setCounted(parts: readonly OfferedPart[], counted: boolean) {
-  const { countedAt } = storedRunDraft.read()
+  const { countedAt } = services.draft.read()
   const kept = countedAt.filter((t) => !parts.some((part) => isChoiceOf(part, t)))
   updateDraft({ countedAt: counted ? [...kept, ...parts.map(middleOf)] : kept })
 }
@@ -48,7 +51,10 @@ export function useFinishedRun({ untrimmed = false } = {}): FinishedRun | null {
 /** What other people would see of a route, saved or waiting on Run summary. */
 export function shapeForOthers(run: Pick<Recording, 'id' | 'points' | 'realEnds'>) {
   const isWaiting = run.id === useLiveRun.getState().finished?.id
-  const known = [...accountZones(), ...(isWaiting ? storedRunDraft.read().previewedZones : [])]
+  const known = [
+    ...services.owner().zones.all(),
+    ...(isWaiting ? services.draft.read().previewedZones : []),
+  ]
   // The known zones cover every end. Should one be missing, the end is hidden all the same.
   return sharedShape(outlineOf(run.points), zonesForRun(run, [], secureRandom, known))
 }
@@ -56,7 +62,7 @@ export function shapeForOthers(run: Pick<Recording, 'id' | 'points' | 'realEnds'
 /** False for a second tap. Throws if the phone is full, and the run is then still waiting. */
 export function saveRun(run: Recording) {
   if (useLiveRun.getState().finished?.id !== run.id) return false
-  addDraftedRun(run)
+  addDraftedRun(services, run)
   clearRun()
   return true
 }

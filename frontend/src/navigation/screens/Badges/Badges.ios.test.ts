@@ -5,6 +5,7 @@ import {
   jog,
   openApp,
   openAsGuest,
+  owner,
   screen,
   settle,
   shows,
@@ -22,7 +23,12 @@ function importRuns(daysAgo) {
   const { addRuns, prepareRun } = require('../../../services/runs/runLibrary')
   const runAt = (days) =>
     recordingOf(streetPoints({ startedAt: MONDAY_MORNING - days * 86_400_000, stepsPerBlock: 1 }))
-  return settle(() => addRuns(daysAgo.map((days) => prepareRun(runAt(days), {}))))
+  return settle(() =>
+    addRuns(
+      owner(),
+      daysAgo.map((days) => prepareRun(owner(), runAt(days), {})),
+    ),
+  )
 }
 
 test('a badge is animated once, on the run that earned it, and then waits without moving', async () => {

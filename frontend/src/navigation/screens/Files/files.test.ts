@@ -1,7 +1,16 @@
 import { importOne, later, zipOf } from '@relaxed/core/testing/importing'
 import { loopPoints } from '@relaxed/core/testing/routes'
 import { fitFile, gpxFile } from '@relaxed/core/testing/trackFiles'
-import { button, openAsGuest, screen, settle, shows, tab, tap } from '../../../../testing/app'
+import {
+  button,
+  openAsGuest,
+  owner,
+  screen,
+  settle,
+  shows,
+  tab,
+  tap,
+} from '../../../../testing/app'
 import { currentPhone as phone } from '../../../../testing/phone'
 
 const daysAgo = (days) => later(loopPoints({ metres: 1000, everySeconds: 4 }), -days * 86_400)
@@ -71,7 +80,7 @@ test('a long import shows its progress, and Cancel keeps what it had added', asy
   while (percent() < 10) await settle(undefined, 20)
   clock.mockRestore()
   await tap('Cancel')
-  const { length } = require('../../../storage/runs/runs').storedRunIndex.read()
+  const { length } = owner().runs.newestFirst()
   expect([length > 1, length < 40]).toEqual([true, true])
   expect([shows(`${length} runs added, as Private.`), shows(/You stopped/)]).toEqual([true, true])
   expect([Boolean(button('Done')), phone().files.size]).toEqual([true, 0])

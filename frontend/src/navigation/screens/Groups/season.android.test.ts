@@ -6,6 +6,7 @@ import {
   kill,
   press,
   screen,
+  services,
   setAppState,
   setOnline,
   settle,
@@ -28,7 +29,7 @@ const completed = {
 
 const offer = () => screen().queryByRole('checkbox', { name: 'Share my new runs' })
 const isChecked = (name) => Boolean(screen().queryByRole('radio', { name, checked: true }))
-const draft = () => require('../../../storage/liveRun/runDraft').storedRunDraft.read()
+const draft = () => services().draft.read()
 const refresh = () =>
   settle(() => require('../../../stores/groups/groupsCache').refreshGroups(), 100)
 

@@ -1,5 +1,5 @@
 import { loopPoints, recordingOf } from '@relaxed/core/testing/routes'
-import { openAsGuest, screen, settle, shows, tab, tap } from '../../../../testing/app'
+import { openAsGuest, owner, screen, settle, shows, tab, tap } from '../../../../testing/app'
 import { keysIn } from '../../../../testing/disk'
 import { currentPhone as phone } from '../../../../testing/phone'
 
@@ -9,7 +9,7 @@ const gridShows = () => native('RNSVGPath').some(({ props }) => props.testID ===
 
 async function openRun(points = loopPoints()) {
   await openAsGuest(() =>
-    require('../../../services/runs/runLibrary').addRun(recordingOf(points), {
+    require('../../../services/runs/runLibrary').addRun(owner(), recordingOf(points), {
       note: null,
       visibility: 'private',
     }),

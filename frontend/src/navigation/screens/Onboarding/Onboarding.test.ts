@@ -2,6 +2,7 @@ import {
   button,
   openApp,
   openAsGuest,
+  owner,
   press,
   recorder,
   screen,
@@ -107,7 +108,7 @@ test('Profile shows a missing pedometer, the battery advice on Android, and a we
   await openApp()
   await tab('Profile')
   expect(screen().getByLabelText('Weight (optional)').props.value).toBe('135')
-  expect(require('../../../storage/owner/profile').storedProfile.read()).toMatchObject({
+  expect(owner().profile.read()).toMatchObject({
     units: 'mi',
     weightKg: expect.closeTo(61.235),
   })

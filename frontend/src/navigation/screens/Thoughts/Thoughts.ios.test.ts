@@ -1,12 +1,12 @@
 import { MONDAY_MORNING, recordingOf } from '@relaxed/core/testing/routes'
 import { streetPoints } from '@relaxed/core/testing/streets'
-import { openAsGuest, settle, shows, tap } from '../../../../testing/app'
+import { openAsGuest, owner, settle, shows, tap } from '../../../../testing/app'
 
 function save(hoursAgo, note) {
   const startedAt = MONDAY_MORNING - hoursAgo * 3_600_000
   const run = recordingOf(streetPoints({ startedAt, stepsPerBlock: 1 }))
   const { addRun } = require('../../../services/runs/runLibrary')
-  return settle(() => addRun(run, { note, visibility: 'private' }))
+  return settle(() => addRun(owner(), run, { note, visibility: 'private' }))
 }
 
 test('long after the first runs, "Tough" brings the thought about heavy days, and does not nag', async () => {

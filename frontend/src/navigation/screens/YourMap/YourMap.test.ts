@@ -1,6 +1,15 @@
 import { MONDAY_MORNING, PARK, recordingOf } from '@relaxed/core/testing/routes'
 import { streetPoints } from '@relaxed/core/testing/streets'
-import { choose, figure, openAsGuest, screen, settle, shows, tap } from '../../../../testing/app'
+import {
+  choose,
+  figure,
+  openAsGuest,
+  owner,
+  screen,
+  settle,
+  shows,
+  tap,
+} from '../../../../testing/app'
 import { currentPhone as phone } from '../../../../testing/phone'
 
 const MADRID = { lat: 40.415, lon: -3.684 }
@@ -17,7 +26,10 @@ test("the phone's map gets every route at once, moves between towns, stays put t
   })
   await openAsGuest(() => {
     const { addRuns, prepareRun } = require('../../../services/runs/runLibrary')
-    addRuns(runs.map((run) => prepareRun(run, {})))
+    addRuns(
+      owner(),
+      runs.map((run) => prepareRun(owner(), run, {})),
+    )
   })
   await tap(/^Your map/)
   await settle(undefined, 500)
@@ -34,7 +46,7 @@ test("the phone's map gets every route at once, moves between towns, stays put t
   const { native: shown } = map()
   const moves = shown.moves.length
   const { editRun } = require('../../../services/runs/runLibrary')
-  await settle(() => editRun(runs[3].id, { note: 'Windy' }), 500)
+  await settle(() => editRun(owner(), runs[3].id, { note: 'Windy' }), 500)
   expect([map().native === shown, shown.moves.length]).toEqual([true, moves])
 
   const { lat, lon } = runs[25].points[5]
@@ -53,9 +65,9 @@ test('towns are told apart by month, day or time, and the time outside is added 
       const startedAt = Date.parse(`${new Date(MONDAY_MORNING).getUTCFullYear()}-${start}:00:00Z`)
       const origin = { lat: 40 + i, lon: 0 }
       const run = recordingOf(streetPoints({ origin, startedAt, stepsPerBlock: 1 }))
-      return prepareRun({ ...run, activeSeconds: 840 }, {})
+      return prepareRun(owner(), { ...run, activeSeconds: 840 }, {})
     })
-    addRuns(runs)
+    addRuns(owner(), runs)
   })
   await tap(/^Your map/)
   expect(

@@ -7,7 +7,9 @@ import {
   jog,
   openApp,
   openAsGuest,
+  owner,
   screen,
+  services,
   settle,
   standStill,
   tab,
@@ -16,13 +18,14 @@ import {
 
 const slider = (end) => screen().getByLabelText(`Where the run ${end}`)
 const slide = (end, step) => fire(slider(end), 'valueChange', step)
-const savedRun = () => require('../../../../storage/runs/runs').readAllRuns()[0]
+const savedRun = () => owner().runs.readAll()[0]
 
 test('a run left for five hours is cut a few metres at a time, at either end', async () => {
   const recording = recordingOf(loopPoints({ everySeconds: 1 }))
   const endedAt = new Date(Date.parse(recording.endedAt) + 5 * 3600_000).toISOString()
   await openAsGuest(() =>
     require('../../../../services/runs/runLibrary').addRun(
+      owner(),
       { ...recording, endedAt, activeSeconds: 19_200 },
       { note: null, visibility: 'private' },
     ),
@@ -95,7 +98,7 @@ test('a shared run is saved hidden just as its preview was, through a trim and a
   await slide('starts', 40)
   await tap('Trim')
   const shown = preview()
-  const { previewedZones } = require('../../../../storage/liveRun/runDraft').storedRunDraft.read()
+  const { previewedZones } = services().draft.read()
   // The real start, the trimmed start and the finish.
   expect([shown.length, previewedZones.length]).toEqual([1, 3])
 
