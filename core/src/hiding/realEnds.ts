@@ -1,5 +1,5 @@
+import { countLeading } from '../lists'
 import { SUBSTANTIAL_M } from './ends'
-import { countLeading } from '../search'
 import {
   isNearby,
   isPlausibleSpeed,

@@ -1,6 +1,5 @@
-import { countLeading } from '../search'
 import { metresBetween, type Place, type TrackPoint } from '../track/track'
-import { lastOf, median, splitAt } from '../lists'
+import { countLeading, lastOf, median, splitAt } from '../lists'
 import type { Sighting } from '../recording/review/samples'
 import { FASTEST_ON_FOOT_MPS } from '../recording/review/signs'
 

@@ -1,4 +1,4 @@
-import { countLeading } from '../search'
+import { countLeading } from '../lists'
 import { MIN_RUN_M } from '../track/figures'
 import { activeMsBetween, type Timeline } from '../track/timeline'
 import { trackDistanceM, type TrackPoint } from '../track/track'

@@ -1,4 +1,4 @@
-import { countLeading } from '../search'
+import { countLeading } from '../lists'
 import type { RunFix } from './fix'
 import { createLiveReviewer, UNSETTLED_FIXES, type LiveReview } from './review/liveReview'
 import { review, type Review } from './review/review'

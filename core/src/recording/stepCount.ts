@@ -1,4 +1,4 @@
-import { countLeading } from '../search'
+import { countLeading } from '../lists'
 import { SIGNAL_GAP_MS, type RunFix } from './fix'
 import { activeMs, clockEnd, type LiveRun } from './liveRun'
 

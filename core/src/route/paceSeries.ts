@@ -1,5 +1,5 @@
+import { countLeading } from '../lists'
 import type { Recording } from '../schemas/run'
-import { countLeading } from '../search'
 import { activeMsAt, timelineOf } from '../track/timeline'
 import { runningDistancesM, splitSegments, type TrackPoint } from '../track/track'
 

@@ -1,6 +1,6 @@
+import { countLeading } from '../lists'
 import { isLongEnough } from '../track/figures'
 import type { Recording } from '../schemas/run'
-import { countLeading } from '../search'
 import { activeMsAt, timelineOf } from '../track/timeline'
 import { placeOf, renumberSegments, runningDistancesM, trackDistanceM } from '../track/track'
 import { endsOf } from '../hiding/ends'

@@ -1,5 +1,5 @@
 import FitParser from 'fit-file-parser'
-import { countLeading } from '../../search'
+import { countLeading } from '../../lists'
 import { ASSUMED_ACCURACY_M, checkHeld, type Activity, type Reading } from '../activity'
 import type { Chunks } from '../bytes/byteSource'
 import type { Checkpoint } from '../checkpoint'

@@ -1,5 +1,5 @@
+import { countLeading } from '../../lists'
 import { FASTEST_ON_FOOT_MPS } from '../../recording/review/signs'
-import { countLeading } from '../../search'
 import { isUsable, metresBetween } from '../../track/track'
 import type { Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'

@@ -1,4 +1,4 @@
-import { countLeading } from '../../search'
+import { countLeading } from '../../lists'
 import type { Interval } from '../../track/timeline'
 import type { Activity, Reading } from '../activity'
 

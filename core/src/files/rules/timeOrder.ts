@@ -1,4 +1,4 @@
-import { countLeading } from '../../search'
+import { countLeading } from '../../lists'
 import { hasPosition, isUsable, roundPoint } from '../../track/track'
 import { readingAt, type Activity, type Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'

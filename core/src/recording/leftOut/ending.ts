@@ -1,4 +1,4 @@
-import { countLeading } from '../../search'
+import { countLeading } from '../../lists'
 import { activeMsBetween, type Timeline } from '../../track/timeline'
 import type { LiveRun } from '../liveRun'
 import type { Stretch } from '../review/labels'

@@ -1,6 +1,6 @@
+import { countLeading } from '../../lists'
 import { MIN_RUN_M } from '../../track/figures'
 import type { Pause } from '../../schemas/pause'
-import { countLeading } from '../../search'
 import { timesUntil, type Timeline } from '../../track/timeline'
 import { isPlausibleStep, runningDistancesM, stepM, type TrackPoint } from '../../track/track'
 import type { Stretch } from '../review/labels'

@@ -1,4 +1,4 @@
-import { countLeading } from '../../search'
+import { countLeading } from '../../lists'
 import { stepM, type TrackPoint } from '../../track/track'
 import type { RunFix } from '../fix'
 import { distanceAlong, leaveOut } from '../leftOut/leaveOut'

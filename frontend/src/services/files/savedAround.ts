@@ -1,5 +1,5 @@
 import type { Outing } from '@relaxed/core/files/sameOuting'
-import { countLeading } from '@relaxed/core/search'
+import { countLeading } from '@relaxed/core/lists'
 import type { Owner } from '../createServices'
 
 /** The same outing, as another device saw it, began within this long. */

@@ -1,6 +1,6 @@
 import { trimLimits, trimRun, trimSteps } from '@relaxed/core/route/trim'
 import type { Recording } from '@relaxed/core/schemas/run'
-import { countLeading } from '@relaxed/core/search'
+import { countLeading } from '@relaxed/core/lists'
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
