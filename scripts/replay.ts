@@ -1,4 +1,4 @@
-import type { LeftOutPart } from '@relaxed/core/recording/leftOutPart'
+import type { LeftOutPart } from '@relaxed/core/recording/leftOut/parts'
 import { traceSchema } from '@relaxed/core/recording/trace'
 import type { Recording } from '@relaxed/core/schemas/run'
 import { splitSegments } from '@relaxed/core/track/track'

@@ -1,5 +1,5 @@
 import { isTimeZone } from '../calendar'
-import type { LeftOutPart } from '../recording/leftOutPart'
+import type { LeftOutPart } from '../recording/leftOut/parts'
 import type { Interval } from '../track/timeline'
 import type { FileProblem } from './fileError'
 import type { FoundTrack } from './archives/walkArchive'

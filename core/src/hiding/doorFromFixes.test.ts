@@ -1,5 +1,5 @@
 import { readWhole } from '../files/readWhole'
-import { middleOf } from '../recording/leftOutPart'
+import { middleOf } from '../recording/leftOut/parts'
 import { DOOR, DOOR_OUTINGS, doorFixes, recordFixes, SIGNALS } from '../testing/doorOutings'
 import { record } from '../testing/fixesRun'
 import { jog, stand, walk } from '../testing/fixes'

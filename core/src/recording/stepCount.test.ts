@@ -1,6 +1,6 @@
 import { bus, jog, simulateFixes, stand } from '../testing/fixes'
 import { beginRun, relativeError } from '../testing/fixesRun'
-import { AT_THE_END } from './leftOutPart'
+import { AT_THE_END } from './leftOut/parts'
 import { setSteps } from './stepCount'
 
 test.each([

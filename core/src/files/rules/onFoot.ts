@@ -1,4 +1,4 @@
-import { matters, partOf, type LeftOutPart } from '../../recording/leftOutPart'
+import { matters, partOf, type LeftOutPart } from '../../recording/leftOut/parts'
 import { lastLeftOut } from '../../recording/leftOut/ending'
 import { onFootUntil } from '../../recording/leftOut/leaveOut'
 import { realEndsOf } from '../../hiding/realEnds'

@@ -1,5 +1,5 @@
 import { isTimeZone } from '../../calendar'
-import type { LeftOutPart } from '../../recording/leftOutPart'
+import type { LeftOutPart } from '../../recording/leftOut/parts'
 import { isLongEnough } from '../../track/figures'
 import { LIMITS } from '../../limits'
 import type { Interval } from '../../track/timeline'

@@ -12,7 +12,7 @@ import {
 } from '../../testing/fixesRun'
 import { seededRandom } from '../../testing/routes'
 import { metresBetween } from '../../track/track'
-import { middleOf } from '../leftOutPart'
+import { middleOf } from './parts'
 
 const lengthOf = (legs) => legs.reduce((sum, leg) => sum + leg.seconds * leg.speedMps, 0)
 const secondsOf = (legs) => legs.reduce((sum, leg) => sum + leg.seconds, 0)

@@ -11,7 +11,7 @@ import {
   record,
 } from '../../testing/fixesRun'
 import { seededRandom } from '../../testing/routes'
-import { AT_THE_END } from '../leftOutPart'
+import { AT_THE_END } from './parts'
 
 /** A position that wanders by some ten metres, with made-up speeds, as under a roof. */
 function indoors(seed) {

@@ -1,4 +1,4 @@
-import { AT_THE_END } from '@relaxed/core/recording/leftOutPart'
+import { AT_THE_END } from '@relaxed/core/recording/leftOut/parts'
 import { z } from 'zod'
 import type { Migration } from './migrate'
 

@@ -1,5 +1,5 @@
 import type { FinishedRun, OfferedPart } from '@relaxed/core/recording/finishedRun'
-import { isChoiceOf, middleOf } from '@relaxed/core/recording/leftOutPart'
+import { isChoiceOf, middleOf } from '@relaxed/core/recording/leftOut/parts'
 import { zonesForRun } from '@relaxed/core/hiding/hiddenZones'
 import { outlineOf } from '@relaxed/core/route/outline'
 import { sharedShape } from '@relaxed/core/hiding/shape'

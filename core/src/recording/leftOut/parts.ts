@@ -1,9 +1,9 @@
-import { countLeading } from '../lists'
-import { MIN_RUN_M } from '../track/figures'
-import { activeMsBetween, type Timeline } from '../track/timeline'
-import { trackDistanceM, type TrackPoint } from '../track/track'
-import { leaveOut } from './leftOut/leaveOut'
-import type { Stretch } from './review/labels'
+import { countLeading } from '../../lists'
+import { MIN_RUN_M } from '../../track/figures'
+import { activeMsBetween, type Timeline } from '../../track/timeline'
+import { trackDistanceM, type TrackPoint } from '../../track/track'
+import { leaveOut } from './leaveOut'
+import type { Stretch } from '../review/labels'
 
 /** A ride or a rest of a finished or an imported run, which the runner may count. */
 export interface LeftOutPart extends Stretch {
