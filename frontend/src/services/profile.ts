@@ -1,6 +1,6 @@
-import { dateEdits, fieldsIn, laterEdits, withEdits } from '@relaxed/core/sync/profileEdits'
 import type { Preferences } from '@relaxed/core/schemas/preferences'
 import type { Profile } from '@relaxed/core/schemas/profile'
+import { dateEdits, fieldsIn, laterEdits, withEdits } from '@relaxed/core/sync/profileEdits'
 import type { Owner } from './createServices'
 
 /** Give only the fields that were edited: the others may have changed on another phone. */

@@ -8,13 +8,11 @@ import { removeDeletedRuns } from './runs/forgetRuns'
 /** Long enough to come back for a new code without typing the address again. */
 const ADDRESS_LIFE_MS = 24 * 3600_000
 
-function dropWhatHasExpired(services: Services) {
-  const request = services.device.codeRequest.read()
-  if (request && Date.now() - request.askedAt > ADDRESS_LIFE_MS)
-    services.device.codeRequest.write(null)
-  const current = services.device.receipts.read().filter(({ keepUntil }) => keepUntil > Date.now())
-  if (current.length < services.device.receipts.read().length)
-    services.device.receipts.write(current)
+function dropWhatHasExpired({ device: { codeRequest, receipts } }: Services) {
+  const request = codeRequest.read()
+  if (request && Date.now() - request.askedAt > ADDRESS_LIFE_MS) codeRequest.write(null)
+  const current = receipts.read().filter(({ keepUntil }) => keepUntil > Date.now())
+  if (current.length < receipts.read().length) receipts.write(current)
 }
 
 /** Runs are offered to the account. A name and weight alone are not worth a question. */
@@ -25,8 +23,8 @@ function settleGuestProfile(services: Services) {
 }
 
 /** The iOS keychain outlives an uninstall, so tokens may be left from an earlier install. */
-function removeStrayTokens(services: Services) {
-  if (!services.device.account.read()) services.tokens.remove().catch(() => {})
+function removeStrayTokens({ device, tokens }: Services) {
+  if (!device.account.read()) tokens.remove().catch(() => {})
 }
 
 /** Completes what a crash or a full phone left half erased, and clears the bytes. */

@@ -4,17 +4,19 @@ import { leaveAccount, leaveGuest, syncBeforeSignOut } from '../services/account
 import { endAccount } from '../services/api/signedIn'
 import { joinCalls } from '../services/joinCalls'
 import { services } from '../services/phoneServices'
-import { clearRun, useLiveRun } from './run/liveRun'
 import { useOnboarding } from './profile'
+import { clearRun, useLiveRun } from './run/liveRun'
 import { useStoredValue } from './useStoredValue'
 
-export const useAccount = () => useStoredValue(services.device.account)
-export const useAccountNews = () => useStoredValue(services.device.accountNews)
-export const useFormerAccounts = () => useStoredValue(services.device.formerAccounts)
-export const useCodeRequest = () => useStoredValue(services.device.codeRequest)
-const useAsGuest = () => useStoredValue(services.device.asGuest)
+const { device } = services
 
-export const dismissAccountNews = () => services.device.accountNews.write(null)
+export const useAccount = () => useStoredValue(device.account)
+export const useAccountNews = () => useStoredValue(device.accountNews)
+export const useFormerAccounts = () => useStoredValue(device.formerAccounts)
+export const useCodeRequest = () => useStoredValue(device.codeRequest)
+const useAsGuest = () => useStoredValue(device.asGuest)
+
+export const dismissAccountNews = () => device.accountNews.write(null)
 
 export function useStage(): 'welcome' | 'onboarding' | 'app' {
   const [account, asGuest, { step }] = [useAccount(), useAsGuest(), useOnboarding()]
@@ -24,17 +26,15 @@ export function useStage(): 'welcome' | 'onboarding' | 'app' {
 
 export function runAsGuest() {
   dismissAccountNews()
-  services.device.asGuest.write(true)
+  device.asGuest.write(true)
 }
 
-export const signOut = () => endAccount(services.device, 'signOut')
+export const signOut = () => endAccount(device, 'signOut')
 
-export const backToWelcome = () =>
-  services.device.account.read() ? signOut() : services.device.asGuest.write(false)
+export const backToWelcome = () => (device.account.read() ? signOut() : device.asGuest.write(false))
 
 /** Null while a run still has to be saved or discarded. */
-const dueEnding = () =>
-  useLiveRun.getState().status ? null : services.device.account.read()?.ending
+const dueEnding = () => (useLiveRun.getState().status ? null : device.account.read()?.ending)
 
 function leaveIfDue() {
   const ending = dueEnding()
@@ -55,7 +55,7 @@ export function settleAccount() {
 
 /** With an account this needs the server. It takes a run in progress too. */
 export async function deleteMyData() {
-  const hasAccount = Boolean(services.device.account.read())
+  const hasAccount = Boolean(device.account.read())
   if (hasAccount) await deleteAccount(services)
   clearRun()
   if (!hasAccount) return leaveGuest(services)

@@ -1,7 +1,7 @@
-import type { BadgeCode } from '@relaxed/core/habits/badges'
 import { Stopped } from '@relaxed/core/files/checkpoint'
 import { FileError, type FileProblem } from '@relaxed/core/files/fileError'
 import type { LeftOut } from '@relaxed/core/files/importReport'
+import type { BadgeCode } from '@relaxed/core/habits/badges'
 import { pickFiles } from '../device/files'
 import { takeImportedBadges } from '../services/badges'
 import { addWhole } from '../services/files/addWhole'

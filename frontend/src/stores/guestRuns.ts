@@ -1,8 +1,8 @@
 import type { Day } from '@relaxed/core/calendar'
 import { create } from 'zustand'
 import { enterAccount } from '../services/account/account'
-import type { SignIn } from '../services/api/authService'
 import { addGuestRuns, eraseGuestData, guestRunDays } from '../services/account/guestData'
+import type { SignIn } from '../services/api/authService'
 import { services } from '../services/phoneServices'
 import { useLiveRun } from './run/liveRun'
 

@@ -12,8 +12,8 @@ import { services } from '../services/phoneServices'
 import { useOwner } from './owner'
 import { updateOnboarding, useOnboarding } from './profile'
 import { useRun, useRunIndex } from './runs'
-import { useToday } from './today'
 import { toastIfNotStored } from './toastIfNotStored'
+import { useToday } from './today'
 import { useStoredValue } from './useStoredValue'
 
 /** The thoughts that suit the runner's starting point. */

@@ -1,17 +1,18 @@
 import { CODE_LIFE_MS } from '@relaxed/core/schemas/account'
 import { requestCode, verifyCode, type SignIn } from '../api/authService'
 import type { Owner, Services } from '../createServices'
+import { acceptProfile } from '../sync/syncProfile'
 import { checkDeletions, forgetFormerAccount } from './formerAccounts'
 import { addGuestRuns, eraseGuestData } from './guestData'
-import { acceptProfile } from '../sync/syncProfile'
 import { takeOverProfile, takeOverRuns } from './takeOver'
 
 export async function sendCode(services: Services, email: string) {
+  const { codeRequest } = services.device
   // Noted first: the mail may arrive even if the reply does not.
-  if (services.device.codeRequest.read()?.email !== email)
-    services.device.codeRequest.write({ email, askedAt: Date.now(), isSent: false })
+  if (codeRequest.read()?.email !== email)
+    codeRequest.write({ email, askedAt: Date.now(), isSent: false })
   await requestCode(services, email)
-  services.device.codeRequest.write({ email, askedAt: Date.now(), isSent: true })
+  codeRequest.write({ email, askedAt: Date.now(), isSent: true })
 }
 
 export function isAwaitingCode(services: Services): boolean {
@@ -28,10 +29,8 @@ export async function checkCode(services: Services, email: string, code: string)
 }
 
 /** The same address under another id, yet never deleted: the server was restored from before it. */
-const lostAccounts = (services: Services, { id, email }: { id: string; email: string }) =>
-  services.device.formerAccounts
-    .read()
-    .filter((former) => former.email === email && former.id !== id)
+const lostAccounts = ({ device }: Services, { id, email }: { id: string; email: string }) =>
+  device.formerAccounts.read().filter((former) => former.email === email && former.id !== id)
 
 export function recoverLostAccounts(services: Services) {
   const account = services.device.account.read()
@@ -69,13 +68,14 @@ export async function enterAccount(
   // Before anything is stored, since a full phone needs the room.
   if (!keepGuestData) eraseGuestData(services)
   services.device.account.write({ id: user.id, email: user.email, ending: null, madeByGuest })
-  void services.owner().sync()
+  const owner = services.owner()
+  void owner.sync()
   forgetFormerAccount(services, user.id)
   forgetCode(services)
   services.device.accountNews.write(null)
 
-  acceptProfile(services.owner(), user)
-  if (user.onboarded) skipOnboarding(services.owner(), hasAsked)
+  acceptProfile(owner, user)
+  if (user.onboarded) skipOnboarding(owner, hasAsked)
   recoverLostAccounts(services)
   addGuestRuns(services)
 }

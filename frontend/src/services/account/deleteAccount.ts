@@ -7,11 +7,9 @@ import type { Owner, Services } from '../createServices'
 /** The request went out, and nothing has been heard since. */
 export class DeletionUnconfirmed extends Error {}
 
-function noteAsked(services: Services, deletionAsked: Account['deletionAsked']) {
+function noteAsked({ device }: Services, deletionAsked: Account['deletionAsked']) {
   // A full phone must not stand in the way of deleting, and it can save no further run.
-  ifThereIsRoom(() =>
-    services.device.account.update((account) => account && { ...account, deletionAsked }),
-  )
+  ifThereIsRoom(() => device.account.update((account) => account && { ...account, deletionAsked }))
 }
 
 const allRunsSoFar = (owner: Owner) => ({

@@ -3,8 +3,8 @@ import type { FormerAccount } from '../../storage/deviceValues'
 import { postDeletionCheck } from '../api/authService'
 import type { Services } from '../createServices'
 
-export const isFormerAccount = (services: Services, id: string) =>
-  services.device.formerAccounts.read().some((former) => former.id === id)
+const isFormerAccount = ({ device }: Services, id: string) =>
+  device.formerAccounts.read().some((former) => former.id === id)
 
 export function forgetFormerAccount(services: Services, id: string) {
   if (!isFormerAccount(services, id)) return
@@ -14,10 +14,10 @@ export function forgetFormerAccount(services: Services, id: string) {
 }
 
 export function rememberFormerAccount(
-  services: Services,
+  { device }: Services,
   { id, email, hasOnlyNotes }: FormerAccount,
 ) {
-  services.device.formerAccounts.update((accounts) => [
+  device.formerAccounts.update((accounts) => [
     ...accounts.filter((former) => former.id !== id),
     { id, email, hasOnlyNotes },
   ])

@@ -1,5 +1,6 @@
 import type { Units } from '@relaxed/core/units/units'
 import type { Account, Ending } from '../../storage/deviceValues'
+import { forgetPhonePreferences } from '../../storage/migrations/phonePreferences'
 import { clearGroupCache } from '../../storage/owner/groups'
 import {
   hasNotesToSettle,
@@ -7,12 +8,11 @@ import {
   removeBackedUpRuns,
 } from '../../storage/runs/backedUpRuns'
 import { moveRuns } from '../../storage/runs/moveRuns'
-import { forgetPhonePreferences } from '../../storage/migrations/phonePreferences'
 import { revokeSession } from '../api/authService'
 import type { Owner, Services } from '../createServices'
+import { editProfile } from '../profile'
 import { eraseFormerAccount, rememberFormerAccount } from './formerAccounts'
 import { eraseGuestData } from './guestData'
-import { editProfile } from '../profile'
 
 const LONGEST_SIGN_OUT_MS = 10_000
 

@@ -1,7 +1,7 @@
-import { missingBadges } from '@relaxed/core/habits/badges'
 import type { NamedSource } from '@relaxed/core/files/bytes/byteSource'
 import { importFiles } from '@relaxed/core/files/importFiles'
 import type { ImportReport } from '@relaxed/core/files/importReport'
+import { missingBadges } from '@relaxed/core/habits/badges'
 import { distinctZones } from '@relaxed/core/hiding/hiddenZones'
 import type { Owner } from '../createServices'
 import { addRuns, editRun, type PreparedRun } from '../runs/runLibrary'

@@ -1,5 +1,5 @@
-import type { FinishedRun } from '@relaxed/core/recording/finishedRun'
 import { zonesForRun } from '@relaxed/core/hiding/hiddenZones'
+import type { FinishedRun } from '@relaxed/core/recording/finishedRun'
 import { trimRun } from '@relaxed/core/route/trim'
 import type { Recording } from '@relaxed/core/schemas/run'
 import { secureRandom } from '../../device/random'

@@ -1,5 +1,5 @@
-import { overviewOf } from '@relaxed/core/route/overview'
 import { settleZones } from '@relaxed/core/hiding/zoneRelease'
+import { overviewOf } from '@relaxed/core/route/overview'
 import { ifThereIsRoom } from '../../storage/disk/ifThereIsRoom'
 import type { Owner } from '../createServices'
 import { withEdit } from './versions'

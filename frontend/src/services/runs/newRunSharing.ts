@@ -1,5 +1,5 @@
-import { readGroupList } from '../../storage/owner/groups'
 import { ifThereIsRoom } from '../../storage/disk/ifThereIsRoom'
+import { readGroupList } from '../../storage/owner/groups'
 import type { Services } from '../createServices'
 
 /** Sets what Run summary will open with. Only for a run that has not reached it yet. */

@@ -1,7 +1,7 @@
-import { estimateCalories } from '@relaxed/core/track/figures'
 import { endsOf } from '@relaxed/core/hiding/ends'
 import { zonesForEnds } from '@relaxed/core/hiding/hiddenZones'
 import type { Recording, Run } from '@relaxed/core/schemas/run'
+import { estimateCalories } from '@relaxed/core/track/figures'
 import { secureRandom } from '../../device/random'
 import { packPoints } from '../../storage/runs/packedPoints'
 import { NEVER_SENT } from '../../storage/runs/storedRun'

@@ -1,13 +1,13 @@
-import { isWithin, sameField } from '@relaxed/core/sync/editCounts'
 import { zonesForRun } from '@relaxed/core/hiding/hiddenZones'
 import { scaleCalories } from '@relaxed/core/route/trim'
 import type { Recording, Run } from '@relaxed/core/schemas/run'
+import { isWithin, sameField } from '@relaxed/core/sync/editCounts'
 import { secureRandom } from '../../device/random'
 import { ifThereIsRoom } from '../../storage/disk/ifThereIsRoom'
 import type { Owner } from '../createServices'
+import { mayBeShared } from '../sync/reconcile'
 import { removeDeletedRuns } from './forgetRuns'
 import { prepareRun, storeNewRun, type PreparedRun } from './newRuns'
-import { mayBeShared } from '../sync/reconcile'
 import { recordedFields, withEdit } from './versions'
 
 export { prepareRun, type PreparedRun }

@@ -1,7 +1,7 @@
-import { countEdit } from '@relaxed/core/sync/editCounts'
 import { overviewOf } from '@relaxed/core/route/overview'
 import { thumbnailOf } from '@relaxed/core/route/thumbnail'
 import type { Recording } from '@relaxed/core/schemas/run'
+import { countEdit } from '@relaxed/core/sync/editCounts'
 import { newId } from '../../device/random'
 import { runVersionSchema, type RunVersion, type StoredRun } from '../../storage/runs/storedRun'
 import type { Owner } from '../createServices'

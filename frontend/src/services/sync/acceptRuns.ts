@@ -1,13 +1,13 @@
+import type { ServerRun } from '@relaxed/core/schemas/sync'
 import { sameField } from '@relaxed/core/sync/editCounts'
 import { checksumOfDeletion, checksumOfRun } from '@relaxed/core/sync/runChecksum'
-import type { ServerRun } from '@relaxed/core/schemas/sync'
 import { trackDistanceM } from '@relaxed/core/track/track'
 import { unpackFor } from '../../storage/runs/points'
 import { NEVER_SENT, storedRunSchema, type StoredRun } from '../../storage/runs/storedRun'
 import type { Owner } from '../createServices'
 import { forgetRuns } from '../runs/forgetRuns'
-import { reconcile } from './reconcile'
 import { withEdit } from '../runs/versions'
+import { reconcile } from './reconcile'
 
 const SAME_ROUTE_WITHIN_M = 0.01
 

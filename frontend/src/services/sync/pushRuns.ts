@@ -1,15 +1,15 @@
-import { hasUnseenEdit } from '@relaxed/core/sync/editCounts'
 import { zonesPassedBy } from '@relaxed/core/hiding/zoneRelease'
 import { runSchema } from '@relaxed/core/schemas/run'
 import { MOST_ZONES } from '@relaxed/core/schemas/sync'
+import { hasUnseenEdit } from '@relaxed/core/sync/editCounts'
 import { StorageFullError } from '../../storage/disk/jsonStore'
 import { packedFor } from '../../storage/runs/points'
 import { isWaiting, type StoredRun } from '../../storage/runs/storedRun'
 import { ApiError, failedWith } from '../api/client'
 import { deleteRun, getRun, putRun } from '../api/runService'
 import type { Owner } from '../createServices'
-import { acceptDeletions, acceptLoss, acceptRuns } from './acceptRuns'
 import { sameVersion, versionOf } from '../runs/versions'
+import { acceptDeletions, acceptLoss, acceptRuns } from './acceptRuns'
 
 /** The outbox is looked at again this often, so that a delete need not wait for a long upload. */
 const CHANGES_PER_ROUND = 20

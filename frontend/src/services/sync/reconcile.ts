@@ -1,3 +1,7 @@
+import { distinctZones } from '@relaxed/core/hiding/hiddenZones'
+import { scaleCalories, trimRun } from '@relaxed/core/route/trim'
+import { runSchema, type Run } from '@relaxed/core/schemas/run'
+import type { ServerRun } from '@relaxed/core/schemas/sync'
 import {
   EDITABLE_FIELDS,
   hasUnseenEdit,
@@ -6,10 +10,6 @@ import {
   sameField,
   type EditableField,
 } from '@relaxed/core/sync/editCounts'
-import { distinctZones } from '@relaxed/core/hiding/hiddenZones'
-import { scaleCalories, trimRun } from '@relaxed/core/route/trim'
-import { runSchema, type Run } from '@relaxed/core/schemas/run'
-import type { ServerRun } from '@relaxed/core/schemas/sync'
 import type { TrackPoint } from '@relaxed/core/track/track'
 import type { StoredRun } from '../../storage/runs/storedRun'
 import { editedAfter, recordedFields, sameVersion, versionOf } from '../runs/versions'

@@ -3,8 +3,8 @@ import { deviceTimeZone } from '../../device/locale'
 import { failedWith } from '../api/client'
 import { getRun } from '../api/runService'
 import type { Owner } from '../createServices'
-import { acceptRuns } from './acceptRuns'
 import { prepareRun, storeNewRun } from '../runs/newRuns'
+import { acceptRuns } from './acceptRuns'
 
 function recordingFrom(id: string, points: TrackPoint[]) {
   const spans = splitSegments(points).map((line) => ({

@@ -1,5 +1,5 @@
-import { fieldsIn, laterEdits, withEdits } from '@relaxed/core/sync/profileEdits'
 import type { User } from '@relaxed/core/schemas/account'
+import { fieldsIn, laterEdits, withEdits } from '@relaxed/core/sync/profileEdits'
 import type { StoredProfile } from '../../storage/owner/profile'
 import { getMe, patchMe } from '../api/meService'
 import type { Owner } from '../createServices'

@@ -1,8 +1,8 @@
 import { cueProgressSchema, NOTHING_GIVEN } from '@relaxed/core/cues/progress'
-import { z } from 'zod'
 import { createEmitter } from '@relaxed/core/emitter'
-import type { JsonStore } from '../disk/jsonStore'
+import { z } from 'zod'
 import { ifThereIsRoom } from '../disk/ifThereIsRoom'
+import type { JsonStore } from '../disk/jsonStore'
 
 const KEY = 'cues'
 

@@ -1,7 +1,7 @@
 import type { RunFix } from '@relaxed/core/recording/fix'
 import { liveRunSchema, type LiveRun } from '@relaxed/core/recording/liveRun'
-import { packedFixesSchema, packFixes } from './journalFixes'
 import type { JsonStore } from '../disk/jsonStore'
+import { packedFixesSchema, packFixes } from './journalFixes'
 
 const CHUNK_FIXES = 16
 const HEAD_KEY = 'head'

@@ -1,8 +1,8 @@
 import { spanAt } from '@relaxed/core/track/timeline'
 import type { TrackPoint } from '@relaxed/core/track/track'
 import { z } from 'zod'
-import type { Migration } from './migrate'
 import { packedPointsSchema, packPoints } from '../runs/packedPoints'
+import type { Migration } from './migrate'
 
 const located = z.object({ t: z.number(), lat: z.number(), lon: z.number(), accuracyM: z.number() })
 

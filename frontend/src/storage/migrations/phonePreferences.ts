@@ -1,6 +1,6 @@
 import { cueSettingsSchema } from '@relaxed/core/cues/settings'
-import { dateEdits, laterEdits, withEdits } from '@relaxed/core/sync/profileEdits'
 import type { Preferences } from '@relaxed/core/schemas/preferences'
+import { dateEdits, laterEdits, withEdits } from '@relaxed/core/sync/profileEdits'
 import { z } from 'zod'
 import type { JsonStore } from '../disk/jsonStore'
 import type { PhoneData } from '../openPhoneData'

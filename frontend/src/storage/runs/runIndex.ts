@@ -1,6 +1,6 @@
 import { dayOfRun } from '@relaxed/core/calendar'
-import { checksumOfRun } from '@relaxed/core/sync/runChecksum'
 import { visibilitySchema } from '@relaxed/core/schemas/run'
+import { checksumOfRun } from '@relaxed/core/sync/runChecksum'
 import { z } from 'zod'
 import { ifThereIsRoom } from '../disk/ifThereIsRoom'
 import type { JsonStore } from '../disk/jsonStore'

@@ -1,5 +1,5 @@
-import { editCountsSchema } from '@relaxed/core/sync/editCounts'
 import { runSchema } from '@relaxed/core/schemas/run'
+import { editCountsSchema } from '@relaxed/core/sync/editCounts'
 import { z } from 'zod'
 
 export const RUN_PREFIX = 'run:'

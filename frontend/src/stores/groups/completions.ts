@@ -3,8 +3,8 @@ import { isRecentlyCompleted } from '@relaxed/core/groups/challenges'
 import { useState } from 'react'
 import { services } from '../../services/phoneServices'
 import { ifThereIsRoom } from '../../storage/disk/ifThereIsRoom'
-import { useKnownGroups } from './groups'
 import { useToday } from '../today'
+import { useKnownGroups } from './groups'
 
 const MOST_REMEMBERED = 200
 

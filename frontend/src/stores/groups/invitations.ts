@@ -6,8 +6,8 @@ import { failedWith } from '../../services/api/client'
 import { previewInvite } from '../../services/api/groupService'
 import { services } from '../../services/phoneServices'
 import { useAccount } from '../account'
-import { queryClient } from './groupsCache'
 import { useStoredValue } from '../useStoredValue'
+import { queryClient } from './groupsCache'
 
 const STORED = { pending: services.device.pendingInvite, kept: services.device.keptInvite }
 type Slot = keyof typeof STORED

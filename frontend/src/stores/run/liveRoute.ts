@@ -1,8 +1,8 @@
 import { drawRoute } from '@relaxed/core/route/drawing'
 import { metresToStart } from '@relaxed/core/route/wayBack'
 import { useMemo } from 'react'
-import { activeRecorder } from './liveRun'
 import { useProfile } from '../profile'
+import { activeRecorder } from './liveRun'
 
 // Both are read afresh whenever the screen renders, which the readout sees to.
 

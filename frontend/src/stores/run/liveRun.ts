@@ -1,7 +1,7 @@
 import type { FinishedRun } from '@relaxed/core/recording/finishedRun'
 import { create } from 'zustand'
-import { isInFront, whenInFront } from '../../device/screen/foreground'
 import { finishFeedback, tapFeedback } from '../../device/feedback/runFeedback'
+import { isInFront, whenInFront } from '../../device/screen/foreground'
 import { phoneRecorder } from '../../recording/phoneRecorder'
 import type { Recorder, StartOutcome } from '../../recording/recorder'
 import { createSampleRun } from '../../recording/sampleRun'

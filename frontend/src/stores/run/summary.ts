@@ -1,8 +1,8 @@
+import { zonesForRun } from '@relaxed/core/hiding/hiddenZones'
+import { sharedShape } from '@relaxed/core/hiding/shape'
 import type { FinishedRun, OfferedPart } from '@relaxed/core/recording/finishedRun'
 import { isChoiceOf, middleOf } from '@relaxed/core/recording/leftOut/parts'
-import { zonesForRun } from '@relaxed/core/hiding/hiddenZones'
 import { outlineOf } from '@relaxed/core/route/outline'
-import { sharedShape } from '@relaxed/core/hiding/shape'
 import type { Recording } from '@relaxed/core/schemas/run'
 import { useMemo } from 'react'
 import { secureRandom } from '../../device/random'
@@ -11,8 +11,8 @@ import { addDraftedRun, changeDraft, trimmedRun } from '../../services/runs/fini
 import * as library from '../../services/runs/runLibrary'
 import type { RunDraft } from '../../storage/liveRun/runDraft'
 import { forOwner } from '../owner'
-import { activeRecorder, clearRun, useLiveRun } from './liveRun'
 import { useStoredValue } from '../useStoredValue'
+import { activeRecorder, clearRun, useLiveRun } from './liveRun'
 
 export const replaceWithTrimmed = forOwner(library.replaceWithTrimmed)
 
