@@ -4,6 +4,9 @@ const NOT_THE_APP = /node_modules|__mocks__|testing|\.test\./
 /** Library files that import much, all of it free of side effects, of which a launch needs little. */
 const WIDE_LIBRARY_FILES = [
   /@rneui.(base|themed).dist/,
+  // React Native is written for it, as its own Metro settings load every import on demand.
+  /node_modules.react-native.(Libraries|src)/,
+  /react-native-screens.src.index\.tsx$/,
   /node_modules.zod.v4/,
   /@react-navigation.[\w-]+.lib.module/,
   /react-native-svg.src.(ReactNativeSVG|elements|fabric.index)\.ts$/,
