@@ -24,11 +24,6 @@ const PULSES: Record<CueKind, number> = {
   closing: 4,
 }
 
-let playing = Promise.resolve(true)
-
-/** The location task waits for this, since Android may end the app's code soon after it returns. */
-export const whenCueEnds = () => playing
-
 /** Gives a cue in the way that the runner chose. False if the voice could not be used. */
 export async function playCue(cue: Cue, runId: string) {
   const { output } = phoneData.preferences.read()
@@ -53,6 +48,7 @@ function dueSecondsOf(kind: CueKind, seconds: number) {
 export function connectCues(recorder: Recorder) {
   let timer: ReturnType<typeof setTimeout> | undefined
   let wasCueing = false
+  let playing = Promise.resolve(true)
   let outingLength = outingLengthOf(phoneData.preferences.read())
   const activeSeconds = () => Math.floor(recorder.activeMs() / 1000)
 
@@ -103,4 +99,6 @@ export function connectCues(recorder: Recorder) {
 
   recorder.subscribe(check)
   phoneData.preferences.subscribe(followSettings)
+  // The location task waits for this, since Android may end the app's code soon after it returns.
+  return { whenCueEnds: () => playing }
 }

@@ -13,19 +13,17 @@ import { ifThereIsRoom } from '../storage/disk/ifThereIsRoom'
 import { journalOn } from '../storage/liveRun/journal'
 import { movePhonePreferences } from '../storage/migrations/phonePreferences'
 import { phoneData } from '../storage/phoneData'
-import { connectCues, whenCueEnds } from './cuePlayer'
+import { connectCues } from './cuePlayer'
 import { connectLockScreen } from './lockScreen'
-import { createRecorder, type Recorder } from './recorder'
+import { createRecorder } from './recorder'
+import { createStepCounter } from './stepCounting'
 import { superviseRun } from './superviseRun'
 import { watchCounting } from './watchCounting'
 
-let recorder: Recorder | undefined
-
 export const phoneDetails = () => detailsLogOn(phoneData.disk.liveRun())
 
-/** The one recorder that is wired to the real GPS, clock and storage. */
-export function phoneRecorder(): Recorder {
-  return (recorder ??= createRecorder({
+function wireToPhone() {
+  const recorder = createRecorder({
     journal: journalOn(phoneData.disk.liveRun()),
     details: phoneDetails(),
     location: {
@@ -37,20 +35,30 @@ export function phoneRecorder(): Recorder {
     monotonicNow,
     newId,
     timeZone: deviceTimeZone,
-  }))
+  })
+  return { recorder, steps: createStepCounter(recorder) }
 }
+
+let wired: ReturnType<typeof wireToPhone> | undefined
+const phone = () => (wired ??= wireToPhone())
+
+/** The one recorder that is wired to the real GPS, clock and storage. */
+export const phoneRecorder = () => phone().recorder
+
+export const restartStepCounting = () => phone().steps.restart()
 
 /** Runs as the bundle loads, since the system may start it for a fix with no screen at all. */
 export function registerRecorder() {
-  superviseRun(phoneRecorder())
+  const { recorder, steps } = phone()
+  superviseRun(recorder, steps)
   // Here, since a run that outlasts the upgrade needs its cues before any screen opens.
   ifThereIsRoom(() => movePhonePreferences(phoneData))
-  connectCues(phoneRecorder())
-  connectLockScreen(phoneRecorder())
-  keepAudioReleased(phoneRecorder().subscribe)
-  const { checkLocation } = watchCounting(phoneRecorder())
+  const { whenCueEnds } = connectCues(recorder)
+  connectLockScreen(recorder)
+  keepAudioReleased(recorder.subscribe)
+  const { checkLocation } = watchCounting(recorder)
   // iOS tells of location being switched off by an event with no fixes, and then suspends the app.
   deliverFixesTo((fixes) =>
-    Promise.all([phoneRecorder().addFixes(fixes), whenCueEnds(), fixes.length || checkLocation()]),
+    Promise.all([recorder.addFixes(fixes), whenCueEnds(), fixes.length || checkLocation()]),
   )
 }

@@ -3,7 +3,7 @@ import { REVIVES_IN_BACKGROUND } from '../device/sensors/locationUpdates'
 import { dismissReminder, showReminder } from '../device/feedback/runFeedback'
 import { oneAtATime } from '../device/oneAtATime'
 import type { Recorder } from './recorder'
-import { countStepsIfDue } from './stepCounting'
+import type { StepCounter } from './stepCounting'
 
 // Android runs no timers in the background, so there its deliveries of fixes are the only clock.
 const CHECK_EVERY_MS = { inFront: 1000, behind: 30_000 }
@@ -12,7 +12,7 @@ const CHECK_EVERY_MS = { inFront: 1000, behind: 30_000 }
  * The one subscriber that looks after a run, with or without a screen: it drives the step count,
  * the reminders, and the checks for silent updates and the six-hour stop.
  */
-export function superviseRun(recorder: Recorder) {
+export function superviseRun(recorder: Recorder, steps: StepCounter) {
   let timer: ReturnType<typeof setInterval> | undefined
   let timerMs: number | null = null
   // An earlier process may have left one showing.
@@ -42,7 +42,7 @@ export function superviseRun(recorder: Recorder) {
   function update() {
     scheduleChecks()
     updateReminder()
-    void countStepsIfDue(recorder)
+    steps.countIfDue()
   }
 
   function check() {

@@ -2,10 +2,9 @@ import type { FinishedRun } from '@relaxed/core/recording/finishedRun'
 import { create } from 'zustand'
 import { finishFeedback, tapFeedback } from '../../device/feedback/runFeedback'
 import { isInFront, whenInFront } from '../../device/screen/foreground'
-import { phoneRecorder } from '../../recording/phoneRecorder'
+import { phoneRecorder, restartStepCounting } from '../../recording/phoneRecorder'
 import type { Recorder, StartOutcome } from '../../recording/recorder'
 import { createSampleRun } from '../../recording/sampleRun'
-import { restartStepCounting } from '../../recording/stepCounting'
 import { joinCalls } from '../../services/joinCalls'
 import { services } from '../../services/phoneServices'
 import { forgetRun, previewAgain, recoverFinishedRun } from '../../services/runs/finishedRun'
@@ -48,7 +47,7 @@ function publish() {
 export function connectLiveRun() {
   const recorder = phoneRecorder()
   recoverFinishedRun(services, recorder)
-  void restartStepCounting(recorder)
+  restartStepCounting()
   publish()
   const stops = [
     recorder.subscribe(publish),
