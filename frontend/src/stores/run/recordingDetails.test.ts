@@ -54,7 +54,9 @@ test('a locked run with cues, a pause, a stop and a changed clock replays to its
 
   const details = await saveDetails()
   await expectSameOnReplay(details)
-  expect(details.measured.steps).toBeGreaterThan(200)
+  // iOS counts steps by the clock, so it gives none once that has been set.
+  if (phone().os === 'ios') expect(details.measured.steps).toBeNull()
+  else expect(details.measured.steps).toBeGreaterThan(200)
   const { dueSeconds, givenSeconds } = eventsOf(details, 'cue').find(({ kind }) => kind === 'jog')
   expect([dueSeconds, givenSeconds - dueSeconds <= 6]).toEqual([60, true])
   expect(eventsOf(details, 'voiceFailed')).not.toEqual([])
