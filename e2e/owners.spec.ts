@@ -16,7 +16,7 @@ async function leaveOldFiles(phone, owner) {
   )
   await phone.page.evaluate(
     (all) => all.forEach((entry) => localStorage.setItem(...entry)),
-    entries,
+    [...entries, ['device\\format', '1']],
   )
   await phone.page.reload()
 }
