@@ -34,11 +34,19 @@ export const activeRecorder = () => useLiveRun.getState().sample ?? phoneRecorde
 
 export const usePhase = () => useLiveRun(({ status }) => status?.phase)
 
-function publish() {
+/** Reviewing a longer run holds the screen for a moment, so its live line is drawn first. */
+const LONG_RUN = { ms: 3600_000, drawnWithinMs: 100 }
+
+function publish({ isLineDrawn = false } = {}) {
   const status = activeRecorder().status()
+  const { status: shown, finished: reviewed, sample } = useLiveRun.getState()
+  const hasJustFinished = status?.phase === 'finished' && shown && !reviewed
+  if (hasJustFinished && !isLineDrawn && activeRecorder().activeMs() > LONG_RUN.ms) {
+    useLiveRun.setState({ status })
+    return void setTimeout(() => publish({ isLineDrawn: true }), LONG_RUN.drawnWithinMs)
+  }
   const finished = activeRecorder().finishedRun()
   if (finished) previewAgain(services, activeRecorder())
-  const { status: shown, sample } = useLiveRun.getState()
   const unchanged = JSON.stringify(status) === JSON.stringify(shown)
   if (finished || !unchanged) useLiveRun.setState({ status, finished, isSample: Boolean(sample) })
 }
@@ -50,7 +58,7 @@ export function connectLiveRun() {
   restartStepCounting()
   publish()
   const stops = [
-    recorder.subscribe(publish),
+    recorder.subscribe(() => publish()),
     // Android delivers nothing after location is switched back on, until it is asked again.
     usePermissions.subscribe((now, before) => {
       if (now.location === 'granted' && before.location === 'servicesOff' && isInFront())
@@ -83,7 +91,7 @@ export async function startSampleRun(note: string) {
   if (!createSampleRun || activeRecorder().status()) return
   const { recorder, play } = createSampleRun()
   useLiveRun.setState({ sample: recorder })
-  recorder.subscribe(publish)
+  recorder.subscribe(() => publish())
   services.draft.update((draft) => ({ ...draft, note }))
   await play()
 }

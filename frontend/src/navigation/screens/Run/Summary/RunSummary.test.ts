@@ -69,3 +69,14 @@ test('quiet figures leave out pace and calories, on each screen until asked for 
   }
   expect(screen().getByText('Pace along the way')).toBeTruthy()
 })
+
+test('a long run shows its live line at Finish, and the summary once it is reviewed', async () => {
+  await openAsGuest()
+  await tap('Start')
+  await jog(300)
+  jest.spyOn(recorder(), 'activeMs').mockReturnValue(2 * 3600_000)
+  await settle(() => recorder().finish())
+  expect([Boolean(screen().queryByLabelText('Your route so far')), figures()]).toEqual([true, []])
+  await settle(undefined, 100)
+  expect(figures()).toContain('distance')
+})
