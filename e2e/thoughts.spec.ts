@@ -8,7 +8,6 @@ test('on a small phone, easing in opens with its safety line in view, at first a
   const safety = phone.text('ask a health professional')
   await phone.beginAsGuest()
   await expect(safety).toBeInViewport({ ratio: 0.95 })
-  await phone.page.waitForTimeout(600)
 
   await phone.record(200)
   await phone.page.getByRole('checkbox', { name: 'Tough' }).click()
@@ -17,29 +16,9 @@ test('on a small phone, easing in opens with its safety line in view, at first a
   await expect(phone.text('Some days feel heavy')).toBeVisible()
   await phone.page.evaluate(axeSource)
   expect((await phone.page.evaluate(() => window.axe.run())).violations).toEqual([])
-  await phone.page.waitForTimeout(600)
 
   await phone.context.clock.fastForward(15 * 86_400_000)
   await phone.page.reload()
   await expect(phone.text('Easing back in')).toBeVisible()
-  await phone.page.waitForTimeout(600)
   await expect(safety).toBeInViewport({ ratio: 0.95 })
-  await phone.page.evaluate(() => {
-    const k = Object.keys(localStorage).find((k) => k.endsWith('newBadges'))
-    localStorage.setItem(
-      k,
-      JSON.stringify(
-        'firstRun threeInAWeek fourWeeks fiftyKm eightWeeks twentyFiveRuns hundredKm thirteenWeeks twoHundredFiftyKm twentySixWeeks hundredRuns fiveHundredKm'.split(
-          ' ',
-        ),
-      ),
-    )
-  })
-  await phone.page.goto('/history')
-  await phone.page.waitForTimeout(2000)
-  await phone.page.screenshot({ path: `/tmp/wt/looks.shots/t-4.png` })
-  await phone.tap('Lovely')
-  await phone.tab('Badges')
-  await phone.page.setViewportSize({ width: 320, height: 900 })
-  await phone.page.waitForTimeout(1000)
 })

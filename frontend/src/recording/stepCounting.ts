@@ -7,14 +7,14 @@ import type { Recorder } from './recorder'
 const COUNT_EVERY_MS = { inFront: 5000, behind: 20_000 }
 
 async function lookUpSteps(recorder: Recorder, id: string) {
-  const finished = recorder.finishedRun()
-  // A run that is offered shorter than it was recorded has a count of its own.
-  const isCutShort = finished?.leftOut.some(({ endsRun }) => endsRun)
-  const ends = finished && isCutShort ? [undefined, Date.parse(finished.endedAt)] : [undefined]
-  for (const until of ends) {
+  async function lookUp(until?: number) {
     const count = await stepsDuring(recorder.activeSpans(until))
     if (recorder.status()?.id === id) recorder.setSteps(count, until)
   }
+  await lookUp()
+  // A run that is offered shorter than it was recorded has a count of its own.
+  const finished = recorder.finishedRun()
+  if (finished?.leftOut.some(({ endsRun }) => endsRun)) await lookUp(Date.parse(finished.endedAt))
 }
 
 /** Keeps the recorder's step count up to date from the phone's pedometer. */
