@@ -15,11 +15,12 @@ const accountSchema = z.object({
 export type Account = z.infer<typeof accountSchema>
 export type Ending = NonNullable<Account['ending']>
 
-const formerAccountSchema = accountSchema.pick({ id: true, email: true }).extend({
-  /** All was sent, and it is kept only for notes that two phones changed. */
-  hasOnlyNotes: z.boolean().optional(),
-})
-export type FormerAccount = z.infer<typeof formerAccountSchema>
+const formerAccountSchema = () =>
+  accountSchema.pick({ id: true, email: true }).extend({
+    /** All was sent, and it is kept only for notes that two phones changed. */
+    hasOnlyNotes: z.boolean().optional(),
+  })
+export type FormerAccount = z.infer<ReturnType<typeof formerAccountSchema>>
 
 const codeRequestSchema = () =>
   z.object({ email: z.string(), askedAt: z.number(), isSent: z.boolean() }).nullable()
@@ -45,7 +46,7 @@ export function openDeviceValues(storage: () => JsonStore) {
     /** Accounts that are signed out but still have files here. */
     formerAccounts: value(
       'formerAccounts',
-      () => z.array(formerAccountSchema),
+      () => z.array(formerAccountSchema()),
       () => [],
     ),
     /** The server's sealed proof of each deletion. Nothing on the phone can tell whose it was. */

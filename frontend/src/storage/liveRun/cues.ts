@@ -6,14 +6,15 @@ import type { JsonStore } from '../disk/jsonStore'
 
 const KEY = 'cues'
 
-const runCuesSchema = z.object({
-  runId: z.string(),
-  muted: z.boolean(),
-  /** How many active spans the run had at its last cue. */
-  spans: z.int().default(1),
-  progress: cueProgressSchema,
-})
-type RunCues = z.infer<typeof runCuesSchema>
+const runCuesSchema = () =>
+  z.object({
+    runId: z.string(),
+    muted: z.boolean(),
+    /** How many active spans the run had at its last cue. */
+    spans: z.int().default(1),
+    progress: cueProgressSchema,
+  })
+type RunCues = z.infer<ReturnType<typeof runCuesSchema>>
 
 /** What a run has been told, and whether it is muted. It is cleared with the run. */
 export function openRunCues(storage: () => JsonStore) {
@@ -21,7 +22,7 @@ export function openRunCues(storage: () => JsonStore) {
   let current: RunCues | undefined
 
   function read(runId: string): RunCues {
-    current ??= storage().read(KEY, runCuesSchema)
+    current ??= storage().read(KEY, runCuesSchema())
     if (current?.runId !== runId)
       current = { runId, muted: false, spans: 1, progress: NOTHING_GIVEN }
     return current

@@ -10,14 +10,13 @@ const OLD_KEYS = ['cues', 'quietFigures']
 /** The earliest time: it fills the account's blanks, and yields to any choice made since. */
 const LONG_AGO = 1
 
-const oldCuesSchema = cueSettingsSchema
-  .omit({ outingLength: true })
-  .extend({ turnHomeAfter: z.number().nullable() })
+const oldCuesSchema = () =>
+  cueSettingsSchema.omit({ outingLength: true }).extend({ turnHomeAfter: z.number().nullable() })
 
 /** What was switched off is left out, so that it cannot outvote another phone's choice. */
 function readPhonePreferences(storage: JsonStore): Partial<Preferences> {
   const quiet = storage.read('quietFigures', z.boolean()) && { quietFigures: true }
-  const cues = storage.read('cues', oldCuesSchema)
+  const cues = storage.read('cues', oldCuesSchema())
   if (!cues) return { ...quiet }
   const { turnHomeAfter, rhythm, ...rest } = cues
   return {
