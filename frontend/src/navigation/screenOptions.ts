@@ -6,6 +6,9 @@ export const titled =
   (key: ParseKeys, more: NativeStackNavigationOptions = {}) =>
   () => ({ title: i18n.t(key), ...more })
 
+/** For a map or a slider, with which a swipe to go back would fight. */
+export const draggable = (key: ParseKeys) => titled(key, { gestureEnabled: false })
+
 export const headless = titled('common.appName', { headerShown: false })
 
 /** A screen whose code is loaded when it is first shown, which is when its getter is read. */
