@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import type { Api } from './api'
+import type { Log } from './progress'
 import { Refusal, tooLarge } from './refusal'
 
 /** Messages from drivers and parsers quote their input, so only the kind and place are logged. */
@@ -10,6 +11,19 @@ export function loggable(error: unknown) {
     .split('\n')
     .filter((line) => line.startsWith('    at '))
   return { error: name, code, at: frames.slice(0, 5).map((line) => line.trim()) }
+}
+
+/** For work that is tried over and over: a failure is logged once, until it has worked again. */
+export function logFirstFailure(log: Log, about: object = {}) {
+  let isFailing = false
+  return (work: Promise<void>) =>
+    work.then(
+      () => void (isFailing = false),
+      (error: unknown) => {
+        if (!isFailing) log({ ...about, ...loggable(error) })
+        isFailing = true
+      },
+    )
 }
 
 function refusalFor(error: FastifyError, request: FastifyRequest): Refusal | null {

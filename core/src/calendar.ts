@@ -2,7 +2,7 @@
 export type Day = string
 
 export const LATEST_INSTANT = Date.UTC(10000, 0) - 1
-const DAY_MS = 86_400_000
+export const DAY_MS = 86_400_000
 
 const utcDay = (instant: number): Day => new Date(instant).toISOString().replace(/T.*/, '')
 
@@ -36,6 +36,9 @@ export function isTimeZone(name: string): boolean {
     return false
   }
 }
+
+/** Files and other phones may name a zone that this one lacks. */
+export const knownTimeZone = (name?: string | null) => (name && isTimeZone(name) ? name : undefined)
 
 /** What a wall clock in the zone shows at an instant, as the instant when UTC shows that. */
 function wallClock(instant: number, timeZone: string): number {

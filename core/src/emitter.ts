@@ -8,3 +8,6 @@ export function createEmitter<Event = void>() {
     },
   }
 }
+
+/** One way to undo several subscriptions. */
+export const stopAll = (stops: (() => void)[]) => () => stops.forEach((stop) => stop())

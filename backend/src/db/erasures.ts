@@ -1,10 +1,10 @@
+import { DAY_MS } from '@relaxed/core/calendar'
 import { setImmediate as letOthersRun } from 'node:timers/promises'
 import { keyOf, readEntry, type Erasure } from '../erasures/entries'
 import type { Db } from './tables'
 import { inTransaction } from './transaction'
 
 const ROWS_PER_BATCH = 1000
-const DAY_MS = 24 * 3600_000
 /** A day more than a backup is kept, and a day less than the app promises. */
 const KEPT_MS = 29 * DAY_MS
 

@@ -1,7 +1,7 @@
 import { join } from 'node:path'
 import * as table from '../db/erasures'
 import type { Db } from '../db/tables'
-import { loggable } from '../errors'
+import { logFirstFailure } from '../errors'
 import { seal } from '../security/sealing'
 import { keyOf, readEntry, type Erasure } from './entries'
 import { appendToLog, readLog, replaceLog } from './logFile'
@@ -27,7 +27,6 @@ export function erasureLog(server: Replayer, dataDir: string) {
   let unrepeated: Erasure[] = []
   let lastAdded = 0
   let turn = Promise.resolve()
-  let isFailing = false
 
   async function wasRestored() {
     const { lastPlace, forgottenBefore } = await table.readErasureState(db)
@@ -68,14 +67,7 @@ export function erasureLog(server: Replayer, dataDir: string) {
   }
 
   /** The erasures have already happened, so this is for the operator, and is tried again. */
-  const write = (work: Promise<void>) =>
-    work.then(
-      () => void (isFailing = false),
-      (error: unknown) => {
-        if (!isFailing) log({ erasureLog: 'Not written yet', ...loggable(error) })
-        isFailing = true
-      },
-    )
+  const write = logFirstFailure(log, { erasureLog: 'Not written yet' })
 
   async function catchUp() {
     if (await wasRestored()) {

@@ -1,20 +1,13 @@
 import type { Api } from '../api'
-import { loggable } from '../errors'
+import { logFirstFailure } from '../errors'
 
 const EVERY_MS = 1000
 
 /** Keeps this process's log up with what the others erase. Gives the function that stops it. */
 export function followErasures(api: Api) {
-  let isFailing = false
+  const logged = logFirstFailure(api.log)
   let following: Promise<void> | undefined
-  const follow = () =>
-    api.erasures.catchUp().then(
-      () => void (isFailing = false),
-      (error: unknown) => {
-        if (!isFailing) api.log(loggable(error))
-        isFailing = true
-      },
-    )
+  const follow = () => logged(api.erasures.catchUp())
   const timer = setInterval(
     () => (following ??= follow().finally(() => (following = undefined))),
     EVERY_MS,

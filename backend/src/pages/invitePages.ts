@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { chooseLanguage } from '@relaxed/core/words/languages'
 import type { Api } from '../api'
 import { previewInvite } from '../controllers/groups/memberships'
+import { unlisted } from '../routes/schemas'
 import { isWrongCode, type GuessLimit } from '../security/inviteGuesses'
 import { androidAppLinks, appleAppLinks } from './appLinks'
 import { joinPage, type Invitation } from './join'
@@ -26,7 +27,6 @@ export function addInvitePages(
     }
   }
 
-  const unlisted = { schema: { hide: true } }
   app.get('/.well-known/apple-app-site-association', unlisted, async () => appleAppLinks(config))
   app.get('/.well-known/assetlinks.json', unlisted, async () => androidAppLinks(config))
   // Always 200, since chat apps draw no preview of an error.

@@ -15,14 +15,13 @@ import { deletionPage } from '../pages/deletion'
 import { addInvitePages } from '../pages/invitePages'
 import { privacyPage } from '../pages/privacy'
 import { limitLookups } from '../security/inviteGuesses'
-import { done, takes } from './schemas'
+import { done, takes, unlisted } from './schemas'
 
 /** Loose, because a whole running club may share one network. Counted in each process. */
 const perNetwork = { rateLimit: { max: 600, timeWindow: '1 minute' } }
 
 export function addOpenRoutes(server: FastifyInstance, api: Api, hasWebApp: boolean) {
   const app = server.withTypeProvider<ZodTypeProvider>()
-  const unlisted = { schema: { hide: true } }
 
   app.get(
     '/health',

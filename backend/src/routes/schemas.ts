@@ -12,3 +12,6 @@ export const takes = <Parts extends object, Reply extends z.ZodType>(
 ) => ({
   schema: { ...parts, response: { 200: reply, '4xx': errorSchema } },
 })
+
+/** The options of a route that is no part of the API, such as a page. */
+export const unlisted = { schema: { hide: true } }

@@ -1,4 +1,4 @@
-import { isTimeZone } from '../calendar'
+import { knownTimeZone } from '../calendar'
 import type { LeftOutPart } from '../recording/leftOut/parts'
 import type { Interval } from '../track/timeline'
 import type { FileProblem } from './fileError'
@@ -50,8 +50,7 @@ export const emptyReport = (): ImportReport => ({
 export function listLeftOut(report: ImportReport, activity: LeftOut) {
   // Copied by code point, so that a title does not keep its whole file's text in memory.
   const title = [...activity.title.trim().slice(0, 160)].slice(0, 80).join('')
-  const timeZone =
-    activity.timeZone && isTimeZone(activity.timeZone) ? activity.timeZone : undefined
+  const timeZone = knownTimeZone(activity.timeZone)
   if (report.leftOut.length < MOST_NAMED) report.leftOut.push({ ...activity, title, timeZone })
   else report.moreLeftOut++
 }

@@ -89,3 +89,6 @@ export function missingBadges<T extends { badgeCode: BadgeCode }>(
 ): T[] {
   return offered.filter(({ badgeCode }) => !held.some((badge) => badge.badgeCode === badgeCode))
 }
+
+export const withBadges = <T extends { badgeCode: BadgeCode }>(held: T[], offered: T[]) =>
+  held.concat(missingBadges(held, offered))

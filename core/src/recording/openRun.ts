@@ -1,12 +1,12 @@
 import { LIMITS } from '../limits'
-import { spanAt } from '../track/timeline'
+import { intervalAcross, spanAt, timelineThrough } from '../track/timeline'
 import type { Place } from '../track/track'
 import { isFix, inTimeOrder, runFixOf, SIGNAL_GAP_MS } from './fix'
 import type { Fix, RawFix, RunFix } from './fix'
 import { abandonIfLeft, clockEnd, finish, newLiveRun, reopen, revive } from './liveRun'
 import type { LiveRun } from './liveRun'
 import { remindToFinish, remindToResume } from './reminders'
-import { lastOf, splitAt } from '../lists'
+import { splitAt } from '../lists'
 import { dateFixes, readClock } from './runClock'
 import { createRunFixes, type RunFixes } from './runFixes'
 import { stepsForFix } from './stepCount'
@@ -46,13 +46,11 @@ export function openRun(run: LiveRun, stored: readonly RunFix[], restored: boole
 /** A finished run made of fixes whose run was lost to damaged storage. */
 export function salvage(id: string, timeZone: string, fixes: readonly RunFix[]): LiveRun | null {
   const spans = splitAt(inTimeOrder(fixes), (before, after) => before.span !== after.span)
-  const [first, last] = [spans[0]?.[0], spans.at(-1)?.at(-1)]
-  if (!first || !last) return null
-  const pauses = spans.flatMap(([{ t: to }], i) => {
-    const before = spans[i - 1]
-    return before ? { from: lastOf(before).t, to } : []
-  })
-  return { ...newLiveRun(id, first.t, timeZone), pauses, finishedAt: last.t }
+  const timeline = timelineThrough(spans.map(intervalAcross))
+  const last = spans.at(-1)?.at(-1)
+  return last
+    ? { ...newLiveRun(id, timeline.startedAt, timeZone), ...timeline, finishedAt: last.t }
+    : null
 }
 
 /** The run's time. `fixTime` is that of the newest fix, if a delivery has just come. */

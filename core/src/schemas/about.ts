@@ -5,4 +5,3 @@ export const aboutSchema = z.object({
   operator: z.string().nullable(),
   contactEmail: z.string().nullable(),
 })
-export type About = z.infer<typeof aboutSchema>

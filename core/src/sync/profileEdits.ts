@@ -35,6 +35,10 @@ export function laterEdits<T extends { editedAt: Times }>(edits: T, known: Times
     Pick<T, 'editedAt'>
 }
 
+/** Dated as early as can be, so that they fill blanks and yield to any real choice. */
+export const editsFillingBlanks = <T extends object>(defaults: T, known: Times) =>
+  laterEdits(dateEdits(defaults, {}, 1), known)
+
 export function withEdits<T extends { editedAt: Times }>(
   known: T,
   edits: NoInfer<Partial<T> & Pick<T, 'editedAt'>>,

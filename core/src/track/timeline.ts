@@ -29,6 +29,18 @@ export const timelineOf = ({ startedAt, pauses }: Pick<Run, 'startedAt' | 'pause
   pauses,
 })
 
+/** The clock that ran during these spans, and was paused between them. */
+export const timelineThrough = (spans: readonly Interval[]) => ({
+  startedAt: spans[0]?.from ?? 0,
+  pauses: spans.slice(1).map(({ from }, i) => ({ from: spans[i]?.to ?? from, to: from })),
+})
+
+/** From the first of some points to the last. */
+export const intervalAcross = (points: readonly { t: number }[]): Interval => ({
+  from: points[0]?.t ?? 0,
+  to: points.at(-1)?.t ?? 0,
+})
+
 /** The times of a run that ends at `end`, as they are stored. */
 export const timesUntil = (timeline: Timeline, end: number) => ({
   startedAt: new Date(timeline.startedAt).toISOString(),

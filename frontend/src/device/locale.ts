@@ -1,4 +1,4 @@
-import { isTimeZone } from '@relaxed/core/calendar'
+import { knownTimeZone } from '@relaxed/core/calendar'
 import { getCalendars, getLocales } from 'expo-localization'
 import { chooseLanguage } from '@relaxed/core/words/languages'
 
@@ -8,7 +8,4 @@ export const deviceLanguage = () =>
 export const deviceRegion = () => getLocales()[0].regionCode
 
 /** Asked of the system each time, since Hermes keeps the old zone after travel. */
-export function deviceTimeZone(): string {
-  const { timeZone } = getCalendars()[0]
-  return timeZone && isTimeZone(timeZone) ? timeZone : 'UTC'
-}
+export const deviceTimeZone = () => knownTimeZone(getCalendars()[0].timeZone) ?? 'UTC'

@@ -1,4 +1,4 @@
-import { createEmitter } from '@relaxed/core/emitter'
+import { createEmitter, stopAll } from '@relaxed/core/emitter'
 import { openDeviceValues } from './deviceValues'
 import { openDisk, type DiskPorts } from './disk/disk'
 import type { Watchable } from './disk/storedValue'
@@ -52,11 +52,10 @@ export function openPhoneData({ region, ...diskPorts }: DiskPorts & { region: Re
 
   /** Tells of a change to one of the owner's values, and of a change of owner. */
   function watchOwner(pick: (data: OwnerData) => Watchable, listener: () => void) {
-    const stops = [
+    return stopAll([
       followOwner((data) => pick(data).subscribe(listener)),
       ownerChanged.subscribe(listener),
-    ]
-    return () => stops.forEach((stop) => stop())
+    ])
   }
 
   return {

@@ -1,3 +1,4 @@
+import { stopAll } from '@relaxed/core/emitter'
 import { onReconnect } from '../device/connection'
 import { isInFront, onForeground } from '../device/screen/foreground'
 import { followDeviceLanguage } from '../locales/i18n'
@@ -46,7 +47,7 @@ export function connectApp() {
   // iOS also starts the screens in the background, for a fix, with nobody looking.
   if (isInFront()) catchUp()
   offerLeftGuestRuns()
-  return () => stops.forEach((stop) => stop())
+  return stopAll(stops)
 }
 
 /** The same for what the first screen need not wait for. */
@@ -58,5 +59,5 @@ export function connectAfterFirstScreen() {
     onReconnect(() => contactServer(services)),
   ]
   if (isInFront()) lookOutside()
-  return () => stops.forEach((stop) => stop())
+  return stopAll(stops)
 }

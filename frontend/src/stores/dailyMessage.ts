@@ -3,6 +3,7 @@ import { messageFor } from '@relaxed/core/habits/dailyMessage'
 import { TEXTS } from '@relaxed/core/words/languages'
 import { deviceLanguage, deviceTimeZone } from '../device/locale'
 import { notifier } from '../device/notifications/notifier'
+import { oneAtATime } from '../device/oneAtATime'
 import { services } from '../services/phoneServices'
 import { usePermissions } from './permissions'
 import { useCalendar } from './today'
@@ -20,9 +21,9 @@ function messageTime() {
 /** Keeps the notifications in step with everything they depend on. Gives the ways to stop. */
 export function connectDailyMessage() {
   let scheduledFor: string | undefined
-  let previous: Promise<unknown> = Promise.resolve()
+  const inTurn = oneAtATime()
 
-  function reschedule() {
+  async function reschedule() {
     const time = messageTime()
     const { notifications } = usePermissions.getState()
     // Just after launch the permission is unread. Scheduling now would be redone once it is known.
@@ -39,12 +40,11 @@ export function connectDailyMessage() {
     if (wanted === scheduledFor) return
     scheduledFor = wanted
     // One at a time, so that a cancel cannot land in the middle of a schedule.
-    previous = previous
-      .then(() => (time ? notifier.scheduleDaily(time, dailyMessage) : notifier.cancelAll()))
-      .catch(() => (scheduledFor = undefined))
+    const work = () => (time ? notifier.scheduleDaily(time, dailyMessage) : notifier.cancelAll())
+    if (!(await inTurn(work))) scheduledFor = undefined
   }
 
-  reschedule()
+  void reschedule()
   return [
     services.watchOwner(({ onboarding }) => onboarding, reschedule),
     services.watchOwner(({ profile }) => profile, reschedule),

@@ -1,3 +1,4 @@
+import { stopAll } from '@relaxed/core/emitter'
 import type { TrackPoint } from '@relaxed/core/track/track'
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react'
 import { connectBadges } from '../services/badges'
@@ -50,12 +51,11 @@ export function useRecording(id: string) {
 
 /** Looks after the runs for as long as there are screens. Gives the way to stop. */
 export function connectRuns() {
-  const stops = [
+  return stopAll([
     ...connectBadges(services, refreshCalendar),
     services.followOwner(() => fillOverviews(services.owner())),
     services.followOwner(({ runs }) =>
       runs.onDamaged(() => setTimeout(() => services.owner().sync())),
     ),
-  ]
-  return () => stops.forEach((stop) => stop())
+  ])
 }

@@ -1,10 +1,10 @@
+import { DAY_MS } from '@relaxed/core/calendar'
 import { DAYS_COMPLETION_IS_RECENT } from '@relaxed/core/groups/challenges'
 import type { ChallengeRow, Db } from '../tables'
 
 const CLOSED_CHALLENGES_SHOWN = 30
 /** More than are shown, since deleting one brings an earlier one into view. */
 const CLOSED_CHALLENGES_KEPT = 50
-const DAY_MS = 86_400_000
 
 /** The challenges of these groups. The empty id keeps an empty list valid SQL. */
 export const challengesOf = (db: Db, groupIds: string[]) =>

@@ -1,4 +1,4 @@
-import { isTimeZone } from '../../calendar'
+import { knownTimeZone } from '../../calendar'
 import type { LeftOutPart } from '../../recording/leftOut/parts'
 import { isLongEnough } from '../../track/figures'
 import { LIMITS } from '../../limits'
@@ -36,13 +36,11 @@ type Measured = Omit<ImportedRun, 'note'>
 const noteOf = (text = '') =>
   [...text.trim().slice(0, 2 * LIMITS.note)].slice(0, LIMITS.note).join('').trim() || null
 
-const knownZone = (name?: string) => (name && isTimeZone(name) ? name : undefined)
-
 function runOf(run: Measured, { note, timeZone, zones }: Activity, now: number) {
   if (!isLongEnough(run)) return 'tooShort'
   if (run.points.length > LIMITS.pointsPerRun) return 'tooManyPoints'
   if (Date.parse(run.startedAt) > now + LIMITS.futureStartMs) return 'inFuture'
-  return { ...run, note: noteOf(note), timeZone: knownZone(timeZone), zones }
+  return { ...run, note: noteOf(note), timeZone: knownTimeZone(timeZone), zones }
 }
 
 function about({ title, note, timeZone, spans }: Activity, interval?: Interval): Naming {

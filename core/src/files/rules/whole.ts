@@ -1,4 +1,4 @@
-import { timesUntil } from '../../track/timeline'
+import { intervalAcross, timelineThrough, timesUntil } from '../../track/timeline'
 import { stepM, type TrackPoint } from '../../track/track'
 import type { Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
@@ -19,22 +19,17 @@ export async function pointsAlong(lines: Reading[][], checkpoint: Checkpoint) {
 
 /** An outing with everything counted, from its spans between pauses. Null if it has no line to draw. */
 export async function wholeOf(spans: Reading[][], checkpoint: Checkpoint) {
-  const parts: { from: number; to: number; lines: Reading[][] }[] = []
+  const parts = []
   for (const readings of spans)
-    parts.push({
-      from: readings[0]?.t ?? 0,
-      to: readings.at(-1)?.t ?? 0,
-      lines: await believableLines(readings, checkpoint),
-    })
-  const isDrawn = ({ lines }: (typeof parts)[number]) => lines.length > 0
+    parts.push({ ...intervalAcross(readings), lines: await believableLines(readings, checkpoint) })
+  const isDrawn = ({ lines }: { lines: Reading[][] }) => lines.length > 0
   const kept = parts.slice(parts.findIndex(isDrawn), parts.findLastIndex(isDrawn) + 1)
-  const [first, last] = [kept[0], kept.at(-1)]
-  if (!first || !last) return null
-  const pauses = kept.slice(1).map(({ from }, i) => ({ from: kept[i]?.to ?? from, to: from }))
+  const last = kept.at(-1)
+  if (!last) return null
   const lines = kept.flatMap((part) => part.lines)
   return {
     ...(await pointsAlong(lines, checkpoint)),
-    ...timesUntil({ startedAt: first.from, pauses }, last.to),
+    ...timesUntil(timelineThrough(kept), last.to),
     steps: null,
   }
 }

@@ -1,3 +1,6 @@
+import { LIMITS } from '@relaxed/core/limits'
+import { groupNameSchema } from '@relaxed/core/schemas/group'
+import { displayNameSchema } from '@relaxed/core/schemas/profile'
 import { countCharacters } from '@relaxed/core/schemas/text'
 import type { ZodType } from 'zod'
 import { i18n } from '../../locales/i18n'
@@ -25,3 +28,8 @@ export function textProblem(schema: ZodType, limit: number, text: string): strin
     ? i18n.t('common.tooLong', { limit })
     : i18n.t('profile.name.invisible')
 }
+
+export const nameProblem = (text: string) =>
+  textProblem(displayNameSchema, LIMITS.displayName, text)
+export const groupNameProblem = (text: string) =>
+  textProblem(groupNameSchema, LIMITS.groupName, text)

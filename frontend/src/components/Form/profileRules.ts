@@ -3,7 +3,7 @@ import { profileSchema } from '@relaxed/core/schemas/profile'
 import { readWeightKg, weightIn } from '@relaxed/core/units/weight'
 import { i18n } from '../../locales/i18n'
 import type { ProfileText } from '../../stores/profile'
-import { nameProblem } from './nameProblem'
+import { nameProblem } from './fieldRules'
 
 function weightProblem({ weight, weightUnit: unit }: ProfileText) {
   if (profileSchema.shape.weightKg.safeParse(readWeightKg(weight, unit)).success) return undefined

@@ -1,4 +1,4 @@
-import { missingBadges } from '@relaxed/core/habits/badges'
+import { withBadges } from '@relaxed/core/habits/badges'
 import { profileSchema } from '@relaxed/core/schemas/profile'
 import type { OwnerData } from '../../storage/owner/ownerData'
 import { moveRuns } from '../../storage/runs/moveRuns'
@@ -27,7 +27,7 @@ export function takeOverRuns(
   const owner = services.owner()
   try {
     const badges = from.badges.read()
-    if (badges.length) owner.badges.update((own) => [...own, ...missingBadges(own, badges)])
+    if (badges.length) owner.badges.update((own) => withBadges(own, badges))
     moveRuns(from, owner, options)
     services.eraseOwner(from.id)
   } finally {

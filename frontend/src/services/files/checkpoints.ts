@@ -10,16 +10,16 @@ export interface Watcher {
   onProgress(share: number): void
 }
 
-export function checkpointFor({ isCancelled, onProgress }: Watcher): Checkpoint {
+export function checkpointFor({ isCancelled, onProgress }: Partial<Watcher> = {}): Checkpoint {
   let turnBegan = performance.now()
   let done = 0
   return async (share = 0) => {
     done = Math.max(done, share)
     if (performance.now() - turnBegan >= TURN_MS) {
-      onProgress(done)
+      onProgress?.(done)
       await new Promise((resolve) => setTimeout(resolve, 0))
       turnBegan = performance.now()
     }
-    if (isCancelled()) throw new Stopped()
+    if (isCancelled?.()) throw new Stopped()
   }
 }

@@ -9,7 +9,7 @@ export { fileNameOf }
 
 export const exportRun = (run: Run, points: TrackPoint[]) =>
   shareFile(fileNameOf(run, 'gpx'), 'gpx', async (write) => {
-    const checkpoint = checkpointFor({ isCancelled: () => false, onProgress() {} })
+    const checkpoint = checkpointFor()
     for (const part of gpxParts(run, points)) {
       write(new TextEncoder().encode(part))
       await checkpoint()

@@ -1,13 +1,13 @@
 import type { NamedSource } from '@relaxed/core/files/bytes/byteSource'
 import { importFiles } from '@relaxed/core/files/importFiles'
 import type { ImportReport } from '@relaxed/core/files/importReport'
-import { missingBadges } from '@relaxed/core/habits/badges'
+import { withBadges } from '@relaxed/core/habits/badges'
 import { distinctZones } from '@relaxed/core/hiding/hiddenZones'
 import type { Owner } from '../createServices'
 import { addRuns, editRun, type PreparedRun } from '../runs/runLibrary'
+import { savedAround } from '../runs/savedAround'
 import { checkpointFor, type Watcher } from './checkpoints'
 import { prepareImported } from './prepareImported'
-import { savedAround } from './savedAround'
 
 export type ImportResult = ImportReport & { isFull: boolean }
 
@@ -60,8 +60,7 @@ export async function importRuns(
       const zones = distinctZones([...had, ...restored])
       if (zones.length > had.length) store(() => editRun(owner, id, { zones }))
     },
-    addBadges: (earned) =>
-      store(() => owner.badges.update((held) => [...held, ...missingBadges(held, earned)])),
+    addBadges: (earned) => store(() => owner.badges.update((held) => withBadges(held, earned))),
   })
   storeWaiting()
   return { ...report, added, isFull }

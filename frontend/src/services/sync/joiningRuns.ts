@@ -3,18 +3,13 @@ import { distinctZones } from '@relaxed/core/hiding/hiddenZones'
 import type { StoredRun } from '../../storage/runs/runs'
 import type { Owner } from '../createServices'
 import { forgetRuns } from '../runs/forgetRuns'
+import { savedAround } from '../runs/savedAround'
 import { withEdit } from '../runs/versions'
 
-const DAY_MS = 24 * 3600_000
-
-function twinOf(owner: Owner, run: StoredRun, joining: Set<string>) {
-  const [from, to] = [Date.parse(run.startedAt) - DAY_MS, Date.parse(run.endedAt)]
-  return owner.runs
-    .newestFirst()
-    .filter(({ id, startedAt }) => startedAt >= from && startedAt <= to && !joining.has(id))
-    .flatMap(({ id }) => owner.runs.read(id) ?? [])
-    .find((other) => (other.confirmed || owner.points.has(other.id)) && isSameOuting(other, run))
-}
+const twinOf = (owner: Owner, run: StoredRun, joining: Set<string>) =>
+  savedAround(owner, run)
+    .filter(({ id, confirmed }) => !joining.has(id) && (confirmed || owner.points.has(id)))
+    .find((other) => isSameOuting(other, run))
 
 /** The guest's note and zones are the only things that the account's copy could lack. */
 function withWhatItLacks(owner: Owner, twin: StoredRun, { note, zones }: StoredRun): StoredRun {

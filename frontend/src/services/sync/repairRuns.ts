@@ -1,3 +1,4 @@
+import { intervalAcross, timelineThrough, timesUntil } from '@relaxed/core/track/timeline'
 import { splitSegments, trackDistanceM, type TrackPoint } from '@relaxed/core/track/track'
 import { deviceTimeZone } from '../../device/locale'
 import { failedWith } from '../api/client'
@@ -7,18 +8,12 @@ import { prepareRun, storeNewRun } from '../runs/newRuns'
 import { acceptRuns } from './acceptRuns'
 
 function recordingFrom(id: string, points: TrackPoint[]) {
-  const spans = splitSegments(points).map((line) => ({
-    from: line[0]?.t ?? 0,
-    to: line.at(-1)?.t ?? 0,
-  }))
+  const timeline = timelineThrough(splitSegments(points).map(intervalAcross))
   return {
     id,
     points,
-    startedAt: new Date(spans[0]?.from ?? 0).toISOString(),
-    endedAt: new Date(spans.at(-1)?.to ?? 0).toISOString(),
+    ...timesUntil(timeline, intervalAcross(points).to),
     timeZone: deviceTimeZone(),
-    activeSeconds: Math.floor(spans.reduce((ms, { from, to }) => ms + to - from, 0) / 1000),
-    pauses: spans.slice(1).map(({ from }, i) => ({ from: spans[i]?.to ?? from, to: from })),
     distanceM: trackDistanceM(points),
     steps: null,
   }

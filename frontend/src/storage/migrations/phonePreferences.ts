@@ -1,14 +1,12 @@
 import { cueSettingsSchema } from '@relaxed/core/cues/settings'
 import type { Preferences } from '@relaxed/core/schemas/preferences'
-import { dateEdits, laterEdits, withEdits } from '@relaxed/core/sync/profileEdits'
+import { editsFillingBlanks, withEdits } from '@relaxed/core/sync/profileEdits'
 import { z } from 'zod'
 import type { JsonStore } from '../disk/jsonStore'
 import type { PhoneData } from '../openPhoneData'
 
 /** Release 1.1.0 kept the preferences for the whole phone, under these. */
 const OLD_KEYS = ['cues', 'quietFigures']
-/** The earliest time: it fills the account's blanks, and yields to any choice made since. */
-const LONG_AGO = 1
 
 const oldCuesSchema = () =>
   cueSettingsSchema.omit({ outingLength: true }).extend({ turnHomeAfter: z.number().nullable() })
@@ -37,8 +35,7 @@ export function movePhonePreferences(data: PhoneData) {
   if (!OLD_KEYS.some(disk.device().has)) return
   if (device.account.read() || device.asGuest.read()) {
     const { preferences, ...profile } = owner().profile.read()
-    const old = dateEdits(readPhonePreferences(disk.device()), {}, LONG_AGO)
-    const edits = laterEdits(old, preferences.editedAt)
+    const edits = editsFillingBlanks(readPhonePreferences(disk.device()), preferences.editedAt)
     owner().profile.write({
       ...profile,
       preferences: withEdits(preferences, edits),

@@ -1,11 +1,38 @@
+import { AT_THE_END } from '@relaxed/core/recording/leftOut/parts'
+import { z } from 'zod'
 import { markUnlistedAccounts } from './accountsMigration'
-import { dropCachedGroups } from './groupsMigration'
 import { keepFixesInJournal } from './journalMigration'
 import type { Migration } from './migrate'
-import { timeOnlyToQuietFigures } from './preferencesMigration'
 import { profileMigration } from './profileMigration'
-import { keepWholeToCounted } from './runDraftMigration'
 import { runsMigration } from './runsMigration'
+
+/** Format 1 cached other people's coordinates and exact totals. The next refresh replaces them. */
+export const dropCachedGroups: Migration = {
+  to: 2,
+  run(storage) {
+    for (const key of ['groups', ...storage.keys('group:')]) storage.remove(key)
+  },
+}
+
+/** "Show only time" on Live run became quiet figures, which hold everywhere. */
+export const timeOnlyToQuietFigures: Migration = {
+  to: 2,
+  run(storage) {
+    if (storage.read('timeOnly', z.boolean())) storage.write('quietFigures', true)
+    storage.remove('timeOnly')
+  },
+}
+
+const draftSchema = z.looseObject({ keepWhole: z.boolean().optional() })
+
+/** "Keep it whole" on a waiting summary became counting the ride or rest that the run ends in. */
+export const keepWholeToCounted: Migration = {
+  to: 3,
+  run(storage) {
+    const { keepWhole, ...draft } = storage.read('draft', draftSchema) ?? {}
+    if (keepWhole) storage.write('draft', { ...draft, countedAt: [AT_THE_END] })
+  },
+}
 
 export type FileKind = 'device' | 'live-run' | 'owner' | 'routes'
 

@@ -20,7 +20,7 @@ const entrySchema = z.object({
   checksum: z.number(),
 })
 const pageSchema = z.array(entrySchema)
-type IndexEntry = z.infer<typeof entrySchema>
+export type IndexEntry = z.infer<typeof entrySchema>
 
 function entryOf(run: StoredRun): IndexEntry {
   return {

@@ -1,7 +1,7 @@
 import { createEmitter } from '@relaxed/core/emitter'
 import { once } from '../once'
 import type { OwnerStorage } from '../owner/ownerData'
-import { openRunIndex } from './runIndex'
+import { openRunIndex, type IndexEntry } from './runIndex'
 import {
   overviewSchema,
   placeSchema,
@@ -13,13 +13,7 @@ import type { Zones } from './zones'
 
 export type { StoredRun } from './storedRun'
 
-export interface RunEntry {
-  id: string
-  startedAt: number
-  day: string
-  distanceM: number
-  activeSeconds: number
-}
+export type RunEntry = Omit<IndexEntry, 'waiting' | 'checksum'>
 
 /** One owner's runs, without their points. */
 export function openRuns({ storage, routes }: OwnerStorage, zones: Zones) {

@@ -1,6 +1,6 @@
+import { stopAll } from '@relaxed/core/emitter'
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { i18n } from '../../locales/i18n'
-import { getAbout } from '../../services/api/aboutService'
 import { failedWith } from '../../services/api/client'
 import { services } from '../../services/phoneServices'
 import type { CachedGroup } from '../../storage/owner/groups'
@@ -61,9 +61,6 @@ export function useGroup(id: string) {
   }
 }
 
-export const useOperator = () =>
-  useQuery({ queryKey: ['about'], queryFn: () => getAbout(services) }, queryClient)
-
 const dropWithdrawnRuns = () =>
   editGroupsWhere(
     (group) => runsStillShared(group).length < group.runs.length,
@@ -75,10 +72,9 @@ export function connectGroups() {
   const connected = connectGroupsCache()
   // A run can also be withdrawn while there are no screens.
   dropWithdrawnRuns()
-  const stops = [
+  return stopAll([
     services.events.synced.subscribe(refreshGroups),
     services.followOwner(({ runs }) => runs.subscribe(dropWithdrawnRuns)),
     ...connected,
-  ]
-  return () => stops.forEach((stop) => stop())
+  ])
 }

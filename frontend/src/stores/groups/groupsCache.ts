@@ -11,6 +11,7 @@ import {
 import { failedWith } from '../../services/api/client'
 import { getGroup, getGroups } from '../../services/api/groupService'
 import { services } from '../../services/phoneServices'
+import { ifThereIsRoom } from '../../storage/disk/ifThereIsRoom'
 import {
   readGroup,
   readGroupList,
@@ -130,25 +131,17 @@ function updateListWith(id: string, group: GroupDetail | undefined) {
   })
 }
 
-function storeIfThereIsRoom(write: () => void) {
-  try {
-    write()
-  } catch {
-    // On a full phone the screens still have the reply, and the older copy keeps its own date.
-  }
-}
-
 /** Whatever changes a query, by a fetch or by an edit, reaches the storage from here. */
 function storeChange(event: QueryCacheNotifyEvent) {
   if (event.type !== 'updated' || event.action.type !== 'success') return
   const [kind, ownerId, id] = event.query.queryKey
   if (ownerId !== owner().id) return
   const list = kind === 'groups' && queryClient.getQueryData(listQuery().queryKey)
-  if (list) storeIfThereIsRoom(() => writeGroupList(owner(), list))
+  if (list) ifThereIsRoom(() => writeGroupList(owner(), list))
   if (kind !== 'group') return
   const page = queryClient.getQueryData(groupQuery(id).queryKey)?.pages[0]
   if (!event.action.manual) updateListWith(id, page?.value)
-  if (page) storeIfThereIsRoom(() => writeGroup(owner(), page))
+  if (page) ifThereIsRoom(() => writeGroup(owner(), page))
 }
 
 function forgetOtherOwners() {

@@ -1,3 +1,4 @@
+import { stopAll } from '@relaxed/core/emitter'
 import type { FinishedRun } from '@relaxed/core/recording/finishedRun'
 import { create } from 'zustand'
 import { finishFeedback, tapFeedback } from '../../device/feedback/runFeedback'
@@ -16,7 +17,6 @@ export { TRACKS_WHILE_LOCKED } from '../../device/sensors/locationUpdates'
 interface LiveRunState {
   status: ReturnType<Recorder['status']>
   finished: FinishedRun | null
-  isSample: boolean
   /** The sample run's recorder, while that is playing. */
   sample: Recorder | null
 }
@@ -25,7 +25,6 @@ interface LiveRunState {
 export const useLiveRun = create<LiveRunState>(() => ({
   status: null,
   finished: null,
-  isSample: false,
   sample: null,
 }))
 
@@ -33,13 +32,14 @@ export const useLiveRun = create<LiveRunState>(() => ({
 export const activeRecorder = () => useLiveRun.getState().sample ?? phoneRecorder()
 
 export const usePhase = () => useLiveRun(({ status }) => status?.phase)
+export const useIsSample = () => useLiveRun(({ sample }) => sample !== null)
 
 /** Reviewing a longer run holds the screen for a moment, so its live line is drawn first. */
 const LONG_RUN = { ms: 3600_000, drawnWithinMs: 100 }
 
 function publish({ isLineDrawn = false } = {}) {
   const status = activeRecorder().status()
-  const { status: shown, finished: reviewed, sample } = useLiveRun.getState()
+  const { status: shown, finished: reviewed } = useLiveRun.getState()
   const hasJustFinished = status?.phase === 'finished' && shown && !reviewed
   if (hasJustFinished && !isLineDrawn && activeRecorder().activeMs() > LONG_RUN.ms) {
     useLiveRun.setState({ status })
@@ -48,7 +48,7 @@ function publish({ isLineDrawn = false } = {}) {
   const finished = activeRecorder().finishedRun()
   if (finished) previewAgain(services, activeRecorder())
   const unchanged = JSON.stringify(status) === JSON.stringify(shown)
-  if (finished || !unchanged) useLiveRun.setState({ status, finished, isSample: Boolean(sample) })
+  if (finished || !unchanged) useLiveRun.setState({ status, finished })
 }
 
 /** Ties the run to newly mounted screens. Gives the way to undo it. */
@@ -57,15 +57,14 @@ export function connectLiveRun() {
   recoverFinishedRun(services, recorder)
   restartStepCounting()
   publish()
-  const stops = [
+  return stopAll([
     recorder.subscribe(() => publish()),
     // Android delivers nothing after location is switched back on, until it is asked again.
     usePermissions.subscribe((now, before) => {
       if (now.location === 'granted' && before.location === 'servicesOff' && isInFront())
         void recorder.setInFront(true)
     }),
-  ]
-  return () => stops.forEach((stop) => stop())
+  ])
 }
 
 async function askAndStart(): Promise<StartOutcome | 'needsLocation'> {

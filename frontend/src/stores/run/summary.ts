@@ -11,6 +11,7 @@ import { addDraftedRun, changeDraft, trimmedRun } from '../../services/runs/fini
 import * as library from '../../services/runs/runLibrary'
 import type { RunDraft } from '../../storage/liveRun/runDraft'
 import { forOwner } from '../owner'
+import { useSteady } from '../useSteady'
 import { useStoredValue } from '../useStoredValue'
 import { activeRecorder, clearRun, useLiveRun } from './liveRun'
 
@@ -33,13 +34,10 @@ export function useFinishedRun({ untrimmed = false } = {}): FinishedRun | null {
   const finished = useLiveRun((state) => state.finished)
   const draft = useRunDraft()
   // Each change of the draft brings a new list, and counting a long run again takes a moment.
-  const countedKey = draft.countedAt.join()
+  const countedAt = useSteady(draft.countedAt)
   const counted = useMemo(
-    () =>
-      finished && countedKey
-        ? activeRecorder().finishedRun(countedKey.split(',').map(Number))
-        : finished,
-    [finished, countedKey],
+    () => (finished && countedAt.length ? activeRecorder().finishedRun(countedAt) : finished),
+    [finished, countedAt],
   )
   const [trimFrom, trimAt] = untrimmed ? [null, null] : [draft.trimFrom, draft.trimAt]
   return useMemo(

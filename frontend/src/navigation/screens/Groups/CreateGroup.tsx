@@ -1,9 +1,7 @@
-import { LIMITS } from '@relaxed/core/limits'
-import { groupNameSchema } from '@relaxed/core/schemas/group'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { toast } from 'sonner-native'
-import { textProblem } from '../../../components/Form/fieldRules'
+import { groupNameProblem } from '../../../components/Form/fieldRules'
 import { TextForm } from '../../../components/Form/TextForm'
 import { Page } from '../../../components/Layout/Page'
 import { newId } from '../../../device/random'
@@ -29,7 +27,7 @@ export function CreateGroup() {
     <Page>
       <TextForm
         field={{ label: t('groups.create.name') }}
-        problemOf={(name) => textProblem(groupNameSchema, LIMITS.groupName, name)}
+        problemOf={groupNameProblem}
         submitLabel={t('groups.create.title')}
         onSubmit={create}
       >

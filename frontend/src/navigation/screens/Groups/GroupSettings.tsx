@@ -1,12 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native'
-import { LIMITS } from '@relaxed/core/limits'
-import { groupNameSchema } from '@relaxed/core/schemas/group'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../../components/Basics/ActionButton'
 import { Card } from '../../../components/Layout/Card'
 import { ConfirmButton } from '../../../components/Messages/ConfirmButton'
-import { textProblem } from '../../../components/Form/fieldRules'
+import { groupNameProblem } from '../../../components/Form/fieldRules'
 import { TextForm } from '../../../components/Form/TextForm'
 import { Page } from '../../../components/Layout/Page'
 import { Hint } from '../../../components/Basics/Hint'
@@ -28,7 +26,7 @@ function CreatorSettings({ group }: Pick<LoadedGroup, 'group'>) {
       <TextForm
         initial={group.name}
         field={{ label: t('groups.create.name') }}
-        problemOf={(name) => textProblem(groupNameSchema, LIMITS.groupName, name)}
+        problemOf={groupNameProblem}
         submitLabel={t('groups.settings.rename')}
         onSubmit={(name) => renameGroup(group.id, name).then(() => backToGroup(group.id))}
       />

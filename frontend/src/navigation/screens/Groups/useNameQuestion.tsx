@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Field } from '../../../components/Form/Field'
-import { nameProblem } from '../../../components/Form/nameProblem'
+import { nameProblem } from '../../../components/Form/fieldRules'
 import { saveName, useProfile } from '../../../stores/profile'
 
 /** Asks for a name from someone who has none, before a group gets to see it. */

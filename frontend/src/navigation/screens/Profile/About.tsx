@@ -1,5 +1,4 @@
-import type { About as Operator } from '@relaxed/core/schemas/about'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Linking } from 'react-native'
 import { version } from '../../../../package.json'
@@ -12,24 +11,18 @@ import { Notice } from '../../../components/Messages/Notice'
 import { Row } from '../../../components/Basics/Row'
 import { Sheet } from '../../../components/Messages/Sheet'
 import { explain, useAction } from '../../../components/Basics/useAction'
-import { getAbout } from '../../../stores/server'
+import { useOperator } from '../../../stores/server'
 import { PrivacyLink } from '../Welcome/PrivacyLink'
 
 function Contact() {
   const { t } = useTranslation()
-  const [{ about, error }, setAnswer] = useState<{ about?: Operator; error?: string }>({})
+  const { data: about, error } = useOperator()
   const write = useAction(
     (address: string) => Linking.openURL(`mailto:${address}`),
     () => t('profile.about.cannotOpen', { address: about?.contactEmail }),
   )
-  useEffect(() => {
-    getAbout().then(
-      (about) => setAnswer({ about }),
-      (error) => setAnswer({ error: explain(error) }),
-    )
-  }, [])
 
-  if (error) return <Notice attention text={`${t('profile.about.noContact')} ${error}`} />
+  if (error) return <Notice attention text={`${t('profile.about.noContact')} ${explain(error)}`} />
   if (!about) return <Loading />
   const { operator, contactEmail } = about
   return (

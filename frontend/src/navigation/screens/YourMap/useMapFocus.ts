@@ -1,15 +1,9 @@
 import type { Day } from '@relaxed/core/calendar'
 import type { Area } from '@relaxed/core/route/yourMap/allRoutes'
-import type { Place } from '@relaxed/core/track/track'
 import { useMemo, useState } from 'react'
 import type { RunEntry } from '../../../stores/savedRun'
+import { useSteady } from '../../../stores/useSteady'
 import { drawRuns } from './useAllRoutes'
-
-/** The same list for as long as it holds the same places, since a new one moves the map. */
-function useSteady(places: Place[] | undefined) {
-  const text = useMemo(() => JSON.stringify(places ?? []), [places])
-  return useMemo((): Place[] => JSON.parse(text), [text])
-}
 
 /** What the map is looking at: an area with its newest run, or the runs of a chosen day. */
 export function useMapFocus(index: readonly RunEntry[], areas: Area[]) {
@@ -31,6 +25,7 @@ export function useMapFocus(index: readonly RunEntry[], areas: Area[]) {
     runsOfDay,
     day: runsOfDay[0]?.day,
     highlighted: picked.routes,
+    // A new list moves the map.
     places: useSteady(runsOfDay.length ? picked.areas[0]?.recentPlaces : areaPlaces),
     chooseArea: ({ runIds }: Area) => setFocus({ runId: runIds[0] }),
     toggleAll: () => setFocus({ runId: newestId, showsAll: !focus.showsAll }),

@@ -1,7 +1,7 @@
 import type { Group, SharedRun } from '@relaxed/core/schemas/group'
 import { useTranslation } from 'react-i18next'
 import { Linking } from 'react-native'
-import { useOperator } from '../../../../stores/groups/groups'
+import { useOperator } from '../../../../stores/server'
 import type { SheetChoice } from '../ChoiceSheet'
 
 /** Its message is for the reader. */

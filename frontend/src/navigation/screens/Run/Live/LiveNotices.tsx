@@ -7,13 +7,13 @@ import { Notice } from '../../../../components/Messages/Notice'
 import { SettingsButton } from '../../../../components/Permissions/SettingsButton'
 import { isBatteryLow } from '../../../../device/sensors/battery'
 import { useLocationState } from '../../../../stores/permissions'
-import { TRACKS_WHILE_LOCKED, useLiveRun } from '../../../../stores/run/liveRun'
+import { TRACKS_WHILE_LOCKED, useIsSample, useLiveRun } from '../../../../stores/run/liveRun'
 import { useRunIndex } from '../../../../stores/runs'
 
 /** The one thing, if any, that the runner needs to know right now. */
 export function LiveProblem({ readout }: { readout: Readout }) {
   const { t } = useTranslation()
-  const { status, isSample } = useLiveRun()
+  const [{ status }, isSample] = [useLiveRun(), useIsSample()]
   const location = useLocationState(!isSample && readout.signal !== 'good')
   if (isSample) return <Notice attention text={t('recording.hint.sample')} />
   if (location !== 'granted' && readout.signal !== 'good')
@@ -38,7 +38,7 @@ export function LiveProblem({ readout }: { readout: Readout }) {
 export function LiveHints({ minute }: { minute: number }) {
   const { t } = useTranslation()
   const isFirstRun = useRunIndex().length === 0
-  const isSample = useLiveRun((state) => state.isSample)
+  const isSample = useIsSample()
   const [batteryLow, setBatteryLow] = useState(false)
   useEffect(() => void isBatteryLow().then(setBatteryLow, () => {}), [minute])
   if (isSample) return null

@@ -7,7 +7,7 @@ import { Hint } from '../../../../components/Basics/Hint'
 import { IconButton } from '../../../../components/Basics/IconButton'
 import { TurnFigure } from '../../../../components/Illustrations/TurnFigure'
 import { setCuesMuted, useCuesMuted } from '../../../../stores/run/cues'
-import { useLiveRun } from '../../../../stores/run/liveRun'
+import { useIsSample, useLiveRun } from '../../../../stores/run/liveRun'
 import { usePreferences } from '../../../../stores/preferences'
 import { RADIUS, useLargeText, useNarrow, usePalette } from '../../../../theme'
 import { CueLine } from '../../Cues/CueLine'
@@ -38,7 +38,7 @@ export function LiveTurn({ activeSeconds }: { activeSeconds: number }) {
   const { accentSoft, greenSoft } = usePalette()
   const [largeText, narrow] = [useLargeText(), useNarrow()]
   const settings = usePreferences()
-  const { status, isSample } = useLiveRun()
+  const [{ status }, isSample] = [useLiveRun(), useIsSample()]
   const muted = useCuesMuted()
   const turn = turnAt(settings, activeSeconds)?.kind
   if (!status) return null

@@ -8,7 +8,7 @@ import { Tappable } from '../../../../components/Basics/Tappable'
 import { ConfirmDialog } from '../../../../components/Messages/ConfirmDialog'
 import { Choice } from '../../../../components/Form/Choice'
 import { Sheet } from '../../../../components/Messages/Sheet'
-import { useLiveRun } from '../../../../stores/run/liveRun'
+import { useIsSample } from '../../../../stores/run/liveRun'
 import { hasRecordingDetails, shareRecordingDetails } from '../../../../stores/run/recordingDetails'
 import { TOUCH_TARGET } from '../../../../theme'
 
@@ -51,7 +51,7 @@ function NoDetails({ onClose }: { onClose(): void }) {
 export function SomethingLooksWrong() {
   const { t } = useTranslation()
   const [isOpen, setOpen] = useState(false)
-  if (useLiveRun(({ isSample }) => isSample)) return null
+  if (useIsSample()) return null
   const Dialog = isOpen && (hasRecordingDetails() ? SaveDetails : NoDetails)
   return (
     <>

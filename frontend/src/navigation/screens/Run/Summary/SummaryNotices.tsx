@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next'
 import { AccountNotice } from '../../../../components/Account/AccountNotice'
 import { BatteryAdvice } from '../../../../components/Permissions/BatteryAdvice'
 import { Notice } from '../../../../components/Messages/Notice'
-import { useLiveRun } from '../../../../stores/run/liveRun'
+import { useIsSample } from '../../../../stores/run/liveRun'
 
 /** What bears on the choices that follow. */
 export function SummaryNotices() {
   const { t } = useTranslation()
-  const isSample = useLiveRun((state) => state.isSample)
+  const isSample = useIsSample()
   return (
     <>
       {isSample && <Notice attention text={t('live.sampleNote')} />}
