@@ -92,6 +92,16 @@ export const useNarrow = () => useWindowDimensions().width / useTextScale() < 36
 export const RADIUS = 14
 export const GAP = 16
 export const TOUCH_TARGET = 48
+export const ROW = { flexDirection: 'row', alignItems: 'center' } as const
+export const CENTRED = { alignItems: 'center', justifyContent: 'center' } as const
+export const circle = (size: number) => ({
+  ...CENTRED,
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+})
+/** For an SVG stroke. */
+export const ROUND_LINE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const
 /** On a tablet or in a browser, content keeps to a phone-like column. */
 export const COLUMN = { width: '100%', maxWidth: 560, alignSelf: 'center' } as const
 

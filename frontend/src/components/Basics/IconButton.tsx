@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { TOUCH_TARGET, usePalette } from '../../theme'
+import { circle, TOUCH_TARGET, usePalette } from '../../theme'
 import { Icon, type IconName } from './Icon'
 import { Tappable } from './Tappable'
 
@@ -24,11 +24,5 @@ export function IconButton({ icon, label, onPress, raised }: Props) {
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    borderRadius: TOUCH_TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  button: circle(TOUCH_TARGET),
 })

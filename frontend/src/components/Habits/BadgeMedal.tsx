@@ -1,6 +1,6 @@
 import type { BadgeCode } from '@relaxed/core/habits/badges'
-import { StyleSheet, View } from 'react-native'
-import { usePalette } from '../../theme'
+import { View } from 'react-native'
+import { circle, usePalette } from '../../theme'
 import { Icon, type IconName } from '../Basics/Icon'
 
 const ICONS: Record<BadgeCode, IconName> = {
@@ -18,33 +18,21 @@ const ICONS: Record<BadgeCode, IconName> = {
   fiveHundredKm: 'earth',
 }
 
-export function BadgeMedal({
-  code,
-  earned,
-  size = 72,
-}: {
+interface Props {
   code: BadgeCode
   earned: boolean
   size?: number
-}) {
+}
+
+export function BadgeMedal({ code, earned, size = 72 }: Props) {
   const { accent, accentSoft, ground, divider } = usePalette()
   const look = {
     backgroundColor: earned ? accent : ground,
     borderColor: earned ? accentSoft : divider,
   }
   return (
-    <View
-      style={[
-        styles.medal,
-        look,
-        { width: size, height: size, borderRadius: size / 2, borderWidth: size / 14 },
-      ]}
-    >
+    <View style={[circle(size), look, { alignSelf: 'center', borderWidth: size / 14 }]}>
       <Icon name={ICONS[code]} tone={earned ? 'onAccent' : 'outline'} size={size * 0.45} />
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  medal: { alignItems: 'center', justifyContent: 'center', alignSelf: 'center' },
-})

@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated'
 import { markBadgesSeen, useBadgesOfSave, useNewBadges } from '../../stores/badges'
 import { useProfile } from '../../stores/profile'
-import { RADIUS, useLargeText, usePalette } from '../../theme'
+import { RADIUS, ROW, useLargeText, usePalette } from '../../theme'
 import { AppText } from '../Basics/AppText'
 import { BadgeMedal } from './BadgeMedal'
 import { badgeWords } from './badgeWords'
@@ -88,7 +88,7 @@ export const NewBadges = () => <NewBadgesCard codes={useNewBadges()} />
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS, padding: 14, paddingBottom: 6 },
   badge: { gap: 14 },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: ROW,
   words: { flexShrink: 1 },
   thanks: { alignSelf: 'flex-end' },
 })

@@ -2,7 +2,7 @@ import { daysOfWeek, type Day } from '@relaxed/core/calendar'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text, View } from 'react-native'
 import { formatDay } from '../../locales/format'
-import { RADIUS, usePalette } from '../../theme'
+import { CENTRED, RADIUS, usePalette } from '../../theme'
 
 /** A day with a run gets a circle. The others are simply days. */
 export function WeekStrip({ today, ranOn }: { today: Day; ranOn(day: Day): boolean }) {
@@ -45,14 +45,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: RADIUS,
   },
-  day: {
-    flexBasis: 40,
-    flexShrink: 1,
-    aspectRatio: 1,
-    borderRadius: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  day: { ...CENTRED, flexBasis: 40, flexShrink: 1, aspectRatio: 1, borderRadius: 20 },
   initial: { fontSize: 16, fontWeight: '600' },
   today: { position: 'absolute', bottom: 4, width: 4, height: 4, borderRadius: 2 },
 })

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { Circle, G, Path, Rect } from 'react-native-svg'
-import { usePalette, type Palette } from '../../theme'
+import { ROUND_LINE, usePalette, type Palette } from '../../theme'
 
 export interface Spot {
   x: number
@@ -8,15 +8,9 @@ export interface Spot {
   size?: number
 }
 
-const ROUND = { strokeLinecap: 'round', strokeLinejoin: 'round' } as const
+type AtProps = Spot & { turn?: number; children: ReactNode }
 
-export function At({
-  x,
-  y,
-  size = 1,
-  turn = 0,
-  children,
-}: Spot & { turn?: number; children: ReactNode }) {
+export function At({ x, y, size = 1, turn = 0, children }: AtProps) {
   return <G transform={`translate(${x} ${y}) rotate(${turn}) scale(${size})`}>{children}</G>
 }
 
@@ -30,18 +24,13 @@ export function Fill({ d, tone, opacity }: ShapeProps) {
   return <Path d={d} fill={usePalette()[tone]} opacity={opacity} />
 }
 
-export function Line({
-  d,
-  tone,
-  opacity,
-  width = 2,
-  dotted,
-}: ShapeProps & { width?: number; dotted?: boolean }) {
+type LineProps = ShapeProps & { width?: number; dotted?: boolean }
+
+export function Line({ d, tone, opacity, width = 2, dotted }: LineProps) {
   return (
     <Path
-      {...ROUND}
+      {...ROUND_LINE}
       d={d}
-      fill="none"
       stroke={usePalette()[tone]}
       strokeWidth={width}
       strokeDasharray={dotted ? [0.1, width * 2] : undefined}

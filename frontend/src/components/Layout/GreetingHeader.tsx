@@ -5,7 +5,7 @@ import { StyleSheet, Text, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useProfile } from '../../stores/profile'
 import { useCalendar } from '../../stores/today'
-import { COLUMN, GAP, TOUCH_TARGET, useLargeText, usePalette } from '../../theme'
+import { circle, COLUMN, GAP, ROW, TOUCH_TARGET, useLargeText, usePalette } from '../../theme'
 import { AppText } from '../Basics/AppText'
 import { Icon } from '../Basics/Icon'
 import { Tappable } from '../Basics/Tappable'
@@ -67,21 +67,8 @@ export function GreetingHeader({
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    ...COLUMN,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP,
-    paddingHorizontal: GAP,
-    paddingVertical: 10,
-  },
+  bar: { ...ROW, ...COLUMN, gap: GAP, paddingHorizontal: GAP, paddingVertical: 10 },
   title: { flex: 1, fontWeight: '700' },
-  avatar: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    borderRadius: TOUCH_TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  avatar: circle(TOUCH_TARGET),
   initials: { fontSize: 18, fontWeight: '700' },
 })

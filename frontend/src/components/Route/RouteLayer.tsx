@@ -1,7 +1,7 @@
 import type { RouteDrawing } from '@relaxed/core/route/drawing'
 import type { Viewport } from '@relaxed/core/route/viewport'
 import { G, Path } from 'react-native-svg'
-import { usePalette } from '../../theme'
+import { ROUND_LINE, usePalette } from '../../theme'
 import { pinsOf } from './Markers'
 import { pathOf, pixelOf } from './svgPath'
 
@@ -15,7 +15,7 @@ export function RouteLayer({ drawing, viewport }: Props) {
   const paths = drawing.lines.map((line) => pathOf([line], viewport))
   return (
     <G>
-      <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+      <G {...ROUND_LINE}>
         {drawing.faint?.map((line, i) => (
           <Path
             key={`faint${i}`}

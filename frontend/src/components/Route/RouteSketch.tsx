@@ -1,6 +1,6 @@
 import { THUMBNAIL_SIZE } from '@relaxed/core/route/thumbnail'
 import Svg, { Path } from 'react-native-svg'
-import { usePalette } from '../../theme'
+import { ROUND_LINE, usePalette } from '../../theme'
 
 const MARGIN = 14
 const BOX = THUMBNAIL_SIZE + 2 * MARGIN
@@ -10,14 +10,7 @@ export function RouteSketch({ path, size }: { path: string; size: number }) {
   const { green } = usePalette()
   return (
     <Svg aria-hidden width={size} height={size} viewBox={`${-MARGIN} ${-MARGIN} ${BOX} ${BOX}`}>
-      <Path
-        d={path}
-        fill="none"
-        stroke={green}
-        strokeWidth={(2.75 * BOX) / size}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      <Path d={path} {...ROUND_LINE} stroke={green} strokeWidth={(2.75 * BOX) / size} />
     </Svg>
   )
 }

@@ -1,7 +1,7 @@
 import { SHAPE_SIZE, type Shape } from '@relaxed/core/hiding/shape'
 import type { Size } from '@relaxed/core/route/viewport'
 import { G, Path } from 'react-native-svg'
-import { usePalette } from '../../theme'
+import { ROUND_LINE, usePalette } from '../../theme'
 
 interface Props {
   shape: Shape
@@ -22,7 +22,7 @@ export function ShapeLayer({ shape, size, padding, lineWidth = 4.5 }: Props) {
     `${size.width / 2 + (x - width / 2) * scale} ${size.height / 2 + (y - height / 2) * scale}`
   const path = shape.map((line) => `M${line.map(pixelOf).join('L')}`).join('')
   return (
-    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+    <G {...ROUND_LINE}>
       <Path d={path} stroke={card} strokeWidth={2 * lineWidth} />
       <Path testID="route-line" d={path} stroke={green} strokeWidth={lineWidth} />
     </G>

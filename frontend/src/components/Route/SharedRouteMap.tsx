@@ -1,7 +1,7 @@
 import type { Shape } from '@relaxed/core/hiding/shape'
 import { StyleSheet, View } from 'react-native'
 import Svg from 'react-native-svg'
-import { usePalette } from '../../theme'
+import { CENTRED, usePalette } from '../../theme'
 import { Icon } from '../Basics/Icon'
 import { ShapeLayer } from './ShapeLayer'
 
@@ -29,5 +29,5 @@ export function SharedRouteMap({ shape, label }: { shape: Shape; label: string }
 }
 
 const styles = StyleSheet.create({
-  tile: { ...SIZE, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
+  tile: { ...CENTRED, ...SIZE, borderRadius: 10 },
 })

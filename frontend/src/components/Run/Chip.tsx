@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { TOUCH_TARGET, usePalette } from '../../theme'
+import { ROW, TOUCH_TARGET, usePalette } from '../../theme'
 import { AppText } from '../Basics/AppText'
 import { Icon, type IconName } from '../Basics/Icon'
 import { Tappable } from '../Basics/Tappable'
@@ -56,8 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...ROW,
     justifyContent: 'center',
     gap: 4,
     paddingVertical: 7,

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native'
 import Svg, { G, Path, Text } from 'react-native-svg'
 import { formatMinutes } from '../../locales/format'
 import { useProfile } from '../../stores/profile'
-import { FONT_FAMILY, usePalette } from '../../theme'
+import { FONT_FAMILY, ROUND_LINE, usePalette } from '../../theme'
 import { AppText } from '../Basics/AppText'
 import { Card } from '../Layout/Card'
 import { useSize } from '../Layout/useSize'
@@ -96,14 +96,7 @@ export function PaceGraph({ run }: { run: Recording }) {
             {lines.map(pathsOf).map(({ stroke, area }, i) => (
               <G key={i}>
                 <Path d={area} fill={green} opacity={0.12} />
-                <Path
-                  d={stroke}
-                  fill="none"
-                  stroke={green}
-                  strokeWidth={2.5}
-                  strokeLinejoin="round"
-                  strokeLinecap="round"
-                />
+                <Path d={stroke} {...ROUND_LINE} stroke={green} strokeWidth={2.5} />
               </G>
             ))}
           </Svg>

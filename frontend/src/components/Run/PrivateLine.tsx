@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { TOUCH_TARGET } from '../../theme'
+import { ROW, TOUCH_TARGET } from '../../theme'
 import { guardTaps } from '../Layout/DoubleTapGuard'
 import { Hint } from '../Basics/Hint'
 import { Icon } from '../Basics/Icon'
@@ -28,6 +28,6 @@ export function PrivateLine({ hint, onOpen }: { hint: string; onOpen(): void }) 
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TOUCH_TARGET },
+  line: { ...ROW, gap: 8, minHeight: TOUCH_TARGET },
   words: { flex: 1 },
 })

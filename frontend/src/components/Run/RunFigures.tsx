@@ -3,6 +3,7 @@ import type { Run } from '@relaxed/core/schemas/run'
 import type { TrackPoint } from '@relaxed/core/track/track'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { ROW } from '../../theme'
 import { Chip } from './Chip'
 import { FigureLine, FigureText } from './FigureText'
 
@@ -41,20 +42,7 @@ export function RunFigures({ run, points, calories, onShowAll }: Props) {
 }
 
 const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 22,
-    rowGap: 8,
-  },
+  figures: { ...ROW, flexWrap: 'wrap', columnGap: 22, rowGap: 8 },
   // A column beside the large figures, or a line under them where there is no room.
-  lesser: {
-    flexGrow: 1,
-    flexBasis: 126,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 12,
-  },
+  lesser: { ...ROW, flexGrow: 1, flexBasis: 126, flexWrap: 'wrap', columnGap: 12 },
 })

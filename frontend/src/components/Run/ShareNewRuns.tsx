@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { setSharesNewRuns, useSharesNewRuns } from '../../stores/groups/newRunSharing'
-import { TOUCH_TARGET } from '../../theme'
+import { ROW, TOUCH_TARGET } from '../../theme'
 import { AppText } from '../Basics/AppText'
 import { Icon } from '../Basics/Icon'
 import { Tappable } from '../Basics/Tappable'
@@ -25,6 +25,6 @@ export function ShareNewRuns() {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: TOUCH_TARGET },
+  line: { ...ROW, gap: 10, minHeight: TOUCH_TARGET },
   label: { flex: 1 },
 })

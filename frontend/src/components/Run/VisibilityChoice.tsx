@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import Svg from 'react-native-svg'
 import { fontSize } from '../../device/screen/textScale'
 import { useSharingEffect } from '../../stores/groups/sharingEffect'
-import { TOUCH_TARGET, useLargeText, usePalette } from '../../theme'
+import { ROW, TOUCH_TARGET, useLargeText, usePalette } from '../../theme'
 import { AppText } from '../Basics/AppText'
 import { Hint } from '../Basics/Hint'
 import { Icon } from '../Basics/Icon'
@@ -95,15 +95,14 @@ export function VisibilityChoice({ startedAt, visibility, shape, onChange }: Pro
 
 const styles = StyleSheet.create({
   choice: { gap: 6 },
-  effect: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  effect: { ...ROW, gap: 10 },
   preview: { borderRadius: 10 },
   hint: { flex: 1, fontSize: fontSize(13), lineHeight: fontSize(18) },
   options: { borderRadius: 12 },
   row: { flexDirection: 'row' },
   option: {
+    ...ROW,
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     minHeight: TOUCH_TARGET,

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/Basics/AppText'
 import { Icon } from '../../../components/Basics/Icon'
 import { Tappable } from '../../../components/Basics/Tappable'
 import { usePreferences } from '../../../stores/preferences'
-import { TOUCH_TARGET } from '../../../theme'
+import { ROW, TOUCH_TARGET } from '../../../theme'
 import { describeCues } from './words'
 
 /** The quiet line beside Start, which says what is chosen and leads to changing it. */
@@ -25,12 +25,6 @@ export function CueLine() {
 }
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 8,
-    minHeight: TOUCH_TARGET,
-  },
+  line: { ...ROW, justifyContent: 'center', gap: 8, minHeight: TOUCH_TARGET },
   words: { flexShrink: 1, fontWeight: '600' },
 })

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/Basics/AppText'
 import { IconButton } from '../../../components/Basics/IconButton'
-import { TOUCH_TARGET, usePalette } from '../../../theme'
+import { ROW, TOUCH_TARGET, usePalette } from '../../../theme'
 import { formatLength } from './words'
 
 interface Props {
@@ -46,15 +46,9 @@ export function LengthStepper({ name, lengths, value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  row: { ...ROW, flexWrap: 'wrap', gap: 8 },
   name: { flexGrow: 100, flexShrink: 1 },
-  stepper: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexGrow: 1,
-    flexShrink: 1,
-    borderRadius: TOUCH_TARGET / 2,
-  },
+  stepper: { ...ROW, flexGrow: 1, flexShrink: 1, borderRadius: TOUCH_TARGET / 2 },
   value: { flexGrow: 1, flexShrink: 1, minWidth: 96 },
   atEnd: { opacity: 0.3 },
 })

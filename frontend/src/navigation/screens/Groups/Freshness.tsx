@@ -10,7 +10,7 @@ import { Message } from '../../../components/Messages/Message'
 import { explain } from '../../../components/Basics/useAction'
 import { deviceTimeZone } from '../../../device/locale'
 import { formatInstant } from '../../../locales/format'
-import { TOUCH_TARGET, usePalette } from '../../../theme'
+import { ROW, TOUCH_TARGET, usePalette } from '../../../theme'
 
 interface Props {
   /** Missing until a first copy has been fetched. */
@@ -66,7 +66,7 @@ export function Freshness({ fetchedAt, undated, query: { error, isFetching, refe
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', marginVertical: -10 },
+  line: { ...ROW, marginVertical: -10 },
   words: { flex: 1, paddingVertical: 10 },
   busy: { width: TOUCH_TARGET, height: TOUCH_TARGET },
 })

@@ -9,6 +9,7 @@ import { Icon } from '../../../components/Basics/Icon'
 import { IconButton } from '../../../components/Basics/IconButton'
 import { Page } from '../../../components/Layout/Page'
 import { Row } from '../../../components/Basics/Row'
+import { ROW } from '../../../theme'
 import { Challenges } from './Challenges/Challenges'
 import { Feed } from './Feed/Feed'
 import { WithGroup, type LoadedGroup } from './WithGroup'
@@ -95,6 +96,6 @@ export function GroupDetail({ route }: StaticScreenProps<{ id: string }>) {
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'center', minHeight: 48, marginVertical: -8 },
+  top: { ...ROW, minHeight: 48, marginVertical: -8 },
   name: { flex: 1 },
 })

@@ -6,7 +6,7 @@ import { MapSurface } from '../../../components/Route/MapSurface'
 import { pathOf } from '../../../components/Route/svgPath'
 import { useMapHeader } from '../../../components/Route/useMapHeader'
 import { STAGE } from '../../../components/Run/RouteStage'
-import { usePalette } from '../../../theme'
+import { ROUND_LINE, usePalette } from '../../../theme'
 
 /** The light copy of a restored run's route, which stands in until its points are fetched. */
 export function RouteOverview({ overview, height }: { overview: string; height: number }) {
@@ -26,11 +26,9 @@ export function RouteOverview({ overview, height }: { overview: string; height: 
         <Path
           testID="route-overview"
           d={pathOf(lines, viewport)}
-          fill="none"
+          {...ROUND_LINE}
           stroke={green}
           strokeWidth={5}
-          strokeLinecap="round"
-          strokeLinejoin="round"
         />
       )}
     </MapSurface>

@@ -7,7 +7,7 @@ import { ConfirmDialog } from '../../../components/Messages/ConfirmDialog'
 import { Icon, type IconName } from '../../../components/Basics/Icon'
 import { Tappable } from '../../../components/Basics/Tappable'
 import { removeRun } from '../../../stores/savedRun'
-import { TOUCH_TARGET, useLargeText } from '../../../theme'
+import { ROW, TOUCH_TARGET, useLargeText } from '../../../theme'
 
 interface ActionProps {
   icon: IconName
@@ -77,9 +77,8 @@ const styles = StyleSheet.create({
   actions: { gap: 8 },
   row: { flexDirection: 'row' },
   action: {
+    ...ROW,
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: 5,
     minHeight: TOUCH_TARGET,

@@ -16,6 +16,7 @@ import { formatDay, formatDistance, formatMinutes } from '../../../locales/forma
 import { useProfile } from '../../../stores/profile'
 import { shapeForOthers } from '../../../stores/run/summary'
 import { fileNameOf } from '../../../stores/savedRun'
+import { ROW } from '../../../theme'
 import { WithRecording, type RunScreenProps } from './WithRecording'
 
 const EXPORT_SIZE = { width: 3 * PICTURE.width, height: 3 * PICTURE.height }
@@ -86,5 +87,5 @@ export function ShareRun({ route }: RunScreenProps) {
 
 const styles = StyleSheet.create({
   picture: { width: '100%', aspectRatio: PICTURE.width / PICTURE.height },
-  extras: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  extras: { ...ROW, flexWrap: 'wrap', columnGap: 8 },
 })

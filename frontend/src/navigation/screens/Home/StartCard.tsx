@@ -5,7 +5,7 @@ import { AppText } from '../../../components/Basics/AppText'
 import { Icon } from '../../../components/Basics/Icon'
 import { useTextScale } from '../../../device/screen/textScale'
 import { usePhase } from '../../../stores/run/liveRun'
-import { RADIUS, usePalette } from '../../../theme'
+import { CENTRED, RADIUS, ROW, usePalette } from '../../../theme'
 import { useStart } from './useStart'
 
 const PADDING = 12
@@ -62,16 +62,9 @@ export function StartCard({ roomy, isFirst }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 20,
-    paddingVertical: PADDING,
-    borderRadius: RADIUS,
-  },
+  card: { ...ROW, gap: 12, paddingHorizontal: 20, paddingVertical: PADDING, borderRadius: RADIUS },
   roomy: { minHeight: 108 },
   label: { flex: 1, justifyContent: 'flex-end' },
   hint: { paddingLeft: 20, paddingRight: 100, paddingBottom: 20, pointerEvents: 'none' },
-  disc: { aspectRatio: 1, borderRadius: 36, alignItems: 'center', justifyContent: 'center' },
+  disc: { ...CENTRED, aspectRatio: 1, borderRadius: 36 },
 })

@@ -6,7 +6,7 @@ import { Tappable } from '../../../components/Basics/Tappable'
 import { Card } from '../../../components/Layout/Card'
 import { Illustration } from '../../../components/Illustrations/Illustration'
 import { STARTING_POINTS, useOnboarding } from '../../../stores/profile'
-import { useLargeText } from '../../../theme'
+import { ROW, useLargeText } from '../../../theme'
 import { chooseStartingPoint } from './saveProgress'
 
 const PICTURE_HEIGHT = 140
@@ -35,7 +35,7 @@ export function StartingPoints() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: ROW,
   picture: { width: '44%' },
   words: { gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
   beside: { flex: 1 },

@@ -6,7 +6,7 @@ import { AppText } from '../../../components/Basics/AppText'
 import { Hint } from '../../../components/Basics/Hint'
 import { IconButton } from '../../../components/Basics/IconButton'
 import { Page } from '../../../components/Layout/Page'
-import { TOUCH_TARGET, usePalette } from '../../../theme'
+import { ROW, TOUCH_TARGET, usePalette } from '../../../theme'
 
 const STEPS = [1, 2, 3, 4]
 
@@ -61,7 +61,7 @@ export function StepFrame({ step, title, body, onBack, footer, children }: Props
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TOUCH_TARGET },
+  top: { ...ROW, gap: 8, minHeight: TOUCH_TARGET },
   progress: { flex: 1, gap: 4 },
   bars: { flexDirection: 'row', gap: 6 },
   bar: { flex: 1, height: 5, borderRadius: 3 },

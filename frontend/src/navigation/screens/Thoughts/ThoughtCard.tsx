@@ -8,7 +8,7 @@ import { Hint } from '../../../components/Basics/Hint'
 import { Icon, type IconName } from '../../../components/Basics/Icon'
 import { IconButton } from '../../../components/Basics/IconButton'
 import type { StartingPoint } from '../../../stores/profile'
-import { TOUCH_TARGET, useLargeText } from '../../../theme'
+import { ROW, TOUCH_TARGET, useLargeText } from '../../../theme'
 
 type Name = Thought | `easingIn.${StartingPoint}`
 
@@ -57,13 +57,6 @@ export function ThoughtCard({ name, dismiss }: { name: Name; dismiss?(): void })
 
 const styles = StyleSheet.create({
   card: { gap: 4, paddingTop: 2, paddingBottom: 12 },
-  top: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    minHeight: TOUCH_TARGET,
-    marginRight: -12,
-    marginBottom: -8,
-  },
+  top: { ...ROW, gap: 8, minHeight: TOUCH_TARGET, marginRight: -12, marginBottom: -8 },
   title: { flex: 1, paddingVertical: 8 },
 })

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet, View } from 'react-native'
 import { CodeField } from 'react-native-confirmation-code-field'
 import { AppText } from '../../../components/Basics/AppText'
-import { usePalette } from '../../../theme'
+import { CENTRED, usePalette } from '../../../theme'
 
 /** Long enough for a pasted sentence, from which the digits are taken. */
 const LONGEST_PASTE = 200
@@ -44,12 +44,5 @@ export function CodeInput({ value, onChange }: { value: string; onChange(code: s
 
 const styles = StyleSheet.create({
   row: { gap: 6 },
-  cell: {
-    flex: 1,
-    minHeight: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderRadius: 10,
-  },
+  cell: { ...CENTRED, flex: 1, minHeight: 56, borderWidth: 1, borderRadius: 10 },
 })

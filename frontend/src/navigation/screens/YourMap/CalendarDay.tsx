@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text, View } from 'react-native'
 import { Tappable } from '../../../components/Basics/Tappable'
 import { formatDay } from '../../../locales/format'
-import { TOUCH_TARGET, usePalette } from '../../../theme'
+import { CENTRED, circle, TOUCH_TARGET, usePalette } from '../../../theme'
 
 interface Props {
   day: Day
@@ -53,14 +53,8 @@ export function CalendarDay({ day, isToday, isChosen, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-  circle: {
-    width: 38,
-    height: 38,
-    borderRadius: 19,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  cell: { ...CENTRED, flex: 1, height: TOUCH_TARGET },
+  circle: circle(38),
   number: { fontSize: 15, fontVariant: ['tabular-nums'] },
   out: { fontWeight: '700' },
   today: { position: 'absolute', bottom: 3, width: 4, height: 4, borderRadius: 2 },

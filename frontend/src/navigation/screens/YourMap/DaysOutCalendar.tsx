@@ -6,7 +6,7 @@ import { AppText } from '../../../components/Basics/AppText'
 import { IconButton } from '../../../components/Basics/IconButton'
 import { formatDay } from '../../../locales/format'
 import type { RunEntry } from '../../../stores/savedRun'
-import { TOUCH_TARGET, usePalette } from '../../../theme'
+import { ROW, TOUCH_TARGET, usePalette } from '../../../theme'
 import { CalendarDay } from './CalendarDay'
 
 const WEEKS = 4
@@ -88,7 +88,7 @@ export function DaysOutCalendar({ index, today, chosen, onChoose }: Props) {
 
 const styles = StyleSheet.create({
   calendar: { width: '100%', maxWidth: 366, alignSelf: 'center' },
-  head: { flexDirection: 'row', alignItems: 'center' },
+  head: ROW,
   turn: { width: TOUCH_TARGET, height: TOUCH_TARGET },
   range: { flex: 1 },
   week: { flexDirection: 'row' },

@@ -3,7 +3,7 @@ import type { Viewport } from '@relaxed/core/route/viewport'
 import { useMemo } from 'react'
 import { G, Path } from 'react-native-svg'
 import { pathOf } from '../../../components/Route/svgPath'
-import { usePalette } from '../../../theme'
+import { ROUND_LINE, usePalette } from '../../../theme'
 
 interface Props {
   routes: MapRoute[]
@@ -33,9 +33,7 @@ export function RoutesLayer({ routes, highlighted, viewport, fitted, lineWidth }
   return (
     <G
       transform={`matrix(${zoom} 0 0 ${zoom} ${to.x - zoom * from.x} ${to.y - zoom * from.y})`}
-      fill="none"
-      strokeLinecap="round"
-      strokeLinejoin="round"
+      {...ROUND_LINE}
     >
       <G stroke={green} strokeWidth={lineWidth / zoom} strokeOpacity={opacityFor(routes.length)}>
         {paths}

@@ -10,7 +10,7 @@ import { Hint } from '../../../components/Basics/Hint'
 import { Icon } from '../../../components/Basics/Icon'
 import { Tappable } from '../../../components/Basics/Tappable'
 import { useRunIndex } from '../../../stores/runs'
-import { useLargeText, usePalette } from '../../../theme'
+import { ROW, useLargeText, usePalette } from '../../../theme'
 import { RoutesLayer } from './RoutesLayer'
 import { useRecentRoutes } from './useAllRoutes'
 import { useRunsTotals } from './useRunsTotals'
@@ -60,7 +60,7 @@ export function YourMapCard() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 14 },
+  row: { ...ROW, paddingRight: 14 },
   picture: { alignSelf: 'stretch', justifyContent: 'center' },
   words: { flex: 1, gap: 2, paddingVertical: 12, paddingLeft: 14, paddingRight: 4 },
 })

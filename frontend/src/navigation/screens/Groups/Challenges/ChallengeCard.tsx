@@ -8,7 +8,7 @@ import { IconButton } from '../../../../components/Basics/IconButton'
 import { ProgressBar } from '../../../../components/Basics/ProgressBar'
 import { useAction } from '../../../../components/Basics/useAction'
 import { formatDay } from '../../../../locales/format'
-import { useLargeText, usePalette } from '../../../../theme'
+import { ROW, useLargeText, usePalette } from '../../../../theme'
 import { shareText } from '../shareText'
 import { useProgress } from './useProgress'
 
@@ -72,7 +72,7 @@ export function ChallengeCard({ challenge, groupName, onMore }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: 8, borderWidth: 1.5, borderColor: 'transparent' },
-  top: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 4 },
+  top: { ...ROW, gap: 8, marginBottom: 4 },
   title: { flex: 1 },
   buttons: { flexDirection: 'row', margin: -12, marginLeft: 0 },
 })

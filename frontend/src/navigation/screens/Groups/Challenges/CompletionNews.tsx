@@ -10,7 +10,7 @@ import { Row } from '../../../../components/Basics/Row'
 import { isInFront, onForeground } from '../../../../device/screen/foreground'
 import { useAccount } from '../../../../stores/account'
 import { markCompletionTold, useCompletionNews } from '../../../../stores/groups/completions'
-import { useLargeText, usePalette } from '../../../../theme'
+import { ROW, useLargeText, usePalette } from '../../../../theme'
 
 function News() {
   const { t } = useTranslation()
@@ -64,7 +64,7 @@ export function CompletionNews() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', borderWidth: 1.5 },
+  card: { ...ROW, borderWidth: 1.5 },
   // The margin tucks the row's divider out of sight.
   row: { flex: 1, marginBottom: -1 },
 })

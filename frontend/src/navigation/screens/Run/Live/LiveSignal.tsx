@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Hint } from '../../../../components/Basics/Hint'
 import { Icon } from '../../../../components/Basics/Icon'
+import { ROW } from '../../../../theme'
 
 const ICONS = {
   good: 'navigate',
@@ -34,6 +35,6 @@ export function LiveSignal({ readout, paused }: { readout: Readout; paused: bool
 }
 
 const styles = StyleSheet.create({
-  signal: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  signal: { ...ROW, gap: 6 },
   words: { flexShrink: 1 },
 })

@@ -9,7 +9,7 @@ import { TurnFigure } from '../../../../components/Illustrations/TurnFigure'
 import { setCuesMuted, useCuesMuted } from '../../../../stores/run/cues'
 import { useIsSample, useLiveRun } from '../../../../stores/run/liveRun'
 import { usePreferences } from '../../../../stores/preferences'
-import { RADIUS, useLargeText, useNarrow, usePalette } from '../../../../theme'
+import { RADIUS, ROW, useLargeText, useNarrow, usePalette } from '../../../../theme'
 import { CueLine } from '../../Cues/CueLine'
 
 function CueButtons({ runId, muted }: { runId: string; muted: boolean }) {
@@ -68,9 +68,8 @@ export function LiveTurn({ activeSeconds }: { activeSeconds: number }) {
 
 const styles = StyleSheet.create({
   turn: {
-    flexDirection: 'row',
+    ...ROW,
     flexWrap: 'wrap',
-    alignItems: 'center',
     columnGap: 10,
     paddingHorizontal: 12,
     paddingVertical: 8,

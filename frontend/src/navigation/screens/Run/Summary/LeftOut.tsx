@@ -8,6 +8,7 @@ import { Card } from '../../../../components/Layout/Card'
 import { useAction } from '../../../../components/Basics/useAction'
 import { formatInstant, formatMinutes } from '../../../../locales/format'
 import { setCounted } from '../../../../stores/run/summary'
+import { ROW } from '../../../../theme'
 
 const lengthOf = (parts: readonly OfferedPart[]) =>
   formatMinutes(
@@ -96,12 +97,6 @@ export function LeftOutParts({ run: { leftOut, timeZone } }: { run: FinishedRun 
 }
 
 const styles = StyleSheet.create({
-  choice: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: 8,
-  },
+  choice: { ...ROW, flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 8 },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 })

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../../components/Basics/AppText'
 import { Hint } from '../../../../components/Basics/Hint'
 import { formatInstant } from '../../../../locales/format'
+import { ROW } from '../../../../theme'
 import { OutingWeek } from './OutingWeek'
 import { useWarmLine } from './useWarmLine'
 
@@ -23,11 +24,5 @@ export function OutingHeading({ run }: { run: Recording }) {
 
 const styles = StyleSheet.create({
   heading: { gap: 4 },
-  when: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 4,
-  },
+  when: { ...ROW, flexWrap: 'wrap', justifyContent: 'space-between', gap: 4 },
 })

@@ -11,7 +11,7 @@ import Animated, {
 import { REVEAL_MS } from '../../../../components/Route/useReveal'
 import { formatDay } from '../../../../locales/format'
 import { useRunIndex } from '../../../../stores/runs'
-import { usePalette } from '../../../../theme'
+import { circle, usePalette } from '../../../../theme'
 
 const SIZE = 24
 
@@ -60,13 +60,7 @@ export function OutingWeek({ day: runDay }: { day: Day }) {
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row', gap: 2 },
-  day: {
-    width: SIZE,
-    height: SIZE,
-    borderRadius: SIZE / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  day: circle(SIZE),
   fill: { position: 'absolute' },
   initial: { fontSize: 12, fontWeight: '700' },
 })

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../../components/Basics/AppText'
 import { Slider, type SliderProps } from '../../../../components/Form/Slider'
 import { IconButton } from '../../../../components/Basics/IconButton'
+import { ROW } from '../../../../theme'
 
 type Props = Omit<SliderProps, 'label'> & { end: 'start' | 'end' }
 
@@ -39,5 +40,5 @@ export function TrimControl({ end, ...slider }: Props) {
 
 const styles = StyleSheet.create({
   words: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
-  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -12 },
+  row: { ...ROW, marginHorizontal: -12 },
 })
