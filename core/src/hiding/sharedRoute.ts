@@ -1,5 +1,5 @@
 import type { HiddenZone } from '../schemas/run'
-import { splitSegments, type Place, type TrackPoint } from '../track/track'
+import { isLine, splitSegments, type Place, type TrackPoint } from '../track/track'
 import { planeAround, type Offset } from '../route/plane'
 import { zonesNear } from './zonesNear'
 
@@ -40,7 +40,7 @@ function cutOut(line: Place[], zone: HiddenZone): Place[][] {
     pieces.push(piece)
     piece = leave < 1 ? [along(leave), to] : []
   })
-  return [...pieces, piece].filter(({ length }) => length > 1)
+  return [...pieces, piece].filter(isLine)
 }
 
 /** A route's outline with every zone cut out. It still holds places, so only its shape is shared. */
@@ -48,7 +48,7 @@ export function sharedRoute(
   outline: readonly TrackPoint[],
   zones: readonly HiddenZone[],
 ): Place[][] {
-  const lines: Place[][] = splitSegments(outline).filter(({ length }) => length > 1)
+  const lines: Place[][] = splitSegments(outline).filter(isLine)
   return zonesNear(lines, zones).reduce(
     (pieces, zone) => pieces.flatMap((piece) => cutOut(piece, zone)),
     lines,

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp'
 import { metresBetween, type Place } from '../track/track'
 import { median } from '../lists'
 import type { Sighting } from '../recording/review/samples'
@@ -31,7 +32,7 @@ function stepsFrom(fixes: readonly Sighting[], way: 1 | -1) {
 export function pastSlide(fixes: readonly Sighting[], way: 1 | -1): Place[] {
   const steps = stepsFrom(fixes, way)
   const usualMps = median(steps.map(({ mps }) => mps))
-  const quickMps = Math.min(FASTEST_ON_FOOT_MPS, Math.max(QUICK.mps, QUICK.timesUsual * usualMps))
+  const quickMps = clamp(QUICK.timesUsual * usualMps, QUICK.mps, FASTEST_ON_FOOT_MPS)
   const isQuick = (i: number) => (steps[i]?.mps ?? 0) > quickMps
   const endAt = steps[0]?.from.t ?? 0
   let from: Sighting | undefined

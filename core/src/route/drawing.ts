@@ -1,5 +1,11 @@
 import { SIGNAL_GAP_MS } from '../recording/fix'
-import { metresBetween, runningDistancesM, type Place, type TrackPoint } from '../track/track'
+import {
+  isLine,
+  metresBetween,
+  runningDistancesM,
+  type Place,
+  type TrackPoint,
+} from '../track/track'
 import { METRES_PER_UNIT, type Units } from '../units/units'
 import { placeBetween } from './plane'
 import { simplifyLines } from './simplify'
@@ -58,10 +64,7 @@ export function drawRoute(points: readonly TrackPoint[], units: Units): RouteDra
 
   const [start, finish] = [points[0], points.at(-1)]
   return {
-    lines: simplifyLines(
-      lines.filter(({ length }) => length > 1),
-      MOST_VERTICES,
-    ),
+    lines: simplifyLines(lines.filter(isLine), MOST_VERTICES),
     gaps: simplifyLines(joinTouching(gaps), MOST_GAP_VERTICES),
     ends: start && finish ? { start, finish } : null,
     marks,
@@ -69,10 +72,7 @@ export function drawRoute(points: readonly TrackPoint[], units: Units): RouteDra
 }
 
 export const drawFaint = (lines: Place[][]) =>
-  simplifyLines(
-    lines.filter(({ length }) => length > 1),
-    MOST_FAINT_VERTICES,
-  )
+  simplifyLines(lines.filter(isLine), MOST_FAINT_VERTICES)
 
 function joinTouching(lines: Place[][]): Place[][] {
   const joined: Place[][] = []

@@ -1,7 +1,7 @@
 import { countLeading } from '../lists'
 import type { Recording } from '../schemas/run'
 import { activeMsAt, timelineOf } from '../track/timeline'
-import { runningDistancesM, splitSegments, type TrackPoint } from '../track/track'
+import { isLine, runningDistancesM, splitSegments, type TrackPoint } from '../track/track'
 
 const MOST_PACES = 180
 /** Long enough to hide GPS wobble, short enough to show a minute of walking. */
@@ -36,7 +36,7 @@ function withoutStandstills(line: PaceAt[], reachS: number): PaceAt[][] {
     if (still.some(isNear)) moving.push([])
     else moving.at(-1)?.push(pace)
   }
-  return moving.filter(({ length }) => length > 1)
+  return moving.filter(isLine)
 }
 
 /** The paces that a graph's axis should span, or null with nothing to draw. */

@@ -1,4 +1,4 @@
-import { metresBetween } from '../track/track'
+import { isLine, metresBetween } from '../track/track'
 import type { RouteDrawing } from './drawing'
 import { placeBetween } from './plane'
 
@@ -20,7 +20,7 @@ export function revealOf(drawing: RouteDrawing): (share: number) => RouteDrawing
       const tip = from && to ? [placeBetween(from, to, (untilM - fromM) / (toM - fromM))] : []
       return [...line.slice(0, count), ...tip]
     })
-    const drawn = lines.filter(({ length }) => length > 1)
+    const drawn = lines.filter(isLine)
     // The flag travels with the tip of the line.
     const ends = drawing.ends && {
       start: drawing.ends.start,

@@ -60,6 +60,9 @@ export function metresBetween(from: Place, to: Place): number {
 export const isNearby = (a: Place, b: Place) =>
   Math.abs(a.lat - b.lat) + Math.abs(a.lon - b.lon) <= 0.0005
 
+/** A single place cannot be drawn. */
+export const isLine = ({ length }: readonly unknown[]) => length > 1
+
 export const lineLengthM = (line: readonly Place[]) =>
   line.reduce((sum, to, i) => sum + metresBetween(line[i - 1] ?? to, to), 0)
 

@@ -22,7 +22,7 @@ const formerAccountSchema = () =>
   })
 export type FormerAccount = z.infer<ReturnType<typeof formerAccountSchema>>
 
-const codeRequestSchema = () =>
+const askedCodeSchema = () =>
   z.object({ email: z.string(), askedAt: z.number(), isSent: z.boolean() }).nullable()
 const receiptsSchema = () => z.array(z.object({ receipt: z.string(), keepUntil: z.number() }))
 const newsSchema = () =>
@@ -42,7 +42,7 @@ export function openDeviceValues(storage: () => JsonStore) {
     asGuest: value('asGuest', z.boolean, () => false),
     guestNumber: value('guest', z.int, () => 1),
     /** The address that a code was last asked for, so that it outlasts a trip to the mail app. */
-    codeRequest: value('codeRequest', codeRequestSchema, () => null),
+    codeRequest: value('codeRequest', askedCodeSchema, () => null),
     /** Accounts that are signed out but still have files here. */
     formerAccounts: value(
       'formerAccounts',

@@ -2,7 +2,7 @@ import type { Day } from '@relaxed/core/calendar'
 import { create } from 'zustand'
 import { enterAccount } from '../services/account/account'
 import { addGuestRuns, eraseGuestData, guestRunDays } from '../services/account/guestData'
-import type { SignIn } from '../services/api/authService'
+import type { Verified } from '../services/api/authService'
 import { services } from '../services/phoneServices'
 import { useLiveRun } from './run/liveRun'
 
@@ -39,7 +39,7 @@ export function settleLeftGuestRuns(keep: boolean) {
   }
 }
 
-export async function completeSignIn(verified: SignIn, keepGuestData: boolean) {
+export async function completeSignIn(verified: Verified, keepGuestData: boolean) {
   try {
     await enterAccount(services, verified, keepGuestData)
     offerLeftGuestRuns()

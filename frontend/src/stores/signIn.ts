@@ -4,7 +4,7 @@ import * as guestData from '../services/account/guestData'
 import * as authService from '../services/api/authService'
 import { forPhone } from './owner'
 
-export type { SignIn } from '../services/api/authService'
+export type { Verified } from '../services/api/authService'
 
 export const sendCode = forPhone(account.sendCode)
 export const isAwaitingCode = forPhone(account.isAwaitingCode)

@@ -1,4 +1,4 @@
-import { isPlausibleStep, isUsable } from '../../track/track'
+import { isLine, isPlausibleStep, isUsable } from '../../track/track'
 import type { Reading } from '../activity'
 import { forEachInTurns, type Checkpoint } from '../checkpoint'
 
@@ -33,5 +33,5 @@ export async function believableLines(readings: Reading[], checkpoint: Checkpoin
     if (away.length) away = []
     awaySince = Infinity
   })
-  return [...lines, away].filter(({ length }) => length > 1)
+  return [...lines, away].filter(isLine)
 }

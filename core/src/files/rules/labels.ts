@@ -1,3 +1,4 @@
+import { clamp } from '../../clamp'
 import { labelOn, stretchesOf, UNLABELLED } from '../../recording/review/labels'
 import { SAMPLE_MS, samplesOf, type Sighting } from '../../recording/review/samples'
 import { hasPosition } from '../../track/track'
@@ -15,7 +16,7 @@ async function fixesOf(outing: Span[], checkpoint: Checkpoint) {
   const fixes: Sighting[] = []
   const { from, to } = intervalOf(outing)
   const thinnedMs = Math.min(THINNED.atMostEveryMs, (to - from) / THINNED.toFixes)
-  const everyMs = Math.min(SAMPLE_MS, Math.max(thinnedMs, (to - from) / MOST_FIXES))
+  const everyMs = clamp((to - from) / MOST_FIXES, thinnedMs, SAMPLE_MS)
   for (const [span, { readings }] of outing.entries()) {
     const last = readings.findLast(hasPosition)
     let keptAt = -Infinity

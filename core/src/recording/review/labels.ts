@@ -12,26 +12,26 @@ export interface Stretch extends Interval {
   kind: 'ride' | 'rest'
 }
 
-/** The best account of the outing so far that ends in this kind of going. */
-interface Account {
+/** The best labels for the outing so far that end in this kind of going. */
+interface Path {
   kind: Kind
   from: number
   score: number
   vehicle: number
-  before: Account | null
+  before: Path | null
 }
 
 export interface Labelling {
   /** How many samples have been weighed. */
   count: number
   signs: Signs
-  accounts: Account[]
+  paths: Path[]
 }
 
 export const UNLABELLED: Labelling = {
   count: 1,
   signs: NO_SIGNS,
-  accounts: (['foot', 'rest', 'ride'] as const).map((kind) => ({
+  paths: (['foot', 'rest', 'ride'] as const).map((kind) => ({
     kind,
     from: -Infinity,
     score: 0,
@@ -40,7 +40,7 @@ export const UNLABELLED: Labelling = {
   })),
 }
 
-function extend(own: Account, all: Account[], signs: Signs, t: number, paused: boolean): Account {
+function extend(own: Path, all: Path[], signs: Signs, t: number, paused: boolean): Path {
   const { kind } = own
   let best = own
   for (const other of all) {
@@ -54,22 +54,20 @@ function extend(own: Account, all: Account[], signs: Signs, t: number, paused: b
 
 /** Goes on labelling up to sample `count`, as a best path through three states (Viterbi). */
 export function labelOn(known: Labelling, samples: readonly Sample[], count: number): Labelling {
-  let { signs, accounts } = known
+  let { signs, paths } = known
   for (let i = known.count; i < count; i++) {
     const { t, span } = samples[i - 1] as Sample
     signs = signsAt(samples, i, signs)
-    accounts = accounts.map((own, _, all) => extend(own, all, signs, t, span !== samples[i]?.span))
+    paths = paths.map((own, _, all) => extend(own, all, signs, t, span !== samples[i]?.span))
   }
-  return { count: Math.max(count, known.count), signs, accounts }
+  return { count: Math.max(count, known.count), signs, paths }
 }
 
-export function stretchesOf({ accounts }: Labelling): Stretch[] {
+export function stretchesOf({ paths }: Labelling): Stretch[] {
   const stretches: Stretch[] = []
-  let account: Account | null = accounts.reduce((best, next) =>
-    next.score > best.score ? next : best,
-  )
-  for (let to = Infinity; account; to = account.from, account = account.before) {
-    const { kind, from, vehicle } = account
+  let path: Path | null = paths.reduce((best, next) => (next.score > best.score ? next : best))
+  for (let to = Infinity; path; to = path.from, path = path.before) {
+    const { kind, from, vehicle } = path
     // Uneven going only lengthens a ride. Without a vehicle's own signs, it counts.
     if (kind === 'rest' || (kind === 'ride' && vehicle >= SWITCH.ride))
       stretches.unshift({ kind, from, to })

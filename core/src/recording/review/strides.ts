@@ -1,3 +1,4 @@
+import { clamp } from '../../clamp'
 import {
   isPlausibleSpeed,
   isPlausibleStep,
@@ -51,7 +52,7 @@ function followsOn(strides: Strides, from: Position, to: Position): boolean {
   const metres = metresBetween(from, to) - from.accuracyM - to.accuracyM
   if (ms <= LONG_GAP_MS) return isPlausibleSpeed(metres, ms)
   const ownMps = GAP_PACE.times * (strides.paceMps ?? Infinity)
-  const limitMps = Math.min(FASTEST_ON_FOOT_MPS, Math.max(GAP_PACE.leastMps, ownMps))
+  const limitMps = clamp(ownMps, GAP_PACE.leastMps, FASTEST_ON_FOOT_MPS)
   if (metres <= (limitMps * ms) / 1000) return true
   // Otherwise a runner who speeds up between sparse fixes would never be believed again.
   learnPace(strides, metres, limitMps)

@@ -1,3 +1,4 @@
+import { clamp } from '../../clamp'
 import type { Offset } from '../../route/plane'
 import { MOVING_MPS, type RunFix } from '../fix'
 import { DRIFT_M } from './going'
@@ -79,7 +80,7 @@ function agrees(from: Total, to: Total, scale: number) {
 export function checkVelocities(chains: readonly Observation[][]) {
   const totals = chains.map(totalsOf)
   const ratios = totals.flatMap(ratiosOf)
-  const scale = Math.min(SPEED_SCALE.most, Math.max(SPEED_SCALE.least, median(ratios) || 1))
+  const scale = clamp(median(ratios) || 1, SPEED_SCALE.least, SPEED_SCALE.most)
   // Nothing but zeros is how Android says that it has no speed.
   const hasSpeed = totals.some((chain) => chain.at(-1)?.pathM)
   chains.forEach((chain, c) => {

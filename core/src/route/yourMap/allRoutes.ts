@@ -1,4 +1,4 @@
-import type { Place } from '../../track/track'
+import { isLine, type Place } from '../../track/track'
 import { createAreas, type MapRoute } from './areas'
 import { createCoverage } from './coverage'
 import { readOverview } from '../overview'
@@ -52,7 +52,7 @@ export function* drawAllRoutes(
   const known: (MapRoute & { position: number })[] = []
   const areas = createAreas<(typeof known)[number]>()
   for (const [position, id] of runIds.entries()) {
-    const lines = readOverview(overviewOfRun(id)).filter(({ length }) => length > 1)
+    const lines = readOverview(overviewOfRun(id)).filter(isLine)
     if (lines.length) {
       const route = { id, lines, position }
       known.push(route)

@@ -1,3 +1,4 @@
+import { clamp } from '../../clamp'
 import type { Place } from '../../track/track'
 import type { MapRoute } from './areas'
 import { planeAround, type Offset } from '../plane'
@@ -9,7 +10,7 @@ const SAME_LINE_SHARE = 0.15
 function metresToEdge(from: Offset, to: Offset): number {
   const [east, north] = [to.x - from.x, to.y - from.y]
   const along = -(from.x * east + from.y * north) / (east * east + north * north || 1)
-  const share = Math.min(1, Math.max(0, along))
+  const share = clamp(along, 0, 1)
   return Math.hypot(from.x + share * east, from.y + share * north)
 }
 

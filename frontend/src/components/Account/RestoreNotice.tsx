@@ -5,7 +5,7 @@ import { ActionButton } from '../Basics/ActionButton'
 import { Notice } from '../Messages/Notice'
 import { useAction } from '../Basics/useAction'
 
-function Progress() {
+function Restoring() {
   const { t } = useTranslation()
   const count = useRunIndex().length
   const problem = useSyncProblem()
@@ -25,4 +25,4 @@ function Progress() {
 }
 
 /** Shows until an account's runs have all reached this phone. */
-export const RestoreNotice = () => (useIsRestoring() ? <Progress /> : null)
+export const RestoreNotice = () => (useIsRestoring() ? <Restoring /> : null)

@@ -1,3 +1,4 @@
+import { clamp } from '@relaxed/core/clamp'
 import { TOUCH_TARGET, usePalette } from '../../theme'
 import type { SliderProps } from './Slider'
 
@@ -18,9 +19,7 @@ export function Slider({
       aria-valuetext={spokenValue}
       max={max}
       value={value}
-      onChange={({ target }) =>
-        onChange(Math.min(upperLimit, Math.max(lowerLimit, target.valueAsNumber)))
-      }
+      onChange={({ target }) => onChange(clamp(target.valueAsNumber, lowerLimit, upperLimit))}
       style={{
         flex: 1,
         minWidth: 0,

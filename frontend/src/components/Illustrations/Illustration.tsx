@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native'
 import Svg from 'react-native-svg'
 import { RADIUS } from '../../theme'
-import { Calmer, ComingBack, KeepRuns, NewToRunning, SignIn, Welcome } from './arriving'
-import { EmptyMap, Invitation, NoGroups, NoRuns } from './emptyStates'
-import { Crash, NoLocation, NotFound, Offline, OtherTab, Ready, TooShort } from './refusals'
+import { Calmer, ComingBack, KeepRuns, NewToRunning, Postbox, DogWalk } from './arriving'
+import { EmptyMap, OpenGate, NoGroups, NoRuns } from './emptyStates'
+import { Crash, NoLocation, Signpost, Offline, OtherTab, Ready, Seedling } from './refusals'
 
 const PICTURES = {
-  welcome: Welcome,
-  signIn: SignIn,
+  welcome: DogWalk,
+  signIn: Postbox,
   keepRuns: KeepRuns,
   new: NewToRunning,
   returning: ComingBack,
@@ -15,11 +15,11 @@ const PICTURES = {
   noRuns: NoRuns,
   emptyMap: EmptyMap,
   noGroups: NoGroups,
-  invitation: Invitation,
+  invitation: OpenGate,
   noLocation: NoLocation,
   ready: Ready,
-  tooShort: TooShort,
-  notFound: NotFound,
+  tooShort: Seedling,
+  notFound: Signpost,
   offline: Offline,
   otherTab: OtherTab,
   crash: Crash,

@@ -16,7 +16,7 @@ import {
 } from './scenery'
 
 /** A stroll with the dog, and nobody to keep up with. */
-export const Welcome = () => (
+export const DogWalk = () => (
   <>
     <Hills>
       <Sun x={250} y={82} size={1.15} />
@@ -44,7 +44,7 @@ export const Welcome = () => (
 )
 
 /** A letter in the postbox. */
-export const SignIn = () => (
+export const Postbox = () => (
   <>
     <Hills sky="daySky">
       <Cloud x={280} y={44} />

@@ -92,7 +92,7 @@ const FLAGS = [
 ] as const
 
 /** Someone waving from an open gate. */
-export const Invitation = () => (
+export const OpenGate = () => (
   <>
     <Hills sky="daySky" />
     <Fill tone="path" d="M160 124h40l36 56H124Z" />

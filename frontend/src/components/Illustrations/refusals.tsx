@@ -54,7 +54,7 @@ export const Ready = () => (
 )
 
 /** A seedling: small, and a beginning all the same. */
-export const TooShort = () => (
+export const Seedling = () => (
   <>
     <Hills>
       <Sun x={84} y={58} size={0.8} />
@@ -77,7 +77,7 @@ export const TooShort = () => (
 )
 
 /** A signpost with nothing written on it, where the path ends. */
-export const NotFound = () => (
+export const Signpost = () => (
   <>
     <Hills sky="daySky">
       <Birds x={250} y={52} />

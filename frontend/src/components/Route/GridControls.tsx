@@ -1,3 +1,4 @@
+import { clamp } from '@relaxed/core/clamp'
 import { WHOLE_ROUTE, type Camera, type Viewport } from '@relaxed/core/route/viewport'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -19,7 +20,7 @@ export function GridControls({ viewport: { pixelsPerM, toPlace }, onMove, onPres
   const zoomBy = (factor: number) =>
     onMove(({ zoom, pan }) => ({
       pan,
-      zoom: Math.min(ZOOM.most, Math.max(ZOOM.least, zoom * factor)),
+      zoom: clamp(zoom * factor, ZOOM.least, ZOOM.most),
     }))
   const drag = Gesture.Pan()
     .runOnJS(true)

@@ -1,5 +1,5 @@
 import { CODE_LIFE_MS } from '@relaxed/core/schemas/account'
-import { requestCode, verifyCode, type SignIn } from '../api/authService'
+import { requestCode, verifyCode, type Verified } from '../api/authService'
 import type { Owner, Services } from '../createServices'
 import { acceptProfile } from '../sync/syncProfile'
 import { checkDeletions, forgetFormerAccount } from './formerAccounts'
@@ -22,7 +22,11 @@ export function isAwaitingCode(services: Services): boolean {
 
 export const forgetCode = (services: Services) => services.device.codeRequest.write(null)
 
-export async function checkCode(services: Services, email: string, code: string): Promise<SignIn> {
+export async function checkCode(
+  services: Services,
+  email: string,
+  code: string,
+): Promise<Verified> {
   // First, so that the address cannot lead to a deleted account, on the server or in the files here.
   await checkDeletions(services)
   return verifyCode(services, email, code)
@@ -55,7 +59,7 @@ function skipOnboarding(owner: Owner, hasAskedPermissions: boolean) {
  */
 export async function enterAccount(
   services: Services,
-  { user, ...tokens }: SignIn,
+  { user, ...tokens }: Verified,
   keepGuestData: boolean,
 ) {
   // A guest's profile that was not in use may be someone else's.

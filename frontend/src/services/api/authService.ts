@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { deviceLanguage } from '../../device/locale'
 import type { Services } from '../createServices'
 
-export type SignIn = z.infer<typeof signInSchema>
+export type Verified = z.infer<typeof signInSchema>
 
 export const requestCode = (services: Services, email: string) =>
   services.send(

@@ -6,7 +6,7 @@ import { withEdit } from './versions'
 
 function* placesOfRunsOtherThan(owner: Owner, ids: Set<string>) {
   for (const { id } of owner.runs.newestFirst()) {
-    const run = !ids.has(id) && owner.runs.readPlace(id)
+    const run = !ids.has(id) && owner.runs.readPlaced(id)
     if (run) yield { ...run, overview: run.overview || overviewOf(owner.points.read(id) ?? []) }
   }
 }
@@ -16,7 +16,7 @@ export function forgetRuns(owner: Owner, deletedIds: string[]) {
   const ids = deletedIds.filter(owner.runs.has)
   if (!ids.length) return
   // The zones go first, since after a crash only the runs could tell which they were.
-  const zones = ids.flatMap((id) => owner.runs.readPlace(id)?.zones ?? [])
+  const zones = ids.flatMap((id) => owner.runs.readPlaced(id)?.zones ?? [])
   const { heirs, unused } = settleZones(zones, placesOfRunsOtherThan(owner, new Set(ids)))
   for (const { run: place, inherited } of heirs) {
     const run = owner.runs.read(place.id)

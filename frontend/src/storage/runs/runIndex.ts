@@ -8,7 +8,7 @@ import { DELETION_PREFIX, INDEX_PREFIX, isWaiting, RUN_PREFIX, type StoredRun } 
 
 const ENTRIES_PER_PAGE = 32
 
-const entrySchema = z.object({
+const indexEntrySchema = z.object({
   id: z.string(),
   startedAt: z.number(),
   day: z.string(),
@@ -19,8 +19,8 @@ const entrySchema = z.object({
   /** Of the version that the server is known to have. */
   checksum: z.number(),
 })
-const pageSchema = z.array(entrySchema)
-export type IndexEntry = z.infer<typeof entrySchema>
+const pageSchema = z.array(indexEntrySchema)
+export type IndexEntry = z.infer<typeof indexEntrySchema>
 
 function entryOf(run: StoredRun): IndexEntry {
   return {

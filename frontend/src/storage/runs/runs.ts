@@ -4,7 +4,7 @@ import type { OwnerStorage } from '../owner/ownerData'
 import { openRunIndex, type IndexEntry } from './runIndex'
 import {
   overviewSchema,
-  placeSchema,
+  placedRunSchema,
   RUN_PREFIX,
   storedRunSchema,
   type StoredRun,
@@ -110,7 +110,7 @@ export function openRuns({ storage, routes }: OwnerStorage, zones: Zones) {
     newestFirst: (): RunEntry[] =>
       (newestFirst ??= [...index().entries.values()].sort((a, b) => b.startedAt - a.startedAt)),
     /** Where a run went. Cheaper than `read`, for going through them all. */
-    readPlace: (id: string) => known.get(id) ?? storage().read(RUN_PREFIX + id, placeSchema),
+    readPlaced: (id: string) => known.get(id) ?? storage().read(RUN_PREFIX + id, placedRunSchema),
     /** Empty if it is not known. */
     readOverview: (id: string) =>
       (known.get(id) ?? storage().read(RUN_PREFIX + id, overviewSchema))?.overview ?? '',

@@ -34,7 +34,7 @@ export const storedRunSchema = runSchema.extend({
 export type StoredRun = z.infer<typeof storedRunSchema>
 
 /** Parts of a stored run, which are quicker to check than the whole. */
-export const placeSchema = runSchema.pick({
+export const placedRunSchema = runSchema.pick({
   id: true,
   overview: true,
   distanceM: true,

@@ -54,7 +54,7 @@ interface Props {
   loaded?: LoadedGroup
 }
 
-function Overview({ group, freshness, loaded }: Props) {
+function GroupPage({ group, freshness, loaded }: Props) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
@@ -88,9 +88,9 @@ export function GroupDetail({ route }: StaticScreenProps<{ id: string }>) {
   return (
     <WithGroup
       id={route.params.id}
-      meanwhile={(group, freshness) => <Overview group={group} freshness={freshness} />}
+      meanwhile={(group, freshness) => <GroupPage group={group} freshness={freshness} />}
     >
-      {(loaded) => <Overview group={loaded.group} freshness={loaded.freshness} loaded={loaded} />}
+      {(loaded) => <GroupPage group={loaded.group} freshness={loaded.freshness} loaded={loaded} />}
     </WithGroup>
   )
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../components/Basics/AppText'
 import { Card } from '../../../components/Layout/Card'
-import { skyAt, TimeOfDay } from '../../../components/Illustrations/TimeOfDay'
+import { skyAt, LaneAtHour } from '../../../components/Illustrations/LaneAtHour'
 import { dailyMessage } from '../../../stores/dailyMessage'
 import { useCalendar } from '../../../stores/today'
 import { GAP, usePalette } from '../../../theme'
@@ -20,7 +20,7 @@ export function TodayCard({ roomy }: { roomy: boolean }) {
       >
         <AppText variant={roomy ? 'subtitle' : 'strong'}>{dailyMessage(today)}</AppText>
       </View>
-      {roomy && <TimeOfDay hour={hour} />}
+      {roomy && <LaneAtHour hour={hour} />}
     </Card>
   )
 }

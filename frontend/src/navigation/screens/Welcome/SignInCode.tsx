@@ -10,7 +10,7 @@ import {
   forgetCode,
   guestRunDays,
   revokeSession,
-  type SignIn as Verified,
+  type Verified,
 } from '../../../stores/signIn'
 import { CodeForm } from './CodeForm'
 import { GuestRunChoices } from './GuestRunChoices'

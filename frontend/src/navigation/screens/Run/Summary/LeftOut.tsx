@@ -22,14 +22,14 @@ const lengthOf = (parts: readonly OfferedPart[]) =>
 const isForgottenFinish = (parts: readonly OfferedPart[]) =>
   parts.every(({ endsRun, counted }) => endsRun && counted === parts[0]?.counted)
 
-interface ChoiceProps {
+interface CountToggleProps {
   parts: readonly OfferedPart[]
   text: string
   label: string
 }
 
 /** One tap counts the parts, and the next leaves them out again. */
-function Choice({ parts, text, label }: ChoiceProps) {
+function CountToggle({ parts, text, label }: CountToggleProps) {
   const toggle = useAction(() => setCounted(parts, !parts.every(({ counted }) => counted)))
   return (
     <View style={styles.choice}>
@@ -51,7 +51,7 @@ export function LeftOutLine({ run }: { run: FinishedRun }) {
   const time = lengthOf(parts)
   if (isForgottenFinish(parts))
     return (
-      <Choice
+      <CountToggle
         parts={parts}
         text={
           count
@@ -70,7 +70,7 @@ export function LeftOutLine({ run }: { run: FinishedRun }) {
       ? t('leftOut.several', { count })
       : t('leftOut.allCounted')
   return (
-    <Choice
+    <CountToggle
       parts={parts}
       text={isLongEnough(run) ? said : `${said} ${t('leftOut.countToSave')}`}
       label={t(`leftOut.${count ? 'count' : 'leave'}${isOne ? 'It' : 'All'}`)}
@@ -85,7 +85,7 @@ export function LeftOutParts({ run: { leftOut, timeZone } }: { run: FinishedRun 
   return (
     <Card>
       {leftOut.map((part) => (
-        <Choice
+        <CountToggle
           key={part.from}
           parts={[part]}
           text={`${formatInstant(part.from, timeZone, 'time')} · ${t(`leftOut.${part.counted ? 'counted' : 'left'}.${part.kind}`, { time: lengthOf([part]) })}`}

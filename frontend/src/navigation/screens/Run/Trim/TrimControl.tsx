@@ -1,3 +1,4 @@
+import { clamp } from '@relaxed/core/clamp'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../../../components/Basics/AppText'
@@ -11,8 +12,7 @@ type Props = Omit<SliderProps, 'label'> & { end: 'start' | 'end' }
 export function TrimControl({ end, ...slider }: Props) {
   const { t } = useTranslation()
   const { value, max, lowerLimit = 0, upperLimit = max, spokenValue, onChange } = slider
-  const nudge = (steps: number) =>
-    onChange(Math.min(upperLimit, Math.max(lowerLimit, value + steps)))
+  const nudge = (steps: number) => onChange(clamp(value + steps, lowerLimit, upperLimit))
   return (
     <View>
       <View style={styles.words}>

@@ -105,7 +105,7 @@ function sceneAt(hour: number) {
 
 export const skyAt = (hour: number) => sceneAt(hour).sky
 
-export function TimeOfDay({ hour }: { hour: number }) {
+export function LaneAtHour({ hour }: { hour: number }) {
   const { Drawing } = sceneAt(hour)
   return (
     <Svg
