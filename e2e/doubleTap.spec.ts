@@ -4,10 +4,14 @@ import { expect, test } from './support/fixtures'
 async function tapTwice(target) {
   await target.click({ trial: true })
   const { x, y, width, height } = await target.boundingBox()
-  const { mouse } = target.page()
+  const { mouse, clock } = target.page()
+  // Stopped, so that on a busy machine the second tap is still no later.
+  await clock.pauseAt((await target.evaluate(() => Date.now())) + 5000)
   await mouse.click(x + width / 2, y + height / 2)
-  await new Promise((later) => setTimeout(later, 150))
+  await target.page().waitForTimeout(150)
+  await clock.runFor(150)
   await mouse.click(x + width / 2, y + height / 2)
+  await clock.resume()
 }
 
 const inDialog = ({ page }, name) =>

@@ -3,7 +3,7 @@ import { later, zipOf } from '@relaxed/core/testing/importing'
 import { loopPoints } from '@relaxed/core/testing/routes'
 import { fitFile, gpxFile, tcxFile } from '@relaxed/core/testing/trackFiles'
 import { gzipSync, strFromU8, unzipSync } from 'fflate'
-import { chooseFiles, download, importFiles } from './support/files'
+import { chooseFiles, download, holdReads, importFiles } from './support/files'
 import { expect, newEmail, test } from './support/fixtures'
 
 const onDay = (day, metres = 1000) => later(loopPoints({ metres }), day * 86_400)
@@ -71,7 +71,8 @@ test('an import carries on behind Back, and Cancel stops it', async ({ phone }) 
   await tab('History')
   await tap('Import runs')
   const run = zipOf({ 'run.fit': fitFile([{ points: onDay(1, 20_000) }]) })
-  const parts = Array.from({ length: 600 }, (_, i) => [`${i}.zip`, run])
+  const parts = Array.from({ length: 40 }, (_, i) => [`${i}.zip`, run])
+  const release = await holdReads(phone, 60)
   await chooseFiles(phone, { 'export.zip': zipOf(Object.fromEntries(parts), 0) })
   await expect(page.getByRole('progressbar', { name: 'Importing runs…' })).toHaveAttribute(
     'aria-valuenow',
@@ -80,6 +81,7 @@ test('an import carries on behind Back, and Cancel stops it', async ({ phone }) 
   await phone.back()
   await tap('Importing runs…')
   await tap('Cancel')
+  await release()
   await expect(text('You stopped the import.')).toBeVisible()
   await expect(text('1 run added, as Private.')).toBeVisible()
 })

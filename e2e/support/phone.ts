@@ -10,14 +10,16 @@ const PHONE = {
   permissions: ['geolocation'],
 }
 
-declare const spy: { fixesRead: number; watches: Set<number>; uses: number }
+const GUARD_MS = 450
+
+declare const spy: { fixAt: number; watches: Set<number>; uses: number }
 
 // Fixes are dated by the page's clock, which tests move, and every use of location is noted.
 function spyOnGeolocation() {
-  const seen = { fixesRead: 0, watches: new Set<number>(), uses: 0 }
+  const seen = { fixAt: 0, watches: new Set<number>(), uses: 0 }
   Object.assign(window, { spy: seen })
   Object.defineProperty(GeolocationPosition.prototype, 'timestamp', {
-    get: () => (seen.fixesRead++, Date.now()),
+    get: () => (seen.fixAt = Date.now()),
   })
   const { watchPosition, clearWatch, getCurrentPosition } = Geolocation.prototype
   Geolocation.prototype.watchPosition = function (...args) {
@@ -51,6 +53,12 @@ export async function openPhone(
   // Bundlers wrap named functions in this helper.
   await context.addInitScript(`var __name = (f) => f; (${spyOnGeolocation})()`)
   const page = await context.newPage()
+  // Waiting out the guard before each tap would be most of a test's time.
+  await page.addLocatorHandler(
+    page.getByTestId('double-tap-guard').last(),
+    () => context.clock.fastForward(GUARD_MS),
+    { noWaitAfter: true },
+  )
 
   const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true })
   const text = (words: string | RegExp) => page.getByText(words).filter({ visible: true })
@@ -60,10 +68,14 @@ export async function openPhone(
   const tap = (name: string | RegExp) => button(name).click()
 
   async function moveTo(place: Place, seconds: number, accuracy = 5) {
-    const before = await spied()
-    await context.clock.fastForward(seconds * 1000)
+    const { fixAt, sinceMs } = await page.evaluate(() => ({
+      fixAt: spy.watches.size ? spy.fixAt : null,
+      sinceMs: Date.now() - spy.fixAt,
+    }))
+    // The page's clock also runs by itself, and a busy machine must not slow the runner down.
+    await context.clock.fastForward(seconds * 1000 - (fixAt ? Math.min(sinceMs, seconds * 500) : 0))
     await standAt((here = place), accuracy)
-    while (before.watches && (await spied()).fixesRead === before.fixesRead);
+    while (fixAt !== null && (await spied()).fixAt === fixAt);
   }
 
   const phone = {

@@ -2,19 +2,8 @@ import { bus, jog, simulateFixes } from '@relaxed/core/testing/fixes'
 import { later } from '@relaxed/core/testing/importing'
 import { loopPoints, MONDAY_MORNING } from '@relaxed/core/testing/routes'
 import { gpxFile } from '@relaxed/core/testing/trackFiles'
-import { chooseFiles } from '../files'
+import { chooseFiles, holdReads } from '../files'
 import type { Visit } from './visit'
-
-/** Keeps the page's files from being read, until the function that it gives is called. */
-function holdReads() {
-  const { arrayBuffer } = Blob.prototype
-  let release: (() => void) | undefined
-  const released = new Promise<void>((resolve) => (release = resolve))
-  Blob.prototype.arrayBuffer = function () {
-    return released.then(() => arrayBuffer.call(this))
-  }
-  return release
-}
 
 export async function visitFiles({ phone, words, arrive }: Visit) {
   const { common, files } = words
@@ -23,7 +12,7 @@ export async function visitFiles({ phone, words, arrive }: Visit) {
   await arrive('import', files.intro.title)
 
   const points = later(loopPoints(), -86_400)
-  const held = await phone.page.evaluateHandle(holdReads)
+  const release = await holdReads(phone)
   const picked = {
     'run.gpx': gpxFile(points),
     'again.gpx': gpxFile(points),
@@ -38,7 +27,7 @@ export async function visitFiles({ phone, words, arrive }: Visit) {
   }
   await chooseFiles(phone, picked, files.choose)
   await arrive('import-progress', files.working.title)
-  await held.evaluate((release) => release?.())
+  await release()
   await arrive('import-report', files.problem.damaged)
   await phone.tap(common.done)
 }
