@@ -36,7 +36,9 @@ for (const [language, colorScheme, textScale] of [
     await enlargeText(phone, textScale)
     await phone.context.addInitScript(axeSource)
     await tour(phone, server, language, async (screen) => {
-      const { violations } = await phone.page.evaluate(() => window.axe.run())
+      const { violations } = await phone.page.evaluate(() =>
+        window.axe.run({ resultTypes: ['violations'] }),
+      )
       const found = violations.flatMap(({ id, nodes }) =>
         nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
       )

@@ -13,10 +13,10 @@ export default defineConfig({
   expect: { timeout: 60_000 },
   reporter: 'list',
   use: {
-    // With no graphics card, drawing directly is cheaper than imitating one.
+    // Imitating a graphics card, and optimising a page that lives for seconds, cost more than they save.
     launchOptions: {
       ...chromiumOptions(),
-      args: ['--disable-gpu', '--disable-software-rasterizer'],
+      args: ['--disable-gpu', '--disable-software-rasterizer', '--js-flags=--no-opt --no-maglev'],
     },
     actionTimeout: 60_000,
     screenshot: 'only-on-failure',
