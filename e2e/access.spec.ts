@@ -22,6 +22,21 @@ function layoutFaults() {
   return [...cutOff, ...tiny].map((node) => node.outerHTML.slice(0, 300))
 }
 
+/** Text that is half way through a fade would be taken for too faint. */
+function skipFades() {
+  const sheet = new CSSStyleSheet()
+  sheet.replaceSync('* { animation-duration: 0s !important; transition-duration: 0s !important }')
+  document.adoptedStyleSheets.push(sheet)
+}
+
+async function faultsOn(page) {
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }))
+  const found = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+  )
+  return [...found, ...(await page.evaluate(layoutFaults))]
+}
+
 for (const [language, colorScheme, textScale] of [
   ['en', 'light', 1],
   ['es', 'dark', 1],
@@ -35,13 +50,8 @@ for (const [language, colorScheme, textScale] of [
     const phone = await newPhone({ viewport: SMALL, colorScheme, locale: `${language}-ES` })
     await enlargeText(phone, textScale)
     await phone.context.addInitScript(axeSource)
-    await tour(phone, server, language, async (screen) => {
-      const { violations } = await phone.page.evaluate(() =>
-        window.axe.run({ resultTypes: ['violations'] }),
-      )
-      const found = violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
-      )
-      expect.soft([...found, ...(await phone.page.evaluate(layoutFaults))], screen).toEqual([])
-    })
+    await phone.context.addInitScript(skipFades)
+    await tour(phone, server, language, async (screen) =>
+      expect.soft(await faultsOn(phone.page), screen).toEqual([]),
+    )
   })
