@@ -4,13 +4,15 @@ import { once } from '../once'
 import type { Runs } from './runs'
 import { DELETION_PREFIX } from './storedRun'
 
-const runDeletionSchema = z.object({
-  /** Null once the server has it. `deleteShared` is of a run that groups can see until then. */
-  pending: z.enum(['delete', 'deleteShared']).nullable(),
-  /** Of what the server is known to have under this id. */
-  checksum: z.number(),
-})
-type Deletion = z.infer<typeof runDeletionSchema>
+const runDeletionSchema = once(() =>
+  z.object({
+    /** Null once the server has it. `deleteShared` is of a run that groups can see until then. */
+    pending: z.enum(['delete', 'deleteShared']).nullable(),
+    /** Of what the server is known to have under this id. */
+    checksum: z.number(),
+  }),
+)
+type Deletion = z.infer<ReturnType<typeof runDeletionSchema>>
 
 /** The key alone says that the run was deleted, so a damaged value is sent again, not forgotten. */
 function readDeletions(storage: JsonStore) {
@@ -19,7 +21,7 @@ function readDeletions(storage: JsonStore) {
       .keys(DELETION_PREFIX)
       .map((key): [string, Deletion] => [
         key.slice(DELETION_PREFIX.length),
-        storage.read(key, runDeletionSchema) ?? { pending: 'deleteShared', checksum: 0 },
+        storage.read(key, runDeletionSchema()) ?? { pending: 'deleteShared', checksum: 0 },
       ]),
   )
 }
