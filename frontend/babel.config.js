@@ -11,6 +11,8 @@ const WIDE_LIBRARY_FILES = [
   /@react-navigation.[\w-]+.lib.module/,
   /react-native-svg.src.(ReactNativeSVG|elements|fabric.index)\.ts$/,
   /expo-sensors.build.index\.js$/,
+  // Its one side effect is to register for remote push, which the app has none of.
+  /expo-notifications.build.index\.js$/,
   /react-i18next.dist.es.index\.js$/,
   // By way of these it would load all of Reanimated.
   /react-native-gesture-handler.src.(index|handlers.gestures.eventReceiver)\.ts$/,

@@ -30,6 +30,7 @@ export type StartOutcome = 'started' | 'alreadyRunning' | 'storageFull' | 'locat
 
 function restore({ journal, newId, timeZone }: RecorderPorts) {
   const { run, fixes } = journal.load()
+  if (!run && !fixes.length) return null
   const found = run ?? opened.salvage(newId(), timeZone(), fixes)
   return found && opened.openRun(found, fixes, true)
 }

@@ -3,7 +3,9 @@ import { onReconnect } from '../device/connection'
 import { isInFront, onForeground } from '../device/screen/foreground'
 import { followDeviceLanguage } from '../locales/i18n'
 import { findOutIfDeleted } from '../services/account/deleteAccount'
+import { connectBadges } from '../services/badges'
 import { services } from '../services/phoneServices'
+import { fillOverviews } from '../services/runs/fillOverviews'
 import { contactServer, tidyUpAfterLastLaunch } from '../services/startUp'
 import { settleAccount } from './account'
 import { connectDailyMessage } from './dailyMessage'
@@ -12,7 +14,7 @@ import { connectInvitations } from './groups/invitations'
 import { forgetLeftGuestRuns, offerLeftGuestRuns } from './guestRuns'
 import { checkPermissions } from './permissions'
 import { connectLiveRun, useLiveRun } from './run/liveRun'
-import { connectRuns } from './runs'
+import { connectRepairs } from './runs'
 import { refreshCalendar } from './today'
 
 const CALENDAR_CHECK_MS = 60_000
@@ -34,7 +36,7 @@ export function connectApp() {
   const calendarTimer = setInterval(() => isInFront() && refreshCalendar(), CALENDAR_CHECK_MS)
   const stops = [
     connectLiveRun(),
-    connectRuns(),
+    connectRepairs(),
     connectInvitations(),
     onForeground(catchUp),
     services.events.synced.subscribe(() => findOutIfDeleted(services).catch(() => {})),
@@ -53,6 +55,8 @@ export function connectApp() {
 /** The same for what the first screen need not wait for. */
 export function connectAfterFirstScreen() {
   const stops = [
+    ...connectBadges(services, refreshCalendar),
+    services.followOwner(() => fillOverviews(services.owner())),
     connectGroups(),
     ...connectDailyMessage(),
     onForeground(lookOutside),

@@ -1,12 +1,8 @@
-import { stopAll } from '@relaxed/core/emitter'
 import type { TrackPoint } from '@relaxed/core/track/track'
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react'
-import { connectBadges } from '../services/badges'
 import { services } from '../services/phoneServices'
-import { fillOverviews } from '../services/runs/fillOverviews'
 import { fetchPoints } from '../services/sync/fetchPoints'
 import { useOwner } from './owner'
-import { refreshCalendar } from './today'
 import { useStoredValue } from './useStoredValue'
 
 export function useRunIndex() {
@@ -49,13 +45,8 @@ export function useRecording(id: string) {
   return { run, recording, failed, retry: () => setFetched(undefined) }
 }
 
-/** Looks after the runs for as long as there are screens. Gives the way to stop. */
-export function connectRuns() {
-  return stopAll([
-    ...connectBadges(services, refreshCalendar),
-    services.followOwner(() => fillOverviews(services.owner())),
-    services.followOwner(({ runs }) =>
-      runs.onDamaged(() => setTimeout(() => services.owner().sync())),
-    ),
-  ])
-}
+/** A run that a screen finds unreadable is fetched again or rebuilt. Gives the way to stop. */
+export const connectRepairs = () =>
+  services.followOwner(({ runs }) =>
+    runs.onDamaged(() => setTimeout(() => services.owner().sync())),
+  )
