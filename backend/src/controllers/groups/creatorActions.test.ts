@@ -56,6 +56,22 @@ test('a deleted challenge leaves nothing, and a new one takes in its runs', asyn
   expect((await challenge({ metric: 'runs' })).total).toBe(1)
 })
 
+test('a large challenge is gone at once, and its rows are left for the job', async () => {
+  const { api, creator, member, path, challenge, detail, dump } = await start()
+  const { id } = await challenge({ title: 'Jnue', metric: 'runs' })
+  await challenge({ metric: 'runs', target: 100 })
+  for (let count = 0; count < 60; count++) await member.run()
+  await creator.ok(`DELETE ${path}/challenges/${id}`)
+  await member.run()
+  const rowsLeft = async () =>
+    (await dump()).contributions.filter(({ challengeId }) => challengeId === id).length
+  expect(await rowsLeft()).toBe(10)
+  expect((await detail()).challenges).toMatchObject([{ title: 'June', total: 61 }])
+  await keepHouse(api)
+  const { groups, challenges, contributions } = await dump()
+  expect([groups.length, challenges.length, contributions.length]).toEqual([1, 1, 61])
+})
+
 test('a run taken out of one feed stays out, still counts, and is in other feeds', async () => {
   const { creator, member, path, challenge, detail, dump } = await start()
   const other = await member.ok('POST /groups', { name: 'Other' })

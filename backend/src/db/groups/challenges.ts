@@ -1,6 +1,8 @@
 import { DAY_MS } from '@relaxed/core/calendar'
 import { DAYS_COMPLETION_IS_RECENT } from '@relaxed/core/groups/challenges'
+import { randomUUID } from 'node:crypto'
 import type { ChallengeRow, Db } from '../tables'
+import { addGroup, findGroup, removeGroup } from './groups'
 
 const CLOSED_CHALLENGES_SHOWN = 30
 /** More than are shown, since deleting one brings an earlier one into view. */
@@ -57,8 +59,12 @@ export async function closeChallenge(db: Db, id: string, closesAt: number) {
   await db.updateTable('challenges').set({ closesAt }).where('id', '=', id).execute()
 }
 
+/** It moves to a group of its own, which is deleted, so a large one's rows go a batch at a time. */
 export async function removeChallenge(db: Db, groupId: string, challengeId: string) {
-  if ((await findChallenge(db, challengeId))?.groupId !== groupId) return
-  await db.deleteFrom('contributions').where('challengeId', '=', challengeId).execute()
-  await db.deleteFrom('challenges').where('id', '=', challengeId).execute()
+  const group = await findGroup(db, groupId)
+  if (!group || (await findChallenge(db, challengeId))?.groupId !== groupId) return
+  const id = randomUUID()
+  await addGroup(db, { ...group, id, inviteCode: id })
+  await db.updateTable('challenges').set({ groupId: id }).where('id', '=', challengeId).execute()
+  await removeGroup(db, id)
 }
