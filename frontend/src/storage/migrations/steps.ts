@@ -7,7 +7,7 @@ import { profileMigration } from './profileMigration'
 import { runsMigration } from './runsMigration'
 
 /** Format 1 cached other people's coordinates and exact totals. The next refresh replaces them. */
-export const dropCachedGroups: Migration = {
+const dropCachedGroups: Migration = {
   to: 2,
   run(storage) {
     for (const key of ['groups', ...storage.keys('group:')]) storage.remove(key)
@@ -15,7 +15,7 @@ export const dropCachedGroups: Migration = {
 }
 
 /** "Show only time" on Live run became quiet figures, which hold everywhere. */
-export const timeOnlyToQuietFigures: Migration = {
+const timeOnlyToQuietFigures: Migration = {
   to: 2,
   run(storage) {
     if (storage.read('timeOnly', z.boolean())) storage.write('quietFigures', true)
@@ -26,7 +26,7 @@ export const timeOnlyToQuietFigures: Migration = {
 const draftSchema = z.looseObject({ keepWhole: z.boolean().optional() })
 
 /** "Keep it whole" on a waiting summary became counting the ride or rest that the run ends in. */
-export const keepWholeToCounted: Migration = {
+const keepWholeToCounted: Migration = {
   to: 3,
   run(storage) {
     const { keepWhole, ...draft } = storage.read('draft', draftSchema) ?? {}
