@@ -1,5 +1,4 @@
 import * as account from '@relaxed/core/schemas/account'
-import { profilePatchSchema } from '@relaxed/core/schemas/profile'
 import type { FastifyInstance } from 'fastify'
 import type { ZodTypeProvider } from 'fastify-type-provider-zod'
 import type { Api } from '../api'
@@ -10,7 +9,7 @@ import { takes } from './schemas'
 export function addMeRoutes(server: FastifyInstance, api: Api) {
   const app = server.withTypeProvider<ZodTypeProvider>()
   app.get('/me', takes({}, account.userSchema), (r) => profile.show(api, r.userId))
-  app.patch('/me', takes({ body: profilePatchSchema }, account.userSchema), (r) =>
+  app.patch('/me', takes({ body: account.profilePatchSchema }, account.userSchema), (r) =>
     profile.edit(api, r.userId, r.body),
   )
   app.put('/me/badges', takes({ body: account.badgeListSchema }, account.badgeListSchema), (r) =>

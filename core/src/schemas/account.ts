@@ -53,6 +53,13 @@ export const userSchema = profileSchema.extend({
 })
 export type User = z.infer<typeof userSchema>
 
+/** A field with no time is edited now. */
+export const profilePatchSchema = profileSchema.partial().extend({
+  editedAt: editTimesSchema.optional(),
+  preferences: datedPreferencesSchema.partial().required({ editedAt: true }).optional(),
+})
+export type ProfilePatch = z.infer<typeof profilePatchSchema>
+
 export const signInSchema = tokensSchema.extend({ user: userSchema })
 
 export const earnedBadgesSchema = z

@@ -15,6 +15,4 @@ export const datedPreferencesSchema = preferencesSchema.extend({
 })
 export type DatedPreferences = z.infer<typeof datedPreferencesSchema>
 
-export const preferenceEditsSchema = datedPreferencesSchema.partial().required({ editedAt: true })
-
 export const NOTHING_CHOSEN: DatedPreferences = { ...NO_CUES, quietFigures: false, editedAt: {} }

@@ -2,7 +2,6 @@ import { z } from 'zod'
 import { LIMITS } from '../limits'
 import { UNITS } from '../units/units'
 import { WEIGHT_UNITS } from '../units/weight'
-import { preferenceEditsSchema } from './preferences'
 import { LATEST_INSTANT } from '../calendar'
 import { visibleText } from './text'
 
@@ -29,9 +28,3 @@ export const editTimesSchema = z.partialRecord(
   z.int().min(0).max(LATEST_INSTANT),
 )
 export type EditTimes = z.infer<typeof editTimesSchema>
-
-/** A field with no time is edited now. */
-export const profilePatchSchema = profileSchema
-  .partial()
-  .extend({ editedAt: editTimesSchema.optional(), preferences: preferenceEditsSchema.optional() })
-export type ProfilePatch = z.infer<typeof profilePatchSchema>

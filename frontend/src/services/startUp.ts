@@ -45,7 +45,6 @@ function attempt(step: () => void) {
   }
 }
 
-/** Gives the way to call off the part that waits. */
 export function tidyUpAfterLastLaunch(services: Services) {
   for (const step of [
     services.disk.deleteEmptied,
@@ -53,12 +52,13 @@ export function tidyUpAfterLastLaunch(services: Services) {
     findUnlistedAccounts,
     settleGuestProfile,
     recoverLostAccounts,
-    removeStrayTokens,
   ])
     attempt(() => step(services))
-  // It opens every file, which the first screen should not wait for.
-  const timer = setTimeout(() => attempt(() => finishErasures(services)))
-  return () => clearTimeout(timer)
+}
+
+/** These open the keychain and every file. */
+export function tidyUpAfterFirstScreen(services: Services) {
+  for (const step of [removeStrayTokens, finishErasures]) attempt(() => step(services))
 }
 
 /** At launch, on coming to the front and on reconnecting. */

@@ -6,7 +6,7 @@ import { findOutIfDeleted } from '../services/account/deleteAccount'
 import { connectBadges } from '../services/badges'
 import { services } from '../services/phoneServices'
 import { fillOverviews } from '../services/runs/fillOverviews'
-import { contactServer, tidyUpAfterLastLaunch } from '../services/startUp'
+import { contactServer, tidyUpAfterFirstScreen, tidyUpAfterLastLaunch } from '../services/startUp'
 import { settleAccount } from './account'
 import { connectDailyMessage } from './dailyMessage'
 import { connectGroups } from './groups/groups'
@@ -32,7 +32,7 @@ function lookOutside() {
 
 /** Ties the stores to the phone for as long as there are screens. Gives the way to undo it. */
 export function connectApp() {
-  const stopTidying = tidyUpAfterLastLaunch(services)
+  tidyUpAfterLastLaunch(services)
   const calendarTimer = setInterval(() => isInFront() && refreshCalendar(), CALENDAR_CHECK_MS)
   const stops = [
     connectLiveRun(),
@@ -43,7 +43,7 @@ export function connectApp() {
     services.onOwnerChange(forgetLeftGuestRuns),
     services.device.account.subscribe(settleAccount),
     useLiveRun.subscribe(settleAccount),
-    stopTidying,
+
     () => clearInterval(calendarTimer),
   ]
   // iOS also starts the screens in the background, for a fix, with nobody looking.
@@ -54,6 +54,7 @@ export function connectApp() {
 
 /** The same for what the first screen need not wait for. */
 export function connectAfterFirstScreen() {
+  tidyUpAfterFirstScreen(services)
   const stops = [
     ...connectBadges(services, refreshCalendar),
     services.followOwner(() => fillOverviews(services.owner())),

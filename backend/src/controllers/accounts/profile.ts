@@ -1,7 +1,6 @@
 import { missingBadges } from '@relaxed/core/habits/badges'
 import { dateEdits, fieldsIn, laterEdits, withEdits } from '@relaxed/core/sync/profileEdits'
-import type { EarnedBadges, User } from '@relaxed/core/schemas/account'
-import type { ProfilePatch } from '@relaxed/core/schemas/profile'
+import type { EarnedBadges, ProfilePatch, User } from '@relaxed/core/schemas/account'
 import { isoOf, type Api } from '../../api'
 import {
   addBadges,

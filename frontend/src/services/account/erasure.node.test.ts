@@ -9,7 +9,7 @@ const SECRET_NOTE = { ...PRIVATE, note: 'A secret' }
 
 function launch(app) {
   app.restart().tidyUpAfterLastLaunch()
-  jest.runOnlyPendingTimers()
+  app.tidyUpAfterFirstScreen()
 }
 
 /** The library's files as an older release used them, with no wiping. */

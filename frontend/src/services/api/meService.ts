@@ -3,8 +3,8 @@ import {
   earnedBadgesSchema,
   userSchema,
   type EarnedBadges,
+  type ProfilePatch,
 } from '@relaxed/core/schemas/account'
-import type { ProfilePatch } from '@relaxed/core/schemas/profile'
 import { z } from 'zod'
 import type { Owner } from '../createServices'
 

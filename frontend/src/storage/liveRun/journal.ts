@@ -27,7 +27,8 @@ export function journalOn(storage: JsonStore) {
       const last = chunks.at(-1)
       chunk = (numbers.at(-1) ?? -1) + (last ? 0 : 1)
       inChunk = [...(last ?? [])]
-      const run = storage.read(HEAD_KEY, liveRunSchema) ?? null
+      // Naming the schema builds it, which a launch with no run can do without.
+      const run = (storage.has(HEAD_KEY) && storage.read(HEAD_KEY, liveRunSchema)) || null
       return { run, fixes: chunks.flatMap((fixes) => fixes ?? []) }
     },
 
