@@ -13,7 +13,7 @@ export default defineConfig({
   expect: { timeout: 60_000 },
   reporter: 'list',
   use: {
-    // Imitating a graphics card, and optimising a page that lives for seconds, cost more than they save.
+    // Imitating a graphics card and optimising a short-lived page cost more than they save.
     launchOptions: {
       ...chromiumOptions(),
       args: ['--disable-gpu', '--disable-software-rasterizer', '--js-flags=--no-opt --no-maglev'],
