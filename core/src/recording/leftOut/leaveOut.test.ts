@@ -106,6 +106,17 @@ test.each([
       ...times(5, stand(25), jog(40)),
     ],
   ],
+  [
+    'a quick run with the phone put in the pram',
+    [{ seconds: 900, speedMps: 4.2 }],
+    undefined,
+    (second) => (second < 180 ? 2.6 : 0),
+  ],
+  [
+    'quick turns and then sprints, with no speed or steps',
+    [...times(6, { seconds: 30, speedMps: 4.5 }, walk(40)), ...DOUBTFUL[2], walk(300)],
+    noSpeed,
+  ],
   ['a dog walk with a false speed', dogWalk, falseSpeed],
   [
     'a jog where every seventh fix is old',

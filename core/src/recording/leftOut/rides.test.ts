@@ -101,6 +101,20 @@ test.each([
   expect(Math.abs(result().distanceM - truthM)).toBeLessThan(20 * 5)
 })
 
+test("a quick runner's bicycle is still a ride", () => {
+  const fixes = simulateFixes([
+    { seconds: 200, speedMps: 4.2 },
+    stand(20),
+    { seconds: 400, speedMps: 5.4 },
+  ])
+  const { feed, setSteps, result } = beginRun()
+  for (let t = 0; t <= 620; t += 20) {
+    feed(fixes, t, t + 20)
+    setSteps(2.9 * Math.min(t + 19, 200), t + 19)
+  }
+  expect(relativeError(result().distanceM, 840)).toBeLessThan(0.05)
+})
+
 test('where a ride began and ended, and rough first and last fixes, are real ends', () => {
   const legs = [walk(300), jog(200), ...bus(3), jog(200), walk(300)]
   const fixes = simulateFixes(legs)
