@@ -77,10 +77,11 @@ describe.each([1, 2, 3])('seed %d', (seed) => {
   })
 
   test.each([
-    ['a shuffle after an injury', [{ seconds: 175, speedMps: 0.4 }], 70, 0.2],
+    ['a shuffle after an injury', [{ seconds: 175, speedMps: 0.4 }], 70, 0.12],
     ['waits at crossings', [jog(60), stand(60), walk(200), stand(60)], 400, 0.03],
     ['U-turns', Array(8).fill(jog(40, { turn: 180 })), 800, 0.04],
     ['laps of a garden', [walk(400, { curve: 7 })], 500, 0.04],
+    ['laps of a patio 8 m across', [{ seconds: 400, speedMps: 0.8, curve: 11.5 }], 320, 0.2],
     [
       'sprints',
       Array(4)
@@ -93,6 +94,11 @@ describe.each([1, 2, 3])('seed %d', (seed) => {
     expect(relativeError(record(legs, undefined, { seed }).distanceM, truthM)).toBeLessThan(
       tolerance,
     )
+  })
+
+  test('the tips of U-turns count with a fix every 4 s and no speed', () => {
+    const run = record(Array(10).fill(jog(20, { turn: 180 })), every(4, noSpeed), { seed })
+    expect(relativeError(run.distanceM, 500)).toBeLessThan(0.07)
   })
 
   test.each([1, 20])('batches of %d that overtake and repeat give the same route', (size) => {

@@ -12,6 +12,8 @@ import { FASTEST_ON_FOOT_MPS } from './signs'
 
 /** Shorter steps add points and wobble; longer ones cut corners. */
 const STRIDE_M = 4
+/** A receiver that is warming up wanders for this long, and its fixes get many times sharper. */
+const WARM_UP = { ms: 30_000, sharper: 2 }
 /** A long gap may be covered this much faster than before, and a walker may break into a jog. */
 const GAP_PACE = { times: 1.5, leastMps: 3 }
 const PACE_MEMORY_M = 200
@@ -77,11 +79,9 @@ function endSegment(strides: Strides, points: TrackPoint[]) {
   strides.opened = false
 }
 
-/** The smoother does not reach across a gap, so there the speed is that of the straight line. */
-function speedSince(seen: Position | null, position: Position): number {
-  if (!seen || position.t - seen.t <= SIGNAL_GAP_MS) return position.speedMps
-  return (1000 * metresBetween(seen, position)) / (position.t - seen.t)
-}
+/** Along the line, so that reaching the tip of a U-turn, or the end of a gap, is moving too. */
+const speedSince = (seen: Position | null, position: Position) =>
+  seen ? (1000 * metresBetween(seen, position)) / (position.t - seen.t) : position.speedMps
 
 /** False if the position is out of reach, for now. */
 function stride(strides: Strides, position: Position, points: TrackPoint[]): boolean {
@@ -89,8 +89,8 @@ function stride(strides: Strides, position: Position, points: TrackPoint[]): boo
   const point = pointOf(position, anchor?.segment ?? strides.segments)
   const speedMps = speedSince(seen, position)
   const moving = speedMps >= MOVING_MPS
-  // While the receiver warms up, a sharper fix corrects the start instead of adding distance.
-  if (!anchor || (!opened && !moving && point.accuracyM < anchor.accuracyM)) {
+  // While the receiver warms up, a much sharper fix corrects the start and adds no distance.
+  if (!anchor || (!opened && !moving && WARM_UP.sharper * point.accuracyM < anchor.accuracyM)) {
     strides.anchor = point
     return true
   }
@@ -101,7 +101,7 @@ function stride(strides: Strides, position: Position, points: TrackPoint[]): boo
 
   const metres = metresBetween(anchor, point)
   const driftM = Math.max(DRIFT_M, 2 * point.accuracyM, 2 * anchor.accuracyM)
-  const strideM = opened ? STRIDE_M : DRIFT_M
+  const strideM = opened || point.t - anchor.t > WARM_UP.ms ? STRIDE_M : DRIFT_M
   if (metres >= (moving ? strideM : driftM)) {
     if (moving) learnPace(strides, metres, speedMps)
     keep(strides, point, points)
