@@ -21,8 +21,6 @@ export const happeningSchema = z.union([
   }),
 ])
 
-export type Happening = z.infer<typeof happeningSchema>
-
 const eventSchema = z
   .object({ t: z.number(), uptimeMs, afterFixes: z.int().min(0).optional() })
   .and(happeningSchema)

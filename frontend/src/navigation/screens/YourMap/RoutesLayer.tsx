@@ -31,10 +31,7 @@ export function RoutesLayer({ routes, highlighted, viewport, fitted, lineWidth }
   const zoom = viewport.pixelsPerM / fitted.pixelsPerM
   const [from, to] = [fitted.toPixel(fitted.origin), viewport.toPixel(fitted.origin)]
   return (
-    <G
-      transform={`matrix(${zoom} 0 0 ${zoom} ${to.x - zoom * from.x} ${to.y - zoom * from.y})`}
-      {...ROUND_LINE}
-    >
+    <G transform={[zoom, 0, 0, zoom, to.x - zoom * from.x, to.y - zoom * from.y]} {...ROUND_LINE}>
       <G stroke={green} strokeWidth={lineWidth / zoom} strokeOpacity={opacityFor(routes.length)}>
         {paths}
       </G>
